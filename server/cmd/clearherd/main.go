@@ -1,0 +1,92 @@
+// Command clearherd migrates the database and serves the ClearHerd API.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"clearherd/server/internal/database"
+	"clearherd/server/internal/httpapi"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	// A photo on a weak rural signal can take minutes.
+	requestTimeout  = 5 * time.Minute
+	idleTimeout     = 2 * time.Minute
+	shutdownTimeout = 20 * time.Second
+)
+
+func main() {
+	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
+	if err := runServer(logger); err != nil {
+		logger.Error("server stopped", "error", err)
+		os.Exit(1)
+	}
+}
+
+func runServer(logger *slog.Logger) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	settings, err := loadConfig()
+	if err != nil {
+		return err
+	}
+	if err := os.MkdirAll(settings.PhotoDirectory, 0o750); err != nil {
+		return fmt.Errorf("create PHOTO_DIRECTORY: %w", err)
+	}
+	pool, err := database.Open(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	handler, err := httpapi.NewHandler(httpapi.Options{
+		Pool:            pool,
+		Logger:          logger,
+		Now:             time.Now,
+		TokenSigningKey: []byte(settings.TokenSigningKey),
+		PhotoDirectory:  settings.PhotoDirectory,
+		Settings:        settings.buildSettings(),
+		CORSOrigins:     settings.CORSOrigins,
+	})
+	if err != nil {
+		return err
+	}
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
+	if err != nil {
+		return err
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return serveUntilCancelled(ctx, listener, handler)
+}
+
+// serveUntilCancelled lets the requests in progress finish after ctx is cancelled.
+func serveUntilCancelled(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	server := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       requestTimeout,
+		WriteTimeout:      requestTimeout,
+		IdleTimeout:       idleTimeout,
+	}
+	serveError := make(chan error, 1)
+	go func() { serveError <- server.Serve(listener) }()
+
+	select {
+	case err := <-serveError:
+		return err
+	case <-ctx.Done():
+		shutdownContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		return server.Shutdown(shutdownContext)
+	}
+}

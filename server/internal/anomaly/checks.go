@@ -1,0 +1,71 @@
+package anomaly
+
+import (
+	"math"
+	"time"
+
+	"github.com/google/uuid"
+
+	"clearherd/server/internal/api"
+)
+
+// A value exactly at a limit is within the rule.
+const (
+	maxWeightGapPercent = 10
+	maxTransitDuration  = 24 * time.Hour
+)
+
+// CheckReceipt compares what the plant received with what the collector inspected.
+func CheckReceipt(inspection api.Inspection, receivedHead int, receivedWeightKg float64) []Finding {
+	var findings []Finding
+	if hasWeightGap(inspection.WeightKg, receivedWeightKg) {
+		findings = append(findings, Finding{
+			Type:    api.AnomalyTypeWeightGap,
+			Figures: api.AnomalyFigures{InspectedWeightKg: &inspection.WeightKg, ReceivedWeightKg: &receivedWeightKg},
+		})
+	}
+	if receivedHead != inspection.Head {
+		findings = append(findings, Finding{
+			Type:    api.AnomalyTypeHeadGap,
+			Figures: api.AnomalyFigures{InspectedHead: &inspection.Head, ReceivedHead: &receivedHead},
+		})
+	}
+	return findings
+}
+
+// CheckDelivery checks how long a load was on the vehicle.
+func CheckDelivery(collectedAt, deliveredAt time.Time) []Finding {
+	transitDuration := deliveredAt.Sub(collectedAt)
+	if transitDuration <= maxTransitDuration {
+		return nil
+	}
+	return []Finding{{
+		Type:    api.AnomalyTypeLateDelivery,
+		Figures: api.AnomalyFigures{TransitMinutes: new(int(math.Ceil(transitDuration.Minutes())))},
+	}}
+}
+
+// NewDistantArrival returns the note for an arrival away from the pin. distanceM is nil without a position.
+func NewDistantArrival(distanceM *int, reason string) Finding {
+	return Finding{
+		Type:     api.AnomalyTypeRouteGap,
+		CauseKey: "arrival",
+		Figures:  api.AnomalyFigures{ArrivalDistanceM: distanceM, ArrivalReason: &reason},
+	}
+}
+
+// NewDuplicateTag returns the finding for an attempt to add a tag that otherCaseID holds.
+func NewDuplicateTag(tagNo string, otherCaseID uuid.UUID) Finding {
+	return Finding{
+		Type:        api.AnomalyTypeTagDuplicate,
+		CauseKey:    tagNo,
+		Figures:     api.AnomalyFigures{TagNo: &tagNo},
+		OtherCaseID: &otherCaseID,
+	}
+}
+
+// hasWeightGap compares whole hundredths of a kilogram, because binary fractions misjudge a gap of exactly 10%.
+func hasWeightGap(inspectedKg, receivedKg float64) bool {
+	inspected, received := math.Round(inspectedKg*100), math.Round(receivedKg*100)
+	return math.Abs(received-inspected)*100 > inspected*maxWeightGapPercent
+}

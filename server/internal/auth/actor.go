@@ -1,0 +1,47 @@
+package auth
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+)
+
+// Actor is the authenticated user of a request.
+type Actor struct {
+	UserID    string
+	SessionID uuid.UUID
+	Role      api.Role
+	RegionID  string
+	PlantID   *string
+	// CountyIDs are the counties in the user's region, or those that an operator's plant serves.
+	CountyIDs []string
+}
+
+// RequireRole refuses an actor who has none of roles.
+func (a Actor) RequireRole(roles ...api.Role) error {
+	if !slices.Contains(roles, a.Role) {
+		return problem.New(api.ProblemCodeForbidden, "role %s is not one of %v", a.Role, roles)
+	}
+	return nil
+}
+
+// BuildCaseScope returns the SQL condition for the rows of the cases table, named tableAlias, that the
+// actor may see, and adds its argument to args. Every query on cases includes it.
+func (a Actor) BuildCaseScope(tableAlias string, args pgx.NamedArgs) string {
+	switch {
+	case a.Role == api.RolePlant:
+		args["actor_scope"] = a.PlantID
+		return tableAlias + ".plant_id = @actor_scope"
+	case len(a.CountyIDs) == 1:
+		// Unlike ANY, an equality lets PostgreSQL read the county's index in order.
+		args["actor_scope"] = a.CountyIDs[0]
+		return tableAlias + ".county_id = @actor_scope"
+	default:
+		args["actor_scope"] = a.CountyIDs
+		return tableAlias + ".county_id = ANY(@actor_scope::text[])"
+	}
+}

@@ -1,0 +1,93 @@
+package cases
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
+	"clearherd/server/internal/problem"
+)
+
+var reassignableStatuses = []api.CaseStatus{api.CaseStatusAssigned, api.CaseStatusOnSite, api.CaseStatusCollected}
+
+// assignCase lets a dispatcher assign any collector, and a collector take a walk-in that they created.
+func (w Writer) assignCase(ctx context.Context, lockedCase api.Case, input api.Transition, e event) error {
+	isTakingOwnWalkIn := w.Actor.Role == api.RoleCollector && lockedCase.CreatedBy == w.Actor.UserID &&
+		input.CollectorID != nil && *input.CollectorID == w.Actor.UserID
+	if !isTakingOwnWalkIn {
+		if err := w.Actor.RequireRole(api.RoleDispatcher); err != nil {
+			return err
+		}
+	}
+	if err := w.requireCollectorOfCounty(ctx, lockedCase.CountyID, input.CollectorID); err != nil {
+		return err
+	}
+	e.collectorID, e.vehicleID, e.plantID = input.CollectorID, input.VehicleID, input.PlantID
+	return w.applyAssignment(ctx, lockedCase, e)
+}
+
+func (w Writer) isReassignment(lockedCase api.Case, input api.Transition) bool {
+	return w.Actor.Role == api.RoleDispatcher && input.ToStatus == lockedCase.Status &&
+		slices.Contains(reassignableStatuses, lockedCase.Status)
+}
+
+// reassignCase changes the collector before Collect, or the vehicle before Deliver. The status stays.
+func (w Writer) reassignCase(ctx context.Context, lockedCase api.Case, input api.Transition, e event) error {
+	if e.reason == nil {
+		return newReasonRequired("a reassignment")
+	}
+	e.collectorID = cmp.Or(input.CollectorID, lockedCase.CollectorID)
+	e.vehicleID = cmp.Or(input.VehicleID, lockedCase.VehicleID)
+	e.plantID = input.PlantID
+	if *e.collectorID != *lockedCase.CollectorID {
+		if lockedCase.Status == api.CaseStatusCollected {
+			return problem.NewInvalidField("collectorId", "cannot change after Collect")
+		}
+		if err := w.requireCollectorOfCounty(ctx, lockedCase.CountyID, e.collectorID); err != nil {
+			return err
+		}
+	}
+	return w.applyAssignment(ctx, lockedCase, e)
+}
+
+func (w Writer) applyAssignment(ctx context.Context, lockedCase api.Case, e event) error {
+	if err := w.requireVehicleOfCounty(ctx, lockedCase.CountyID, e.vehicleID); err != nil {
+		return err
+	}
+	if e.plantID != nil {
+		if err := w.requirePlantOfCounty(ctx, lockedCase.CountyID, *e.plantID); err != nil {
+			return err
+		}
+	}
+	return w.applyEvent(ctx, lockedCase.ID, e)
+}
+
+func (w Writer) requireCollectorOfCounty(ctx context.Context, countyID string, collectorID *string) error {
+	return w.requireRow(ctx, "collectorId", "must be an active collector of the case's county",
+		`SELECT FROM users WHERE id = $1 AND region_id = $2 AND role = 'collector' AND active`, collectorID, countyID)
+}
+
+func (w Writer) requireVehicleOfCounty(ctx context.Context, countyID string, vehicleID *string) error {
+	return w.requireRow(ctx, "vehicleId", "must be an active vehicle of the case's county",
+		`SELECT FROM vehicles WHERE id = $1 AND county_id = $2 AND active`, vehicleID, countyID)
+}
+
+func (w Writer) requirePlantOfCounty(ctx context.Context, countyID, plantID string) error {
+	return w.requireRow(ctx, "plantId", "must be a plant that serves the case's county",
+		`SELECT FROM plant_counties WHERE plant_id = $1 AND county_id = $2`, plantID, countyID)
+}
+
+// requireRow refuses field with detail unless sql selects a row.
+func (w Writer) requireRow(ctx context.Context, field, detail, sql string, args ...any) error {
+	exists, err := database.SelectValue[bool](ctx, w.Tx, "SELECT EXISTS ("+sql+")", args...)
+	if err != nil {
+		return fmt.Errorf("check %s: %w", field, err)
+	}
+	if !exists {
+		return problem.NewInvalidField(field, "%s", detail)
+	}
+	return nil
+}

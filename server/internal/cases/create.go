@@ -1,0 +1,80 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+	"clearherd/server/internal/region"
+)
+
+// CreateCase stores a report in a village of the actor's county and gives it a case number.
+func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, error) {
+	reporterPhone, reporterPhoneError := normalizePhone("reporterPhone", input.ReporterPhone)
+	sourceCallPhone, sourceCallPhoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
+	roleError := w.Actor.RequireRole(api.RoleDispatcher, api.RoleCollector)
+	if err := getFirstError(roleError, reporterPhoneError, sourceCallPhoneError); err != nil {
+		return api.Case{}, err
+	}
+	countyID, err := w.getCountyOfVillage(ctx, input.RegionID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	createdAt := w.resolveTime(input.CreatedAt)
+	caseNo, err := w.allocateCaseNo(ctx, countyID, createdAt)
+	if err != nil {
+		return api.Case{}, err
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone,
+		                   source_call_phone, source_call_at, species, reported_head, estimated_weight_kg,
+		                   plant_id, created_by, created_at, updated_at)
+		VALUES (@id, @case_no, @county_id::text, @region_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
+		        @source_call_phone, @source_call_at, @species, @reported_head, @estimated_weight_kg,
+		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
+		        @user_id, @created_at, @now)`,
+		pgx.StrictNamedArgs{
+			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID,
+			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
+			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
+			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
+			"user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
+		}); err != nil {
+		return api.Case{}, fmt.Errorf("insert case: %w", err)
+	}
+	if err := w.insertEvent(ctx, input.ID, event{toStatus: api.CaseStatusNew, at: createdAt, sentAt: input.CreatedAt}); err != nil {
+		return api.Case{}, err
+	}
+	return w.getCase(ctx, input.ID)
+}
+
+func (w Writer) getCountyOfVillage(ctx context.Context, regionID string) (string, error) {
+	placement, err := region.GetPlacement(ctx, w.Tx, w.Actor.RegionID, "regionId", regionID)
+	if err != nil {
+		return "", err
+	}
+	if placement.Level != api.RegionLevelVillage {
+		return "", problem.NewInvalidField("regionId", "%s is a %s, not a village", regionID, placement.Level)
+	}
+	return *placement.CountyID, nil
+}
+
+// allocateCaseNo uses a counter row and not a sequence, so that a rolled-back creation leaves no gap.
+func (w Writer) allocateCaseNo(ctx context.Context, countyID string, createdAt time.Time) (string, error) {
+	businessDate := formatBusinessDate(createdAt)
+	var countyCode string
+	var sequence int
+	if err := w.Tx.QueryRow(ctx, `
+		INSERT INTO case_number_counters AS counter (county_id, business_date, last_sequence) VALUES ($1, $2::text::date, 1)
+		ON CONFLICT (county_id, business_date) DO UPDATE SET last_sequence = counter.last_sequence + 1
+		RETURNING (SELECT code FROM regions WHERE id = counter.county_id), last_sequence`,
+		countyID, businessDate).Scan(&countyCode, &sequence); err != nil {
+		return "", fmt.Errorf("allocate case number: %w", err)
+	}
+	return fmt.Sprintf("%s-%s-%03d", countyCode, businessDate, sequence), nil
+}

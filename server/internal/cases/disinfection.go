@@ -1,0 +1,90 @@
+package cases
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+)
+
+// CreateDisinfection stores a disinfection of the site, the vehicle or the plant.
+func (w Writer) CreateDisinfection(ctx context.Context, input api.NewDisinfection) (*api.Disinfection, error) {
+	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	if err != nil {
+		return nil, err
+	}
+	if err := getFirstError(
+		w.requireCollectorOrOperator(lockedCase),
+		requireOpen(lockedCase),
+		w.requirePlaceOfRole(input.Place),
+		requireValidPhoto(lockedCase, input.PhotoID),
+	); err != nil {
+		return nil, err
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at, by_user_id)
+		VALUES ($1, $2, $3, $4, trim($5), $6, $7, $8, $9, $10, $11)`,
+		input.ID, input.CaseID, input.Place, input.Method, input.Agent, input.AreaM2, input.PhotoID,
+		w.resolveTime(input.At), input.At, w.Now, w.Actor.UserID); err != nil {
+		return nil, fmt.Errorf("insert disinfection: %w", err)
+	}
+	updatedCase, err := w.getCase(ctx, input.CaseID)
+	return findDisinfection(updatedCase, input.ID), err
+}
+
+// EditDisinfection changes a disinfection record and keeps its earlier values.
+func (w Writer) EditDisinfection(ctx context.Context, id uuid.UUID, edit api.DisinfectionEdit) (*api.Disinfection, error) {
+	lockedCase, err := w.lockCaseOfRecord(ctx, "disinfections", id)
+	if err != nil {
+		return nil, err
+	}
+	before := findDisinfection(lockedCase, id)
+	if err := getFirstError(
+		w.requireAuthor(before.By),
+		requireVersion(lockedCase, before.Version, edit.Version),
+		requireOpen(lockedCase),
+		w.requirePlaceOfRole(*cmp.Or(edit.Place, &before.Place)),
+		requireValidPhoto(lockedCase, *cmp.Or(edit.PhotoID, &before.PhotoID)),
+	); err != nil {
+		return nil, err
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		UPDATE disinfections SET
+			place = coalesce(@place, place), method = coalesce(@method, method), agent = coalesce(trim(@agent), agent),
+			area_m2 = coalesce(@area_m2, area_m2), photo_id = coalesce(@photo_id, photo_id), at = coalesce(@at, at),
+			version = version + 1
+		WHERE id = @id`,
+		pgx.StrictNamedArgs{
+			"id": id, "place": edit.Place, "method": edit.Method, "agent": edit.Agent,
+			"area_m2": edit.AreaM2, "photo_id": edit.PhotoID, "at": w.resolveOptionalTime(edit.At),
+		}); err != nil {
+		return nil, fmt.Errorf("update disinfection %s: %w", id, err)
+	}
+	updatedCase, err := w.getCase(ctx, lockedCase.ID)
+	if err != nil {
+		return nil, err
+	}
+	after := findDisinfection(updatedCase, id)
+	return after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeDisinfection, id, before, after})
+}
+
+func (w Writer) requirePlaceOfRole(place api.DisinfectionPlace) error {
+	if place == api.DisinfectionPlaceSite {
+		return w.Actor.RequireRole(api.RoleCollector)
+	}
+	return nil
+}
+
+func requireValidPhoto(lockedCase api.Case, photoID uuid.UUID) error {
+	if found := findPhoto(lockedCase, photoID); found == nil || found.VoidReason != nil {
+		return problem.NewInvalidField("photoId", "%s is not a photo of this case, or is voided", photoID)
+	}
+	return nil
+}

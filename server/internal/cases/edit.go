@@ -1,0 +1,73 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+)
+
+// EditCase changes the reported details. The county's dispatchers and the case's creator may do so.
+func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdit) (api.Case, error) {
+	before, err := w.lockCase(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	reporterPhone, reporterPhoneError := normalizeOptionalPhone("reporterPhone", edit.ReporterPhone)
+	sourceCallPhone, sourceCallPhoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
+	if err := getFirstError(
+		w.requireCaseEditor(before),
+		requireVersion(before, before.Version, edit.Version),
+		requireOpen(before),
+		requireWholePosition(edit.Lat, edit.Lng),
+		reporterPhoneError,
+		sourceCallPhoneError,
+	); err != nil {
+		return api.Case{}, err
+	}
+	if edit.RegionID != nil {
+		// An editor's region is one county, so the village is in the county of the case number.
+		if _, err := w.getCountyOfVillage(ctx, *edit.RegionID); err != nil {
+			return api.Case{}, err
+		}
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		UPDATE cases SET
+			region_id = coalesce(@region_id, region_id), lat = coalesce(@lat, lat), lng = coalesce(@lng, lng),
+			reporter_name = coalesce(trim(@reporter_name), reporter_name),
+			reporter_phone = coalesce(@reporter_phone, reporter_phone),
+			source_call_phone = coalesce(@source_call_phone, source_call_phone),
+			source_call_at = coalesce(@source_call_at, source_call_at),
+			species = coalesce(@species, species), reported_head = coalesce(@reported_head, reported_head),
+			estimated_weight_kg = coalesce(@estimated_weight_kg, estimated_weight_kg),
+			version = version + 1, updated_at = @now
+		WHERE id = @id`,
+		pgx.StrictNamedArgs{
+			"id": caseID, "region_id": edit.RegionID, "lat": edit.Lat, "lng": edit.Lng,
+			"reporter_name": edit.ReporterName, "reporter_phone": reporterPhone,
+			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
+			"species": edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
+			"now": w.Now,
+		}); err != nil {
+		return api.Case{}, fmt.Errorf("update case %s: %w", caseID, err)
+	}
+	after, err := w.getCase(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	if err := w.storeRevision(ctx, revision{caseID, api.RecordTypeCase, caseID, before, after}); err != nil {
+		return api.Case{}, err
+	}
+	return w.getCase(ctx, caseID)
+}
+
+func (w Writer) requireCaseEditor(lockedCase api.Case) error {
+	if w.Actor.Role == api.RoleDispatcher {
+		return nil
+	}
+	return getFirstError(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(api.Person{ID: lockedCase.CreatedBy}))
+}

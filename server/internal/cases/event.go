@@ -1,0 +1,73 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+)
+
+// event is a row of the case's timeline. Its pointer fields are nil where they do not apply.
+type event struct {
+	fromStatus  *api.CaseStatus
+	toStatus    api.CaseStatus
+	at          time.Time
+	sentAt      time.Time
+	lat, lng    *float64
+	isMocked    *bool
+	distanceM   *int
+	reason      *string
+	collectorID *string
+	vehicleID   *string
+	plantID     *string
+}
+
+// newEvent returns an event from the case's current status. It is never earlier than the actor's previous one,
+// even if their phone's clock was set back in between.
+func (w Writer) newEvent(lockedCase api.Case, toStatus api.CaseStatus, sentAt time.Time) event {
+	at := w.resolveTime(sentAt)
+	for _, previous := range lockedCase.Events {
+		if previous.By.ID == w.Actor.UserID && previous.At.After(at) {
+			at = previous.At
+		}
+	}
+	return event{fromStatus: &lockedCase.Status, toStatus: toStatus, at: at, sentAt: sentAt}
+}
+
+// applyEvent moves the case to the event's status and appends the event. A case that was created before
+// its county had a plant gets the default one here.
+func (w Writer) applyEvent(ctx context.Context, caseID uuid.UUID, e event) error {
+	if _, err := w.Tx.Exec(ctx, `
+		UPDATE cases c SET
+			status = @status,
+			collector_id = coalesce(@collector_id, collector_id),
+			vehicle_id = coalesce(@vehicle_id, vehicle_id),
+			plant_id = coalesce(@plant_id, plant_id,
+			                    (SELECT plant_id FROM plant_counties WHERE county_id = c.county_id AND is_default)),
+			cancel_reason = CASE WHEN @status = 'cancelled'::case_status THEN @reason END,
+			version = version + 1, updated_at = @now
+		WHERE id = @case_id`,
+		pgx.StrictNamedArgs{
+			"case_id": caseID, "status": e.toStatus, "collector_id": e.collectorID, "vehicle_id": e.vehicleID,
+			"plant_id": e.plantID, "reason": e.reason, "now": w.Now,
+		}); err != nil {
+		return fmt.Errorf("move case %s to %s: %w", caseID, e.toStatus, err)
+	}
+	return w.insertEvent(ctx, caseID, e)
+}
+
+func (w Writer) insertEvent(ctx context.Context, caseID uuid.UUID, e event) error {
+	if _, err := w.Tx.Exec(ctx, `
+		INSERT INTO case_events (case_id, from_status, to_status, by_user_id, at, sent_at, received_at,
+		                         lat, lng, is_mocked, distance_m, reason, collector_id, vehicle_id)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)`,
+		caseID, e.fromStatus, e.toStatus, w.Actor.UserID, e.at, e.sentAt, w.Now,
+		e.lat, e.lng, e.isMocked, e.distanceM, e.reason, e.collectorID, e.vehicleID); err != nil {
+		return fmt.Errorf("insert %s event: %w", e.toStatus, err)
+	}
+	return nil
+}

@@ -1,0 +1,87 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+)
+
+// CreateInspection stores the one inspection of a case.
+func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (*api.Inspection, error) {
+	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	if err != nil {
+		return nil, err
+	}
+	sourceCallPhone, phoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
+	if err := getFirstError(
+		w.requireAssignedCollector(lockedCase),
+		requireOpen(lockedCase),
+		requireWholePosition(input.Lat, input.Lng),
+		phoneError,
+	); err != nil {
+		return nil, err
+	}
+	if lockedCase.Inspection != nil {
+		return nil, problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", lockedCase.CaseNo)
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
+		                         at, sent_at, received_at, lat, lng, by_user_id)
+		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
+		        @source_call_at, @at, @sent_at, @now, @lat, @lng, @user_id)`,
+		pgx.StrictNamedArgs{
+			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
+			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes,
+			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
+			"at": w.resolveTime(input.At), "sent_at": input.At, "now": w.Now,
+			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID,
+		}); err != nil {
+		return nil, fmt.Errorf("insert inspection: %w", err)
+	}
+	updatedCase, err := w.getCase(ctx, input.CaseID)
+	return updatedCase.Inspection, err
+}
+
+// EditInspection changes an inspection and keeps its earlier values.
+func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.InspectionEdit) (*api.Inspection, error) {
+	lockedCase, err := w.lockCaseOfRecord(ctx, "inspections", id)
+	if err != nil {
+		return nil, err
+	}
+	before := lockedCase.Inspection
+	sourceCallPhone, phoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
+	if err := getFirstError(
+		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
+		requireVersion(lockedCase, before.Version, edit.Version),
+		requireOpen(lockedCase),
+		phoneError,
+	); err != nil {
+		return nil, err
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		UPDATE inspections SET
+			species = coalesce(@species, species), head = coalesce(@head, head),
+			weight_kg = coalesce(@weight_kg, weight_kg), cause = coalesce(trim(@cause), cause),
+			notes = coalesce(@notes, notes), source_call_phone = coalesce(@source_call_phone, source_call_phone),
+			source_call_at = coalesce(@source_call_at, source_call_at), version = version + 1
+		WHERE id = @id`,
+		pgx.StrictNamedArgs{
+			"id": id, "species": edit.Species, "head": edit.Head, "weight_kg": edit.WeightKg, "cause": edit.Cause,
+			"notes": edit.Notes, "source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
+		}); err != nil {
+		return nil, fmt.Errorf("update inspection %s: %w", id, err)
+	}
+	updatedCase, err := w.getCase(ctx, lockedCase.ID)
+	if err != nil {
+		return nil, err
+	}
+	after := updatedCase.Inspection
+	return after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after})
+}

@@ -1,0 +1,56 @@
+// Package cases holds the lifecycle of a case and the evidence collected on it.
+package cases
+
+import (
+	"context"
+	_ "embed"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/auth"
+	"clearherd/server/internal/database"
+	"clearherd/server/internal/problem"
+)
+
+//go:embed select_cases.sql
+var selectCasesSQL string
+
+// Get returns a case with its records, or a not-found refusal if it is outside the actor's scope.
+func Get(ctx context.Context, db database.Querier, actor auth.Actor, caseID uuid.UUID) (api.Case, error) {
+	found, err := selectCases(ctx, db, actor, "c.id = @case_id", pgx.NamedArgs{"case_id": caseID})
+	if err != nil {
+		return api.Case{}, err
+	}
+	if len(found) == 0 {
+		return api.Case{}, problem.NewNotFound("case", caseID)
+	}
+	return found[0], nil
+}
+
+// GetPhotoKey returns the storage key of a photo on a case in the actor's scope.
+func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, photoID uuid.UUID) (string, error) {
+	args := pgx.NamedArgs{"photo_id": photoID}
+	key, err := database.SelectValue[string](ctx, db, `
+		SELECT p.remote_key FROM photos p JOIN cases c ON c.id = p.case_id
+		WHERE p.id = @photo_id AND `+actor.BuildCaseScope("c", args), args)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return "", problem.NewNotFound("photo", photoID)
+	}
+	return key, err
+}
+
+// selectCases returns the visible cases that match clauses: a condition on c, with optional ORDER BY and LIMIT.
+func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, clauses string, args pgx.NamedArgs) ([]api.Case, error) {
+	rows, err := db.Query(ctx, `
+		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
+		     page AS (SELECT * FROM visible_cases c WHERE `+clauses+`)
+		`+selectCasesSQL, args)
+	if err != nil {
+		return nil, fmt.Errorf("select cases: %w", err)
+	}
+	return pgx.CollectRows(rows, pgx.RowTo[api.Case])
+}

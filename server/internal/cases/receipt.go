@@ -1,0 +1,72 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"clearherd/server/internal/anomaly"
+	"clearherd/server/internal/api"
+)
+
+// CreateReceipt stores what the plant received, raises the gaps to the inspection and moves the case to disposed.
+func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.Receipt, error) {
+	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	if err != nil {
+		return nil, err
+	}
+	tagNos, tagError := normalizeEarTags("tagNos", input.TagNos)
+	if err := getFirstError(
+		w.Actor.RequireRole(api.RolePlant),
+		requireVersion(lockedCase, lockedCase.Version, input.Version),
+		tagError,
+	); err != nil {
+		return nil, err
+	}
+	if !canTransition(lockedCase.Status, api.CaseStatusDisposed) {
+		return nil, newInvalidTransition(lockedCase, api.CaseStatusDisposed)
+	}
+
+	if _, err := w.Tx.Exec(ctx, `
+		INSERT INTO receipts (id, case_id, plant_id, received_head, received_weight_kg, tag_nos, tags_matched,
+		                      disposal_method, disposed_at, by_user_id)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+		input.ID, input.CaseID, lockedCase.PlantID, input.ReceivedHead, input.ReceivedWeightKg,
+		tagNos, countMatchingTags(lockedCase, tagNos), input.DisposalMethod, w.resolveTime(input.DisposedAt),
+		w.Actor.UserID); err != nil {
+		return nil, fmt.Errorf("insert receipt: %w", err)
+	}
+	findings := anomaly.CheckReceipt(*lockedCase.Inspection, input.ReceivedHead, input.ReceivedWeightKg)
+	if err := anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, findings...); err != nil {
+		return nil, err
+	}
+	if err := w.applyEvent(ctx, input.CaseID, w.newEvent(lockedCase, api.CaseStatusDisposed, input.DisposedAt)); err != nil {
+		return nil, err
+	}
+	updatedCase, err := w.getCase(ctx, input.CaseID)
+	return updatedCase.Receipt, err
+}
+
+// normalizeEarTags returns the distinct tag numbers of texts, sorted.
+func normalizeEarTags(field string, texts []string) ([]string, error) {
+	tagNos := make([]string, len(texts))
+	for index, text := range texts {
+		tagNo, err := normalizeEarTag(fmt.Sprintf("%s.%d", field, index), text)
+		if err != nil {
+			return nil, err
+		}
+		tagNos[index] = tagNo
+	}
+	slices.Sort(tagNos)
+	return slices.Compact(tagNos), nil
+}
+
+func countMatchingTags(c api.Case, tagNos []string) int {
+	matchCount := 0
+	for _, tagNo := range tagNos {
+		if findValidEarTag(c, tagNo) != nil {
+			matchCount++
+		}
+	}
+	return matchCount
+}

@@ -1,0 +1,66 @@
+package cases
+
+import (
+	"slices"
+
+	"clearherd/server/internal/api"
+)
+
+// The app repeats these rules for offline work. testdata/rule_examples.json holds both sides to the same results.
+
+const maxArrivalDistanceM = 500
+
+var nextStatuses = map[api.CaseStatus][]api.CaseStatus{
+	api.CaseStatusNew:       {api.CaseStatusAssigned, api.CaseStatusCancelled},
+	api.CaseStatusAssigned:  {api.CaseStatusOnSite, api.CaseStatusCancelled},
+	api.CaseStatusOnSite:    {api.CaseStatusCollected, api.CaseStatusCancelled},
+	api.CaseStatusCollected: {api.CaseStatusDelivered},
+	api.CaseStatusDelivered: {api.CaseStatusDisposed},
+}
+
+func canTransition(from, to api.CaseStatus) bool {
+	return slices.Contains(nextStatuses[from], to)
+}
+
+// isArrivalReasonRequired takes the distance from the pin, or nil if the phone had no position.
+func isArrivalReasonRequired(distanceM *int) bool {
+	return distanceM == nil || *distanceM > maxArrivalDistanceM
+}
+
+// listMissingRequirements returns what a case lacks for Collect. Inspected values replace the reported ones.
+func listMissingRequirements(c api.Case) []api.CollectRequirement {
+	missing := []api.CollectRequirement{}
+	species, head := c.Species, c.ReportedHead
+	if c.Inspection == nil {
+		missing = append(missing, api.CollectRequirementInspection)
+	} else {
+		species, head = c.Inspection.Species, c.Inspection.Head
+	}
+	if !hasValidPhoto(c, api.PhotoKindCarcass) {
+		missing = append(missing, api.CollectRequirementCarcassPhoto)
+	}
+	if !hasValidPhoto(c, api.PhotoKindSite) {
+		missing = append(missing, api.CollectRequirementSitePhoto)
+	}
+	if (species == api.SpeciesPig || species == api.SpeciesCattle) && countValidEarTags(c) != head {
+		missing = append(missing, api.CollectRequirementEarTags)
+	}
+	if !slices.ContainsFunc(c.Disinfections, func(record api.Disinfection) bool { return record.Place == api.DisinfectionPlaceSite }) {
+		missing = append(missing, api.CollectRequirementSiteDisinfection)
+	}
+	return missing
+}
+
+func hasValidPhoto(c api.Case, kind api.PhotoKind) bool {
+	return slices.ContainsFunc(c.Photos, func(photo api.Photo) bool { return photo.Kind == kind && photo.VoidReason == nil })
+}
+
+func countValidEarTags(c api.Case) int {
+	tagCount := 0
+	for _, tag := range c.EarTags {
+		if tag.VoidReason == nil {
+			tagCount++
+		}
+	}
+	return tagCount
+}

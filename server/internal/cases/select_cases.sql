@@ -1,0 +1,76 @@
+-- Each row of the "page" CTE as one JSON document in the shape of the API's Case.
+-- A single statement reads the case and its records from one snapshot.
+-- The caller defines "page" and "visible_cases" in front of this text.
+SELECT json_build_object(
+    'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id,
+    'village', json_build_object('id', village.id, 'name', village.name, 'pinyinName', village.pinyin_name),
+    'township', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
+                 FROM regions WHERE id = village.parent_id AND level = 'township'),
+    'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,
+    'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
+    'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,
+    'status', c.status, 'cancelReason', c.cancel_reason,
+    'collectorId', c.collector_id, 'collectorName', (SELECT name FROM users WHERE id = c.collector_id),
+    'vehicleId', c.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = c.vehicle_id),
+    'plantId', c.plant_id, 'plantName', (SELECT name FROM plants WHERE id = c.plant_id),
+    'createdBy', c.created_by, 'createdAt', c.created_at, 'updatedAt', c.updated_at,
+    'version', c.version, 'writeCount', c.write_count,
+
+    'events', ARRAY(
+        SELECT json_build_object(
+            'id', e.id::text, 'fromStatus', from_status, 'toStatus', to_status, 'at', at, 'lat', lat, 'lng', lng,
+            'distanceM', distance_m, 'reason', reason,
+            'collectorName', (SELECT name FROM users WHERE id = e.collector_id),
+            'vehiclePlate', (SELECT plate FROM vehicles WHERE id = e.vehicle_id),
+            'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM case_events e WHERE case_id = c.id ORDER BY e.id),
+
+    'inspection', (
+        SELECT json_build_object(
+            'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
+            'notes', notes, 'sourceCallPhone', source_call_phone, 'sourceCallAt', source_call_at, 'at', at,
+            'lat', lat, 'lng', lng, 'version', version, 'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM inspections WHERE case_id = c.id),
+
+    'earTags', ARRAY(
+        SELECT json_build_object(
+            'id', id, 'caseId', case_id, 'tagNo', tag_no, 'method', method, 'isSpare', is_spare,
+            'scannedAt', scanned_at, 'voidReason', void_reason, 'version', version,
+            'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM ear_tags WHERE case_id = c.id ORDER BY scanned_at, id),
+
+    'photos', ARRAY(
+        SELECT json_build_object(
+            'id', id, 'caseId', case_id, 'kind', kind, 'remoteKey', remote_key, 'takenAt', taken_at,
+            'lat', lat, 'lng', lng, 'voidReason', void_reason, 'version', version,
+            'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM photos WHERE case_id = c.id ORDER BY taken_at, id),
+
+    'disinfections', ARRAY(
+        SELECT json_build_object(
+            'id', id, 'caseId', case_id, 'place', place, 'method', method, 'agent', agent, 'areaM2', area_m2,
+            'photoId', photo_id, 'at', at, 'version', version, 'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM disinfections WHERE case_id = c.id ORDER BY at, id),
+
+    'receipt', (
+        SELECT json_build_object(
+            'id', id, 'caseId', case_id, 'plantId', plant_id, 'receivedHead', received_head,
+            'receivedWeightKg', received_weight_kg, 'tagNos', tag_nos, 'tagsMatched', tags_matched,
+            'disposalMethod', disposal_method, 'disposedAt', disposed_at,
+            'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM receipts WHERE case_id = c.id),
+
+    'anomalies', ARRAY(
+        SELECT json_build_object(
+            'id', a.id::text, 'caseId', case_id, 'type', type, 'figures', figures, 'createdAt', created_at,
+            'resolved', resolved, 'otherCaseNo', (SELECT case_no FROM visible_cases WHERE id = a.other_case_id))
+        FROM anomalies a WHERE case_id = c.id ORDER BY a.id),
+
+    'revisions', ARRAY(
+        SELECT json_build_object(
+            'id', r.id::text, 'recordType', record_type, 'recordId', record_id, 'previousValues', previous_values,
+            'newValues', new_values, 'at', at, 'by', (SELECT person FROM people WHERE id = by_user_id))
+        FROM revisions r WHERE case_id = c.id ORDER BY r.id)
+)
+FROM page c JOIN regions village ON village.id = c.region_id
+ORDER BY c.created_at DESC, c.id DESC

@@ -1,0 +1,127 @@
+package cases
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"clearherd/server/internal/anomaly"
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+)
+
+// TransitionCase moves a case to its next status, cancels it or reassigns it.
+func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.Transition) (api.Case, error) {
+	lockedCase, err := w.lockCase(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	// The version comes before the rules: a client whose case was changed under it needs the server copy.
+	if err := getFirstError(
+		w.Actor.RequireRole(api.RoleDispatcher, api.RoleCollector, api.RolePlant),
+		requireVersion(lockedCase, lockedCase.Version, input.Version),
+		requireWholePosition(input.Lat, input.Lng),
+	); err != nil {
+		return api.Case{}, err
+	}
+
+	e := w.newEvent(lockedCase, input.ToStatus, input.At)
+	e.lat, e.lng, e.isMocked, e.reason = input.Lat, input.Lng, input.IsMocked, input.Reason
+
+	switch {
+	case w.isReassignment(lockedCase, input):
+		err = w.reassignCase(ctx, lockedCase, input, e)
+	case !canTransition(lockedCase.Status, input.ToStatus):
+		err = newInvalidTransition(lockedCase, input.ToStatus)
+	case input.ToStatus == api.CaseStatusAssigned:
+		err = w.assignCase(ctx, lockedCase, input, e)
+	case input.ToStatus == api.CaseStatusOnSite:
+		err = w.arriveAtSite(ctx, lockedCase, e)
+	case input.ToStatus == api.CaseStatusCollected:
+		err = w.collectLoad(ctx, lockedCase, e)
+	case input.ToStatus == api.CaseStatusDelivered:
+		err = w.deliverLoad(ctx, lockedCase, input.PlantID, e)
+	case input.ToStatus == api.CaseStatusCancelled:
+		err = w.cancelCase(ctx, lockedCase, e)
+	default:
+		err = problem.New(api.ProblemCodeInvalidTransition, "only POST /receipts moves a case to disposed").WithField("toStatus")
+	}
+	if err != nil {
+		return api.Case{}, err
+	}
+	return w.getCase(ctx, caseID)
+}
+
+func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, e event) error {
+	if err := w.requireAssignedCollector(lockedCase); err != nil {
+		return err
+	}
+	if e.lat != nil {
+		e.distanceM = new(measureDistanceM(*e.lat, *e.lng, lockedCase.Lat, lockedCase.Lng))
+	}
+	if isArrivalReasonRequired(e.distanceM) {
+		if e.reason == nil {
+			return newReasonRequired(fmt.Sprintf("an arrival that is not within %d m of the pin", maxArrivalDistanceM))
+		}
+		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDistantArrival(e.distanceM, *e.reason)); err != nil {
+			return err
+		}
+	}
+	return w.applyEvent(ctx, lockedCase.ID, e)
+}
+
+func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) error {
+	if err := w.requireAssignedCollector(lockedCase); err != nil {
+		return err
+	}
+	if missing := listMissingRequirements(lockedCase); len(missing) > 0 {
+		refusal := problem.New(api.ProblemCodeCollectRequirementsMissing, "case %s lacks %v", lockedCase.CaseNo, missing)
+		refusal.MissingRequirements = missing
+		return refusal
+	}
+	return w.applyEvent(ctx, lockedCase.ID, e)
+}
+
+func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *string, e event) error {
+	if err := w.requireCollectorOrOperator(lockedCase); err != nil {
+		return err
+	}
+	// An operator confirms the arrival at their own plant and cannot send the load to another.
+	if plantID != nil && w.Actor.Role == api.RoleCollector {
+		if err := w.requirePlantOfCounty(ctx, lockedCase.CountyID, *plantID); err != nil {
+			return err
+		}
+		e.plantID = plantID
+	}
+	if e.plantID == nil && lockedCase.PlantID == nil {
+		return problem.NewInvalidField("plantId", "is required, because county %s has no default plant", lockedCase.CountyID)
+	}
+	collectedAt := findEvent(lockedCase, api.CaseStatusCollected).At
+	if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckDelivery(collectedAt, e.at)...); err != nil {
+		return err
+	}
+	return w.applyEvent(ctx, lockedCase.ID, e)
+}
+
+func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) error {
+	if err := w.Actor.RequireRole(api.RoleDispatcher); err != nil {
+		return err
+	}
+	if e.reason == nil {
+		return newReasonRequired("a cancellation")
+	}
+	if _, err := w.Tx.Exec(ctx, `UPDATE ear_tags SET is_reserved = false WHERE case_id = $1`, lockedCase.ID); err != nil {
+		return fmt.Errorf("release ear tags: %w", err)
+	}
+	return w.applyEvent(ctx, lockedCase.ID, e)
+}
+
+func newInvalidTransition(lockedCase api.Case, toStatus api.CaseStatus) error {
+	return problem.New(api.ProblemCodeInvalidTransition,
+		"case %s cannot move from %s to %s", lockedCase.CaseNo, lockedCase.Status, toStatus).WithField("toStatus")
+}
+
+func newReasonRequired(action string) error {
+	return problem.New(api.ProblemCodeReasonRequired, "reason is required for %s", action).WithField("reason")
+}

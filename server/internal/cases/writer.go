@@ -1,0 +1,121 @@
+package cases
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/auth"
+	"clearherd/server/internal/database"
+	"clearherd/server/internal/problem"
+)
+
+// Writer makes one write, as one user, inside the caller's transaction.
+type Writer struct {
+	Tx    pgx.Tx
+	Actor auth.Actor
+	// Now is the time at which the server received the write.
+	Now time.Time
+}
+
+// lockCase locks a case in the actor's scope, marks it as written and returns it. Every write starts here:
+// the lock keeps the returned copy true until the commit, and orders concurrent writes so that they cannot deadlock.
+func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
+	args := pgx.NamedArgs{"case_id": caseID}
+	if _, err := w.Tx.Exec(ctx, `
+		UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id()
+		WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args); err != nil {
+		return api.Case{}, fmt.Errorf("lock case %s: %w", caseID, err)
+	}
+	return w.getCase(ctx, caseID)
+}
+
+// lockCaseOfRecord is lockCase for the case that owns recordID in table.
+func (w Writer) lockCaseOfRecord(ctx context.Context, table string, recordID uuid.UUID) (api.Case, error) {
+	args := pgx.NamedArgs{"record_id": recordID}
+	caseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
+		SELECT c.id FROM `+table+` r JOIN cases c ON c.id = r.case_id
+		WHERE r.id = @record_id AND `+w.Actor.BuildCaseScope("c", args), args)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Case{}, problem.NewNotFound("record", recordID)
+	}
+	if err != nil {
+		return api.Case{}, fmt.Errorf("read %s row %s: %w", table, recordID, err)
+	}
+	return w.lockCase(ctx, caseID)
+}
+
+func (w Writer) getCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
+	return Get(ctx, w.Tx, w.Actor, caseID)
+}
+
+func (w Writer) isAssignedCollector(lockedCase api.Case) bool {
+	return lockedCase.CollectorID != nil && *lockedCase.CollectorID == w.Actor.UserID
+}
+
+func (w Writer) requireAssignedCollector(lockedCase api.Case) error {
+	if !w.isAssignedCollector(lockedCase) {
+		return problem.New(api.ProblemCodeForbidden, "case %s is not assigned to this user", lockedCase.CaseNo)
+	}
+	return nil
+}
+
+// requireCollectorOrOperator admits the assigned collector, and the plant's operator once the load is collected.
+func (w Writer) requireCollectorOrOperator(lockedCase api.Case) error {
+	if w.Actor.Role != api.RolePlant {
+		return w.requireAssignedCollector(lockedCase)
+	}
+	if findEvent(lockedCase, api.CaseStatusCollected) == nil {
+		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", lockedCase.CaseNo)
+	}
+	return nil
+}
+
+func (w Writer) requireAuthor(author api.Person) error {
+	if author.ID != w.Actor.UserID {
+		return problem.New(api.ProblemCodeForbidden, "the record was created by another user")
+	}
+	return nil
+}
+
+// requireAuthorOrAssignedCollector lets a collector correct the records of the one that they replaced.
+func (w Writer) requireAuthorOrAssignedCollector(lockedCase api.Case, author api.Person) error {
+	if w.isAssignedCollector(lockedCase) {
+		return nil
+	}
+	return w.requireAuthor(author)
+}
+
+func requireOpen(lockedCase api.Case) error {
+	if lockedCase.Status == api.CaseStatusDisposed || lockedCase.Status == api.CaseStatusCancelled {
+		return problem.New(api.ProblemCodeCaseClosed, "case %s is %s and read-only", lockedCase.CaseNo, lockedCase.Status)
+	}
+	return nil
+}
+
+// requireVersion compares the version of the case, or of one of its records, with the one that the client saw.
+func requireVersion(lockedCase api.Case, currentVersion, sentVersion int) error {
+	if sentVersion == currentVersion {
+		return nil
+	}
+	refusal := problem.New(api.ProblemCodeStaleVersion, "version is %d, not %d", currentVersion, sentVersion)
+	// The refusal rolls back the count that lockCase raised.
+	lockedCase.WriteCount--
+	refusal.ServerCopy = &lockedCase
+	return refusal
+}
+
+// getFirstError returns the first of a write's checks that failed.
+func getFirstError(checkResults ...error) error {
+	for _, err := range checkResults {
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}

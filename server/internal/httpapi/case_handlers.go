@@ -1,0 +1,34 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/cases"
+)
+
+func (s *server) ListCases(w http.ResponseWriter, r *http.Request, params api.ListCasesParams) {
+	list, err := cases.List(r.Context(), s.pool, getActor(r), params)
+	s.writeResult(w, r, list, err)
+}
+
+func (s *server) GetCase(w http.ResponseWriter, r *http.Request, id api.RecordID) {
+	found, err := cases.Get(r.Context(), s.pool, getActor(r), id)
+	s.writeResult(w, r, found, err)
+}
+
+func (s *server) CreateCase(w http.ResponseWriter, r *http.Request, params api.CreateCaseParams) {
+	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.CreateCase)
+}
+
+func (s *server) EditCase(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.EditCaseParams) {
+	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.EditCase)
+}
+
+func (s *server) TransitionCase(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.TransitionCaseParams) {
+	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.TransitionCase)
+}
+
+func (s *server) CreateReceipt(w http.ResponseWriter, r *http.Request, params api.CreateReceiptParams) {
+	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.CreateReceipt)
+}

@@ -1,0 +1,51 @@
+package httpapi
+
+import (
+	"cmp"
+	"net/http"
+	"time"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/cases"
+	"clearherd/server/internal/photo"
+)
+
+func (s *server) CreatePhoto(w http.ResponseWriter, r *http.Request, params api.CreatePhotoParams) {
+	input, file, err := decodeNewPhoto(r)
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	// Decoding an image is slow, so it happens before the transaction takes a connection and the case's lock.
+	image, err := photo.NewImage(file)
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	s.serveWrite(w, r, params.IdempotencyKey, http.StatusCreated, func(writer cases.Writer) (any, error) {
+		return writer.CreatePhoto(r.Context(), input, image, s.photos)
+	})
+}
+
+func (s *server) VoidPhoto(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.VoidPhotoParams) {
+	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.VoidPhoto)
+}
+
+func (s *server) GetPhotoImage(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.GetPhotoImageParams) {
+	key, err := cases.GetPhotoKey(r.Context(), s.pool, getActor(r), id)
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	file, err := s.photos.Open(key, *cmp.Or(params.Size, new(api.PhotoSizeOriginal)))
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	defer file.Close()
+
+	w.Header().Set("Cache-Control", "private, max-age=31536000, immutable")
+	w.Header().Add("Vary", "Authorization")
+	w.Header().Set("X-Content-Type-Options", "nosniff")
+	http.ServeContent(w, r, "", time.Time{}, file)
+}

@@ -1,0 +1,84 @@
+// Package httpapi serves openapi.yaml. A handler decodes the request, calls one function and encodes the result.
+package httpapi
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/rs/cors"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/auth"
+	"clearherd/server/internal/photo"
+	"clearherd/server/internal/problem"
+)
+
+const corsPreflightMaxAge = 2 * time.Hour
+
+// Options are the dependencies and settings of the API.
+type Options struct {
+	Pool            *pgxpool.Pool
+	Logger          *slog.Logger
+	Now             func() time.Time
+	TokenSigningKey []byte
+	PhotoDirectory  string
+	Settings        api.Settings
+	CORSOrigins     []string
+}
+
+// server implements the generated api.ServerInterface.
+type server struct {
+	pool     *pgxpool.Pool
+	logger   *slog.Logger
+	now      func() time.Time
+	auth     auth.Service
+	photos   photo.Store
+	settings api.Settings
+}
+
+// NewHandler returns the whole API. Every route but sign-in requires a session.
+func NewHandler(options Options) (http.Handler, error) {
+	spec, err := api.GetSpec()
+	if err != nil {
+		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
+	}
+	s := &server{
+		pool:     options.Pool,
+		logger:   options.Logger,
+		now:      options.Now,
+		auth:     auth.Service{Pool: options.Pool, SigningKey: options.TokenSigningKey, Now: options.Now},
+		photos:   photo.Store{Directory: options.PhotoDirectory},
+		settings: options.Settings,
+	}
+
+	routes := http.NewServeMux()
+	routes.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
+		s.writeError(w, r, problem.NewNotFound("route", r.Method+" "+r.URL.Path))
+	})
+	api.HandlerWithOptions(s, api.StdHTTPServerOptions{
+		BaseRouter:       routes,
+		Middlewares:      []api.MiddlewareFunc{s.newRequestValidator(spec)},
+		ErrorHandlerFunc: s.writeParameterError,
+	})
+
+	root := http.NewServeMux()
+	root.Handle("POST /auth/login", routes)
+	root.Handle("/", s.requireSession(routes))
+
+	var handler http.Handler = gzhttp.GzipHandler(root)
+	// The cors package allows every origin when its list is empty.
+	if len(options.CORSOrigins) > 0 {
+		handler = cors.New(cors.Options{
+			AllowedOrigins: options.CORSOrigins,
+			AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPatch},
+			AllowedHeaders: []string{"Authorization", "Content-Type", "Idempotency-Key", "If-None-Match"},
+			ExposedHeaders: []string{"Date", "ETag"},
+			MaxAge:         int(corsPreflightMaxAge.Seconds()),
+		}).Handler(handler)
+	}
+	return handler, nil
+}

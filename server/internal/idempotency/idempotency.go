@@ -1,0 +1,60 @@
+// Package idempotency makes a repeated write return its first response.
+package idempotency
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
+)
+
+// Request identifies one write of one user.
+type Request struct {
+	UserID string
+	Key    string
+	// Line is the method and path. It detects a key that is reused for another write.
+	Line string
+}
+
+// RunOnce returns the stored response of request, or calls write and stores its response in tx.
+// A refusal is not stored, so a corrected write can be sent with the same key.
+func RunOnce(ctx context.Context, tx pgx.Tx, request Request, write func() ([]byte, error)) ([]byte, error) {
+	// A retry can overtake the first attempt. The lock makes it wait for that attempt's commit.
+	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))`,
+		request.UserID, request.Key); err != nil {
+		return nil, fmt.Errorf("lock idempotency key: %w", err)
+	}
+
+	var storedLine string
+	var responseBody []byte
+	err := tx.QueryRow(ctx, `SELECT request_line, response_body FROM idempotency_keys WHERE user_id = $1 AND key = $2`,
+		request.UserID, request.Key).Scan(&storedLine, &responseBody)
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return runAndStore(ctx, tx, request, write)
+	case err != nil:
+		return nil, fmt.Errorf("read idempotency key: %w", err)
+	case storedLine != request.Line:
+		return nil, problem.New(api.ProblemCodeIdempotencyKeyReused,
+			"Idempotency-Key %q was used for %s", request.Key, storedLine)
+	default:
+		return responseBody, nil
+	}
+}
+
+func runAndStore(ctx context.Context, tx pgx.Tx, request Request, write func() ([]byte, error)) ([]byte, error) {
+	responseBody, err := write()
+	if err != nil {
+		return nil, err
+	}
+	if _, err := tx.Exec(ctx,
+		`INSERT INTO idempotency_keys (user_id, key, request_line, response_body) VALUES ($1, $2, $3, $4)`,
+		request.UserID, request.Key, request.Line, responseBody); err != nil {
+		return nil, fmt.Errorf("store idempotency key: %w", err)
+	}
+	return responseBody, nil
+}

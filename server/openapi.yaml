@@ -1,0 +1,886 @@
+openapi: 3.0.3
+info:
+  title: ClearHerd API
+  version: 1.0.0
+  description: |
+    Times are RFC 3339 and coordinates are WGS-84. Every error is a `Problem`.
+    A record outside the user's scope is 404, a stale version is 409 and a broken rule is 422.
+security:
+  - session: []
+
+paths:
+  /auth/login:
+    post:
+      operationId: login
+      description: 401 for a wrong password, 403 for an unknown or disabled account, 429 when throttled.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/me:
+    get:
+      operationId: getCurrentUser
+      responses:
+        '200':
+          description: The signed-in user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/logout:
+    post:
+      operationId: logout
+      responses:
+        '204': { description: The session has ended. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/password:
+    post:
+      operationId: changePassword
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChange' } } }
+      responses:
+        '204': { description: The password has changed and the user's other sessions have ended. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /settings:
+    get:
+      operationId: getSettings
+      responses:
+        '200':
+          description: The map tiles that the app loads.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Settings' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /regions:
+    get:
+      operationId: listRegions
+      parameters:
+        - name: rootId
+          in: query
+          description: Defaults to the user's region.
+          schema: { $ref: '#/components/schemas/Key' }
+        - { name: maxLevel, in: query, schema: { $ref: '#/components/schemas/RegionLevel' } }
+        - { name: If-None-Match, in: header, schema: { type: string } }
+      responses:
+        '200':
+          description: The root and its descendants, ordered by code.
+          headers: { ETag: { schema: { type: string } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/RegionList' } } }
+        '304': { description: The list still has the ETag in If-None-Match. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicles:
+    get:
+      operationId: listVehicles
+      responses:
+        '200':
+          description: The active vehicles in the user's scope.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VehicleList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /collectors:
+    get:
+      operationId: listCollectors
+      responses:
+        '200':
+          description: The active collectors in the user's scope.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CollectorList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /dispatchers:
+    get:
+      operationId: listDispatchers
+      responses:
+        '200':
+          description: The active dispatchers in the user's scope.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DispatcherList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /plants:
+    get:
+      operationId: listPlants
+      responses:
+        '200':
+          description: The plants that serve a county in the user's scope.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PlantList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cases:
+    get:
+      operationId: listCases
+      parameters:
+        - name: status
+          in: query
+          description: One status, or several separated by commas.
+          explode: false
+          schema: { type: array, maxItems: 7, items: { $ref: '#/components/schemas/CaseStatus' } }
+        - name: searchText
+          in: query
+          description: Part of a village name, reporter name, phone number or case number.
+          schema: { type: string, maxLength: 100, pattern: '^[^\x00]*$' }
+        - name: scope
+          in: query
+          description: A region id of any level.
+          schema: { $ref: '#/components/schemas/Key' }
+        - name: from
+          in: query
+          description: The first business day of creation.
+          schema: { type: string, format: date }
+        - name: to
+          in: query
+          description: The last business day of creation.
+          schema: { type: string, format: date }
+        - { name: species, in: query, schema: { $ref: '#/components/schemas/Species' } }
+        - name: since
+          in: query
+          description: An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
+          schema: { type: string, pattern: '^[0-9]{1,18}$' }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: Up to 30 cases, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CaseList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCase
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewCase' } } }
+      responses:
+        '201':
+          description: The new case.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cases/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: getCase
+      responses:
+        '200':
+          description: The case.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editCase
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CaseEdit' } } }
+      responses:
+        '200':
+          description: The edited case.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /cases/{id}/transition:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: transitionCase
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Transition' } } }
+      responses:
+        '200':
+          description: The case after the transition.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /inspections:
+    post:
+      operationId: createInspection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewInspection' } } }
+      responses:
+        '201':
+          description: The new inspection.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Inspection' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /inspections/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    patch:
+      operationId: editInspection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InspectionEdit' } } }
+      responses:
+        '200':
+          description: The edited inspection.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Inspection' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /eartags:
+    post:
+      operationId: createEarTag
+      description: A tag of another non-cancelled case is refused with `tag_duplicate` and logged as an anomaly.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewEarTag' } } }
+      responses:
+        '201':
+          description: The new tag, or the existing one when the case already has this number.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EarTag' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /eartags/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    patch:
+      operationId: voidEarTag
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Voiding' } } }
+      responses:
+        '200':
+          description: The voided tag. Its number is free again.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EarTag' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /disinfections:
+    post:
+      operationId: createDisinfection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewDisinfection' } } }
+      responses:
+        '201':
+          description: The new disinfection record.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Disinfection' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /disinfections/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    patch:
+      operationId: editDisinfection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DisinfectionEdit' } } }
+      responses:
+        '200':
+          description: The edited disinfection record.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Disinfection' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /photos:
+    post:
+      operationId: createPhoto
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/NewPhoto' } } }
+      responses:
+        '201':
+          description: The new photo.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /photos/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: getPhotoImage
+      parameters:
+        - { name: size, in: query, schema: { $ref: '#/components/schemas/PhotoSize' } }
+      responses:
+        '200':
+          description: The file as uploaded, or an upright JPEG thumbnail.
+          content:
+            image/jpeg: { schema: { type: string, format: binary } }
+            image/png: { schema: { type: string, format: binary } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: voidPhoto
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Voiding' } } }
+      responses:
+        '200':
+          description: The voided photo.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /receipts:
+    post:
+      operationId: createReceipt
+      description: Moves a delivered case to disposed. A receipt is final.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewReceipt' } } }
+      responses:
+        '201':
+          description: The new receipt.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Receipt' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    session: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    RecordId: { name: id, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeat of a successful write by the same user with the same key returns the first response.
+      schema: { $ref: '#/components/schemas/Key' }
+
+  responses:
+    Error:
+      description: The request failed.
+      content: { application/problem+json: { schema: { $ref: '#/components/schemas/Problem' } } }
+
+  schemas:
+    # Values
+    Id: { type: string, format: uuid, description: The id of a case or record. The app creates it. }
+    Key: { type: string, pattern: '^[A-Za-z0-9_.:-]{1,64}$' }
+    Time: { type: string, format: date-time }
+    Version: { type: integer, minimum: 0, maximum: 1000000 }
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    HeadCount: { type: integer, minimum: 1, maximum: 100000 }
+    WeightKg: { type: number, format: double, minimum: 0.1, maximum: 100000, description: Stored to two decimals. }
+    AreaM2: { type: number, format: double, minimum: 0.1, maximum: 100000, description: Stored to two decimals. }
+    ShortText: { type: string, maxLength: 60, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
+    Reason: { type: string, maxLength: 500, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
+    Notes: { type: string, maxLength: 500, pattern: '^[^\x00]*$' }
+    Phone: { type: string, maxLength: 40, description: A mobile or landline number in any ordinary spelling. Stored as digits. }
+    TagText: { type: string, maxLength: 500, description: A typed or scanned ear tag. Stored in its normal form. }
+    Role: { type: string, enum: [collector, dispatcher, plant, supervisor] }
+    RegionLevel: { type: string, enum: [province, city, county, township, village] }
+    Species: { type: string, enum: [pig, cattle, sheep, poultry, other] }
+    CaseStatus: { type: string, enum: [new, assigned, on_site, collected, delivered, disposed, cancelled] }
+    TagMethod: { type: string, enum: [scan, manual] }
+    PhotoKind: { type: string, enum: [carcass, site, tag, disinfection, receipt] }
+    PhotoSize: { type: string, enum: [original, thumbnail] }
+    DisinfectionPlace: { type: string, enum: [site, vehicle, plant] }
+    DisinfectionMethod: { type: string, enum: [spray, lime, other] }
+    DisposalMethod: { type: string, enum: [rendering, incineration, burial] }
+    AnomalyType: { type: string, enum: [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery] }
+    RecordType: { type: string, enum: [case, inspection, ear_tag, photo, disinfection] }
+    CollectRequirement: { type: string, enum: [inspection, carcass_photo, site_photo, ear_tags, site_disinfection] }
+
+    # Errors
+    ProblemCode:
+      type: string
+      enum:
+        - invalid_request
+        - invalid_field
+        - request_too_large
+        - unauthenticated
+        - wrong_password
+        - account_not_enabled
+        - too_many_attempts
+        - forbidden
+        - not_found
+        - stale_version
+        - id_already_used
+        - idempotency_key_reused
+        - invalid_transition
+        - case_closed
+        - reason_required
+        - collect_requirements_missing
+        - inspection_exists
+        - tag_duplicate
+        - invalid_image
+        - photo_in_use
+        - internal_error
+    Problem:
+      type: object
+      description: RFC 9457 problem details. The app translates `code`.
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { $ref: '#/components/schemas/ProblemCode' }
+        detail: { type: string }
+        field: { type: string, description: The request field at fault., x-go-type-skip-optional-pointer: true }
+        serverCopy: { $ref: '#/components/schemas/Case' }
+        missingRequirements:
+          type: array
+          items: { $ref: '#/components/schemas/CollectRequirement' }
+          x-go-type-skip-optional-pointer: true
+        otherCaseNo: { type: string, description: The case that holds a duplicate tag. Absent outside the user's scope. }
+
+    # Accounts
+    Credentials:
+      type: object
+      additionalProperties: false
+      required: [username, password]
+      properties:
+        username: { $ref: '#/components/schemas/ShortText' }
+        password: { type: string, minLength: 1, maxLength: 200 }
+    PasswordChange:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { type: string, minLength: 1, maxLength: 200 }
+        newPassword: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes in UTF-8. }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    User:
+      type: object
+      required: [id, username, name, phone, role, regionId, active, regionPath]
+      properties:
+        id: { type: string }
+        username: { type: string }
+        name: { type: string }
+        phone: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        regionId: { type: string }
+        plantId: { type: string }
+        active: { type: boolean }
+        regionPath:
+          type: array
+          description: From the province down to the user's region.
+          items: { $ref: '#/components/schemas/Region' }
+    Person:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string }
+        name: { type: string }
+
+    # Reference data
+    Settings:
+      type: object
+      required: [tileUrlTemplates, tileAttribution]
+      properties:
+        tileUrlTemplates:
+          type: array
+          description: Leaflet URL templates, bottom layer first. `{s}` is a digit from 0 to 7.
+          items: { type: string }
+        tileAttribution: { type: string }
+    RegionName:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        pinyinName: { type: string }
+    Region:
+      type: object
+      required: [id, code, name, level]
+      properties:
+        id: { type: string }
+        code: { type: string }
+        name: { type: string }
+        pinyinName: { type: string }
+        level: { $ref: '#/components/schemas/RegionLevel' }
+        parentId: { type: string }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    RegionList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Region' } }
+    Vehicle:
+      type: object
+      required: [id, plate, countyId]
+      properties:
+        id: { type: string }
+        plate: { type: string }
+        countyId: { type: string }
+        driverUserId: { type: string }
+    VehicleList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+    Collector:
+      type: object
+      required: [id, name, phone, countyId, openCaseCount]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        phone: { type: string }
+        countyId: { type: string }
+        openCaseCount: { type: integer, description: 'Cases that are assigned, on site or collected.' }
+    CollectorList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Collector' } }
+    Dispatcher:
+      type: object
+      required: [id, name, phone]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        phone: { type: string }
+    DispatcherList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Dispatcher' } }
+    Plant:
+      type: object
+      required: [id, name, countyIds, lat, lng]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        countyIds: { type: array, items: { type: string } }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    PlantList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Plant' } }
+
+    # Cases
+    Case:
+      type: object
+      required:
+        [id, caseNo, countyId, regionId, village, lat, lng, reporterName, reporterPhone, sourceCallPhone,
+         sourceCallAt, species, reportedHead, estimatedWeightKg, status, createdBy, createdAt, updatedAt, version,
+         writeCount, events, earTags, photos, disinfections, anomalies, revisions]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string, example: 421182-20270110-003 }
+        countyId: { type: string }
+        regionId: { type: string, description: The village. }
+        village: { $ref: '#/components/schemas/RegionName' }
+        township: { $ref: '#/components/schemas/RegionName' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        reporterName: { type: string }
+        reporterPhone: { type: string }
+        sourceCallPhone: { type: string }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+        species: { $ref: '#/components/schemas/Species' }
+        reportedHead: { type: integer }
+        estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        status: { $ref: '#/components/schemas/CaseStatus' }
+        collectorId: { type: string }
+        collectorName: { type: string }
+        vehicleId: { type: string }
+        vehiclePlate: { type: string }
+        plantId: { type: string }
+        plantName: { type: string }
+        cancelReason: { type: string }
+        createdBy: { type: string }
+        createdAt: { $ref: '#/components/schemas/Time' }
+        updatedAt: { $ref: '#/components/schemas/Time' }
+        version: { type: integer, description: 'Raised by an edit, an assignment or a transition.' }
+        writeCount: { type: integer, description: Raised by every write to the case or its records. The higher copy is the newer. }
+        events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
+        inspection: { $ref: '#/components/schemas/Inspection' }
+        earTags: { type: array, items: { $ref: '#/components/schemas/EarTag' } }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
+        disinfections: { type: array, items: { $ref: '#/components/schemas/Disinfection' } }
+        receipt: { $ref: '#/components/schemas/Receipt' }
+        anomalies: { type: array, items: { $ref: '#/components/schemas/Anomaly' } }
+        revisions: { type: array, items: { $ref: '#/components/schemas/Revision' } }
+    CaseList:
+      type: object
+      required: [items, syncCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Case' } }
+        nextCursor: { type: string }
+        syncCursor: { type: string, description: Pass the first page's value as the next `since`. }
+        statusCounts:
+          type: object
+          description: Cases per status under every filter but `status`. Absent with `cursor` or `since`.
+          additionalProperties: { type: integer }
+    NewCase:
+      type: object
+      additionalProperties: false
+      required:
+        [id, regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
+         estimatedWeightKg, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        regionId: { $ref: '#/components/schemas/Key' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        reporterName: { $ref: '#/components/schemas/ShortText' }
+        reporterPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+        species: { $ref: '#/components/schemas/Species' }
+        reportedHead: { $ref: '#/components/schemas/HeadCount' }
+        estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        createdAt: { $ref: '#/components/schemas/Time' }
+    CaseEdit:
+      type: object
+      additionalProperties: false
+      required: [version]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        regionId: { $ref: '#/components/schemas/Key' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        reporterName: { $ref: '#/components/schemas/ShortText' }
+        reporterPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+        species: { $ref: '#/components/schemas/Species' }
+        reportedHead: { $ref: '#/components/schemas/HeadCount' }
+        estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+    Transition:
+      type: object
+      description: |
+        A dispatcher reassigns by sending the case's current status as `toStatus`, with a `reason`.
+        Only a receipt moves a case to disposed.
+      additionalProperties: false
+      required: [version, toStatus, at]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        toStatus: { $ref: '#/components/schemas/CaseStatus' }
+        at: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        isMocked: { type: boolean }
+        reason: { $ref: '#/components/schemas/Reason' }
+        collectorId: { $ref: '#/components/schemas/Key' }
+        vehicleId: { $ref: '#/components/schemas/Key' }
+        plantId: { $ref: '#/components/schemas/Key' }
+    CaseEvent:
+      type: object
+      description: A status change, or a reassignment when both statuses are the same.
+      required: [id, toStatus, by, at]
+      properties:
+        id: { type: string }
+        fromStatus: { $ref: '#/components/schemas/CaseStatus' }
+        toStatus: { $ref: '#/components/schemas/CaseStatus' }
+        by: { $ref: '#/components/schemas/Person' }
+        at: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        distanceM: { type: integer, description: 'For an arrival, the distance from the pin.' }
+        reason: { type: string }
+        collectorName: { type: string, description: 'For an assignment, the collector.' }
+        vehiclePlate: { type: string, description: 'For an assignment, the vehicle.' }
+    Revision:
+      type: object
+      description: One edit or voiding. Both maps have the changed fields' API names as keys.
+      required: [id, recordType, recordId, previousValues, newValues, by, at]
+      properties:
+        id: { type: string }
+        recordType: { $ref: '#/components/schemas/RecordType' }
+        recordId: { $ref: '#/components/schemas/Id' }
+        previousValues: { type: object, additionalProperties: true }
+        newValues: { type: object, additionalProperties: true }
+        by: { $ref: '#/components/schemas/Person' }
+        at: { $ref: '#/components/schemas/Time' }
+    Anomaly:
+      type: object
+      required: [id, caseId, type, figures, createdAt, resolved]
+      properties:
+        id: { type: string }
+        caseId: { $ref: '#/components/schemas/Id' }
+        type: { $ref: '#/components/schemas/AnomalyType' }
+        figures: { $ref: '#/components/schemas/AnomalyFigures' }
+        otherCaseNo: { type: string, description: The case that held a duplicate tag. Absent outside the user's scope. }
+        createdAt: { $ref: '#/components/schemas/Time' }
+        resolved: { type: boolean }
+    AnomalyFigures:
+      type: object
+      properties:
+        inspectedWeightKg: { type: number, format: double }
+        receivedWeightKg: { type: number, format: double }
+        inspectedHead: { type: integer }
+        receivedHead: { type: integer }
+        tagNo: { type: string }
+        transitMinutes: { type: integer }
+        arrivalDistanceM: { type: integer, description: Absent when the phone had no position. }
+        arrivalReason: { type: string, description: Marks a route_gap as the note on a distant arrival. }
+
+    # Evidence
+    Inspection:
+      type: object
+      required: [id, caseId, species, head, weightKg, cause, notes, sourceCallPhone, sourceCallAt, at, by, version]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        species: { $ref: '#/components/schemas/Species' }
+        head: { type: integer }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
+        cause: { type: string }
+        notes: { type: string }
+        sourceCallPhone: { type: string }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+        at: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        by: { $ref: '#/components/schemas/Person' }
+        version: { type: integer }
+    NewInspection:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, species, head, weightKg, cause, sourceCallPhone, sourceCallAt, at]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        species: { $ref: '#/components/schemas/Species' }
+        head: { $ref: '#/components/schemas/HeadCount' }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
+        cause: { $ref: '#/components/schemas/ShortText' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        sourceCallPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+        at: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    InspectionEdit:
+      type: object
+      additionalProperties: false
+      required: [version]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        species: { $ref: '#/components/schemas/Species' }
+        head: { $ref: '#/components/schemas/HeadCount' }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
+        cause: { $ref: '#/components/schemas/ShortText' }
+        notes: { $ref: '#/components/schemas/Notes' }
+        sourceCallPhone: { $ref: '#/components/schemas/Phone' }
+        sourceCallAt: { $ref: '#/components/schemas/Time' }
+    EarTag:
+      type: object
+      required: [id, caseId, tagNo, method, isSpare, scannedAt, by, version]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        tagNo: { type: string }
+        method: { $ref: '#/components/schemas/TagMethod' }
+        isSpare: { type: boolean, description: A pre-numbered tag that the collector put on an untagged animal. }
+        scannedAt: { $ref: '#/components/schemas/Time' }
+        voidReason: { type: string }
+        by: { $ref: '#/components/schemas/Person' }
+        version: { type: integer }
+    NewEarTag:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, tagNo, method, scannedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        tagNo: { $ref: '#/components/schemas/TagText' }
+        method: { $ref: '#/components/schemas/TagMethod' }
+        isSpare: { type: boolean, x-go-type-skip-optional-pointer: true }
+        scannedAt: { $ref: '#/components/schemas/Time' }
+    Photo:
+      type: object
+      required: [id, caseId, kind, remoteKey, takenAt, by, version]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/PhotoKind' }
+        remoteKey: { type: string, description: The SHA-256 of the uploaded file. }
+        takenAt: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        voidReason: { type: string }
+        by: { $ref: '#/components/schemas/Person' }
+        version: { type: integer }
+    NewPhoto:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, kind, takenAt, file]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/PhotoKind' }
+        takenAt: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        file: { type: string, format: binary, description: A JPEG or PNG of at most 10 MiB and 25 megapixels. }
+    Voiding:
+      type: object
+      additionalProperties: false
+      required: [version, voidReason]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        voidReason: { $ref: '#/components/schemas/Reason' }
+    Disinfection:
+      type: object
+      required: [id, caseId, place, method, agent, areaM2, photoId, at, by, version]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        place: { $ref: '#/components/schemas/DisinfectionPlace' }
+        method: { $ref: '#/components/schemas/DisinfectionMethod' }
+        agent: { type: string }
+        areaM2: { $ref: '#/components/schemas/AreaM2' }
+        photoId: { $ref: '#/components/schemas/Id' }
+        at: { $ref: '#/components/schemas/Time' }
+        by: { $ref: '#/components/schemas/Person' }
+        version: { type: integer }
+    NewDisinfection:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, place, method, agent, areaM2, photoId, at]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        place: { $ref: '#/components/schemas/DisinfectionPlace' }
+        method: { $ref: '#/components/schemas/DisinfectionMethod' }
+        agent: { $ref: '#/components/schemas/ShortText' }
+        areaM2: { $ref: '#/components/schemas/AreaM2' }
+        photoId: { $ref: '#/components/schemas/Id' }
+        at: { $ref: '#/components/schemas/Time' }
+    DisinfectionEdit:
+      type: object
+      additionalProperties: false
+      required: [version]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        place: { $ref: '#/components/schemas/DisinfectionPlace' }
+        method: { $ref: '#/components/schemas/DisinfectionMethod' }
+        agent: { $ref: '#/components/schemas/ShortText' }
+        areaM2: { $ref: '#/components/schemas/AreaM2' }
+        photoId: { $ref: '#/components/schemas/Id' }
+        at: { $ref: '#/components/schemas/Time' }
+    Receipt:
+      type: object
+      required: [id, caseId, plantId, receivedHead, receivedWeightKg, tagNos, tagsMatched, disposalMethod, disposedAt, by]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        plantId: { type: string }
+        receivedHead: { type: integer }
+        receivedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        tagNos: { type: array, items: { type: string } }
+        tagsMatched: { type: integer }
+        disposalMethod: { $ref: '#/components/schemas/DisposalMethod' }
+        disposedAt: { $ref: '#/components/schemas/Time' }
+        by: { $ref: '#/components/schemas/Person' }
+    NewReceipt:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, version, receivedHead, receivedWeightKg, tagNos, disposalMethod, disposedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        version: { $ref: '#/components/schemas/Version' }
+        receivedHead: { $ref: '#/components/schemas/HeadCount' }
+        receivedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        tagNos: { type: array, maxItems: 5000, items: { $ref: '#/components/schemas/TagText' } }
+        disposalMethod: { $ref: '#/components/schemas/DisposalMethod' }
+        disposedAt: { $ref: '#/components/schemas/Time' }

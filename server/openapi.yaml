@@ -198,6 +198,21 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /cases/{id}/acceptance:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: acceptCase
+      description: Tells the dispatcher that the collector has seen the assignment. Leaves `version` as it is.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/Acceptance' } } }
+      responses:
+        '200':
+          description: The case. It is unchanged if it was accepted before, or has since been cancelled or reassigned.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /inspections:
     post:
       operationId: createInspection
@@ -332,6 +347,19 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Receipt' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /events:
+    get:
+      operationId: streamEvents
+      description: |
+        A WebSocket. The client's first message is `{"token": "..."}`; the server then sends `LiveEvent` messages.
+        The server closes with code 4401 when the token is refused or its session ends.
+      security: []
+      responses:
+        '101':
+          description: The socket is open.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LiveEvent' } } }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     session: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -365,6 +393,10 @@ components:
     Notes: { type: string, maxLength: 500, pattern: '^[^\x00]*$' }
     Phone: { type: string, maxLength: 40, description: A mobile or landline number in any ordinary spelling. Stored as digits. }
     TagText: { type: string, maxLength: 500, description: A typed or scanned ear tag. Stored in its normal form. }
+    IsLate:
+      type: boolean
+      description: The record arrived after its case was cancelled, disposed or reassigned. It is history and counts in no rule.
+      x-go-type-skip-optional-pointer: true
     Role: { type: string, enum: [collector, dispatcher, plant, supervisor] }
     RegionLevel: { type: string, enum: [province, city, county, township, village] }
     Species: { type: string, enum: [pig, cattle, sheep, poultry, other] }
@@ -553,13 +585,33 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Plant' } }
 
+    # Live updates
+    LiveEventType:
+      type: string
+      description: |
+        `ready`: from now on no change is missed, so fetch those since the last `syncCursor`.
+        `case_changed`: a case in the user's scope was written. `heartbeat`: sent after 2 seconds without another message.
+      enum: [ready, case_changed, heartbeat]
+    LiveEvent:
+      type: object
+      required: [type]
+      properties:
+        type: { $ref: '#/components/schemas/LiveEventType' }
+        caseId: { $ref: '#/components/schemas/Id' }
+
     # Cases
+    CaseLink:
+      type: object
+      required: [id, caseNo]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string }
     Case:
       type: object
       required:
         [id, caseNo, countyId, regionId, village, lat, lng, reporterName, reporterPhone, sourceCallPhone,
          sourceCallAt, species, reportedHead, estimatedWeightKg, status, createdBy, createdAt, updatedAt, version,
-         writeCount, events, earTags, photos, disinfections, anomalies, revisions]
+         writeCount, events, lateInspections, earTags, photos, disinfections, anomalies, revisions]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         caseNo: { type: string, example: 421182-20270110-003 }
@@ -583,7 +635,10 @@ components:
         vehiclePlate: { type: string }
         plantId: { type: string }
         plantName: { type: string }
+        acceptedAt: { $ref: '#/components/schemas/Time' }
         cancelReason: { type: string }
+        originalCase: { $ref: '#/components/schemas/CaseLink' }
+        followUpCase: { $ref: '#/components/schemas/CaseLink' }
         createdBy: { type: string }
         createdAt: { $ref: '#/components/schemas/Time' }
         updatedAt: { $ref: '#/components/schemas/Time' }
@@ -591,6 +646,7 @@ components:
         writeCount: { type: integer, description: Raised by every write to the case or its records. The higher copy is the newer. }
         events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
         inspection: { $ref: '#/components/schemas/Inspection' }
+        lateInspections: { type: array, items: { $ref: '#/components/schemas/Inspection' } }
         earTags: { type: array, items: { $ref: '#/components/schemas/EarTag' } }
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         disinfections: { type: array, items: { $ref: '#/components/schemas/Disinfection' } }
@@ -610,6 +666,7 @@ components:
           additionalProperties: { type: integer }
     NewCase:
       type: object
+      description: With `originalCaseId`, a follow-up to that cancelled case, which receives a copy of the user's evidence on it.
       additionalProperties: false
       required:
         [id, regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
@@ -627,6 +684,13 @@ components:
         reportedHead: { $ref: '#/components/schemas/HeadCount' }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
         createdAt: { $ref: '#/components/schemas/Time' }
+        originalCaseId: { $ref: '#/components/schemas/Id' }
+    Acceptance:
+      type: object
+      additionalProperties: false
+      required: [at]
+      properties:
+        at: { $ref: '#/components/schemas/Time' }
     CaseEdit:
       type: object
       additionalProperties: false
@@ -675,7 +739,8 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         distanceM: { type: integer, description: 'For an arrival, the distance from the pin.' }
         reason: { type: string }
-        collectorName: { type: string, description: 'For an assignment, the collector.' }
+        collectorId: { type: string, description: 'For an assignment, the collector.' }
+        collectorName: { type: string }
         vehiclePlate: { type: string, description: 'For an assignment, the vehicle.' }
     Revision:
       type: object
@@ -731,6 +796,7 @@ components:
         lng: { $ref: '#/components/schemas/Longitude' }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     NewInspection:
       type: object
       additionalProperties: false
@@ -774,6 +840,7 @@ components:
         voidReason: { type: string }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     NewEarTag:
       type: object
       additionalProperties: false
@@ -799,6 +866,7 @@ components:
         voidReason: { type: string }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     NewPhoto:
       type: object
       additionalProperties: false
@@ -832,6 +900,7 @@ components:
         at: { $ref: '#/components/schemas/Time' }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     NewDisinfection:
       type: object
       additionalProperties: false

@@ -138,14 +138,23 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user ON sessions (user_id);
 
--- Without this, enabling a user again would revive the sessions that they had when disabled.
+-- A socket and a phone's caches hold the scope that the user had at sign-in, so a change of access ends the sessions.
 CREATE FUNCTION end_user_sessions() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     DELETE FROM sessions WHERE user_id = NEW.id;
     RETURN NEW;
 END $$;
-CREATE TRIGGER end_sessions_when_disabled AFTER UPDATE OF active ON users
-    FOR EACH ROW WHEN (NOT NEW.active) EXECUTE FUNCTION end_user_sessions();
+CREATE TRIGGER end_sessions_on_access_change AFTER UPDATE ON users FOR EACH ROW
+    WHEN ((NEW.active, NEW.role, NEW.region_id, NEW.plant_id) IS DISTINCT FROM (OLD.active, OLD.role, OLD.region_id, OLD.plant_id))
+    EXECUTE FUNCTION end_user_sessions();
+
+-- Every server instance listens on this channel and closes the session's socket.
+CREATE FUNCTION notify_session_end() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM pg_notify('session_ends', OLD.id::text);
+    RETURN OLD;
+END $$;
+CREATE TRIGGER notify_end AFTER DELETE ON sessions FOR EACH ROW EXECUTE FUNCTION notify_session_end();
 
 CREATE TABLE password_attempts (
     username          text PRIMARY KEY,

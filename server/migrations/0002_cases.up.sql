@@ -1,5 +1,6 @@
 -- Cases and their trace. A record has three times: the one that counts (at, scanned_at, ...),
 -- the one that the phone sent (sent_at) and the server's own (received_at).
+-- Evidence with is_late arrived after its case was closed or reassigned, and counts in no rule or total.
 
 CREATE TYPE species AS ENUM ('pig', 'cattle', 'sheep', 'poultry', 'other');
 CREATE TYPE case_status AS ENUM ('new', 'assigned', 'on_site', 'collected', 'delivered', 'disposed', 'cancelled');
@@ -31,7 +32,9 @@ CREATE TABLE cases (
     collector_id         key_text REFERENCES users,
     vehicle_id           key_text REFERENCES vehicles,
     plant_id             key_text REFERENCES plants,
+    accepted_at          timestamptz,
     cancel_reason        nonblank_text,
+    original_case_id     uuid REFERENCES cases,
     created_by           key_text NOT NULL REFERENCES users,
     created_at           timestamptz NOT NULL,
     updated_at           timestamptz NOT NULL,
@@ -45,6 +48,7 @@ CREATE TABLE cases (
     CONSTRAINT delivered_case_has_a_plant CHECK (status NOT IN ('delivered', 'disposed') OR plant_id IS NOT NULL),
     CONSTRAINT only_cancelled_case_has_a_reason CHECK ((status = 'cancelled') = (cancel_reason IS NOT NULL))
 );
+CREATE UNIQUE INDEX case_has_one_follow_up ON cases (original_case_id) WHERE original_case_id IS NOT NULL;
 CREATE INDEX cases_newest ON cases (created_at, id);
 CREATE INDEX cases_newest_by_county ON cases (county_id, created_at, id);
 CREATE INDEX cases_newest_by_plant ON cases (plant_id, created_at, id);
@@ -74,7 +78,8 @@ CREATE INDEX case_events_by_case ON case_events (case_id);
 
 CREATE TABLE inspections (
     id                uuid PRIMARY KEY,
-    case_id           uuid NOT NULL UNIQUE REFERENCES cases,
+    case_id           uuid NOT NULL REFERENCES cases,
+    is_late           boolean NOT NULL DEFAULT false,
     species           species NOT NULL,
     head              head_count NOT NULL,
     weight_kg         positive_quantity NOT NULL,
@@ -91,14 +96,17 @@ CREATE TABLE inspections (
     version           integer NOT NULL DEFAULT 1,
     CHECK ((lat IS NULL) = (lng IS NULL))
 );
+CREATE UNIQUE INDEX case_has_one_inspection ON inspections (case_id) WHERE NOT is_late;
+CREATE INDEX late_inspections_by_case ON inspections (case_id) WHERE is_late;
 
 CREATE TABLE ear_tags (
     id          uuid PRIMARY KEY,
     case_id     uuid NOT NULL REFERENCES cases,
+    is_late     boolean NOT NULL DEFAULT false,
     tag_no      text NOT NULL CHECK (tag_no ~ '^[A-Z0-9]{4,32}$'),
     method      text NOT NULL CHECK (method IN ('scan', 'manual')),
     is_spare    boolean NOT NULL DEFAULT false,
-    -- False once the tag is voided or its case is cancelled.
+    -- False for a late or voided tag, and for the tags of a cancelled case.
     is_reserved boolean NOT NULL DEFAULT true,
     void_reason nonblank_text,
     scanned_at  timestamptz NOT NULL,
@@ -106,7 +114,7 @@ CREATE TABLE ear_tags (
     received_at timestamptz NOT NULL,
     by_user_id  key_text NOT NULL REFERENCES users,
     version     integer NOT NULL DEFAULT 1,
-    CHECK (void_reason IS NULL OR NOT is_reserved)
+    CHECK (NOT is_reserved OR (void_reason IS NULL AND NOT is_late))
 );
 CREATE UNIQUE INDEX ear_tags_reserved_once ON ear_tags (tag_no) WHERE is_reserved;
 CREATE INDEX ear_tags_by_case ON ear_tags (case_id);
@@ -114,6 +122,7 @@ CREATE INDEX ear_tags_by_case ON ear_tags (case_id);
 CREATE TABLE photos (
     id          uuid PRIMARY KEY,
     case_id     uuid NOT NULL REFERENCES cases,
+    is_late     boolean NOT NULL DEFAULT false,
     kind        text NOT NULL CHECK (kind IN ('carcass', 'site', 'tag', 'disinfection', 'receipt')),
     remote_key  text NOT NULL CHECK (remote_key ~ '^[0-9a-f]{64}$'),
     void_reason nonblank_text,
@@ -131,6 +140,7 @@ CREATE TABLE photos (
 CREATE TABLE disinfections (
     id          uuid PRIMARY KEY,
     case_id     uuid NOT NULL REFERENCES cases,
+    is_late     boolean NOT NULL DEFAULT false,
     place       text NOT NULL CHECK (place IN ('site', 'vehicle', 'plant')),
     method      text NOT NULL CHECK (method IN ('spray', 'lime', 'other')),
     agent       nonblank_text NOT NULL,

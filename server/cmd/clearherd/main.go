@@ -13,6 +13,7 @@ import (
 	"time"
 
 	"clearherd/server/internal/database"
+	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
 )
 
@@ -49,8 +50,12 @@ func runServer(logger *slog.Logger) error {
 	}
 	defer pool.Close()
 
+	hub := events.NewHub(pool, logger)
+	go hub.Listen(ctx)
+
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Pool:            pool,
+		Events:          hub,
 		Logger:          logger,
 		Now:             time.Now,
 		TokenSigningKey: []byte(settings.TokenSigningKey),

@@ -29,6 +29,14 @@ func (a Actor) RequireRole(roles ...api.Role) error {
 	return nil
 }
 
+// CanSeeCase is the rule of BuildCaseScope for a case that is already in memory.
+func (a Actor) CanSeeCase(countyID, plantID string) bool {
+	if a.Role == api.RolePlant {
+		return plantID == *a.PlantID
+	}
+	return slices.Contains(a.CountyIDs, countyID)
+}
+
 // BuildCaseScope returns the SQL condition for the rows of the cases table, named tableAlias, that the
 // actor may see, and adds its argument to args. Every query on cases includes it.
 func (a Actor) BuildCaseScope(tableAlias string, args pgx.NamedArgs) string {

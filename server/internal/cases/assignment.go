@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/google/uuid"
+
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
@@ -27,6 +29,25 @@ func (w Writer) assignCase(ctx context.Context, lockedCase api.Case, input api.T
 	}
 	e.collectorID, e.vehicleID, e.plantID = input.CollectorID, input.VehicleID, input.PlantID
 	return w.applyAssignment(ctx, lockedCase, e)
+}
+
+// AcceptCase records that the collector has seen the assignment. A late acceptance changes nothing.
+func (w Writer) AcceptCase(ctx context.Context, caseID uuid.UUID, input api.Acceptance) (api.Case, error) {
+	lockedCase, err := w.lockCase(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	isLate, accessError := w.admitEvidence(lockedCase)
+	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError); err != nil {
+		return api.Case{}, err
+	}
+	if isLate || lockedCase.AcceptedAt != nil {
+		return lockedCase, nil
+	}
+	if _, err := w.Tx.Exec(ctx, `UPDATE cases SET accepted_at = $2 WHERE id = $1`, caseID, w.resolveTime(input.At)); err != nil {
+		return api.Case{}, fmt.Errorf("accept case %s: %w", caseID, err)
+	}
+	return w.getCase(ctx, caseID)
 }
 
 func (w Writer) isReassignment(lockedCase api.Case, input api.Transition) bool {

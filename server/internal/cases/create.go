@@ -24,6 +24,12 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if err != nil {
 		return api.Case{}, err
 	}
+	var original api.Case
+	if input.OriginalCaseID != nil {
+		if original, err = w.lockOriginalCase(ctx, *input.OriginalCaseID); err != nil {
+			return api.Case{}, err
+		}
+	}
 	createdAt := w.resolveTime(input.CreatedAt)
 	caseNo, err := w.allocateCaseNo(ctx, countyID, createdAt)
 	if err != nil {
@@ -33,23 +39,29 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone,
 		                   source_call_phone, source_call_at, species, reported_head, estimated_weight_kg,
-		                   plant_id, created_by, created_at, updated_at)
+		                   plant_id, original_case_id, created_by, created_at, updated_at)
 		VALUES (@id, @case_no, @county_id::text, @region_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
 		        @source_call_phone, @source_call_at, @species, @reported_head, @estimated_weight_kg,
 		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
-		        @user_id, @created_at, @now)`,
+		        @original_case_id, @user_id, @created_at, @now)`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID,
 			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
-			"user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
+			"original_case_id": input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("insert case: %w", err)
 	}
 	if err := w.insertEvent(ctx, input.ID, event{toStatus: api.CaseStatusNew, at: createdAt, sentAt: input.CreatedAt}); err != nil {
 		return api.Case{}, err
 	}
+	if input.OriginalCaseID != nil {
+		if err := w.copyEvidence(ctx, original, input.ID); err != nil {
+			return api.Case{}, err
+		}
+	}
+	w.OnCaseWritten(input.ID)
 	return w.getCase(ctx, input.ID)
 }
 

@@ -18,20 +18,17 @@ func (w Writer) CreateDisinfection(ctx context.Context, input api.NewDisinfectio
 	if err != nil {
 		return nil, err
 	}
-	if err := getFirstError(
-		w.requireCollectorOrOperator(lockedCase),
-		requireOpen(lockedCase),
-		w.requirePlaceOfRole(input.Place),
-		requireValidPhoto(lockedCase, input.PhotoID),
-	); err != nil {
+	isLate, accessError := w.admitEvidence(lockedCase)
+	if err := getFirstError(accessError, w.requirePlaceOfRole(input.Place), requireValidPhoto(lockedCase, input.PhotoID)); err != nil {
 		return nil, err
 	}
 
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at, by_user_id)
-		VALUES ($1, $2, $3, $4, trim($5), $6, $7, $8, $9, $10, $11)`,
+		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at,
+		                           by_user_id, is_late)
+		VALUES ($1, $2, $3, $4, trim($5), $6, $7, $8, $9, $10, $11, $12)`,
 		input.ID, input.CaseID, input.Place, input.Method, input.Agent, input.AreaM2, input.PhotoID,
-		w.resolveTime(input.At), input.At, w.Now, w.Actor.UserID); err != nil {
+		w.resolveTime(input.At), input.At, w.Now, w.Actor.UserID, isLate); err != nil {
 		return nil, fmt.Errorf("insert disinfection: %w", err)
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
@@ -48,7 +45,7 @@ func (w Writer) EditDisinfection(ctx context.Context, id uuid.UUID, edit api.Dis
 	if err := getFirstError(
 		w.requireAuthor(before.By),
 		requireVersion(lockedCase, before.Version, edit.Version),
-		requireOpen(lockedCase),
+		requireEditable(lockedCase, before.IsLate),
 		w.requirePlaceOfRole(*cmp.Or(edit.Place, &before.Place)),
 		requireValidPhoto(lockedCase, *cmp.Or(edit.PhotoID, &before.PhotoID)),
 	); err != nil {

@@ -20,35 +20,51 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	if err != nil {
 		return nil, err
 	}
-	tagNo, tagError := normalizeEarTag("tagNo", input.TagNo)
-	if err := getFirstError(w.requireAssignedCollector(lockedCase), requireOpen(lockedCase), tagError); err != nil {
+	var tagError error
+	input.TagNo, tagError = normalizeEarTag("tagNo", input.TagNo)
+	isLate, accessError := w.admitEvidence(lockedCase)
+	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return nil, err
 	}
 
-	// On a conflict the no-op update returns the row that holds the number. DO NOTHING would need a second
-	// query, by which time a concurrent cancellation could have released it.
-	holderCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
-		INSERT INTO ear_tags (id, case_id, tag_no, method, is_spare, scanned_at, sent_at, received_at, by_user_id)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
-		RETURNING case_id`,
-		input.ID, input.CaseID, tagNo, input.Method, input.IsSpare,
-		w.resolveTime(input.ScannedAt), input.ScannedAt, w.Now, w.Actor.UserID)
+	holderCaseID, err := w.insertEarTag(ctx, input, isLate)
 	if err != nil {
-		return nil, fmt.Errorf("insert ear tag: %w", err)
+		return nil, err
 	}
 	if holderCaseID != input.CaseID {
-		return nil, w.refuseDuplicateTag(ctx, input.CaseID, tagNo, holderCaseID)
+		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holderCaseID)
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
-	return findValidEarTag(updatedCase, tagNo), err
+	if isLate {
+		return findEarTag(updatedCase, input.ID), err
+	}
+	return findValidEarTag(updatedCase, input.TagNo), err
 }
 
-// refuseDuplicateTag logs the attempt and returns a refusal that commits that log.
-func (w Writer) refuseDuplicateTag(ctx context.Context, caseID uuid.UUID, tagNo string, holderCaseID uuid.UUID) error {
-	if err := anomaly.Store(ctx, w.Tx, caseID, w.Now, anomaly.NewDuplicateTag(tagNo, holderCaseID)); err != nil {
-		return err
+// insertEarTag stores a normalized tag unless its number is reserved, and returns the case that holds the number.
+// If that is another case, it logs the anomaly. A late tag reserves nothing and is always stored.
+func (w Writer) insertEarTag(ctx context.Context, tag api.NewEarTag, isLate bool) (holderCaseID uuid.UUID, err error) {
+	// On a conflict the no-op update returns the row that holds the number. DO NOTHING would need a second
+	// query, by which time a concurrent cancellation could have released it.
+	holderCaseID, err = database.SelectValue[uuid.UUID](ctx, w.Tx, `
+		INSERT INTO ear_tags (id, case_id, tag_no, method, is_spare, scanned_at, sent_at, received_at, by_user_id,
+		                      is_late, is_reserved)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, NOT $10)
+		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
+		RETURNING case_id`,
+		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare,
+		w.resolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate)
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("insert ear tag: %w", err)
 	}
+	if holderCaseID != tag.CaseID {
+		err = anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holderCaseID))
+	}
+	return holderCaseID, err
+}
+
+// refuseDuplicateTag returns a refusal that commits the logged anomaly.
+func (w Writer) refuseDuplicateTag(ctx context.Context, tagNo string, holderCaseID uuid.UUID) error {
 	args := pgx.NamedArgs{"case_id": holderCaseID}
 	visibleCaseNo, err := database.SelectValue[*string](ctx, w.Tx,
 		`SELECT case_no FROM cases WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args)
@@ -71,7 +87,7 @@ func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding)
 	if err := getFirstError(
 		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
 		requireVersion(lockedCase, before.Version, input.Version),
-		requireOpen(lockedCase),
+		requireEditable(lockedCase, before.IsLate),
 	); err != nil {
 		return nil, err
 	}

@@ -48,12 +48,16 @@ func (w Writer) applyEvent(ctx context.Context, caseID uuid.UUID, e event) error
 			vehicle_id = coalesce(@vehicle_id, vehicle_id),
 			plant_id = coalesce(@plant_id, plant_id,
 			                    (SELECT plant_id FROM plant_counties WHERE county_id = c.county_id AND is_default)),
+			-- A collector's own move shows that they have seen the case. A new collector has not.
+			accepted_at = CASE WHEN @user_id = coalesce(@collector_id, collector_id) THEN coalesce(accepted_at, @at)
+			                   WHEN @collector_id <> collector_id THEN NULL
+			                   ELSE accepted_at END,
 			cancel_reason = CASE WHEN @status = 'cancelled'::case_status THEN @reason END,
 			version = version + 1, updated_at = @now
 		WHERE id = @case_id`,
 		pgx.StrictNamedArgs{
 			"case_id": caseID, "status": e.toStatus, "collector_id": e.collectorID, "vehicle_id": e.vehicleID,
-			"plant_id": e.plantID, "reason": e.reason, "now": w.Now,
+			"plant_id": e.plantID, "reason": e.reason, "user_id": w.Actor.UserID, "at": e.at, "now": w.Now,
 		}); err != nil {
 		return fmt.Errorf("move case %s to %s: %w", caseID, e.toStatus, err)
 	}

@@ -18,34 +18,35 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 		return nil, err
 	}
 	sourceCallPhone, phoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
+	isLate, accessError := w.admitEvidence(lockedCase)
 	if err := getFirstError(
-		w.requireAssignedCollector(lockedCase),
-		requireOpen(lockedCase),
+		w.Actor.RequireRole(api.RoleCollector),
+		accessError,
 		requireWholePosition(input.Lat, input.Lng),
 		phoneError,
 	); err != nil {
 		return nil, err
 	}
-	if lockedCase.Inspection != nil {
+	if lockedCase.Inspection != nil && !isLate {
 		return nil, problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", lockedCase.CaseNo)
 	}
 
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-		                         at, sent_at, received_at, lat, lng, by_user_id)
+		                         at, sent_at, received_at, lat, lng, by_user_id, is_late)
 		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
-		        @source_call_at, @at, @sent_at, @now, @lat, @lng, @user_id)`,
+		        @source_call_at, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
 			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
 			"at": w.resolveTime(input.At), "sent_at": input.At, "now": w.Now,
-			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID,
+			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
 		}); err != nil {
 		return nil, fmt.Errorf("insert inspection: %w", err)
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
-	return updatedCase.Inspection, err
+	return findInspection(updatedCase, input.ID), err
 }
 
 // EditInspection changes an inspection and keeps its earlier values.
@@ -54,12 +55,12 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 	if err != nil {
 		return nil, err
 	}
-	before := lockedCase.Inspection
+	before := findInspection(lockedCase, id)
 	sourceCallPhone, phoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
 	if err := getFirstError(
 		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
 		requireVersion(lockedCase, before.Version, edit.Version),
-		requireOpen(lockedCase),
+		requireEditable(lockedCase, before.IsLate),
 		phoneError,
 	); err != nil {
 		return nil, err
@@ -82,6 +83,6 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 	if err != nil {
 		return nil, err
 	}
-	after := updatedCase.Inspection
+	after := findInspection(updatedCase, id)
 	return after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after})
 }

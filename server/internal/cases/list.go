@@ -105,7 +105,7 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, par
 		caseFilter.addCondition("c.created_at < @to", pgx.NamedArgs{"to": getBusinessDayStart(params.To.AddDate(0, 0, 1))})
 	}
 	if params.Species != nil {
-		caseFilter.addCondition("coalesce((SELECT species FROM inspections WHERE case_id = c.id), c.species) = @species",
+		caseFilter.addCondition("coalesce((SELECT species FROM inspections WHERE case_id = c.id AND NOT is_late), c.species) = @species",
 			pgx.NamedArgs{"species": *params.Species})
 	}
 	if params.Since != nil {

@@ -18,20 +18,16 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, image photo
 	if err != nil {
 		return nil, err
 	}
-	if err := getFirstError(
-		w.requireCollectorOrOperator(lockedCase),
-		requireOpen(lockedCase),
-		w.requirePhotoKindOfRole(input.Kind),
-		requireWholePosition(input.Lat, input.Lng),
-	); err != nil {
+	isLate, accessError := w.admitEvidence(lockedCase)
+	if err := getFirstError(accessError, w.requirePhotoKindOfRole(input.Kind), requireWholePosition(input.Lat, input.Lng)); err != nil {
 		return nil, err
 	}
 
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id, is_late)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
 		input.ID, input.CaseID, input.Kind, image.Key, w.resolveTime(input.TakenAt), input.TakenAt, w.Now,
-		input.Lat, input.Lng, w.Actor.UserID); err != nil {
+		input.Lat, input.Lng, w.Actor.UserID, isLate); err != nil {
 		return nil, fmt.Errorf("insert photo: %w", err)
 	}
 	if err := store.Save(image); err != nil {
@@ -51,7 +47,7 @@ func (w Writer) VoidPhoto(ctx context.Context, id uuid.UUID, input api.Voiding) 
 	if err := getFirstError(
 		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
 		requireVersion(lockedCase, before.Version, input.Version),
-		requireOpen(lockedCase),
+		requireEditable(lockedCase, before.IsLate),
 		w.requirePhotoKindOfRole(before.Kind),
 	); err != nil {
 		return nil, err

@@ -47,7 +47,7 @@ func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, pho
 func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, clauses string, args pgx.NamedArgs) ([]api.Case, error) {
 	rows, err := db.Query(ctx, `
 		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
-		     page AS (SELECT * FROM visible_cases c WHERE `+clauses+`)
+		     page AS (SELECT * FROM visible_cases c WHERE `+clauses+`),
 		`+selectCasesSQL, args)
 	if err != nil {
 		return nil, fmt.Errorf("select cases: %w", err)

@@ -14,12 +14,19 @@ func findEvent(c api.Case, toStatus api.CaseStatus) *api.CaseEvent {
 	return findFirst(c.Events, func(event api.CaseEvent) bool { return event.ToStatus == toStatus })
 }
 
+func findInspection(c api.Case, id uuid.UUID) *api.Inspection {
+	if c.Inspection != nil && c.Inspection.ID == id {
+		return c.Inspection
+	}
+	return findFirst(c.LateInspections, func(inspection api.Inspection) bool { return inspection.ID == id })
+}
+
 func findEarTag(c api.Case, id uuid.UUID) *api.EarTag {
 	return findFirst(c.EarTags, func(tag api.EarTag) bool { return tag.ID == id })
 }
 
 func findValidEarTag(c api.Case, tagNo string) *api.EarTag {
-	return findFirst(c.EarTags, func(tag api.EarTag) bool { return tag.TagNo == tagNo && tag.VoidReason == nil })
+	return findFirst(c.EarTags, func(tag api.EarTag) bool { return tag.TagNo == tagNo && isValidEarTag(tag) })
 }
 
 func findPhoto(c api.Case, id uuid.UUID) *api.Photo {

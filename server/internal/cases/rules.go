@@ -45,20 +45,32 @@ func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	if (species == api.SpeciesPig || species == api.SpeciesCattle) && countValidEarTags(c) != head {
 		missing = append(missing, api.CollectRequirementEarTags)
 	}
-	if !slices.ContainsFunc(c.Disinfections, func(record api.Disinfection) bool { return record.Place == api.DisinfectionPlaceSite }) {
+	if !hasSiteDisinfection(c) {
 		missing = append(missing, api.CollectRequirementSiteDisinfection)
 	}
 	return missing
 }
 
 func hasValidPhoto(c api.Case, kind api.PhotoKind) bool {
-	return slices.ContainsFunc(c.Photos, func(photo api.Photo) bool { return photo.Kind == kind && photo.VoidReason == nil })
+	return slices.ContainsFunc(c.Photos, func(photo api.Photo) bool {
+		return photo.Kind == kind && photo.VoidReason == nil && !photo.IsLate
+	})
+}
+
+func hasSiteDisinfection(c api.Case) bool {
+	return slices.ContainsFunc(c.Disinfections, func(record api.Disinfection) bool {
+		return record.Place == api.DisinfectionPlaceSite && !record.IsLate
+	})
+}
+
+func isValidEarTag(tag api.EarTag) bool {
+	return tag.VoidReason == nil && !tag.IsLate
 }
 
 func countValidEarTags(c api.Case) int {
 	tagCount := 0
 	for _, tag := range c.EarTags {
-		if tag.VoidReason == nil {
+		if isValidEarTag(tag) {
 			tagCount++
 		}
 	}

@@ -21,6 +21,8 @@ type Writer struct {
 	Actor auth.Actor
 	// Now is the time at which the server received the write.
 	Now time.Time
+	// OnCaseWritten is called for each case that the write touches, so that the caller can announce it after the commit.
+	OnCaseWritten func(caseID uuid.UUID)
 }
 
 // lockCase locks a case in the actor's scope, marks it as written and returns it. Every write starts here:
@@ -32,6 +34,7 @@ func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID) (api.Case, error
 		WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args); err != nil {
 		return api.Case{}, fmt.Errorf("lock case %s: %w", caseID, err)
 	}
+	w.OnCaseWritten(caseID)
 	return w.getCase(ctx, caseID)
 }
 
@@ -52,50 +55,6 @@ func (w Writer) lockCaseOfRecord(ctx context.Context, table string, recordID uui
 
 func (w Writer) getCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
 	return Get(ctx, w.Tx, w.Actor, caseID)
-}
-
-func (w Writer) isAssignedCollector(lockedCase api.Case) bool {
-	return lockedCase.CollectorID != nil && *lockedCase.CollectorID == w.Actor.UserID
-}
-
-func (w Writer) requireAssignedCollector(lockedCase api.Case) error {
-	if !w.isAssignedCollector(lockedCase) {
-		return problem.New(api.ProblemCodeForbidden, "case %s is not assigned to this user", lockedCase.CaseNo)
-	}
-	return nil
-}
-
-// requireCollectorOrOperator admits the assigned collector, and the plant's operator once the load is collected.
-func (w Writer) requireCollectorOrOperator(lockedCase api.Case) error {
-	if w.Actor.Role != api.RolePlant {
-		return w.requireAssignedCollector(lockedCase)
-	}
-	if findEvent(lockedCase, api.CaseStatusCollected) == nil {
-		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", lockedCase.CaseNo)
-	}
-	return nil
-}
-
-func (w Writer) requireAuthor(author api.Person) error {
-	if author.ID != w.Actor.UserID {
-		return problem.New(api.ProblemCodeForbidden, "the record was created by another user")
-	}
-	return nil
-}
-
-// requireAuthorOrAssignedCollector lets a collector correct the records of the one that they replaced.
-func (w Writer) requireAuthorOrAssignedCollector(lockedCase api.Case, author api.Person) error {
-	if w.isAssignedCollector(lockedCase) {
-		return nil
-	}
-	return w.requireAuthor(author)
-}
-
-func requireOpen(lockedCase api.Case) error {
-	if lockedCase.Status == api.CaseStatusDisposed || lockedCase.Status == api.CaseStatusCancelled {
-		return problem.New(api.ProblemCodeCaseClosed, "case %s is %s and read-only", lockedCase.CaseNo, lockedCase.Status)
-	}
-	return nil
 }
 
 // requireVersion compares the version of the case, or of one of its records, with the one that the client saw.

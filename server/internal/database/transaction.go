@@ -14,8 +14,7 @@ import (
 func RunInTransaction(ctx context.Context, pool *pgxpool.Pool, run func(tx pgx.Tx) error) error {
 	var runError error
 	if err := pgx.BeginFunc(ctx, pool, func(tx pgx.Tx) error {
-		runError = run(tx)
-		if refusal, ok := errors.AsType[*problem.Error](runError); ok && refusal.CommitsTransaction {
+		if runError = run(tx); IsCommitted(runError) {
 			return nil
 		}
 		return runError
@@ -23,4 +22,10 @@ func RunInTransaction(ctx context.Context, pool *pgxpool.Pool, run func(tx pgx.T
 		return err
 	}
 	return runError
+}
+
+// IsCommitted reports whether RunInTransaction committed when it returned err.
+func IsCommitted(err error) bool {
+	refusal, isRefusal := errors.AsType[*problem.Error](err)
+	return err == nil || (isRefusal && refusal.CommitsTransaction)
 }

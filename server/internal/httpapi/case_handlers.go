@@ -29,6 +29,10 @@ func (s *server) TransitionCase(w http.ResponseWriter, r *http.Request, id api.R
 	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.TransitionCase)
 }
 
+func (s *server) AcceptCase(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.AcceptCaseParams) {
+	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.AcceptCase)
+}
+
 func (s *server) CreateReceipt(w http.ResponseWriter, r *http.Request, params api.CreateReceiptParams) {
 	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.CreateReceipt)
 }

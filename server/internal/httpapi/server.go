@@ -13,6 +13,7 @@ import (
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
+	"clearherd/server/internal/events"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/problem"
 )
@@ -22,6 +23,7 @@ const corsPreflightMaxAge = 2 * time.Hour
 // Options are the dependencies and settings of the API.
 type Options struct {
 	Pool            *pgxpool.Pool
+	Events          *events.Hub
 	Logger          *slog.Logger
 	Now             func() time.Time
 	TokenSigningKey []byte
@@ -33,6 +35,7 @@ type Options struct {
 // server implements the generated api.ServerInterface.
 type server struct {
 	pool     *pgxpool.Pool
+	events   *events.Hub
 	logger   *slog.Logger
 	now      func() time.Time
 	auth     auth.Service
@@ -48,6 +51,7 @@ func NewHandler(options Options) (http.Handler, error) {
 	}
 	s := &server{
 		pool:     options.Pool,
+		events:   options.Events,
 		logger:   options.Logger,
 		now:      options.Now,
 		auth:     auth.Service{Pool: options.Pool, SigningKey: options.TokenSigningKey, Now: options.Now},
@@ -67,9 +71,11 @@ func NewHandler(options Options) (http.Handler, error) {
 
 	root := http.NewServeMux()
 	root.Handle("POST /auth/login", routes)
-	root.Handle("/", s.requireSession(routes))
+	// The socket authenticates in its first message, because a WebSocket client cannot always set headers.
+	root.Handle("GET /events", routes)
+	root.Handle("/", gzhttp.GzipHandler(s.requireSession(routes)))
 
-	var handler http.Handler = gzhttp.GzipHandler(root)
+	var handler http.Handler = root
 	// The cors package allows every origin when its list is empty.
 	if len(options.CORSOrigins) > 0 {
 		handler = cors.New(cors.Options{

@@ -41,15 +41,18 @@ func serveUpdate[Input, Result any](s *server, w http.ResponseWriter, r *http.Re
 	})
 }
 
-// serveWrite runs write in one transaction, which also stores the response under idempotencyKey.
+// serveWrite runs write in one transaction, which also stores the response under idempotencyKey,
+// and then announces the cases that it wrote.
 func (s *server) serveWrite(w http.ResponseWriter, r *http.Request, idempotencyKey *string, successStatus int,
 	write func(cases.Writer) (any, error),
 ) {
 	actor := getActor(r)
 	var body []byte
+	var writtenCaseIDs []uuid.UUID
+	addWrittenCase := func(caseID uuid.UUID) { writtenCaseIDs = append(writtenCaseIDs, caseID) }
 	err := database.RunInTransaction(r.Context(), s.pool, func(tx pgx.Tx) (err error) {
 		writeAndEncode := func() ([]byte, error) {
-			result, err := write(cases.Writer{Tx: tx, Actor: actor, Now: s.now()})
+			result, err := write(cases.Writer{Tx: tx, Actor: actor, Now: s.now(), OnCaseWritten: addWrittenCase})
 			if err != nil {
 				return nil, err
 			}
@@ -63,6 +66,9 @@ func (s *server) serveWrite(w http.ResponseWriter, r *http.Request, idempotencyK
 		body, err = idempotency.RunOnce(r.Context(), tx, request, writeAndEncode)
 		return err
 	})
+	if database.IsCommitted(err) {
+		s.events.PublishCaseChanges(r.Context(), writtenCaseIDs)
+	}
 	if err != nil {
 		s.writeError(w, r, err)
 		return

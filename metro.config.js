@@ -1,0 +1,12 @@
+// Metro's hot reload calls Promise.withResolvers, which Node 20 lacks.
+require('core-js/actual/promise/with-resolvers');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// NativeWind's default rem of 14 would draw every size at 87.5% on a phone.
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './src/theme/global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,12 @@
+// Runs the Go tests, after a one-line report of a missing Go or PostgreSQL.
+import { spawnSync } from 'node:child_process';
+
+import { getDatabaseUrl, withConnection } from '../dev/environment/database';
+import { findGo, runScript } from '../dev/environment/prerequisites';
+
+runScript(async () => {
+  const goPath = findGo();
+  await withConnection(getDatabaseUrl('postgres'), (client) => client.query('SELECT'));
+  const { status } = spawnSync(goPath, ['-C', 'server', 'test', '-count=1', './...'], { stdio: 'inherit' });
+  process.exitCode = status ?? 1;
+});

@@ -1,0 +1,46 @@
+import { isAxiosError } from 'axios';
+
+import type { Failure } from '@/domain/outbox/item';
+import type { Case, Problem } from '@/types/api';
+
+export class ApiError extends Error {
+  constructor(
+    readonly failure: Failure,
+    readonly serverCopy?: Case,
+  ) {
+    super(`API request failed with ${failure.code}`);
+  }
+
+  /** The request, or its response, never got through. */
+  get isOffline(): boolean {
+    return this.failure.code === 'unreachable' || this.failure.code === 'timeout';
+  }
+
+  /** The server answered, and the same request may succeed later. */
+  get isTemporary(): boolean {
+    return this.failure.code === 'internal_error' || this.failure.code === 'too_many_attempts';
+  }
+}
+
+/** Classifies an axios error. Only a problem response is the API's own; any other comes from a proxy or a Wi-Fi portal. */
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<Problem>(error)) throw error;
+  const { response } = error;
+  if (!response) {
+    const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+    return new ApiError({ code: isTimeout ? 'timeout' : 'unreachable' });
+  }
+  if (String(response.headers['content-type']).startsWith('application/problem+json')) {
+    const { code, field, otherCaseNo, missingRequirements, serverCopy } = response.data;
+    return new ApiError({ code, field, otherCaseNo, missingRequirements }, serverCopy);
+  }
+  if (response.status === 413) return new ApiError({ code: 'request_too_large' });
+  if (response.status === 429) return new ApiError({ code: 'too_many_attempts' });
+  // 511 is a portal's request to sign in to the network.
+  return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
+}
+
+/** Returns what to tell the user about an error from a service. All but an ApiError come from the phone's storage. */
+export function getFailure(error: unknown): Failure {
+  return error instanceof ApiError ? error.failure : { code: 'storage_failed' };
+}

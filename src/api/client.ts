@@ -1,0 +1,100 @@
+import type { UploadPart } from '@/device/types';
+import type { OutboxItem } from '@/domain/outbox/item';
+import type {
+  Case,
+  CaseList,
+  CaseQuery,
+  Collector,
+  Credentials,
+  Dispatcher,
+  PasswordChange,
+  PhotoSize,
+  Plant,
+  Region,
+  Session,
+  Settings,
+  User,
+  Vehicle,
+} from '@/types/api';
+
+import { createTransport, type TransportOptions } from './transport';
+import { buildWriteRequest } from './writeRequest';
+
+/** The case or record that a write created or changed. A receipt has no version. */
+export interface WrittenRecord {
+  id: string;
+  version?: number;
+}
+
+export interface ImageSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+export interface ApiClient {
+  signIn: (credentials: Credentials) => Promise<Session>;
+  signOut: () => Promise<void>;
+  changePassword: (change: PasswordChange) => Promise<void>;
+  getCurrentUser: () => Promise<User>;
+  getSettings: () => Promise<Settings>;
+  /** Resolves to undefined if the regions still have etag. */
+  listRegions: (rootId: string, etag?: string) => Promise<{ regions: Region[]; etag: string } | undefined>;
+  listVehicles: () => Promise<Vehicle[]>;
+  listCollectors: () => Promise<Collector[]>;
+  listDispatchers: () => Promise<Dispatcher[]>;
+  listPlants: () => Promise<Plant[]>;
+  listCases: (query: CaseQuery) => Promise<CaseList>;
+  getCase: (caseId: string) => Promise<Case>;
+  sendItem: (item: OutboxItem, file?: UploadPart) => Promise<WrittenRecord>;
+  getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
+}
+
+export function createApiClient(options: TransportOptions): ApiClient {
+  const sendRequest = createTransport(options);
+
+  async function getJson<Body>(url: string, params?: object): Promise<Body> {
+    return (await sendRequest<Body>({ url, params })).data;
+  }
+
+  async function getItems<Item>(url: string): Promise<Item[]> {
+    return (await getJson<{ items: Item[] }>(url)).items;
+  }
+
+  async function postJson<Body>(url: string, data?: object): Promise<Body> {
+    return (await sendRequest<Body>({ method: 'POST', url, data })).data;
+  }
+
+  return {
+    signIn: (credentials) => postJson('/auth/login', credentials),
+    signOut: () => postJson('/auth/logout'),
+    changePassword: (change) => postJson('/auth/password', change),
+    getCurrentUser: () => getJson('/auth/me'),
+    getSettings: () => getJson('/settings'),
+    listVehicles: () => getItems('/vehicles'),
+    listCollectors: () => getItems('/collectors'),
+    listDispatchers: () => getItems('/dispatchers'),
+    listPlants: () => getItems('/plants'),
+    listCases: (query) => getJson('/cases', { ...query, status: query.status?.join(',') }),
+    getCase: (caseId) => getJson(`/cases/${caseId}`),
+
+    async listRegions(rootId, etag) {
+      const { status, data, headers } = await sendRequest<{ items: Region[] }>({
+        url: '/regions',
+        params: { rootId },
+        headers: { 'If-None-Match': etag },
+      });
+      return status === 304 ? undefined : { regions: data.items, etag: String(headers.etag) };
+    },
+
+    async sendItem({ id, caseId, write }, file) {
+      const request = buildWriteRequest(caseId, write, file);
+      return (await sendRequest<WrittenRecord>({ ...request, headers: { ...request.headers, 'Idempotency-Key': id } }))
+        .data;
+    },
+
+    getPhotoSource: (photoId, size) => ({
+      uri: `${options.baseUrl}/photos/${photoId}?size=${size}`,
+      headers: { Authorization: `Bearer ${options.getToken()}` },
+    }),
+  };
+}

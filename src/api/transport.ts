@@ -1,0 +1,50 @@
+import { type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
+
+import { ApiError, toApiError } from './ApiError';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface TransportOptions {
+  baseUrl: string;
+  getToken: () => string | undefined;
+  /** The server has ended the session. */
+  onUnauthorized?: () => void;
+  onReachabilityChange?: (isReachable: boolean) => void;
+  onServerTime?: (epochMs: number) => void;
+}
+
+export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<AxiosResponse<Body>>;
+
+/** Returns a function that resolves to a response of the API and rejects with an ApiError. */
+export function createTransport(options: TransportOptions): SendRequest {
+  const http = create({
+    baseURL: options.baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: (status) => status < 300 || status === 304,
+  });
+
+  function reportError(error: ApiError): never {
+    options.onReachabilityChange?.(!error.isOffline);
+    if (error.failure.code === 'unauthenticated') options.onUnauthorized?.();
+    throw error;
+  }
+
+  return async function sendRequest<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
+    const token = options.getToken();
+    const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    const response = await http.request<Body>({ ...config, headers }).catch((error) => reportError(toApiError(error)));
+    if (!isApiResponse(config, response)) reportError(new ApiError({ code: 'unreachable' }));
+
+    const serverTime = Date.parse(String(response.headers.date));
+    if (!Number.isNaN(serverTime)) options.onServerTime?.(serverTime);
+    options.onReachabilityChange?.(true);
+    return response;
+  };
+}
+
+/** A Wi-Fi portal answers any request with a success of its own. The API answers every write with a record. */
+function isApiResponse(config: AxiosRequestConfig, { status, data }: AxiosResponse<unknown>): boolean {
+  const isObject = typeof data === 'object' && data !== null;
+  if (config.headers?.['Idempotency-Key']) return isObject && 'id' in data;
+  return isObject || status === 204 || status === 304;
+}

@@ -1,0 +1,36 @@
+import { type BarcodeType, Camera as ExpoCamera, CameraView } from 'expo-camera';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Camera, CameraPreviewProps } from '../types';
+import { toPermissionStatus } from './permission';
+
+const BARCODE_TYPES: BarcodeType[] = ['qr', 'datamatrix', 'pdf417', 'code128', 'code39', 'itf14'];
+
+function Preview({ ref, isTorchOn, onCodeScanned }: CameraPreviewProps): ReactNode {
+  const cameraRef = useRef<CameraView>(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const picture = await cameraRef.current?.takePictureAsync();
+      if (!picture) throw new Error('the camera is not ready');
+      return picture.uri;
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
+      onBarcodeScanned={onCodeScanned && (({ data }) => onCodeScanned(data))}
+    />
+  );
+}
+
+export const camera: Camera = {
+  getPermission: async () => toPermissionStatus(await ExpoCamera.getCameraPermissionsAsync()),
+  requestPermission: async () => toPermissionStatus(await ExpoCamera.requestCameraPermissionsAsync()),
+  Preview,
+};

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createLeafletMapView } from '../map/createLeafletMapView';
+import { system } from '../system';
+import type { Device } from '../types';
+import { camera } from './camera';
+import { links } from './links';
+import { location } from './location';
+import { notifications } from './notifications';
+import { photoFiles } from './photoFiles';
+import { secureStorage } from './secureStorage';
+import { WebViewPageHost } from './WebViewPageHost';
+
+export const expoDevice: Device = {
+  camera,
+  links,
+  location,
+  notifications,
+  photoFiles,
+  secureStorage,
+  storage: AsyncStorage,
+  system,
+  MapView: createLeafletMapView(WebViewPageHost),
+};

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { SecureStorage } from '../types';
+
+const TOKEN_KEY = 'sessionToken';
+// With the default accessibility, a locked iPhone could not read the token to send its work.
+const options: SecureStore.SecureStoreOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: SecureStorage = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, options),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, options),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, options),
+};

@@ -1,0 +1,47 @@
+import type { Case, Person, User } from '@/types/api';
+
+import { findEvent } from './caseFacts';
+import { canTransition, isOpen, isWithCollector } from './transitions';
+
+/** The action that moves a case forward. */
+export type CaseStep = 'assign' | 'take' | 'arrive' | 'collect' | 'deliver' | 'receive';
+
+export function getNextStep(user: User, record: Case): CaseStep | undefined {
+  if (record.status === 'new' && user.role === 'dispatcher') return 'assign';
+  if (record.status === 'new' && record.createdBy === user.id) return 'take';
+  if (user.role === 'plant' && (record.status === 'collected' || record.status === 'delivered')) return 'receive';
+  if (record.collectorId !== user.id) return undefined;
+  if (record.status === 'assigned') return 'arrive';
+  if (record.status === 'on_site') return 'collect';
+  if (record.status === 'collected') return 'deliver';
+  return undefined;
+}
+
+export function canCreateCase(user: User): boolean {
+  return user.role === 'dispatcher' || user.role === 'collector';
+}
+
+export function canEditCase(user: User, record: Case): boolean {
+  return isOpen(record.status) && (user.role === 'dispatcher' || record.createdBy === user.id);
+}
+
+export function canReassign(user: User, record: Case): boolean {
+  return user.role === 'dispatcher' && isWithCollector(record.status);
+}
+
+export function canCancel(user: User, record: Case): boolean {
+  return user.role === 'dispatcher' && canTransition(record.status, 'cancelled');
+}
+
+/** Reports whether user may add or correct the inspection, the ear tags and the site's photos. */
+export function canRecordEvidence(user: User, record: Case): boolean {
+  return isOpen(record.status) && record.collectorId === user.id && findEvent(record, 'on_site') !== undefined;
+}
+
+export function canRecordDisinfection(user: User, record: Case): boolean {
+  return canRecordEvidence(user, record) || getNextStep(user, record) === 'receive';
+}
+
+export function canEditOwnRecord(user: User, record: Case, author: Person): boolean {
+  return isOpen(record.status) && author.id === user.id;
+}

@@ -1,0 +1,46 @@
+import type { Case, CaseEvent, CaseStatus, EarTag, Photo, Species } from '@/types/api';
+
+export const SPECIES = ['pig', 'cattle', 'sheep', 'poultry', 'other'] as const satisfies Species[];
+
+export interface Load {
+  species: Species;
+  head: number;
+  weightKg: number;
+}
+
+/** Returns the inspected animals, or the reported ones before the inspection. */
+export function getLoad(record: Case): Load {
+  return (
+    record.inspection ?? { species: record.species, head: record.reportedHead, weightKg: record.estimatedWeightKg }
+  );
+}
+
+export function sumLoads(cases: readonly Case[]): Omit<Load, 'species'> {
+  const loads = cases.map(getLoad);
+  return {
+    head: loads.reduce((sum, load) => sum + load.head, 0),
+    weightKg: loads.reduce((sum, load) => sum + load.weightKg, 0),
+  };
+}
+
+/** Reports whether a record is part of the case's evidence, and not only of its history. */
+export function isValidRecord(record: { voidReason?: string; isLate?: boolean }): boolean {
+  return record.voidReason === undefined && !record.isLate;
+}
+
+export function listValidTags(record: Case): EarTag[] {
+  return record.earTags.filter(isValidRecord);
+}
+
+export function listValidPhotos(record: Case): Photo[] {
+  return record.photos.filter(isValidRecord);
+}
+
+/** Returns the event that moved the case into status. */
+export function findEvent(record: Case, status: CaseStatus): CaseEvent | undefined {
+  return record.events.find((event) => event.toStatus === status);
+}
+
+export function compareNewestFirst(first: Case, second: Case): number {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt) || (second.id < first.id ? -1 : 1);
+}

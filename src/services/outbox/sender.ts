@@ -1,0 +1,87 @@
+import { ApiError, getFailure } from '@/api/ApiError';
+import type { WrittenRecord } from '@/api/client';
+import type { Failure, OutboxItem } from '@/domain/outbox/item';
+import type { Case } from '@/types/api';
+
+import type { CaseCache } from '../caseCache';
+import type { UserContext } from '../userContext';
+import type { ItemStore } from './itemStore';
+
+export const MAX_PHOTO_RETRY_COUNT = 3;
+
+/** `settled`: the item is gone, failed or in conflict. The other two leave it pending, to be sent again. */
+export type SendOutcome = 'settled' | 'offline' | 'temporaryError';
+
+/** Returns the function that sends one item and stores its outcome. Sending an item twice is harmless. */
+export function createSender(
+  { api, device, clock }: UserContext,
+  items: ItemStore,
+  cache: CaseCache,
+): (item: OutboxItem) => Promise<SendOutcome> {
+  async function sendItem(item: OutboxItem): Promise<SendOutcome> {
+    const { write } = item;
+    let record: WrittenRecord;
+    try {
+      const file = write.type === 'createPhoto' ? await device.photoFiles.getUploadPart(write.body.id) : undefined;
+      record = await api.sendItem(item, file);
+    } catch (error) {
+      return error instanceof ApiError ? handleApiError(item, error) : markItem(item, 'failed', getFailure(error));
+    }
+
+    // The cached case must show the write before the item stops showing it. If this fails, the item is replayed.
+    if (record.id === item.caseId) await cache.storeCases([record as Case]);
+    else await cache.fetchCase(item.caseId);
+    // An acceptance checks no version, so the one in its response may include changes that the user has not seen.
+    return completeItem(item, write.type === 'acceptCase' ? undefined : record.version);
+  }
+
+  async function handleApiError(item: OutboxItem, error: ApiError): Promise<SendOutcome> {
+    const { write } = item;
+    // A 401 has ended the session, and the item waits for the user's next sign-in.
+    if (error.isOffline || error.failure.code === 'unauthenticated') return 'offline';
+    if (error.isTemporary) return countAttempt(item);
+    if (error.serverCopy) return handleConflict(item, error.serverCopy, error.failure);
+    if (write.type === 'createEarTag' && write.isRefusedByPhone) return completeItem(item);
+    return markItem(item, 'failed', error.failure);
+  }
+
+  async function handleConflict(item: OutboxItem, serverCopy: Case, failure: Failure): Promise<SendOutcome> {
+    await cache.storeCases([serverCopy]);
+    const { write } = item;
+    const isDelivery = write.type === 'transitionCase' && write.body.toStatus === 'delivered';
+    if (isDelivery && (serverCopy.status === 'delivered' || serverCopy.status === 'disposed')) {
+      // The collector and the operator both confirmed it. A queued receipt may follow if nothing else changed.
+      return completeItem(item, serverCopy.version === write.body.version + 1 ? serverCopy.version : undefined);
+    }
+    return markItem(item, 'conflict', failure);
+  }
+
+  async function countAttempt(item: OutboxItem): Promise<SendOutcome> {
+    const counted = { ...item, attempts: item.attempts + 1 };
+    if (item.write.type === 'createPhoto' && counted.attempts > MAX_PHOTO_RETRY_COUNT) {
+      return markItem(counted, 'failed', { code: 'upload_failed' });
+    }
+    await items.runExclusively(() => items.saveItems([counted]));
+    return 'temporaryError';
+  }
+
+  async function markItem(item: OutboxItem, state: 'failed' | 'conflict', failure: Failure): Promise<SendOutcome> {
+    await items.runExclusively(() =>
+      items.saveItems([{ ...item, state, lastError: { ...failure, at: clock.getTimestamp() } }]),
+    );
+    return 'settled';
+  }
+
+  async function completeItem(item: OutboxItem, responseVersion?: number): Promise<SendOutcome> {
+    await items.runExclusively(async () => {
+      if (responseVersion !== undefined) await items.passVersion(item, responseVersion);
+      await items.removeItems([item]);
+    });
+    return 'settled';
+  }
+
+  return (item) =>
+    sendItem(item).catch((error: unknown) =>
+      error instanceof ApiError && error.isOffline ? 'offline' : 'temporaryError',
+    );
+}

@@ -1,0 +1,49 @@
+import { canCreateCase } from '@/domain/caseAccess';
+import { type ReferenceData, referenceStored } from '@/store/reference';
+import { type CountyRegions, countyStored, selectCounty } from '@/store/regions';
+
+import type { UserContext } from './userContext';
+
+/** The phone's copies of the lists that forms need offline. */
+export interface ReferenceCache {
+  load: () => Promise<void>;
+  refreshLists: () => Promise<void>;
+  refreshRegions: () => Promise<void>;
+}
+
+export function createReferenceCache({ user, api, clock, dispatch, getState, openCache }: UserContext): ReferenceCache {
+  const storedLists = openCache<ReferenceData>('reference');
+  const storedCounties = openCache<CountyRegions>('regions');
+
+  return {
+    async load() {
+      const [lists, county] = await Promise.all([storedLists.load('lists'), storedCounties.load(user.regionId)]);
+      if (lists) dispatch(referenceStored(lists));
+      if (county) dispatch(countyStored(county));
+    },
+
+    async refreshLists() {
+      const [collectors, dispatchers, vehicles, plants, settings] = await Promise.all([
+        api.listCollectors(),
+        api.listDispatchers(),
+        api.listVehicles(),
+        api.listPlants(),
+        api.getSettings(),
+      ]);
+      const lists = { collectors, dispatchers, vehicles, plants, settings };
+      dispatch(referenceStored(lists));
+      await storedLists.save({ lists });
+    },
+
+    async refreshRegions() {
+      // Only those who create cases pick villages, and their region is one county.
+      if (!canCreateCase(user)) return;
+      const cached = selectCounty(getState());
+      const current = (await api.listRegions(user.regionId, cached?.etag)) ?? cached;
+      if (!current) return;
+      const county = { ...current, checkedAt: clock.getTimestamp() };
+      dispatch(countyStored(county));
+      await storedCounties.save({ [user.regionId]: county });
+    },
+  };
+}

@@ -1,0 +1,112 @@
+import { createApiClient } from '@/api/client';
+import type { Device } from '@/device/types';
+import type { AppStore } from '@/store';
+import { reachabilityChanged } from '@/store/connection';
+import { sessionEnded, userLoaded } from '@/store/session';
+import type { Credentials, Session, User } from '@/types/api';
+
+import { runInBackground } from './background';
+import type { Clock } from './clock';
+import { createCollection } from './collection';
+import type { UserContext } from './userContext';
+import { loadUserServices, startSyncing, type UserServices } from './userServices';
+
+export interface SessionDependencies {
+  apiUrl: string;
+  device: Device;
+  store: AppStore;
+  clock: Clock;
+}
+
+export interface SessionService {
+  /** Resumes the stored session, if there is one, without waiting for the server. */
+  restore: () => Promise<void>;
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Unsent work stays on the phone until the same user signs in again. */
+  signOut: () => Promise<void>;
+  /** Stops all background work and leaves the session stored. */
+  stop: () => void;
+  getUserServices: () => UserServices | undefined;
+}
+
+export function createSessionService({ apiUrl, device, store, clock }: SessionDependencies): SessionService {
+  const storedProfile = createCollection<User>(device.storage, 'session/');
+  let controller: AbortController | undefined;
+  let userServices: UserServices | undefined;
+
+  function createContext({ token, user }: Session, signal: AbortSignal): UserContext {
+    const dispatch: UserContext['dispatch'] = (action) => {
+      if (!signal.aborted) store.dispatch(action);
+    };
+    const api = createApiClient({
+      baseUrl: apiUrl,
+      getToken: () => token,
+      onServerTime: clock.setServerTime,
+      onReachabilityChange: (isReachable) => dispatch(reachabilityChanged(isReachable)),
+      onUnauthorized: () => {
+        if (!signal.aborted) runInBackground(endSession(user.username));
+      },
+    });
+    const scope = [user.role, user.regionId, user.plantId ?? ''].join(':');
+    return {
+      user,
+      api,
+      device,
+      clock,
+      dispatch,
+      signal,
+      getState: store.getState,
+      openWork: (name) => createCollection(device.storage, `users/${user.id}/${name}/`),
+      openCache: (name) => createCollection(device.storage, `users/${user.id}/cache/${scope}/${name}/`),
+    };
+  }
+
+  async function startSession(session: Session): Promise<void> {
+    controller?.abort();
+    controller = new AbortController();
+    const context = createContext(session, controller.signal);
+    userServices = await loadUserServices(context);
+    context.dispatch(userLoaded(session.user));
+    startSyncing(context, userServices, { apiUrl, token: session.token, store });
+    runInBackground(refreshProfile(context));
+  }
+
+  async function refreshProfile({ api, dispatch, signal }: UserContext): Promise<void> {
+    const user = await api.getCurrentUser();
+    dispatch(userLoaded(user));
+    if (!signal.aborted) await storedProfile.save({ user });
+  }
+
+  async function endSession(expiredUsername?: string): Promise<void> {
+    controller?.abort();
+    userServices = undefined;
+    store.dispatch(sessionEnded({ expiredUsername }));
+    await Promise.all([device.secureStorage.deleteToken(), storedProfile.remove(['user'])]);
+  }
+
+  return {
+    stop: () => controller?.abort(),
+    getUserServices: () => userServices,
+
+    async restore() {
+      const [token, user] = await Promise.all([device.secureStorage.getToken(), storedProfile.load('user')]);
+      if (token && user) await startSession({ token, user });
+      else store.dispatch(sessionEnded({}));
+    },
+
+    async signIn(credentials) {
+      const api = createApiClient({ baseUrl: apiUrl, getToken: () => undefined, onServerTime: clock.setServerTime });
+      const session = await api.signIn(credentials);
+      // The profile goes last: without it a stored token is never used, so it cannot be paired with another user.
+      await storedProfile.remove(['user']);
+      await device.secureStorage.setToken(session.token);
+      await storedProfile.save({ user: session.user });
+      await startSession(session);
+    },
+
+    async signOut() {
+      if (userServices) runInBackground(userServices.api.signOut());
+      await endSession();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import type { ApiClient } from '@/api/client';
+import type { Device } from '@/device/types';
+import type { RootState } from '@/store';
+import type { User } from '@/types/api';
+
+import type { Clock } from './clock';
+import type { Collection } from './collection';
+
+/** What the services of one signed-in user share. After the session ends, dispatch does nothing. */
+export interface UserContext {
+  user: User;
+  api: ApiClient;
+  device: Device;
+  clock: Clock;
+  getState: () => RootState;
+  dispatch: (action: UnknownAction) => void;
+  /** Aborts when the session ends. */
+  signal: AbortSignal;
+  /** Opens the user's own work, which only they can remove. */
+  openWork: <Value>(name: string) => Collection<Value>;
+  /** Opens a copy of server data, which is valid only for the user's present role and region. */
+  openCache: <Value>(name: string) => Collection<Value>;
+}

@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Collector, Dispatcher, Plant, Settings, Vehicle } from '@/types/api';
+
+/** The lists that the administrator maintains. */
+export interface ReferenceData {
+  collectors: Collector[];
+  dispatchers: Dispatcher[];
+  vehicles: Vehicle[];
+  plants: Plant[];
+  /** Undefined until the first download. */
+  settings?: Settings;
+}
+
+const initialState: ReferenceData = { collectors: [], dispatchers: [], vehicles: [], plants: [] };
+
+export const referenceSlice = createSlice({
+  name: 'reference',
+  initialState,
+  reducers: { referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => payload },
+  selectors: { selectReference: (state) => state },
+});
+
+export const { referenceStored } = referenceSlice.actions;
+export const { selectReference } = referenceSlice.selectors;

@@ -1,0 +1,54 @@
+import type { components, operations } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type Acceptance = Schemas['Acceptance'];
+export type Anomaly = Schemas['Anomaly'];
+export type Case = Schemas['Case'];
+export type CaseEdit = Schemas['CaseEdit'];
+export type CaseEvent = Schemas['CaseEvent'];
+export type CaseList = Schemas['CaseList'];
+export type CaseStatus = Schemas['CaseStatus'];
+export type Collector = Schemas['Collector'];
+export type CollectRequirement = Schemas['CollectRequirement'];
+export type Credentials = Schemas['Credentials'];
+export type Disinfection = Schemas['Disinfection'];
+export type DisinfectionEdit = Schemas['DisinfectionEdit'];
+export type DisinfectionMethod = Schemas['DisinfectionMethod'];
+export type DisinfectionPlace = Schemas['DisinfectionPlace'];
+export type Dispatcher = Schemas['Dispatcher'];
+export type DisposalMethod = Schemas['DisposalMethod'];
+export type EarTag = Schemas['EarTag'];
+export type Inspection = Schemas['Inspection'];
+export type InspectionEdit = Schemas['InspectionEdit'];
+export type LiveEvent = Schemas['LiveEvent'];
+export type NewCase = Schemas['NewCase'];
+export type NewDisinfection = Schemas['NewDisinfection'];
+export type NewEarTag = Schemas['NewEarTag'];
+export type NewInspection = Schemas['NewInspection'];
+export type NewReceipt = Schemas['NewReceipt'];
+export type PasswordChange = Schemas['PasswordChange'];
+export type Person = Schemas['Person'];
+export type Photo = Schemas['Photo'];
+export type PhotoKind = Schemas['PhotoKind'];
+export type PhotoSize = Schemas['PhotoSize'];
+export type Plant = Schemas['Plant'];
+export type Problem = Schemas['Problem'];
+export type ProblemCode = Schemas['ProblemCode'];
+export type Receipt = Schemas['Receipt'];
+export type Region = Schemas['Region'];
+export type RegionName = Schemas['RegionName'];
+export type Revision = Schemas['Revision'];
+export type Role = Schemas['Role'];
+export type Session = Schemas['Session'];
+export type Settings = Schemas['Settings'];
+export type Species = Schemas['Species'];
+export type TagMethod = Schemas['TagMethod'];
+export type Transition = Schemas['Transition'];
+export type User = Schemas['User'];
+export type Vehicle = Schemas['Vehicle'];
+export type Voiding = Schemas['Voiding'];
+
+/** The parts of a photo upload other than the file. */
+export type NewPhoto = Omit<Schemas['NewPhoto'], 'file'>;
+export type CaseQuery = NonNullable<operations['listCases']['parameters']['query']>;

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { type ColorName, colors } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { useGuardedPress } from './useGuardedPress';
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => unknown;
+  color?: ColorName;
+  background?: ColorName;
+  size?: number;
+}
+
+export function IconButton(props: IconButtonProps): ReactNode {
+  const { icon, accessibilityLabel, onPress, color = 'ink', background = 'mist', size = 48 } = props;
+  const { handlePress } = useGuardedPress(onPress);
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={handlePress}
+      className="items-center justify-center rounded-full active:opacity-70"
+      style={{ width: size, height: size, backgroundColor: colors[background] }}
+    >
+      <Icon name={icon} size={size / 2} color={color} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+
+import { floatingShadow } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const NOTICE_DURATION_MS = 2_500;
+const ACTION_DURATION_MS = 8_000;
+/** Clears the tab bar and a screen's main action. */
+const BOTTOM_OFFSET = 84;
+
+interface Toast {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(toast: Toast): void {
+  const visibilityTime = toast.action || toast.message ? ACTION_DURATION_MS : NOTICE_DURATION_MS;
+  ToastMessage.show({ type: 'pill', props: toast, visibilityTime });
+  AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join('. '));
+}
+
+function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode {
+  function handlePress(): void {
+    ToastMessage.hide();
+    action?.onPress();
+  }
+
+  return (
+    // The right margin keeps the round add button free.
+    <Pressable
+      role="alert"
+      onPress={handlePress}
+      style={floatingShadow}
+      className="ml-4 mr-[84px] min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
+    >
+      <View className="size-10 items-center justify-center rounded-full bg-highlight">
+        <Icon name={icon} size={22} color="action" />
+      </View>
+      <View className="flex-1">
+        <Text variant="labelStrong" color="white">
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="caption" color="secondary-on-slate">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Text variant="labelStrong" color="white">
+          {action.label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const config: ToastConfig = { pill: ({ props, isVisible }) => isVisible && <ToastPill {...(props as Toast)} /> };
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <ToastMessage config={config} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+}

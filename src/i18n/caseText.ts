@@ -1,0 +1,51 @@
+import { getLoad, type Load } from '@/domain/caseFacts';
+import type { Case, RegionName, Species } from '@/types/api';
+
+import { getLanguage, i18n } from '.';
+import { formatNumber } from './numberText';
+
+/** The causes that the inspection form offers. The API stores any text. */
+export const CAUSES = ['disease', 'injury', 'cold', 'unknown'] as const;
+
+/** "Hujia" in English, and the full name in Chinese */
+export function formatRegion(region: RegionName): string {
+  return getLanguage() === 'en' ? (region.pinyinName ?? region.name) : region.name;
+}
+
+/** "Hujia village" */
+export function formatVillage(village: RegionName): string {
+  if (getLanguage() === 'zh' || !village.pinyinName) return village.name;
+  return i18n.t(village.name.endsWith('社区') ? 'terms.communityName' : 'terms.villageName', {
+    name: village.pinyinName,
+  });
+}
+
+/** "Hujia village · Huaqiao" */
+export function formatVillageWithTownship({ village, township }: Pick<Case, 'village' | 'township'>): string {
+  return [formatVillage(village), township && formatRegion(township)].filter(Boolean).join(' · ');
+}
+
+/** Chinese counts each species with a measure word of its own. */
+export function getHeadUnit(species: Species): string {
+  return i18n.t(`terms.headUnit.${species}`);
+}
+
+/** "Pig × 3" */
+export function formatAnimals({ species, head }: Omit<Load, 'weightKg'>): string {
+  const values = { species: i18n.t(`terms.species.${species}`), head: formatNumber(head), unit: getHeadUnit(species) };
+  return i18n.t('terms.animals', values);
+}
+
+/** "Hujia village · Pig × 3" */
+export function formatCaseSummary(record: Case): string {
+  return `${formatVillage(record.village)} · ${formatAnimals(getLoad(record))}`;
+}
+
+export function formatCaseNo(record: Pick<Case, 'caseNo'>): string {
+  return record.caseNo || i18n.t('terms.numberPending');
+}
+
+export function formatCause(cause: string): string {
+  const knownCause = CAUSES.find((candidate) => candidate === cause);
+  return knownCause ? i18n.t(`terms.cause.${knownCause}`) : cause;
+}

@@ -1,0 +1,38 @@
+import { defineSection } from '../defineSection';
+
+export const time = defineSection({
+  en: {
+    today: 'Today',
+    yesterday: 'Yesterday',
+    now: 'Now',
+    justNow: 'Just now',
+    ago: '{{value}} {{unit}} ago',
+    dayAndTime: '{{day}}, {{time}}',
+    weekdayAndDate: '{{weekday}} {{date}}',
+    datePattern: 'd MMM',
+    dateWithYearPattern: 'd MMM yyyy',
+    minuteUnit: 'min',
+    hourUnit: 'h',
+    dayUnit: 'days',
+    day: 'Day',
+    hour: 'Hour',
+    minute: 'Minute',
+  },
+  zh: {
+    today: '今天',
+    yesterday: '昨天',
+    now: '现在',
+    justNow: '刚刚',
+    ago: '{{value}}{{unit}}前',
+    dayAndTime: '{{day}} {{time}}',
+    weekdayAndDate: '{{date}} {{weekday}}',
+    datePattern: 'M月d日',
+    dateWithYearPattern: 'yyyy年M月d日',
+    minuteUnit: '分钟',
+    hourUnit: '小时',
+    dayUnit: '天',
+    day: '日期',
+    hour: '时',
+    minute: '分',
+  },
+});

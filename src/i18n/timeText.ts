@@ -1,0 +1,65 @@
+import { format, type Locale } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
+import { zhCN } from 'date-fns/locale/zh-CN';
+
+import { countBusinessDaysAgo, toBusinessClock } from '@/domain/businessTime';
+
+import { getLanguage, i18n, type Language } from '.';
+
+const locales: Record<Language, Locale> = { en: enGB, zh: zhCN };
+
+function formatPattern(instant: string | number, pattern: string): string {
+  return format(toBusinessClock(instant), pattern, { locale: locales[getLanguage()] });
+}
+
+function formatNearDay(instant: string, now: number): string | undefined {
+  return [i18n.t('time.today'), i18n.t('time.yesterday')][countBusinessDaysAgo(instant, now)];
+}
+
+function formatDate(instant: string, now: number): string {
+  const isThisYear = toBusinessClock(instant).getFullYear() === toBusinessClock(now).getFullYear();
+  return formatPattern(instant, i18n.t(isThisYear ? 'time.datePattern' : 'time.dateWithYearPattern'));
+}
+
+/** "10:36" */
+export function formatClockTime(instant: string): string {
+  return formatPattern(instant, 'HH:mm');
+}
+
+/** "Today", "Yesterday" or "8 Jan" */
+export function formatDay(instant: string, now: number): string {
+  return formatNearDay(instant, now) ?? formatDate(instant, now);
+}
+
+/** "Today · Sun 10 Jan" or "Fri 8 Jan" */
+export function formatDayHeading(instant: string, now: number): string {
+  const date = i18n.t('time.weekdayAndDate', {
+    weekday: formatPattern(instant, 'EEE'),
+    date: formatDate(instant, now),
+  });
+  return [formatNearDay(instant, now), date].filter(Boolean).join(' · ');
+}
+
+/** "Today, 10:36" */
+export function formatDayAndTime(instant: string, now: number): string {
+  return i18n.t('time.dayAndTime', { day: formatDay(instant, now), time: formatClockTime(instant) });
+}
+
+/** "10:36" today, and "8 Jan, 10:36" on another day */
+export function formatTime(instant: string, now: number): string {
+  return countBusinessDaysAgo(instant, now) === 0 ? formatClockTime(instant) : formatDayAndTime(instant, now);
+}
+
+/** A duration in its largest whole unit: 35 and "min", or 2 and "h". */
+export function splitDuration(durationMs: number): { value: number; unit: string } {
+  const minutes = Math.max(0, Math.floor(durationMs / 60_000));
+  if (minutes < 60) return { value: minutes, unit: i18n.t('time.minuteUnit') };
+  if (minutes < 48 * 60) return { value: Math.floor(minutes / 60), unit: i18n.t('time.hourUnit') };
+  return { value: Math.floor(minutes / (24 * 60)), unit: i18n.t('time.dayUnit') };
+}
+
+/** "6 min ago" */
+export function formatAge(instant: string, now: number): string {
+  const duration = splitDuration(now - Date.parse(instant));
+  return duration.value === 0 ? i18n.t('time.justNow') : i18n.t('time.ago', duration);
+}

@@ -1,0 +1,13 @@
+import { PREVIEW_PORT, PREVIEW_URL, startBackend } from './environment/backend';
+import { runExpo } from './environment/expo';
+import { runScript } from './environment/prerequisites';
+
+runScript(async () => {
+  const apiUrl = await startBackend();
+  console.log(`Preview: ${PREVIEW_URL} (the first load takes about a minute)`);
+  await runExpo(['start', 'dev', '--web', '--localhost', '--port', PREVIEW_PORT], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+    BROWSER: 'none',
+  });
+  process.exit();
+});

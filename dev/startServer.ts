@@ -1,0 +1,6 @@
+import { startBackend } from './environment/backend';
+import { runScript } from './environment/prerequisites';
+
+runScript(async () => {
+  await startBackend();
+});

@@ -388,8 +388,15 @@ components:
     HeadCount: { type: integer, minimum: 1, maximum: 100000 }
     WeightKg: { type: number, format: double, minimum: 0.1, maximum: 100000, description: Stored to two decimals. }
     AreaM2: { type: number, format: double, minimum: 0.1, maximum: 100000, description: Stored to two decimals. }
-    ShortText: { type: string, maxLength: 60, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
-    Reason: { type: string, maxLength: 500, pattern: '^[^\x00]*[^\x00\s][^\x00]*$' }
+    # No NUL, and not only white space. Go's \s is ASCII, so the other spaces, such as the full-width one, are listed.
+    ShortText:
+      type: string
+      maxLength: 60
+      pattern: '^[^\x00]*[^\x00\s\v\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000][^\x00]*$'
+    Reason:
+      type: string
+      maxLength: 500
+      pattern: '^[^\x00]*[^\x00\s\v\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000][^\x00]*$'
     Notes: { type: string, maxLength: 500, pattern: '^[^\x00]*$' }
     Phone: { type: string, maxLength: 40, description: A mobile or landline number in any ordinary spelling. Stored as digits. }
     TagText: { type: string, maxLength: 500, description: A typed or scanned ear tag. Stored in its normal form. }

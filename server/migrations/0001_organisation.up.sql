@@ -104,6 +104,10 @@ BEGIN
         RAISE check_violation USING MESSAGE =
             format('user %s: role %s cannot belong to a %s', NEW.username, NEW.role, user_level);
     END IF;
+    IF EXISTS (SELECT FROM vehicles WHERE driver_user_id = NEW.id AND (NEW.role <> 'collector' OR county_id <> NEW.region_id)) THEN
+        RAISE check_violation USING MESSAGE =
+            format('user %s: clear their vehicle''s driver_user_id before changing role or region_id', NEW.username);
+    END IF;
     RETURN NEW;
 END $$;
 CREATE TRIGGER check_region BEFORE INSERT OR UPDATE OF role, region_id ON users

@@ -4,6 +4,7 @@ import (
 	"io"
 	"math"
 	"net/http"
+	"slices"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -12,10 +13,17 @@ import (
 	"clearherd/server/internal/problem"
 )
 
+var photoPartNames = []string{"id", "caseId", "kind", "takenAt", "lat", "lng", "file"}
+
 // decodeNewPhoto reads the multipart body of POST /photos. It returns the file part apart from the others.
 func decodeNewPhoto(r *http.Request) (input api.NewPhoto, file []byte, err error) {
 	if err := r.ParseMultipartForm(maxMultipartBodyBytes); err != nil {
 		return input, nil, describeInvalidRequest(err)
+	}
+	for name := range r.PostForm {
+		if !slices.Contains(photoPartNames, name) {
+			return input, nil, problem.NewInvalidField(name, "is not a field of this request")
+		}
 	}
 	if input.ID, err = uuid.Parse(r.PostFormValue("id")); err != nil {
 		return input, nil, problem.NewInvalidField("id", "is not a UUID")

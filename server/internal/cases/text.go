@@ -26,7 +26,11 @@ func compactText(text string) string {
 	return separators.ReplaceAllString(norm.NFKC.String(text), "")
 }
 
+// normalizeSearchText returns the form in which phone numbers, case numbers and names are compared.
 func normalizeSearchText(text string) string {
+	if digits, err := normalizePhone("searchText", text); err == nil {
+		return digits
+	}
 	return strings.ReplaceAll(strings.ToLower(compactText(text)), "'", "")
 }
 

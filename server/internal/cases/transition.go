@@ -95,7 +95,10 @@ func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *s
 		e.plantID = plantID
 	}
 	if e.plantID == nil && lockedCase.PlantID == nil {
-		return problem.NewInvalidField("plantId", "is required, because county %s has no default plant", lockedCase.CountyID)
+		if err := w.requireRow(ctx, "plantId", "is required, because the case's county has no default plant",
+			`SELECT FROM plant_counties WHERE county_id = $1 AND is_default`, lockedCase.CountyID); err != nil {
+			return err
+		}
 	}
 	collectedAt := findEvent(lockedCase, api.CaseStatusCollected).At
 	if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckDelivery(collectedAt, e.at)...); err != nil {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -19,6 +20,8 @@ import (
 )
 
 const corsPreflightMaxAge = 2 * time.Hour
+
+var loadSpec = sync.OnceValues(api.GetSpec)
 
 // Options are the dependencies and settings of the API.
 type Options struct {
@@ -45,7 +48,7 @@ type server struct {
 
 // NewHandler returns the whole API. Every route but sign-in requires a session.
 func NewHandler(options Options) (http.Handler, error) {
-	spec, err := api.GetSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
 	}

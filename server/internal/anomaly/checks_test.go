@@ -1,0 +1,18 @@
+package anomaly
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"clearherd/server/internal/ruleexamples"
+)
+
+func TestWeightGapsAreThoseOfTheSharedExamples(t *testing.T) {
+	t.Parallel()
+	for _, example := range ruleexamples.Load(t).WeightGaps {
+		actual := hasWeightGap(example.InspectedKg, example.ReceivedKg)
+
+		assert.Equal(t, example.Expected, actual, "%v kg inspected, %v kg received", example.InspectedKg, example.ReceivedKg)
+	}
+}

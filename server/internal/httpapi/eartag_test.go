@@ -1,0 +1,131 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi/apitest"
+)
+
+const sharedTagNo = "142118200012345"
+
+func buildSharedTag(server *apitest.Server, c api.Case) apitest.Request {
+	return server.BuildEarTag(c).With(apitest.Fields{"tagNo": sharedTagNo})
+}
+
+func getStatus(response apitest.Response) int { return response.Status }
+
+func TestRepeatScanInAnySpellingReturnsTheSameTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	expected := apitest.Decode[api.EarTag](server.Collector.Send(buildSharedTag(server, c)))
+
+	for _, text := range []string{sharedTagNo, "1-421182-00012345", "142118200012 345", "１４２１１８２０００１２３４５"} {
+		actual := apitest.Decode[api.EarTag](server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"tagNo": text})))
+
+		assert.Equal(t, expected, actual, text)
+	}
+	assert.Empty(t, server.ReloadCase(c).Anomalies)
+}
+
+func TestRefusedDuplicateTagCommitsOneAnomaly(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	holder, c := server.CreateCase(api.CaseStatusOnSite), server.CreateCase(api.CaseStatusOnSite)
+	server.Collector.MustSend(buildSharedTag(server, holder))
+
+	for range 3 {
+		server.Collector.Send(buildSharedTag(server, c)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagDuplicate)
+	}
+
+	actual := server.ReloadCase(c)
+	assert.Empty(t, actual.EarTags)
+	require.Len(t, actual.Anomalies, 1)
+	assert.Equal(t, figuresByType{api.AnomalyTypeTagDuplicate: {TagNo: new(sharedTagNo)}}, getAnomalyFigures(actual))
+}
+
+func TestTagOfADisposedCaseIsRefusedWithThatCasesNumber(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	holder, c := server.CreateCase(api.CaseStatusDisposed), server.CreateCase(api.CaseStatusOnSite)
+
+	actual := server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"tagNo": holder.EarTags[0].TagNo})).
+		RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagDuplicate)
+
+	assert.Equal(t, &holder.CaseNo, actual.OtherCaseNo)
+}
+
+func TestDuplicateTagNamesTheOtherCaseOnlyWithinTheViewersScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	holder, c := server.CreateCase(api.CaseStatusOnSite), server.CreateOtherCase()
+	server.Collector.MustSend(buildSharedTag(server, holder))
+	server.OtherDispatcher.MustSend(server.BuildTransition(c, api.CaseStatusAssigned).
+		With(apitest.Fields{"collectorId": "other-collector", "vehicleId": "other-vehicle"}))
+
+	refusal := server.OtherCollector.Send(buildSharedTag(server, c)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagDuplicate)
+
+	path := "/cases/" + c.ID.String()
+	assert.Nil(t, refusal.OtherCaseNo)
+	assert.Nil(t, apitest.Decode[api.Case](server.OtherSupervisor.Get(path)).Anomalies[0].OtherCaseNo)
+	assert.Equal(t, &holder.CaseNo, apitest.Decode[api.Case](server.ProvinceSupervisor.Get(path)).Anomalies[0].OtherCaseNo)
+}
+
+func TestConcurrentScansOfOneTagOnTwoCasesStoreOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first, second := server.CreateCase(api.CaseStatusOnSite), server.CreateCase(api.CaseStatusOnSite)
+	release := server.LockTable("ear_tags")
+	firstScan := server.Collector.StartSending(buildSharedTag(server, first))
+	secondScan := server.Collector.StartSending(buildSharedTag(server, second))
+	server.WaitForBlockedTransactions(2)
+
+	release()
+
+	actual := []int{(<-firstScan).Status, (<-secondScan).Status}
+	assert.ElementsMatch(t, []int{http.StatusCreated, http.StatusUnprocessableEntity}, actual)
+	assert.Equal(t, 1, server.CountRows("ear_tags"))
+	assert.Equal(t, 1, server.CountRows("anomalies"))
+}
+
+func TestCancellationBesideAScanReleasesTheTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	release := server.LockTable("ear_tags")
+	scan := server.Collector.StartSending(buildSharedTag(server, c))
+	server.WaitForBlockedTransactions(1)
+	cancellation := server.Dispatcher.StartSending(server.BuildTransition(c, api.CaseStatusCancelled))
+	server.WaitForBlockedTransactions(2)
+
+	release()
+	(<-scan).RequireSuccess()
+	(<-cancellation).RequireSuccess()
+
+	server.Collector.Send(buildSharedTag(server, server.CreateCase(api.CaseStatusOnSite))).RequireSuccess()
+}
+
+func TestVoidingReleasesTheTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	tag := apitest.Decode[api.EarTag](server.Collector.Send(buildSharedTag(server, server.CreateCase(api.CaseStatusOnSite))))
+
+	server.Collector.MustSend(server.BuildVoiding("/eartags", tag.ID))
+
+	server.Collector.Send(buildSharedTag(server, server.CreateCase(api.CaseStatusOnSite))).RequireSuccess()
+}
+
+func TestSpareTagIsMarked(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := apitest.Decode[api.EarTag](server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"isSpare": true})))
+
+	assert.True(t, actual.IsSpare)
+}

@@ -1,0 +1,79 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi/apitest"
+)
+
+func TestEvidenceRaisesTheWriteCountAndNotTheVersion(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	before := server.CreateCase(api.CaseStatusOnSite)
+
+	after := server.AddEvidence(before)
+
+	assert.Equal(t, before.Version, after.Version)
+	assert.Greater(t, after.WriteCount, before.WriteCount)
+}
+
+func TestConcurrentEvidenceOnOneCaseIsAllStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	responses := server.Collector.SendConcurrently(
+		server.BuildInspection(c), server.BuildEarTag(c), server.BuildDisinfection(c), server.BuildPhoto(c, api.PhotoKindSite))
+
+	assert.Equal(t, slices.Repeat([]int{http.StatusCreated}, 4), apitest.Map(responses, getStatus))
+}
+
+func TestInspectionKeepsItsOwnSourceCall(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	server.Collector.MustSend(server.BuildInspection(c).With(apitest.Fields{"sourceCallPhone": "0713 6221234"}))
+
+	actual := server.ReloadCase(c)
+	assert.Equal(t, "07136221234", actual.Inspection.SourceCallPhone)
+	assert.Equal(t, c.SourceCallPhone, actual.SourceCallPhone)
+}
+
+func TestSecondInspectionIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	server.Collector.MustSend(server.BuildInspection(c))
+
+	server.Collector.Send(server.BuildInspection(c)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeInspectionExists)
+}
+
+func TestDisinfectionRefusesThePhotoOfAnotherCase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c, otherCase := server.CreateCase(api.CaseStatusOnSite), server.CreateCase(api.CaseStatusOnSite)
+
+	server.Collector.Send(server.BuildDisinfection(otherCase).With(apitest.Fields{"caseId": c.ID})).RequireInvalidField("photoId")
+}
+
+func TestDisinfectionsPhotoCannotBeVoided(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.AddEvidence(server.CreateCase(api.CaseStatusOnSite))
+
+	server.Collector.Send(server.BuildVoiding("/photos", c.Disinfections[0].PhotoID)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodePhotoInUse)
+}
+
+func TestOperatorAddsNoEvidenceBeforeCollect(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	server.Operator.Send(server.BuildPhoto(c, api.PhotoKindReceipt)).RequireProblem(http.StatusForbidden, api.ProblemCodeForbidden)
+}

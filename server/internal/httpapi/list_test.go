@@ -1,0 +1,159 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"net/url"
+	"slices"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi/apitest"
+)
+
+var allStatuses = []api.CaseStatus{
+	api.CaseStatusNew, api.CaseStatusAssigned, api.CaseStatusOnSite, api.CaseStatusCollected,
+	api.CaseStatusDelivered, api.CaseStatusDisposed, api.CaseStatusCancelled,
+}
+
+func getCaseIDs(cases ...api.Case) []string {
+	return apitest.Map(cases, func(c api.Case) string { return c.ID.String() })
+}
+
+func createCaseWith(server *apitest.Server, fields apitest.Fields) api.Case {
+	return apitest.Decode[api.Case](server.Dispatcher.Send(server.BuildCase().With(fields)))
+}
+
+func TestListHoldsOnlyTheUsersScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	ownCase, otherCase := server.CreateCase(api.CaseStatusNew), server.CreateOtherCase()
+
+	for _, client := range []*apitest.Client{server.Collector, server.Dispatcher, server.Operator, server.CountySupervisor, server.CitySupervisor} {
+		assert.Equal(t, getCaseIDs(ownCase), listIDs(client, "/cases"), client.Username)
+	}
+	for _, client := range []*apitest.Client{server.OtherCollector, server.OtherDispatcher, server.OtherOperator, server.OtherSupervisor} {
+		assert.Equal(t, getCaseIDs(otherCase), listIDs(client, "/cases"), client.Username)
+	}
+	assert.ElementsMatch(t, getCaseIDs(ownCase, otherCase), listIDs(server.ProvinceSupervisor, "/cases"))
+}
+
+func TestListFiltersSelectTheMatchingCases(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first := createCaseWith(server, apitest.Fields{"createdAt": "2027-01-09T15:59:59Z", "reporterName": "李桂芳", "species": "sheep"})
+	second := server.MoveCase(createCaseWith(server, apitest.Fields{
+		"createdAt": "2027-01-09T16:00:00Z", "regionId": "direct-village", "reporterPhone": "13912345678",
+	}), api.CaseStatusAssigned)
+	search := func(text string) string { return "searchText=" + url.QueryEscape(text) }
+	expectedByQuery := map[string][]api.Case{
+		"status=new":                {first},
+		"status=new,assigned":       {second, first},
+		"status=disposed":           {},
+		"species=sheep":             {first},
+		"scope=township":            {first},
+		"scope=county":              {second, first},
+		"to=2027-01-09":             {first},
+		"from=2027-01-10":           {second},
+		search("桂芳"):                {first},
+		search("wang JIAN"):         {second},
+		search("石牛"):                {first},
+		search("shiniu"):            {first},
+		search("1234 5678"):         {second},
+		search("+86 139-1234-5678"): {second},
+		search(first.CaseNo):        {first},
+		search("%"):                 {},
+	}
+
+	for query, expected := range expectedByQuery {
+		assert.Equal(t, getCaseIDs(expected...), listIDs(server.Dispatcher, "/cases?"+query), query)
+	}
+}
+
+func TestSpeciesFilterUsesTheInspectedSpecies(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	server.Collector.MustSend(server.BuildInspection(c).With(apitest.Fields{"species": "sheep"}))
+
+	assert.Equal(t, getCaseIDs(c), listIDs(server.Dispatcher, "/cases?species=sheep"))
+	assert.Empty(t, listIDs(server.Dispatcher, "/cases?species=pig"))
+}
+
+func TestScopeFilterOutsideTheUsersScopeIsNotFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.CitySupervisor.Get("/cases?scope=other-county").RequireProblem(http.StatusNotFound, api.ProblemCodeNotFound)
+}
+
+func TestStatusCountsFollowEveryFilterButStatus(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusNew)
+	server.CreateCase(api.CaseStatusAssigned)
+	createCaseWith(server, apitest.Fields{"species": "sheep"})
+	server.CreateOtherCase()
+
+	actual := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases?status=new&species=pig")).StatusCounts
+
+	assert.Equal(t, &map[string]int{"new": 1, "assigned": 1}, actual)
+}
+
+func TestPagesCoverCasesOfOneInstantOnceWhileNewOnesArrive(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	var expected []api.Case
+	for range 31 {
+		expected = append(expected, server.CreateCase(api.CaseStatusNew))
+	}
+
+	firstPage := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases"))
+	server.Clock.Advance(time.Minute)
+	server.CreateCase(api.CaseStatusNew)
+	secondPage := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases?cursor=" + url.QueryEscape(*firstPage.NextCursor)))
+
+	assert.Len(t, firstPage.Items, 30)
+	assert.Nil(t, secondPage.NextCursor)
+	assert.ElementsMatch(t, getCaseIDs(expected...), getCaseIDs(slices.Concat(firstPage.Items, secondPage.Items)...))
+}
+
+// waitForEmptySync returns a cursor that repeats no case. An older transaction in any database delays one.
+func waitForEmptySync(server *apitest.Server) (cursor string) {
+	server.WaitUntil("a poll returns no case", func() bool {
+		cursor = apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
+		return len(listIDs(server.Dispatcher, "/cases?since="+cursor)) == 0
+	})
+	return cursor
+}
+
+func TestSinceReturnsOnlyTheCaseWhoseRecordWasWritten(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	written := server.CreateCase(api.CaseStatusOnSite)
+	server.CreateCase(api.CaseStatusOnSite)
+	cursor := waitForEmptySync(server)
+
+	server.Collector.MustSend(server.BuildEarTag(written))
+
+	assert.Equal(t, getCaseIDs(written), listIDs(server.Dispatcher, "/cases?since="+cursor))
+}
+
+func TestSinceReturnsAWriteThatStartedBeforeAPollAndCommittedAfterIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	slowCase := server.CreateCase(api.CaseStatusOnSite)
+	release := server.LockTable("ear_tags")
+	slowWrite := server.Collector.StartSending(server.BuildEarTag(slowCase))
+	server.WaitForBlockedTransactions(1)
+	server.CreateCase(api.CaseStatusNew)
+	cursor := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
+
+	release()
+	(<-slowWrite).RequireSuccess()
+
+	assert.Contains(t, listIDs(server.Dispatcher, "/cases?since="+cursor), slowCase.ID.String())
+}

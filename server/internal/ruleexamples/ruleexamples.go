@@ -1,0 +1,58 @@
+// Package ruleexamples loads the table of examples that holds the server and the app to the same rules.
+package ruleexamples
+
+import (
+	"bytes"
+	"encoding/json"
+	"os"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"clearherd/server/internal/api"
+)
+
+// Text is an example of normalization. Expected is nil if the text is refused.
+type Text struct {
+	Text     string
+	Expected *string
+}
+
+// Examples is the content of testdata/rule_examples.json.
+type Examples struct {
+	EarTags            []Text
+	Phones             []Text
+	AllowedTransitions map[api.CaseStatus][]api.CaseStatus
+	Arrivals           []struct {
+		Name              string
+		Pin, Position     [2]float64
+		ExpectedDistanceM int
+		IsReasonRequired  bool
+	}
+	WeightGaps []struct {
+		InspectedKg, ReceivedKg float64
+		Expected                bool
+	}
+	BusinessDates []struct {
+		Instant  time.Time
+		Expected string
+	}
+	CollectRequirements []struct {
+		Name     string
+		Case     api.Case
+		Expected []api.CollectRequirement
+	}
+}
+
+// Load reads the examples for a test of a package directly under internal. A table that Examples lacks fails the test.
+func Load(t testing.TB) Examples {
+	t.Helper()
+	content, err := os.ReadFile("../../../testdata/rule_examples.json")
+	require.NoError(t, err)
+	decoder := json.NewDecoder(bytes.NewReader(content))
+	decoder.DisallowUnknownFields()
+	var examples Examples
+	require.NoError(t, decoder.Decode(&examples))
+	return examples
+}

@@ -5,6 +5,13 @@ const roots = ['<rootDir>/src', '<rootDir>/dev'];
 module.exports = {
   projects: [
     // Rules and services import nothing from React Native, so they run in Node against a real loopback server.
-    { displayName: 'logic', roots, moduleNameMapper, testMatch: ['**/*.test.ts'] },
+    {
+      displayName: 'logic',
+      roots,
+      moduleNameMapper,
+      testMatch: ['**/*.test.ts'],
+      setupFiles: ['<rootDir>/dev/testing/installWebSocket.ts'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setTestTimeout.ts'],
+    },
   ],
 };

@@ -1,0 +1,39 @@
+import { STATUS_CODES } from 'node:http';
+
+import type { Problem, ProblemCode } from '@/types/api';
+
+export interface Reply {
+  status: number;
+  headers?: Record<string, string>;
+  /** A string is sent as it is, and an object as JSON. */
+  body?: object | string;
+}
+
+type ProblemDetails = Pick<Problem, 'field' | 'serverCopy' | 'missingRequirements' | 'otherCaseNo'>;
+
+/** Every other code is a broken rule, which is 422. */
+const statusByCode: Partial<Record<ProblemCode, number>> = {
+  unauthenticated: 401,
+  wrong_password: 401,
+  account_not_enabled: 403,
+  forbidden: 403,
+  not_found: 404,
+  stale_version: 409,
+  too_many_attempts: 429,
+  internal_error: 500,
+};
+
+export class ProblemError extends Error {
+  constructor(
+    readonly code: ProblemCode,
+    readonly details: ProblemDetails = {},
+  ) {
+    super(`the request was refused with ${code}`);
+  }
+}
+
+export function buildProblemReply({ code, details, message }: ProblemError): Reply {
+  const status = statusByCode[code] ?? 422;
+  const body: Problem = { title: STATUS_CODES[status] ?? '', status, code, detail: message, ...details };
+  return { status, headers: { 'Content-Type': 'application/problem+json' }, body };
+}

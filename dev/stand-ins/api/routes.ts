@@ -1,0 +1,75 @@
+import type { Credentials, User } from '@/types/api';
+
+import type { CaseStore } from './caseStore';
+import { isInScope, listRegions, PLANT, users, vehicles } from './organisation';
+import { buildProblemReply, ProblemError, type Reply } from './reply';
+import type { ApiRequest } from './request';
+import type { Sessions } from './sessions';
+import { createWriteHandler, isWriteRoute } from './writeRoutes';
+
+export function createRouter(
+  sessions: Sessions,
+  cases: CaseStore,
+  photoDirectory: string,
+): (request: ApiRequest) => Reply {
+  const handleWrite = createWriteHandler(cases, photoDirectory);
+
+  function routeRequest(request: ApiRequest): Reply {
+    const { route, headers } = request;
+    if (route === 'POST /auth/login') return { status: 200, body: sessions.signIn(request.body as Credentials) };
+    const token = headers.authorization?.replace('Bearer ', '') ?? '';
+    const user = sessions.findUser(token);
+    if (!user) throw new ProblemError('unauthenticated');
+
+    if (isWriteRoute(route)) return handleWrite(request, user);
+    if (route === 'GET /regions') return buildRegionsReply(request, user);
+    if (route !== 'POST /auth/logout') return { status: 200, body: readResource(request, user) };
+    sessions.endSession(token);
+    return { status: 204 };
+  }
+
+  function readResource({ route, pathId, query }: ApiRequest, user: User): object {
+    switch (route) {
+      case 'GET /auth/me':
+        return user;
+      case 'GET /settings':
+        return { tileUrlTemplates: [], tileAttribution: '' };
+      case 'GET /vehicles':
+        return { items: vehicles.filter(({ countyId }) => isInScope(user, countyId)) };
+      case 'GET /collectors':
+        return { items: listStaff(user, 'collector').map((collector) => ({ ...collector, openCaseCount: 0 })) };
+      case 'GET /dispatchers':
+        return { items: listStaff(user, 'dispatcher') };
+      case 'GET /plants':
+        return { items: [PLANT] };
+      case 'GET /cases':
+        return cases.listCases(user, query);
+      case 'GET /cases/{id}':
+        return cases.getCase(user, pathId);
+      default:
+        throw new ProblemError('not_found');
+    }
+  }
+
+  return (request) => {
+    try {
+      return routeRequest(request);
+    } catch (error) {
+      if (error instanceof ProblemError) return buildProblemReply(error);
+      throw error;
+    }
+  };
+}
+
+function buildRegionsReply({ query, headers }: ApiRequest, user: User): Reply {
+  const rootId = query.get('rootId') ?? user.regionId;
+  const etag = `"regions-${rootId}"`;
+  if (headers['if-none-match'] === etag) return { status: 304 };
+  return { status: 200, headers: { ETag: etag }, body: { items: listRegions(rootId) } };
+}
+
+function listStaff(viewer: User, role: User['role']): object[] {
+  return Object.values(users)
+    .filter((user) => user.role === role && user.active && isInScope(viewer, user.regionId))
+    .map(({ id, name, phone, regionId }) => ({ id, name, phone, countyId: regionId }));
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+
+import type {
+  CaseNotification,
+  Device,
+  KeyValueStorage,
+  Location,
+  Permission,
+  PermissionStatus,
+  PhotoFiles,
+  SystemEvent,
+} from '@/device/types';
+
+/** What a phone keeps through a restart of the app. Tests read and change it directly. */
+export interface PhoneState {
+  storage: Map<string, string>;
+  /** A write is refused, as on a full disk, if one of its keys matches. */
+  refusedWriteKeys?: RegExp;
+  refusedReadKeys?: RegExp;
+  token: string | null;
+  /** The camera's output, by URI. The system may clear it at any time. */
+  temporaryFiles: Map<string, Blob>;
+  /** Durable files, by photo id. */
+  photoFiles: Map<string, Blob>;
+  notifications: CaseNotification[];
+  isInForeground: boolean;
+  locationPermission: PermissionStatus;
+  getFix: Location['getFix'];
+}
+
+/** The device as one run of the app sees it. */
+export interface DeviceProcess {
+  device: Device;
+  emitSystemEvent: (event: SystemEvent) => void;
+  /** Makes every later storage call hang without effect, so that code of the killed run changes nothing. */
+  kill: () => void;
+}
+
+type RunCall = <Result>(call: () => Result) => Promise<Result>;
+
+export function createPhoneState(): PhoneState {
+  return {
+    storage: new Map(),
+    token: null,
+    temporaryFiles: new Map(),
+    photoFiles: new Map(),
+    notifications: [],
+    isInForeground: true,
+    locationPermission: 'granted',
+    getFix: async () => undefined,
+  };
+}
+
+export function createDeviceProcess(state: PhoneState): DeviceProcess {
+  const systemListeners = new Set<(event: SystemEvent) => void>();
+  let isKilled = false;
+  const runCall: RunCall = async (call) => (isKilled ? new Promise<never>(() => undefined) : call());
+  const grantedPermission = createPermission(() => 'granted');
+
+  const device: Device = {
+    storage: createStorage(state, runCall),
+    photoFiles: createPhotoFiles(state, runCall),
+    secureStorage: {
+      getToken: () => runCall(() => state.token),
+      setToken: (token) => runCall(() => void (state.token = token)),
+      deleteToken: () => runCall(() => void (state.token = null)),
+    },
+    location: { ...createPermission(() => state.locationPermission), getFix: (timeoutMs) => state.getFix(timeoutMs) },
+    notifications: {
+      ...grantedPermission,
+      show: (notification) => runCall(() => void state.notifications.push(notification)),
+      addPressListener: () => () => undefined,
+    },
+    system: {
+      createId: randomUUID,
+      getLanguageCode: () => 'en',
+      isInForeground: () => state.isInForeground,
+      addListener(listener) {
+        systemListeners.add(listener);
+        return () => systemListeners.delete(listener);
+      },
+    },
+    camera: { ...grantedPermission, Preview: () => null },
+    links: { openUrl: async () => true, openSettings: async () => undefined },
+    MapView: () => null,
+  };
+
+  return {
+    device,
+
+    emitSystemEvent(event) {
+      if (event !== 'networkChange') state.isInForeground = event === 'foreground';
+      systemListeners.forEach((listener) => listener(event));
+    },
+
+    kill() {
+      isKilled = true;
+    },
+  };
+}
+
+function createPermission(getStatus: () => PermissionStatus): Permission {
+  return { getPermission: async () => getStatus(), requestPermission: async () => getStatus() };
+}
+
+function createStorage(state: PhoneState, runCall: RunCall): KeyValueStorage {
+  return {
+    getAllKeys: () => runCall(() => [...state.storage.keys()]),
+    multiRemove: (keys) => runCall(() => keys.forEach((key) => state.storage.delete(key))),
+
+    multiGet: (keys) =>
+      runCall(() => {
+        if (keys.some((key) => state.refusedReadKeys?.test(key))) throw new Error('storage refused the read');
+        return keys.map((key) => [key, state.storage.get(key) ?? null] as const);
+      }),
+
+    multiSet: (entries) =>
+      runCall(() => {
+        if (entries.some(([key]) => state.refusedWriteKeys?.test(key))) throw new Error('storage refused the write');
+        entries.forEach(([key, value]) => state.storage.set(key, value));
+      }),
+  };
+}
+
+function createPhotoFiles({ photoFiles, temporaryFiles }: PhoneState, runCall: RunCall): PhotoFiles {
+  return {
+    save: (photoId, uri) => runCall(() => void photoFiles.set(photoId, getFile(temporaryFiles, uri))),
+    getUri: (photoId) => runCall(() => `file:///photos/${photoId}.jpg`),
+    getUploadPart: (photoId) => runCall(() => getFile(photoFiles, photoId)),
+    remove: (photoId) => runCall(() => void photoFiles.delete(photoId)),
+  };
+}
+
+function getFile(files: Map<string, Blob>, name: string): Blob {
+  const file = files.get(name);
+  if (!file) throw new Error(`file ${name} does not exist`);
+  return file;
+}

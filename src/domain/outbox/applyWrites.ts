@@ -41,7 +41,8 @@ export function applyWrite(record: Case | undefined, write: CaseWrite, user: Use
     case 'createInspection':
       return record.inspection ? record : { ...record, inspection: { notes: '', ...write.body, ...unsynced } };
     case 'editInspection': {
-      const inspection = record.inspection && applyEdit(record.inspection, write.body);
+      if (record.inspection?.id !== write.recordId) return record;
+      const inspection = applyEdit(record.inspection, write.body);
       return inspection === record.inspection ? record : { ...record, inspection };
     }
     case 'createEarTag':

@@ -12,6 +12,7 @@ export function scheduleItems(items: readonly OutboxItem[]): Schedule {
   const schedule: Schedule = { readyItems: [], heldItemIds: new Set() };
   const needsUser = (item: OutboxItem): boolean => item.state !== 'pending' || schedule.heldItemIds.has(item.id);
   const earlierItemsByCaseId = new Map<string, OutboxItem[]>();
+  const pendingTagItems: OutboxItem[] = [];
 
   for (const item of items) {
     const earlierItems = earlierItemsByCaseId.get(item.caseId) ?? [];
@@ -24,10 +25,25 @@ export function scheduleItems(items: readonly OutboxItem[]): Schedule {
       : earlierItems.filter(
           (earlier) => refersTo(item, earlier) || (earlier.write.type === 'transitionCase' && !needsUser(earlier)),
         );
-    if (prerequisites.length === 0) schedule.readyItems.push(item);
-    else if (prerequisites.some(needsUser)) schedule.heldItemIds.add(item.id);
+    if (prerequisites.some(needsUser)) {
+      schedule.heldItemIds.add(item.id);
+      continue;
+    }
+    if (prerequisites.length === 0 && !pendingTagItems.some((earlier) => competesForTag(item, earlier))) {
+      schedule.readyItems.push(item);
+    }
+    if (item.write.type === 'createEarTag' || item.write.type === 'voidEarTag') pendingTagItems.push(item);
   }
   return schedule;
+}
+
+/** A tag number is unique across cases, so the writes that reserve or may release one keep their order across cases. */
+function competesForTag({ write }: OutboxItem, { write: earlierWrite }: OutboxItem): boolean {
+  if (write.type !== 'createEarTag') return false;
+  return (
+    earlierWrite.type === 'voidEarTag' ||
+    (earlierWrite.type === write.type && earlierWrite.body.tagNo === write.body.tagNo)
+  );
 }
 
 /** The server copies a follow-up's evidence from the original case, so all of that must arrive first. */

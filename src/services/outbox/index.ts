@@ -1,8 +1,8 @@
-import { applyWrite } from '@/domain/outbox/applyWrites';
 import { correctFailedItem, resetItem } from '@/domain/outbox/correction';
 import { type CaseWrite, getTargetId, OUTBOX_FORMAT_VERSION, type OutboxItem, withVersion } from '@/domain/outbox/item';
 import { listDependentItems } from '@/domain/outbox/ordering';
-import { selectCase } from '@/store/cases';
+import { isRepeatedWrite } from '@/domain/outbox/repeats';
+import { selectServerCopies } from '@/store/cases';
 import { selectItem, selectItems } from '@/store/outbox';
 
 import type { CaseCache } from '../caseCache';
@@ -36,20 +36,27 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
     worker.sendReadyItems();
   }
 
+  /** Returns the items that writes add or correct. */
   function buildItems(caseId: string, writes: CaseWrite[]): OutboxItem[] {
     const queuedItems = selectItems(getState());
-    let sequence = queuedItems.at(-1)?.sequence ?? 0;
-    let record = selectCase(getState(), caseId);
+    return writes
+      .reduce((queue, write) => addToQueue(queue, caseId, withCurrentVersion(caseId, write)), queuedItems)
+      .filter((item, index) => item !== queuedItems[index]);
+  }
 
-    return writes.flatMap((seenWrite) => {
-      const write = withCurrentVersion(caseId, seenWrite);
-      const recordBefore = record;
-      record = applyWrite(record, write, user);
-      const corrected = correctFailedItem(queuedItems, caseId, write);
-      if (corrected) return [corrected];
-      if (record === recordBefore && !(write.type === 'createEarTag' && write.isRefusedByPhone)) return [];
-      return [buildItem(caseId, write, ++sequence)];
-    });
+  function addToQueue(queue: OutboxItem[], caseId: string, write: CaseWrite): OutboxItem[] {
+    // Scanning a tag of the case again does not replace a refused one.
+    if (write.type === 'createEarTag' && isAlreadyApplied(queue, caseId, write)) return queue;
+    const corrected = correctFailedItem(queue, caseId, write);
+    const correctedQueue = queue.map((item) => (item.id === corrected?.id ? corrected : item));
+    // An edit that is queued behind the corrected item can undo the correction. The write then also goes last.
+    if (isAlreadyApplied(correctedQueue, caseId, write)) return correctedQueue;
+    return [...correctedQueue, buildItem(caseId, write, (queue.at(-1)?.sequence ?? 0) + 1)];
+  }
+
+  function isAlreadyApplied(queue: OutboxItem[], caseId: string, write: CaseWrite): boolean {
+    const caseItems = queue.filter((item) => item.caseId === caseId);
+    return isRepeatedWrite(selectServerCopies(getState())[caseId], caseItems, write, user);
   }
 
   function withCurrentVersion(caseId: string, write: CaseWrite): CaseWrite {

@@ -1,5 +1,5 @@
 import { getTargetId, type OutboxItem, UNSYNCED_VERSION, withVersion } from '@/domain/outbox/item';
-import { itemsRemoved, itemsStored, selectCaseItems } from '@/store/outbox';
+import { itemsRemoved, itemsStored, selectCaseItems, selectItem } from '@/store/outbox';
 
 import { keyById } from '../collection';
 import type { UserContext } from '../userContext';
@@ -8,6 +8,8 @@ import type { UserContext } from '../userContext';
 export interface ItemStore {
   load: () => Promise<void>;
   saveItems: (items: OutboxItem[]) => Promise<void>;
+  /** Does nothing if the item has been discarded. */
+  updateItem: (itemId: string, changes: Partial<OutboxItem>) => Promise<void>;
   removeItems: (items: OutboxItem[]) => Promise<void>;
   /** Passes the version from item's response to the writes that follow it on the same case or record. */
   passVersion: (item: OutboxItem, responseVersion: number) => Promise<void>;
@@ -41,6 +43,11 @@ export function createItemStore({ device, dispatch, getState, signal, openWork }
 
     async load() {
       dispatch(itemsStored(await stored.loadAll()));
+    },
+
+    async updateItem(itemId, changes) {
+      const item = selectItem(getState(), itemId);
+      if (item) await saveItems([{ ...item, ...changes }]);
     },
 
     async removeItems(items) {

@@ -30,7 +30,7 @@ export function createSender(
 
     // The cached case must show the write before the item stops showing it. If this fails, the item is replayed.
     if (record.id === item.caseId) await cache.storeCases([record as Case]);
-    else await cache.fetchCase(item.caseId);
+    else await cache.fetchCase(item.caseId).catch(ignoreNotFound);
     // An acceptance checks no version, so the one in its response may include changes that the user has not seen.
     return completeItem(item, write.type === 'acceptCase' ? undefined : record.version);
   }
@@ -61,14 +61,13 @@ export function createSender(
     if (item.write.type === 'createPhoto' && counted.attempts > MAX_PHOTO_RETRY_COUNT) {
       return markItem(counted, 'failed', { code: 'upload_failed' });
     }
-    await items.runExclusively(() => items.saveItems([counted]));
+    await items.runExclusively(() => items.updateItem(item.id, { attempts: counted.attempts }));
     return 'temporaryError';
   }
 
   async function markItem(item: OutboxItem, state: 'failed' | 'conflict', failure: Failure): Promise<SendOutcome> {
-    await items.runExclusively(() =>
-      items.saveItems([{ ...item, state, lastError: { ...failure, at: clock.getTimestamp() } }]),
-    );
+    const lastError = { ...failure, at: clock.getTimestamp() };
+    await items.runExclusively(() => items.updateItem(item.id, { state, attempts: item.attempts, lastError }));
     return 'settled';
   }
 
@@ -84,4 +83,9 @@ export function createSender(
     sendItem(item).catch((error: unknown) =>
       error instanceof ApiError && error.isOffline ? 'offline' : 'temporaryError',
     );
+}
+
+/** A case can leave the user's scope after the server has accepted a write to it. */
+function ignoreNotFound(error: unknown): void {
+  if (getFailure(error).code !== 'not_found') throw error;
 }

@@ -1,3 +1,4 @@
+import { isWithCollector } from '@/domain/transitions';
 import { i18n } from '@/i18n';
 import { formatCaseSummary } from '@/i18n/caseText';
 import { type AnnouncedAssignment, assignmentsStored, selectAssignments } from '@/store/assignments';
@@ -27,7 +28,7 @@ export function createAssignments({ user, device, dispatch, getState, openCache 
   }
 
   function isAwaitingAcceptance(record: Case): boolean {
-    return record.collectorId === user.id && !record.acceptedAt && record.status !== 'cancelled';
+    return record.collectorId === user.id && !record.acceptedAt && isWithCollector(record.status);
   }
 
   function announceCase(record: Case): void {

@@ -23,14 +23,22 @@ export interface CaseCache {
 
 export function createCaseCache({ user, api, dispatch, getState, signal, openCache }: UserContext): CaseCache {
   const stored = openCache<Case>('cases');
+  /** Copies that the store has and the storage does not have yet. Each save includes them. */
+  const unsavedCases = new Map<string, Case>();
 
   async function storeCases(cases: Case[]): Promise<void> {
     // Responses can arrive out of order, and a replayed write returns its first response.
     const serverCopies = selectServerCopies(getState());
     const newerCases = cases.filter((record) => record.writeCount > (serverCopies[record.id]?.writeCount ?? 0));
-    if (newerCases.length === 0 || signal.aborted) return;
-    dispatch(casesStored(newerCases));
-    await stored.save(keyById(newerCases));
+    if (signal.aborted) return;
+    newerCases.forEach((record) => unsavedCases.set(record.id, record));
+    if (newerCases.length > 0) dispatch(casesStored(newerCases));
+
+    const savedCases = [...unsavedCases.values()];
+    await stored.save(keyById(savedCases));
+    for (const record of savedCases) {
+      if (unsavedCases.get(record.id) === record) unsavedCases.delete(record.id);
+    }
   }
 
   async function removeCases(isMatch: (record: Case) => boolean): Promise<void> {
@@ -38,6 +46,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     const caseIds = Object.values(selectServerCopies(getState()))
       .filter((record) => isMatch(record) && !itemsByCaseId.has(record.id))
       .map((record) => record.id);
+    caseIds.forEach((caseId) => unsavedCases.delete(caseId));
     dispatch(casesRemoved(caseIds));
     await stored.remove(caseIds);
   }

@@ -47,7 +47,6 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
         if (!signal.aborted) runInBackground(endSession(user.username));
       },
     });
-    const scope = [user.role, user.regionId, user.plantId ?? ''].join(':');
     return {
       user,
       api,
@@ -57,7 +56,7 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
       signal,
       getState: store.getState,
       openWork: (name) => createCollection(device.storage, `users/${user.id}/${name}/`),
-      openCache: (name) => createCollection(device.storage, `users/${user.id}/cache/${scope}/${name}/`),
+      openCache: (name) => createCollection(device.storage, `users/${user.id}/cache/${getScopeKey(user)}/${name}/`),
     };
   }
 
@@ -65,22 +64,38 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
     controller?.abort();
     controller = new AbortController();
     const context = createContext(session, controller.signal);
-    userServices = await loadUserServices(context);
+    const loadedServices = await loadUserServices(context).catch((error: unknown) => {
+      // What did load must not stay in the store for the next user.
+      if (!context.signal.aborted) clearSession();
+      throw error;
+    });
+    if (context.signal.aborted) return;
+    userServices = loadedServices;
     context.dispatch(userLoaded(session.user));
     startSyncing(context, userServices, { apiUrl, token: session.token, store });
-    runInBackground(refreshProfile(context));
+    runInBackground(refreshProfile(context, session.token));
   }
 
-  async function refreshProfile({ api, dispatch, signal }: UserContext): Promise<void> {
+  async function refreshProfile(context: UserContext, token: string): Promise<void> {
+    const { api, dispatch, signal } = context;
     const user = await api.getCurrentUser();
-    dispatch(userLoaded(user));
     if (!signal.aborted) await storedProfile.save({ user });
+    if (signal.aborted) return;
+    if (getScopeKey(user) === getScopeKey(context.user)) return dispatch(userLoaded(user));
+    // The services and caches were made for the former role and region.
+    clearSession();
+    await startSession({ token, user });
   }
 
-  async function endSession(expiredUsername?: string): Promise<void> {
+  /** Stops the user's services and empties the store. The storage is left as it is. */
+  function clearSession(expiredUsername?: string): void {
     controller?.abort();
     userServices = undefined;
     store.dispatch(sessionEnded({ expiredUsername }));
+  }
+
+  async function endSession(expiredUsername?: string): Promise<void> {
+    clearSession(expiredUsername);
     await Promise.all([device.secureStorage.deleteToken(), storedProfile.remove(['user'])]);
   }
 
@@ -109,4 +124,8 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
       await endSession();
     },
   };
+}
+
+function getScopeKey({ role, regionId, plantId = '' }: User): string {
+  return [role, regionId, plantId].join(':');
 }

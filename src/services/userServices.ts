@@ -67,12 +67,26 @@ export function startSyncing(
   { apiUrl, token, store }: Connection,
 ): void {
   const { assignments, caseCache, caseSync, outbox, referenceCache } = services;
-  const syncChanges = (): void => runInBackground(caseSync.syncChanges());
+  let hasRefreshFailed = false;
   const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
 
+  function syncChanges(): void {
+    // Repeating the refresh whenever the server answers again would loop: its own responses count as such answers.
+    const repeatFailedRefresh = (): void => {
+      if (hasRefreshFailed && !signal.aborted) refreshReference();
+    };
+    runInBackground(caseSync.syncChanges().then(repeatFailedRefresh));
+  }
+
   function refreshReference(): void {
-    runInBackground(referenceCache.refreshLists());
-    runInBackground(referenceCache.refreshRegions());
+    hasRefreshFailed = false;
+    const refresh = Promise.all([referenceCache.refreshLists(), referenceCache.refreshRegions()]);
+    runInBackground(
+      refresh.catch((error: unknown) => {
+        hasRefreshFailed = true;
+        throw error;
+      }),
+    );
   }
 
   function resumeSending(): void {
@@ -92,10 +106,7 @@ export function startSyncing(
     const [before, after] = [previousState, store.getState()];
     previousState = after;
     if (selectServerCopies(after) !== selectServerCopies(before)) assignments.announceNewAssignments();
-    if (selectIsOffline(before) && !selectIsOffline(after)) {
-      resumeSending();
-      refreshReference();
-    }
+    if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();
   });
   const removeSystemListener = device.system.addListener(handleSystemEvent);
   signal.addEventListener('abort', () => {

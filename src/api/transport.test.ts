@@ -1,0 +1,70 @@
+import type { RequestListener } from 'node:http';
+
+import { type HttpServer, serveHttp } from '../../dev/environment/http';
+import { waitUntil } from '../../dev/testing/waitUntil';
+import { createTransport } from './transport';
+
+let server: HttpServer;
+const onUnauthorized = jest.fn();
+const onServerTime = jest.fn();
+
+afterEach(() => {
+  server.close();
+  jest.clearAllMocks();
+  jest.useRealTimers();
+});
+
+/** Resolves to the error of a write to a server that runs listener. */
+async function sendWrite(listener: RequestListener) {
+  server = await serveHttp(listener);
+  const baseUrl = `http://127.0.0.1:${server.port}`;
+  const sendRequest = createTransport({ baseUrl, getToken: () => 'token', onUnauthorized, onServerTime });
+  return sendRequest({ method: 'POST', url: '/cases', headers: { 'Idempotency-Key': 'key' } }).catch((error) => error);
+}
+
+function respondWith(status: number, body = '<html></html>'): RequestListener {
+  return (_, response) => response.writeHead(status).end(body);
+}
+
+test('a request without a response times out after 15 s', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  const listener = jest.fn();
+  const result = sendWrite(listener);
+  await waitUntil(() => listener.mock.calls.length > 0);
+
+  jest.advanceTimersByTime(15_000);
+
+  expect(await result).toMatchObject({ failure: { code: 'timeout' }, isOffline: true });
+});
+
+test.each([
+  [200, 'unreachable'],
+  [403, 'unreachable'],
+  [408, 'unreachable'],
+  [413, 'request_too_large'],
+  [429, 'too_many_attempts'],
+  [502, 'internal_error'],
+  [511, 'unreachable'],
+])("a proxy's page with status %i is %s", async (status, expected) => {
+  const actual = await sendWrite(respondWith(status));
+
+  expect(actual.failure.code).toBe(expected);
+});
+
+test("a portal's JSON is not the response to a write", async () => {
+  const actual = await sendWrite(respondWith(200, '{"success": true}'));
+
+  expect(actual.failure.code).toBe('unreachable');
+});
+
+test("a portal's 401 does not end the session", async () => {
+  await sendWrite(respondWith(401));
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
+});
+
+test("a portal's date does not set the clock", async () => {
+  await sendWrite(respondWith(200));
+
+  expect(onServerTime).not.toHaveBeenCalled();
+});

@@ -1,0 +1,55 @@
+import {
+  headSchema,
+  measurementSchema,
+  phoneSchema,
+  pinSchema,
+  reasonSchema,
+  shortTextSchema,
+  speciesSchema,
+} from './fieldSchemas';
+
+const schemas = {
+  phone: phoneSchema,
+  weight: measurementSchema,
+  head: headSchema,
+  name: shortTextSchema,
+  reason: reasonSchema,
+  species: speciesSchema,
+  pin: pinSchema,
+};
+
+test.each([
+  ['phone', '+86 138-0000-0000', '13800000000'],
+  ['phone', '0713 6221234', '07136221234'],
+  ['weight', '４２０', 420],
+  ['weight', '420.5 ', 420.5],
+  ['weight', '420。5', 420.5],
+  ['head', '３', 3],
+  ['name', ' =1+1 ', '=1+1'],
+  ['name', '</script><b>', '</script><b>'],
+] as const)('the %s %j is accepted as %j', (field, input, expected) => {
+  expect(schemas[field].parse(input)).toBe(expected);
+});
+
+test.each([
+  ['weight', '0', 'notPositive'],
+  ['weight', '-5', 'notPositive'],
+  ['weight', '1,5', 'commaInNumber'],
+  ['weight', '1，5', 'commaInNumber'],
+  ['weight', '', 'required'],
+  ['weight', '1e3', 'notANumber'],
+  ['weight', '1.234', 'tooManyDecimals'],
+  ['weight', '0.05', 'numberTooSmall'],
+  ['weight', '100001', 'numberTooLarge'],
+  ['head', '2.5', 'notWholeNumber'],
+  ['phone', ' ', 'required'],
+  ['phone', '1380000000', 'invalidPhone'],
+  ['name', 'x'.repeat(61), 'textTooLong'],
+  ['reason', ' ', 'reasonRequired'],
+  ['species', '', 'choiceRequired'],
+  ['pin', null, 'pinRequired'],
+] as const)('the %s %j is refused with %s', (field, input, expected) => {
+  const actual = schemas[field].safeParse(input).error?.issues[0]?.message;
+
+  expect(actual).toBe(expected);
+});

@@ -1,0 +1,123 @@
+import { buildItem, CASE_ID } from '../../../dev/testing/records';
+import {
+  buildArrival,
+  buildCaseCreation,
+  buildDisinfection,
+  buildEarTag,
+  buildInspection,
+  buildInspectionEdit,
+  buildPhoto,
+  buildTagVoiding,
+  buildTransition,
+} from '../../../dev/testing/writes';
+import type { OutboxItem } from './item';
+import { listDependentItems, scheduleItems } from './ordering';
+
+const listReadyItems = (...items: OutboxItem[]) => scheduleItems(items).readyItems;
+
+describe('scheduleItems', () => {
+  test('a transition waits for an earlier photo', () => {
+    const photo = buildItem(buildPhoto(CASE_ID, 'site'));
+
+    expect(listReadyItems(photo, buildItem(buildTransition(3, 'collected')))).toEqual([photo]);
+  });
+
+  test('a tag does not wait for an earlier photo', () => {
+    const expected = [buildItem(buildPhoto(CASE_ID, 'site')), buildItem(buildEarTag(CASE_ID))];
+
+    expect(listReadyItems(...expected)).toEqual(expected);
+  });
+
+  test('evidence waits for a pending transition', () => {
+    const arrival = buildItem(buildArrival(2));
+
+    expect(listReadyItems(arrival, buildItem(buildInspection(CASE_ID)))).toEqual([arrival]);
+  });
+
+  test('evidence passes a conflict and the transition that it holds', () => {
+    const arrival = buildItem(buildArrival(2), { state: 'conflict' });
+    const collection = buildItem(buildTransition(2, 'collected'));
+    const inspection = buildItem(buildInspection(CASE_ID));
+
+    expect(listReadyItems(arrival, collection, inspection)).toEqual([inspection]);
+  });
+
+  test('a disinfection waits for its photo', () => {
+    const photoWrite = buildPhoto(CASE_ID, 'disinfection');
+    const photo = buildItem(photoWrite);
+
+    expect(listReadyItems(photo, buildItem(buildDisinfection(CASE_ID, photoWrite.body.id)))).toEqual([photo]);
+  });
+
+  test('an edit waits for the record that it changes', () => {
+    const inspection = buildItem(buildInspection(CASE_ID, { id: 'inspection' }));
+    const edit = buildItem(buildInspectionEdit('inspection', { version: 0, head: 2 }));
+
+    expect(listReadyItems(inspection, edit)).toEqual([inspection]);
+  });
+
+  test('a refused case holds its evidence', () => {
+    const creation = buildItem(buildCaseCreation(CASE_ID), { state: 'failed' });
+    const inspection = buildItem(buildInspection(CASE_ID));
+
+    expect(scheduleItems([creation, inspection])).toEqual({ readyItems: [], heldItemIds: new Set([inspection.id]) });
+  });
+
+  test('a failed item does not hold another case', () => {
+    const arrival = buildItem(buildArrival(2), { caseId: 'case-b' });
+
+    expect(listReadyItems(buildItem(buildInspection(CASE_ID), { state: 'failed' }), arrival)).toEqual([arrival]);
+  });
+
+  test('a follow-up case waits for the evidence of its original', () => {
+    const photo = buildItem(buildPhoto(CASE_ID, 'site'));
+    const followUp = buildItem(buildCaseCreation('case-b', { originalCaseId: CASE_ID }), { caseId: 'case-b' });
+
+    expect(listReadyItems(photo, followUp)).toEqual([photo]);
+  });
+
+  test('a tag waits for the same number on another case', () => {
+    const first = buildItem(buildEarTag(CASE_ID, 'AB12'));
+    const second = buildItem(buildEarTag('case-b', 'AB12'), { caseId: 'case-b' });
+
+    expect(listReadyItems(first, second)).toEqual([first]);
+  });
+
+  test('a tag waits for a voiding on another case, which may release its number', () => {
+    const voiding = buildItem(buildTagVoiding('tag', 1));
+
+    expect(listReadyItems(voiding, buildItem(buildEarTag('case-b'), { caseId: 'case-b' }))).toEqual([voiding]);
+  });
+
+  test('a tag is not held by a failed item of another case', () => {
+    const failed = buildItem(buildEarTag(CASE_ID, 'AB12'), { state: 'failed' });
+    const tag = buildItem(buildEarTag('case-b', 'AB12'), { caseId: 'case-b' });
+
+    expect(listReadyItems(failed, tag)).toEqual([tag]);
+  });
+});
+
+describe('listDependentItems', () => {
+  test('every later item of a case depends on its creation', () => {
+    const creation = buildItem(buildCaseCreation(CASE_ID));
+    const expected = [buildItem(buildArrival(0)), buildItem(buildEarTag(CASE_ID))];
+    const unrelated = buildItem(buildArrival(2), { caseId: 'case-b' });
+
+    expect(listDependentItems([creation, ...expected, unrelated], creation)).toEqual(expected);
+  });
+
+  test('a disinfection depends on its photo', () => {
+    const photoWrite = buildPhoto(CASE_ID, 'disinfection');
+    const photo = buildItem(photoWrite);
+    const disinfection = buildItem(buildDisinfection(CASE_ID, photoWrite.body.id));
+    const collection = buildItem(buildTransition(3, 'collected'));
+
+    expect(listDependentItems([photo, disinfection, collection], photo)).toEqual([disinfection]);
+  });
+
+  test('nothing depends on a transition', () => {
+    const arrival = buildItem(buildArrival(2));
+
+    expect(listDependentItems([arrival, buildItem(buildTransition(2, 'collected'))], arrival)).toEqual([]);
+  });
+});

@@ -1,0 +1,51 @@
+import { format } from 'date-fns';
+
+import type { Case } from '@/types/api';
+
+import examples from '../../testdata/rule_examples.json';
+import { toBusinessClock } from './businessTime';
+import { listMissingRequirements } from './collectRequirements';
+import { isArrivalReasonRequired, measureDistanceM } from './distance';
+import { normalizeEarTag } from './earTag';
+import { normalizePhone } from './phone';
+import { hasWeightGap } from './receiptGaps';
+import { canTransition, CASE_STATUSES } from './transitions';
+
+// The server's tests run the same tables.
+
+test.each(examples.earTags)('the ear tag $text is normalized to $expected', ({ text, expected }) => {
+  expect(normalizeEarTag(text) ?? null).toBe(expected);
+});
+
+test.each(examples.phones)('the phone number $text is normalized to $expected', ({ text, expected }) => {
+  expect(normalizePhone(text) ?? null).toBe(expected);
+});
+
+test.each(CASE_STATUSES)('a case that is %s moves only to the listed statuses', (fromStatus) => {
+  const expected = examples.allowedTransitions[fromStatus];
+
+  const actual = CASE_STATUSES.filter((toStatus) => canTransition(fromStatus, toStatus));
+
+  expect(actual).toEqual(expected);
+});
+
+test.each(examples.arrivals)('an arrival at $name needs a reason: $isReasonRequired', (example) => {
+  const toPosition = ([lat = 0, lng = 0]: number[]) => ({ lat, lng });
+
+  const actual = measureDistanceM(toPosition(example.position), toPosition(example.pin));
+
+  expect(actual).toBe(example.expectedDistanceM);
+  expect(isArrivalReasonRequired(actual)).toBe(example.isReasonRequired);
+});
+
+test.each(examples.weightGaps)('$receivedKg kg of $inspectedKg kg is a weight gap: $expected', (example) => {
+  expect(hasWeightGap(example.inspectedKg, example.receivedKg)).toBe(example.expected);
+});
+
+test.each(examples.businessDates)('$instant is on the business day $expected', ({ instant, expected }) => {
+  expect(format(toBusinessClock(instant), 'yyyyMMdd')).toBe(expected);
+});
+
+test.each(examples.collectRequirements)('Collect of $name lacks $expected', (example) => {
+  expect(listMissingRequirements(example.case as unknown as Case)).toEqual(example.expected);
+});

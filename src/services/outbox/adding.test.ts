@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+
+import { getFailure } from '@/api/ApiError';
+import { selectDrafts } from '@/store/drafts';
+
+import { type Scenario, startScenario } from '../../../dev/testing/scenario';
+import {
+  buildArrival,
+  buildCancellation,
+  buildCaseCreation,
+  buildEarTag,
+  buildInspection,
+  buildTransition,
+  createTagNo,
+} from '../../../dev/testing/writes';
+
+let scenario: Scenario;
+beforeEach(async () => {
+  scenario = await startScenario();
+});
+afterEach(() => scenario.stop());
+
+test('two taps on Save store one item and one row', async () => {
+  const { api, phone } = scenario;
+  const caseId = randomUUID();
+  const tapSave = () => phone.addWrites(caseId, buildCaseCreation(caseId));
+
+  await Promise.all([tapSave(), tapSave()]);
+
+  expect(phone.listItems()).toHaveLength(1);
+  await phone.drainOutbox();
+  expect(api.cases.committedWrites).toHaveLength(1);
+});
+
+test('two taps on Arrive store one item', async () => {
+  const { phone, seedCase } = scenario;
+  const { id } = await seedCase('assigned');
+
+  await Promise.all([phone.addWrites(id, buildArrival(2)), phone.addWrites(id, buildArrival(2))]);
+
+  expect(phone.listItems()).toHaveLength(1);
+});
+
+test('two saves of a new inspection store one item, although their ids differ', async () => {
+  const { phone, seedCase } = scenario;
+  const { id } = await seedCase('on_site');
+
+  await Promise.all([phone.addWrites(id, buildInspection(id)), phone.addWrites(id, buildInspection(id))]);
+
+  expect(phone.listItems()).toHaveLength(1);
+});
+
+test.each([false, true])('30 scans of one tag store one item (isRefusedByPhone: %s)', async (isRefusedByPhone) => {
+  const { phone, seedCase } = scenario;
+  const [{ id }, tagNo] = [await seedCase('on_site'), createTagNo()];
+  const scanTag = () => phone.addWrites(id, { ...buildEarTag(id, tagNo), isRefusedByPhone });
+
+  await Promise.all(Array.from({ length: 30 }, scanTag));
+
+  expect(phone.listItems()).toHaveLength(1);
+});
+
+test('a save that the storage refuses fails, queues nothing and keeps the draft', async () => {
+  const { phone, seedCase } = scenario;
+  const { id } = await seedCase('on_site');
+  await phone.userServices.drafts.save('inspection', { weightKg: '500' });
+  phone.state.refusedWriteKeys = /./;
+
+  const actual = await phone.addWrites(id, buildInspection(id)).catch(getFailure);
+
+  expect(actual).toEqual({ code: 'storage_failed' });
+  expect(phone.listItems()).toEqual([]);
+  expect(phone.select(selectDrafts)).toHaveProperty('inspection');
+});
+
+test('a write to a case that is no longer cached is sent', async () => {
+  const { api, phone, seedCase, getServerCase } = scenario;
+  const { id } = await seedCase('on_site');
+  api.setReachable(false);
+  await phone.userServices.caseCache.removeCases(() => true);
+
+  await phone.addWrites(id, buildInspection(id));
+  api.setReachable(true);
+  await phone.drainOutbox();
+
+  expect(getServerCase(id).inspection).toBeDefined();
+});
+
+test("an inspection is kept as late when a colleague's arrived while the form was open", async () => {
+  const { phone, seedCase, writeAs, getServerCase } = scenario;
+  const { id } = await seedCase('on_site');
+  writeAs('dispatcher', id, buildTransition(3, 'on_site', { collectorId: 'collector2', reason: 'Flat tyre' }));
+  writeAs('collector2', id, buildInspection(id));
+  await phone.userServices.caseSync.syncChanges();
+
+  await phone.addWrites(id, buildInspection(id));
+  await phone.drainOutbox();
+
+  expect(getServerCase(id).lateInspections).toMatchObject([{ by: { id: 'collector' } }]);
+});
+
+test('Collect on a case that was cancelled while the dialog was open becomes a conflict', async () => {
+  const { phone, seedCase, writeAs } = scenario;
+  const { id } = await seedCase('on_site');
+  writeAs('dispatcher', id, buildCancellation(3));
+  await phone.userServices.caseSync.syncChanges();
+
+  await phone.addWrites(id, buildTransition(3, 'collected'));
+  await phone.drainOutbox();
+
+  expect(phone.listItems()).toMatchObject([{ state: 'conflict' }]);
+});

@@ -1,0 +1,205 @@
+import { randomUUID } from 'node:crypto';
+
+import { selectIsOffline } from '@/store/connection';
+
+import { type Scenario, startScenario } from '../../../dev/testing/scenario';
+import { waitUntil } from '../../../dev/testing/waitUntil';
+import {
+  buildArrival,
+  buildAssignment,
+  buildCaseCreation,
+  buildCaseEdit,
+  buildEarTag,
+  buildEvidence,
+  buildInspection,
+  buildInspectionEdit,
+  buildTagVoiding,
+  buildTransition,
+  createTagNo,
+} from '../../../dev/testing/writes';
+
+const TRANSITION_ROUTE = 'POST /cases/{id}/transition';
+
+let scenario: Scenario;
+beforeEach(async () => {
+  scenario = await startScenario();
+});
+afterEach(() => scenario.stop());
+
+const listCommittedTypes = () => scenario.api.cases.committedWrites.map(({ write }) => write.type);
+
+test('a walk-in that is taken through Deliver offline arrives whole after a restart', async () => {
+  const { api, phone, getServerCase } = scenario;
+  const caseId = randomUUID();
+  api.setReachable(false);
+  await phone.addWrites(
+    caseId,
+    buildCaseCreation(caseId),
+    buildAssignment(0),
+    buildArrival(0),
+    ...buildEvidence(caseId),
+  );
+  await phone.addWrites(caseId, buildTransition(0, 'collected'), buildTransition(0, 'delivered'));
+  await phone.restart();
+
+  api.setReachable(true);
+  await phone.drainOutbox();
+
+  expect(getServerCase(caseId).status).toBe('delivered');
+  expect(phone.findCase(caseId)).toEqual(getServerCase(caseId));
+});
+
+test('a case, a transition and a tag whose responses are lost are each stored once', async () => {
+  const { api, phone, getServerCase } = scenario;
+  const caseId = randomUUID();
+  for (const route of ['POST /cases', TRANSITION_ROUTE, 'POST /eartags']) api.addFault('lostResponse', { route });
+
+  await phone.addWrites(caseId, buildCaseCreation(caseId), buildAssignment(0), buildEarTag(caseId));
+  await phone.drainOutbox();
+
+  expect(listCommittedTypes()).toEqual(['createCase', 'transitionCase', 'createEarTag']);
+  expect(phone.listItems()).toEqual([]);
+  expect(getServerCase(caseId).anomalies).toEqual([]);
+});
+
+test('an edit after a lost response follows the unchanged first write', async () => {
+  const { api, phone, seedCase, getServerCase, listStatuses } = scenario;
+  const { id } = await seedCase('on_site');
+  const inspection = buildInspection(id, { weightKg: 500 });
+  api.addFault('lostResponse');
+  await phone.addWrites(id, inspection);
+  await waitUntil(() => listStatuses('POST /inspections').length > 0);
+
+  await phone.addWrites(id, buildInspectionEdit(inspection.body.id, { version: 0, weightKg: 480 }));
+  await phone.drainOutbox();
+
+  expect(getServerCase(id)).toMatchObject({
+    inspection: { weightKg: 480 },
+    revisions: [{ previousValues: { weightKg: 500 }, newValues: { weightKg: 480 } }],
+  });
+});
+
+test("a form that was opened before the user's own write was answered does not conflict with it", async () => {
+  const { phone, getServerCase } = scenario;
+  const caseId = randomUUID();
+  await phone.addWrites(caseId, buildCaseCreation(caseId), buildAssignment(0));
+  await phone.drainOutbox();
+
+  await phone.addWrites(caseId, buildCaseEdit(0, { reportedHead: 2 }));
+  await phone.drainOutbox();
+
+  expect(getServerCase(caseId).reportedHead).toBe(2);
+});
+
+test('three items apply once and in order when the app is killed during the first', async () => {
+  const { api, phone } = scenario;
+  const caseId = randomUUID();
+  const resumeResponses = api.pauseResponses('POST /cases');
+  await phone.addWrites(caseId, buildCaseCreation(caseId), buildCaseEdit(0, { reportedHead: 2 }), buildAssignment(0));
+  await waitUntil(() => listCommittedTypes().length === 1);
+
+  await phone.restart();
+  resumeResponses();
+  await phone.drainOutbox();
+
+  expect(listCommittedTypes()).toEqual(['createCase', 'editCase', 'transitionCase']);
+  expect(phone.listItems()).toEqual([]);
+});
+
+test("an item stays pending when a portal's page answers it with 200", async () => {
+  const { api, phone, seedCase, listStatuses } = scenario;
+  const { id } = await seedCase('assigned');
+  api.addFault('portalPage', { count: Infinity });
+
+  await phone.addWrites(id, buildArrival(2));
+  await phone.retryUntil(() => listStatuses(TRANSITION_ROUTE).length >= 2);
+
+  expect(phone.listItems()).toMatchObject([{ state: 'pending', attempts: 0 }]);
+});
+
+test.each(['serverError', 'throttling'] as const)('an item is retried through repeated %s', async (fault) => {
+  const { api, phone, seedCase, getServerCase } = scenario;
+  const { id } = await seedCase('assigned');
+  api.addFault(fault, { count: 6 });
+
+  await phone.addWrites(id, buildArrival(2));
+  await phone.drainOutbox();
+
+  expect(getServerCase(id).status).toBe('on_site');
+});
+
+test('the outbox drains when the server answers, although the system reports no network', async () => {
+  const { api, phone, seedCase, getServerCase } = scenario;
+  const { id } = await seedCase('assigned');
+  api.setReachable(false);
+  phone.emitSystemEvent('networkChange');
+  await phone.addWrites(id, buildArrival(2));
+  await waitUntil(() => phone.select(selectIsOffline));
+
+  api.setReachable(true);
+  await waitUntil(() => phone.listItems().length === 0);
+
+  expect(getServerCase(id).status).toBe('on_site');
+});
+
+test("an accepted write completes when its case has since left the user's scope", async () => {
+  const { api, phone, seedCase } = scenario;
+  const { id } = await seedCase('on_site');
+  const resumeResponses = api.pauseResponses('POST /eartags');
+  await phone.addWrites(id, buildEarTag(id));
+  await waitUntil(() => listCommittedTypes().includes('createEarTag'));
+
+  api.updateUser('collector', { regionId: '420683' });
+  resumeResponses();
+  await phone.drainOutbox();
+
+  expect(phone.listItems()).toEqual([]);
+});
+
+test('a tag that the phone refused never overtakes the unsent tag that it duplicates', async () => {
+  const { api, phone, seedCase, getServerCase } = scenario;
+  const [holder, other, tagNo] = [await seedCase('assigned'), await seedCase('on_site'), createTagNo()];
+  api.addFault('serverError', { route: TRANSITION_ROUTE, count: 3 });
+
+  await phone.addWrites(holder.id, buildArrival(2), buildEarTag(holder.id, tagNo));
+  await phone.addWrites(other.id, { ...buildEarTag(other.id, tagNo), isRefusedByPhone: true });
+  await phone.drainOutbox();
+
+  expect(getServerCase(holder.id).earTags).toMatchObject([{ tagNo }]);
+  expect(getServerCase(other.id)).toMatchObject({ earTags: [], anomalies: [{ type: 'tag_duplicate' }] });
+});
+
+test('a tag that is moved from one case to another is not refused as a duplicate', async () => {
+  const { api, phone, seedCase, writeAs, getServerCase } = scenario;
+  const [wrong, right] = [await seedCase('on_site'), await seedCase('on_site')];
+  const tag = buildEarTag(wrong.id);
+  writeAs('collector', wrong.id, tag);
+  await phone.userServices.caseSync.syncChanges();
+  api.addFault('serverError', { route: 'PATCH /eartags/{id}', count: 3 });
+
+  await phone.addWrites(wrong.id, buildTagVoiding(tag.body.id, 1));
+  await phone.addWrites(right.id, buildEarTag(right.id, tag.body.tagNo));
+  await phone.drainOutbox();
+
+  expect(getServerCase(right.id)).toMatchObject({ earTags: [{ tagNo: tag.body.tagNo }], anomalies: [] });
+});
+
+test('an item that was stored in format version 1 is loaded and sent', async () => {
+  const { phone, getServerCase } = scenario;
+  phone.state.storage.set(
+    'users/collector/outbox/0b0c6d0e-3f0a-4a57-9d53-1c6f2f0f7a11',
+    `{"formatVersion": 1, "id": "0b0c6d0e-3f0a-4a57-9d53-1c6f2f0f7a11", "sequence": 1,
+      "caseId": "7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60", "createdAt": "2027-01-10T02:00:00.000Z",
+      "state": "pending", "attempts": 0,
+      "write": {"type": "createCase", "names": {"village": {"id": "421182102205", "name": "洋西港村"}},
+        "body": {"id": "7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60", "regionId": "421182102205",
+          "lat": 30.0126, "lng": 115.6893, "reporterName": "Li Xiuying", "reporterPhone": "13545560931",
+          "sourceCallPhone": "13545560931", "sourceCallAt": "2027-01-10T01:55:00.000Z", "species": "pig",
+          "reportedHead": 3, "estimatedWeightKg": 285, "createdAt": "2027-01-10T02:00:00.000Z"}}}`,
+  );
+
+  await phone.restart();
+  await phone.drainOutbox();
+
+  expect(getServerCase('7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60').reporterName).toBe('Li Xiuying');
+});

@@ -26,7 +26,8 @@ func TestSocketAnnouncesAnAssignment(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	c := server.CreateCase(api.CaseStatusNew)
-	socket := server.Collector.Subscribe()
+	// A new instance cannot still be delivering the creation's event.
+	socket := server.StartInstance().Collector.Subscribe()
 
 	server.MoveCase(c, api.CaseStatusAssigned)
 

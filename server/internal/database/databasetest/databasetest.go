@@ -1,10 +1,12 @@
-// Package databasetest gives each test a migrated database of its own.
+// Package databasetest gives each test a migrated database of its own, on the server in DATABASE_URL.
 package databasetest
 
 import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"fmt"
+	"log"
 	"net/url"
 	"os"
 	"strings"
@@ -12,6 +14,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/database"
 )
@@ -22,52 +25,94 @@ const (
 	maxPoolConnections = "5"
 )
 
-var databaseSemaphore = make(chan struct{}, maxOpenDatabases)
+var (
+	databaseSemaphore = make(chan struct{}, maxOpenDatabases)
+	templateName      string
+)
 
-// Open creates a database on the server in DATABASE_URL and drops it when the test ends.
+// RunTests is the body of TestMain in a package that calls Open. It migrates one template database,
+// because copying that is several times faster than migrating for each test.
+func RunTests(m *testing.M) {
+	templateName = generateName()
+	if err := createDatabase(templateName, "template0"); err != nil {
+		log.Fatal(err)
+	}
+	defer func() {
+		if err := dropDatabase(templateName); err != nil {
+			log.Fatal(err)
+		}
+	}()
+	pool, err := openPool(context.Background(), templateName)
+	if err != nil {
+		// Unlike log.Fatal, a panic lets the template be dropped.
+		log.Panic(err)
+	}
+	pool.Close()
+	m.Run()
+}
+
+// Open creates a database and drops it when the test ends.
 // Subtests that share the database must not call t.Parallel: they could wait for tests that wait here.
 func Open(t testing.TB) *pgxpool.Pool {
 	t.Helper()
+	require.NotEmpty(t, templateName, "the package's TestMain must call databasetest.RunTests")
 	databaseSemaphore <- struct{}{}
 	t.Cleanup(func() { <-databaseSemaphore })
 
-	name := "clearherd_test_" + strings.ToLower(rand.Text())
-	runMaintenanceStatement(t, "CREATE DATABASE "+name+" ENCODING 'UTF8' TEMPLATE template0")
-	t.Cleanup(func() { runMaintenanceStatement(t, "DROP DATABASE "+name+" WITH (FORCE)") })
-
-	address := buildURL(t, name)
-	query := address.Query()
-	query.Set("pool_max_conns", maxPoolConnections)
-	query.Set("synchronous_commit", "off")
-	address.RawQuery = query.Encode()
-	pool, err := database.Open(t.Context(), address.String())
-	if err != nil {
-		t.Fatal(err)
-	}
+	name := generateName()
+	require.NoError(t, createDatabase(name, templateName))
+	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
+	pool, err := openPool(t.Context(), name)
+	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
 }
 
-func runMaintenanceStatement(t testing.TB, sql string) {
-	t.Helper()
-	// t.Context is already cancelled when a cleanup function runs.
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, buildURL(t, "postgres").String())
-	if err != nil {
-		t.Fatalf("start PostgreSQL or set DATABASE_URL: %v", err)
-	}
-	defer connection.Close(ctx)
-	if _, err := connection.Exec(ctx, sql); err != nil {
-		t.Fatal(err)
-	}
+func generateName() string {
+	return "clearherd_test_" + strings.ToLower(rand.Text())
 }
 
-func buildURL(t testing.TB, databaseName string) *url.URL {
-	t.Helper()
+func createDatabase(name, template string) error {
+	return runMaintenanceStatement("CREATE DATABASE " + name + " ENCODING 'UTF8' TEMPLATE " + template)
+}
+
+func dropDatabase(name string) error {
+	return runMaintenanceStatement("DROP DATABASE " + name + " WITH (FORCE)")
+}
+
+func runMaintenanceStatement(sql string) error {
+	address, err := buildURL("postgres")
+	if err != nil {
+		return err
+	}
+	// t.Context is already cancelled when a cleanup function runs.
+	ctx := context.Background()
+	connection, err := pgx.Connect(ctx, address.String())
+	if err != nil {
+		return fmt.Errorf("start PostgreSQL or set DATABASE_URL: %w", err)
+	}
+	defer connection.Close(ctx)
+	_, err = connection.Exec(ctx, sql)
+	return err
+}
+
+func openPool(ctx context.Context, name string) (*pgxpool.Pool, error) {
+	address, err := buildURL(name)
+	if err != nil {
+		return nil, err
+	}
+	query := address.Query()
+	query.Set("pool_max_conns", maxPoolConnections)
+	query.Set("synchronous_commit", "off")
+	address.RawQuery = query.Encode()
+	return database.Open(ctx, address.String())
+}
+
+func buildURL(databaseName string) (*url.URL, error) {
 	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
 	if err != nil {
-		t.Fatalf("parse DATABASE_URL: %v", err)
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	address.Path = databaseName
-	return address
+	return address, nil
 }

@@ -137,7 +137,10 @@ paths:
           in: query
           description: The last business day of creation.
           schema: { type: string, format: date }
-        - { name: species, in: query, schema: { $ref: '#/components/schemas/Species' } }
+        - name: species
+          in: query
+          description: The inspected species, or the reported one until there is an inspection. Reports use the same.
+          schema: { $ref: '#/components/schemas/Species' }
         - name: since
           in: query
           description: An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
@@ -347,6 +350,142 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Receipt' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /tracks:
+    post:
+      operationId: uploadTrack
+      description: |
+        For a collector who drives the vehicle, or was assigned it on a case in the last 30 days; otherwise 403.
+        A bad point is counted in `rejectedCount` and never refuses the batch. Sending a batch again is harmless.
+        Over 5,000 points is 422 `invalid_field`, and a body over 2 MiB is 413.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TrackBatch' } } }
+      responses:
+        '200':
+          description: The batch is acknowledged, and the phone can drop all of it.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TrackBatchResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+    get:
+      operationId: getTrack
+      description: Not for plant operators. A range over 7 days is 422 `range_too_long`.
+      parameters:
+        - { name: vehicleId, in: query, required: true, schema: { $ref: '#/components/schemas/Key' } }
+        - { name: from, in: query, required: true, description: Inclusive., schema: { $ref: '#/components/schemas/Time' } }
+        - { name: to, in: query, required: true, description: Inclusive., schema: { $ref: '#/components/schemas/Time' } }
+      responses:
+        '200':
+          description: The track. Its lists are empty when the vehicle sent no point in the range.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Track' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /trace:
+    get:
+      operationId: traceCases
+      description: |
+        Needs at least one parameter, and returns the cases that match any of them, so text of unknown kind
+        can be sent as both `tag` and `caseNo`. Text that cannot be a tag or a case number matches nothing.
+      parameters:
+        - name: tag
+          in: query
+          description: An ear tag in any spelling, or its last 4 or more characters. Voided, late and cancelled holders match too.
+          schema: { $ref: '#/components/schemas/TagText' }
+        - name: caseNo
+          in: query
+          description: A whole case number, with any or no separators.
+          schema: { type: string, maxLength: 500 }
+        - { name: caseId, in: query, description: The content of a scanned case code., schema: { $ref: '#/components/schemas/Id' } }
+      responses:
+        '200':
+          description: Up to 20 matching cases in the user's scope, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TraceList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports:
+    get:
+      operationId: getReport
+      description: |
+        For dispatchers and supervisors. A range over 1,830 days is 422 `range_too_long`.
+        `GET /cases` with the same `scope`, `from` and `to`, and a row's key, lists the cases behind that row.
+      parameters:
+        - { $ref: '#/components/parameters/ReportScope' }
+        - { $ref: '#/components/parameters/ReportFrom' }
+        - { $ref: '#/components/parameters/ReportTo' }
+      responses:
+        '200':
+          description: The report.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/export:
+    get:
+      operationId: exportReport
+      description: For dispatchers and supervisors. More cases than the report's `exportRowLimit` is 422 `export_too_large`.
+      parameters:
+        - { $ref: '#/components/parameters/ReportScope' }
+        - { $ref: '#/components/parameters/ReportFrom' }
+        - { $ref: '#/components/parameters/ReportTo' }
+        - { name: language, in: query, description: Defaults to `en`., schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: A workbook with the summary and a ledger of one row per case.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /anomalies:
+    get:
+      operationId: listAnomalies
+      description: For dispatchers and supervisors.
+      parameters:
+        - { $ref: '#/components/parameters/ReportScope' }
+        - name: from
+          in: query
+          description: The first business day on which an anomaly was raised.
+          schema: { type: string, format: date }
+        - name: to
+          in: query
+          description: The last business day on which an anomaly was raised.
+          schema: { type: string, format: date }
+        - { name: type, in: query, schema: { $ref: '#/components/schemas/AnomalyType' } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/AnomalyState' } }
+        - { name: caseId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: Up to 30 anomalies, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AnomalyList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: flagCase
+      description: A supervisor raises a `manual_flag` on a case of any status. Leaves `version` as it is.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewFlag' } } }
+      responses:
+        '201':
+          description: The case with its new anomaly.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /anomalies/{id}/resolution:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: resolveAnomaly
+      description: For supervisors. The first resolution stays, and a second is 422 `already_resolved`. Leaves `version` as it is.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewResolution' } } }
+      responses:
+        '200':
+          description: The case with its resolved anomaly.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /events:
     get:
       operationId: streamEvents
@@ -371,6 +510,23 @@ components:
       in: header
       description: A repeat of a successful write by the same user with the same key returns the first response.
       schema: { $ref: '#/components/schemas/Key' }
+    ReportScope:
+      name: scope
+      in: query
+      description: A region id of any level in the user's subtree. Defaults to the user's region.
+      schema: { $ref: '#/components/schemas/Key' }
+    ReportFrom:
+      name: from
+      in: query
+      required: true
+      description: The first business day of creation.
+      schema: { type: string, format: date }
+    ReportTo:
+      name: to
+      in: query
+      required: true
+      description: The last business day of creation.
+      schema: { type: string, format: date }
 
   responses:
     Error:
@@ -414,7 +570,15 @@ components:
     DisinfectionPlace: { type: string, enum: [site, vehicle, plant] }
     DisinfectionMethod: { type: string, enum: [spray, lime, other] }
     DisposalMethod: { type: string, enum: [rendering, incineration, burial] }
-    AnomalyType: { type: string, enum: [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery] }
+    AnomalyType: { type: string, enum: [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag] }
+    AnomalyState: { type: string, enum: [open, resolved] }
+    VehicleStatus:
+      type: string
+      description: Offline when the newest point is over 5 minutes old or there is none. Otherwise moving from 5 km/h.
+      enum: [moving, idle, offline]
+    StopKind: { type: string, enum: [case, plant, other] }
+    TrendBucket: { type: string, description: 'Day up to 31 days, week (from Monday) up to 182, else month.', enum: [day, week, month] }
+    Language: { type: string, enum: [en, zh] }
     RecordType: { type: string, enum: [case, inspection, ear_tag, photo, disinfection] }
     CollectRequirement: { type: string, enum: [inspection, carcass_photo, site_photo, ear_tags, site_disinfection] }
 
@@ -442,6 +606,9 @@ components:
         - tag_duplicate
         - invalid_image
         - photo_in_use
+        - range_too_long
+        - export_too_large
+        - already_resolved
         - internal_error
     Problem:
       type: object
@@ -540,12 +707,38 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Region' } }
     Vehicle:
       type: object
-      required: [id, plate, countyId]
+      description: The newest point's fields are absent when the vehicle has sent none, and for a plant operator.
+      required: [id, plate, countyId, status, currentCases]
       properties:
         id: { type: string }
         plate: { type: string }
         countyId: { type: string }
         driverUserId: { type: string }
+        driverName: { type: string, description: 'The driver, or for a vehicle without one the collector of its newest current case.' }
+        driverPhone: { type: string }
+        status: { $ref: '#/components/schemas/VehicleStatus' }
+        lastLat: { $ref: '#/components/schemas/Latitude' }
+        lastLng: { $ref: '#/components/schemas/Longitude' }
+        lastSeenAt: { $ref: '#/components/schemas/Time' }
+        speedKmh: { type: number, format: double }
+        headingDegrees: { type: number, format: double, description: Clockwise from north. Absent when the point had none. }
+        currentCases:
+          type: array
+          description: The cases that are assigned, on site or collected, newest first.
+          items: { $ref: '#/components/schemas/VehicleCase' }
+    VehicleCase:
+      type: object
+      description: Species and head are the inspected ones, or the reported ones until there is an inspection.
+      required: [id, caseNo, status, village, species, head, lat, lng]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string }
+        status: { $ref: '#/components/schemas/CaseStatus' }
+        village: { $ref: '#/components/schemas/RegionName' }
+        species: { $ref: '#/components/schemas/Species' }
+        head: { type: integer }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     VehicleList:
       type: object
       required: [items]
@@ -553,13 +746,12 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
     Collector:
       type: object
-      required: [id, name, phone, countyId, openCaseCount]
+      required: [id, name, phone, countyId]
       properties:
         id: { type: string }
         name: { type: string }
         phone: { type: string }
         countyId: { type: string }
-        openCaseCount: { type: integer, description: 'Cases that are assigned, on site or collected.' }
     CollectorList:
       type: object
       required: [items]
@@ -765,13 +957,24 @@ components:
       type: object
       required: [id, caseId, type, figures, createdAt, resolved]
       properties:
-        id: { type: string }
+        id: { $ref: '#/components/schemas/Id' }
         caseId: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/AnomalyType' }
         figures: { $ref: '#/components/schemas/AnomalyFigures' }
         otherCaseNo: { type: string, description: The case that held a duplicate tag. Absent outside the user's scope. }
         createdAt: { $ref: '#/components/schemas/Time' }
+        note: { type: string, description: The note of a manual_flag. }
+        flaggedBy: { $ref: '#/components/schemas/Person' }
         resolved: { type: boolean }
+        resolution: { $ref: '#/components/schemas/AnomalyResolution' }
+    AnomalyResolution:
+      type: object
+      description: Without `note` and `by`, the server resolved the anomaly because late data removed its cause.
+      required: [at]
+      properties:
+        note: { type: string }
+        by: { $ref: '#/components/schemas/Person' }
+        at: { $ref: '#/components/schemas/Time' }
     AnomalyFigures:
       type: object
       properties:
@@ -780,7 +983,11 @@ components:
         inspectedHead: { type: integer }
         receivedHead: { type: integer }
         tagNo: { type: string }
-        transitMinutes: { type: integer }
+        transitMinutes: { type: integer, description: 'From collection to delivery, or to the check when `isUndelivered`.' }
+        isUndelivered: { type: boolean, description: Marks a late_delivery whose load is still on the vehicle. }
+        gapMinutes: { type: integer, description: The trip's longest time without a track point. }
+        gapStartedAt: { $ref: '#/components/schemas/Time' }
+        vehiclePlate: { type: string, description: The vehicle that carried the load when the gap began. }
         arrivalDistanceM: { type: integer, description: Absent when the phone had no position. }
         arrivalReason: { type: string, description: Marks a route_gap as the note on a distant arrival. }
 
@@ -960,3 +1167,199 @@ components:
         tagNos: { type: array, maxItems: 5000, items: { $ref: '#/components/schemas/TagText' } }
         disposalMethod: { $ref: '#/components/schemas/DisposalMethod' }
         disposedAt: { $ref: '#/components/schemas/Time' }
+
+    # Tracks
+    TrackBatch:
+      type: object
+      required: [vehicleId, points]
+      properties:
+        vehicleId: { $ref: '#/components/schemas/Key' }
+        points: { type: array, maxItems: 5000, items: { $ref: '#/components/schemas/NewTrackPoint' } }
+    NewTrackPoint:
+      type: object
+      description: |
+        Rejected when it is malformed, out of range, at 0,0, over a minute in the future or over 30 days old.
+        A missing or impossible speed, accuracy or heading, such as -1, is stored as unknown.
+      required: [ts, lat, lng]
+      properties:
+        ts: { $ref: '#/components/schemas/Time' }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+        speedKmh: { type: number, format: double }
+        accuracyM: { type: number, format: double }
+        headingDegrees: { type: number, format: double }
+        isMocked: { type: boolean, x-go-type-skip-optional-pointer: true }
+    TrackBatchResult:
+      type: object
+      required: [acceptedCount, rejectedCount]
+      properties:
+        acceptedCount: { type: integer, description: Includes points that were already stored. }
+        rejectedCount: { type: integer }
+    Position:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+    Track:
+      type: object
+      required: [points, stops, gaps, distanceM, omittedPointCount]
+      properties:
+        points:
+          type: array
+          description: |
+            In time order, thinned so that linear interpolation in time stays on the route. Two points can be
+            hours apart without a gap: only `gaps` says where the line breaks. Both ends of a gap are points.
+          items: { $ref: '#/components/schemas/TrackPoint' }
+        stops: { type: array, description: In order of `startedAt`., items: { $ref: '#/components/schemas/TrackStop' } }
+        gaps: { type: array, description: In time order., items: { $ref: '#/components/schemas/TrackGap' } }
+        distanceM: { type: integer, description: Along the drawn line and without the gaps. }
+        omittedPointCount: { type: integer, description: Points left out as jumps that no truck could make. }
+    TrackPoint:
+      type: object
+      required: [ts, lat, lng, speedKmh]
+      properties:
+        ts: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        speedKmh: { type: integer }
+    TrackStop:
+      type: object
+      description: |
+        `case`: the vehicle was at the site of `cases`, however briefly. `plant`: it stood at a plant or delivered a load.
+        `other`: it stood anywhere else for 10 minutes or more.
+      required: [startedAt, endedAt, lat, lng, kind, cases]
+      properties:
+        startedAt: { $ref: '#/components/schemas/Time' }
+        endedAt: { $ref: '#/components/schemas/Time' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        kind: { $ref: '#/components/schemas/StopKind' }
+        cases: { type: array, description: Empty unless `kind` is `case`., items: { $ref: '#/components/schemas/StopCase' } }
+    StopCase:
+      type: object
+      required: [id, caseNo, village]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string }
+        village: { $ref: '#/components/schemas/RegionName' }
+    TrackGap:
+      type: object
+      description: Over 10 minutes between two points, or a move between them that no truck could make.
+      required: [startedAt, endedAt, from, to]
+      properties:
+        startedAt: { $ref: '#/components/schemas/Time' }
+        endedAt: { $ref: '#/components/schemas/Time' }
+        from: { $ref: '#/components/schemas/Position' }
+        to: { $ref: '#/components/schemas/Position' }
+
+    # Trace
+    TraceList:
+      type: object
+      required: [items, hasMore]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Trace' } }
+        hasMore: { type: boolean, description: 'More cases match, so the user should type more of the tag.' }
+    Trace:
+      type: object
+      description: Has a `track` once the case is collected.
+      required: [case]
+      properties:
+        case: { $ref: '#/components/schemas/Case' }
+        track: { $ref: '#/components/schemas/TripTrack' }
+    TripTrack:
+      description: |
+        From collection to delivery, or until now while the load is on its way, and for at most 7 days.
+        After a vehicle change it joins each vehicle's part, and `vehicleId` is the last one.
+      allOf:
+        - { $ref: '#/components/schemas/Track' }
+        - type: object
+          required: [vehicleId, from, to]
+          properties:
+            vehicleId: { type: string }
+            from: { $ref: '#/components/schemas/Time' }
+            to: { $ref: '#/components/schemas/Time' }
+
+    # Reports
+    Report:
+      type: object
+      required: [scope, totals, byStatus, bySpecies, byRegion, trendBucket, trend, openAnomalyCount, exportRowLimit]
+      properties:
+        scope: { $ref: '#/components/schemas/Region' }
+        totals: { $ref: '#/components/schemas/ReportFigures' }
+        byStatus: { type: array, description: Every status in lifecycle order., items: { $ref: '#/components/schemas/StatusRow' } }
+        bySpecies: { type: array, description: Every species., items: { $ref: '#/components/schemas/SpeciesRow' } }
+        byRegion:
+          type: array
+          description: Every direct child of the scope, ordered by code. Empty for a village.
+          items: { $ref: '#/components/schemas/RegionRow' }
+        trendBucket: { $ref: '#/components/schemas/TrendBucket' }
+        trend: { type: array, description: Every bucket of the range in order., items: { $ref: '#/components/schemas/TrendRow' } }
+        averageCollectionMinutes: { type: integer, description: From the call to Collect. Absent when no case was collected. }
+        openAnomalyCount: { type: integer, description: What `GET /anomalies?state=open` lists for the same scope and range. }
+        exportRowLimit: { type: integer, description: The highest `totals.caseCount` that can be exported. }
+    ReportFigures:
+      type: object
+      description: A cancelled case adds to `caseCount` and to no quantity.
+      required: [caseCount, reportedHead, reportedWeightKg, inspectedHead, inspectedWeightKg, receivedHead, receivedWeightKg]
+      properties:
+        caseCount: { type: integer }
+        reportedHead: { type: integer }
+        reportedWeightKg: { type: number, format: double }
+        inspectedHead: { type: integer }
+        inspectedWeightKg: { type: number, format: double }
+        receivedHead: { type: integer }
+        receivedWeightKg: { type: number, format: double }
+    StatusRow:
+      allOf:
+        - { $ref: '#/components/schemas/ReportFigures' }
+        - { type: object, required: [status], properties: { status: { $ref: '#/components/schemas/CaseStatus' } } }
+    SpeciesRow:
+      allOf:
+        - { $ref: '#/components/schemas/ReportFigures' }
+        - { type: object, required: [species], properties: { species: { $ref: '#/components/schemas/Species' } } }
+    RegionRow:
+      allOf:
+        - { $ref: '#/components/schemas/ReportFigures' }
+        - { type: object, required: [region], properties: { region: { $ref: '#/components/schemas/Region' } } }
+    TrendRow:
+      description: The bucket's first and last business day, cut to the report's range.
+      allOf:
+        - { $ref: '#/components/schemas/ReportFigures' }
+        - type: object
+          required: [from, to]
+          properties:
+            from: { type: string, format: date }
+            to: { type: string, format: date }
+
+    # Anomalies
+    AnomalyList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ListedAnomaly' } }
+        nextCursor: { type: string }
+    ListedAnomaly:
+      allOf:
+        - { $ref: '#/components/schemas/Anomaly' }
+        - type: object
+          required: [caseNo, village, county]
+          properties:
+            caseNo: { type: string }
+            village: { $ref: '#/components/schemas/RegionName' }
+            county: { $ref: '#/components/schemas/RegionName' }
+    NewFlag:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, note]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        type: { type: string, enum: [manual_flag], description: The only type that a user can raise. }
+        note: { $ref: '#/components/schemas/Reason' }
+    NewResolution:
+      type: object
+      additionalProperties: false
+      required: [note]
+      properties:
+        note: { $ref: '#/components/schemas/Reason' }

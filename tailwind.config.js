@@ -2,7 +2,7 @@ const path = require('node:path');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: [path.join(__dirname, 'src/**/*.tsx'), path.join(__dirname, 'dev/{preview,stand-ins}/**/*.tsx')],
+  content: [path.join(__dirname, 'src/**/*.tsx')],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

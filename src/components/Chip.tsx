@@ -12,13 +12,23 @@ interface ChipProps {
   /** A filter's count, in a bubble. */
   count?: string;
   hasCheckMark?: boolean;
+  /** For a chip that is switched on its own, and is not one of a group. */
+  isCheckbox?: boolean;
   className?: string;
 }
 
-export function Chip({ label, isSelected, onPress, count, hasCheckMark = false, className }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  count,
+  hasCheckMark = false,
+  isCheckbox = false,
+  className,
+}: ChipProps): ReactNode {
   return (
     <Pressable
-      role="radio"
+      role={isCheckbox ? 'checkbox' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
       className={clsx(

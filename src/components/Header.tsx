@@ -14,6 +14,8 @@ interface HeaderProps {
   hasBackButton?: boolean;
   action?: ReactNode;
   isOnDark?: boolean;
+  /** A further line under the subtitle. */
+  children?: ReactNode;
 }
 
 export function Header({
@@ -23,6 +25,7 @@ export function Header({
   hasBackButton = true,
   action,
   isOnDark = false,
+  children,
 }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +36,7 @@ export function Header({
           <IconButton icon="chevron-left" accessibilityLabel={t('common.back')} onPress={onBack ?? navigation.goBack} />
         )}
       </View>
-      <View className="flex-1">
+      <View className="flex-1 items-center">
         <Text
           role="heading"
           variant="title"
@@ -48,6 +51,7 @@ export function Header({
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
       <View className="w-touch">{action}</View>
     </View>

@@ -25,14 +25,28 @@ interface IconCircleProps {
   size?: number;
   /** Draws a white icon on the tone's strong colour. */
   isFilled?: boolean;
+  /** Adds a ring, for use on the tone's own tint. */
+  isOutlined?: boolean;
 }
 
-export function IconCircle({ name, tone = 'neutral', size = 40, isFilled = false }: IconCircleProps): ReactNode {
+export function IconCircle({
+  name,
+  tone = 'neutral',
+  size = 40,
+  isFilled = false,
+  isOutlined = false,
+}: IconCircleProps): ReactNode {
   const { foreground, background } = toneColors[tone];
   return (
     <View
       className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: colors[isFilled ? foreground : background] }}
+      style={{
+        width: size,
+        height: size,
+        backgroundColor: colors[isFilled ? foreground : background],
+        borderColor: colors[foreground],
+        borderWidth: isOutlined ? 1.5 : 0,
+      }}
     >
       <Icon name={name} size={Math.round(size * 0.56)} color={isFilled ? 'white' : foreground} />
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 
-import { type ColorName, colors } from '@/theme';
+import { type ColorName, colors, floatingShadow } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { useGuardedPress } from './useGuardedPress';
@@ -13,20 +13,34 @@ interface IconButtonProps {
   color?: ColorName;
   background?: ColorName;
   size?: number;
+  /** Casts a shadow, for use over a map. */
+  isFloating?: boolean;
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon, accessibilityLabel, onPress, color = 'ink', background = 'mist', size = 48 } = props;
-  const { handlePress } = useGuardedPress(onPress);
+  const {
+    icon,
+    accessibilityLabel,
+    onPress,
+    color = 'ink',
+    background = 'mist',
+    size = 48,
+    isFloating = false,
+  } = props;
+  const { isBusy, handlePress } = useGuardedPress(onPress);
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={handlePress}
       className="items-center justify-center rounded-full active:opacity-70"
-      style={{ width: size, height: size, backgroundColor: colors[background] }}
+      style={{ width: size, height: size, backgroundColor: colors[background], ...(isFloating && floatingShadow) }}
     >
-      <Icon name={icon} size={size / 2} color={color} />
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon name={icon} size={size / 2} color={color} />
+      )}
     </Pressable>
   );
 }

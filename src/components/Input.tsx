@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
 
 import { type ColorName, colors } from '@/theme';
 
@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE } from './Text';
 
 export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
   accessibilityLabel: string;
   icon?: IconName;
   iconColor?: ColorName;

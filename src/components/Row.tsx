@@ -20,6 +20,8 @@ interface RowProps {
   onPress?: () => void;
   /** With onPress, makes the row one of a group of choices. */
   isSelected?: boolean;
+  /** For a row that is not in a card: it has no side padding, and a line under it. */
+  isFlush?: boolean;
   className?: string;
   /** Further lines under the subtitle. */
   children?: ReactNode;
@@ -27,8 +29,13 @@ interface RowProps {
 
 export function Row(props: RowProps): ReactNode {
   const { leading, title, titleSuffix, titleColor, subtitle, subtitleColor = 'secondary' } = props;
-  const { trailing, onPress, isSelected, className, children } = props;
-  const rowClassName = clsx('min-h-14 flex-row items-center gap-3 px-3 py-2', isSelected && 'bg-brand-tint', className);
+  const { trailing, onPress, isSelected, isFlush = false, className, children } = props;
+  const rowClassName = clsx(
+    'min-h-14 flex-row items-center gap-3 py-2',
+    isFlush ? 'border-b border-border' : 'px-3',
+    isSelected && 'bg-brand-tint',
+    className,
+  );
   const content = (
     <>
       {leading}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactElement, type ReactNode, use, useRef, useState } from 'react';
-import { type RefreshControlProps, View } from 'react-native';
+import { type RefreshControlProps, View, type ViewInstance } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -15,7 +15,7 @@ const FIELD_MARGIN = 48;
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
 /** Scrolls a view of the screen's content into sight. */
-export const ScrollToViewContext = createContext<((view: View) => void) | undefined>(undefined);
+export const ScrollToViewContext = createContext<((view: ViewInstance) => void) | undefined>(undefined);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -42,9 +42,9 @@ export function Screen({
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contentRef = useRef<View>(null);
+  const contentRef = useRef<ViewInstance>(null);
 
-  function scrollToView(view: View): void {
+  function scrollToView(view: ViewInstance): void {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_, top) => scrollRef.current?.scrollTo({ y: top - FIELD_MARGIN }));
   }

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View, type ViewInstance } from 'react-native';
 
 import { ErrorHint } from '../Hint';
 import { ScrollToViewContext } from '../Screen';
@@ -17,7 +17,7 @@ interface FieldFrameProps {
 
 /** A field's label above it and its error below it. */
 export function FieldFrame({ label, errorText, focusRef, className, children }: FieldFrameProps): ReactNode {
-  const viewRef = useRef<View>(null);
+  const viewRef = useRef<ViewInstance>(null);
   const scrollToView = use(ScrollToViewContext);
 
   useImperativeHandle(focusRef, () => ({

@@ -4,7 +4,7 @@ import { WebView } from 'react-native-webview';
 import type { PageHostProps } from '../map/types';
 
 export function WebViewPageHost({ ref, html, onMessage }: PageHostProps): ReactNode {
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<WebView<object>>(null);
 
   useImperativeHandle(ref, () => ({
     postMessage: (message) =>
@@ -12,7 +12,8 @@ export function WebViewPageHost({ ref, html, onMessage }: PageHostProps): ReactN
   }));
 
   return (
-    <WebView
+    // The default type argument, undefined, makes the library's props type empty.
+    <WebView<object>
       ref={webViewRef}
       source={{ html }}
       originWhitelist={['*']}

@@ -1,0 +1,66 @@
+import { formatEarTag } from '@/domain/earTag';
+import { getPosition } from '@/domain/distance';
+import { formatPhone } from '@/domain/phone';
+import type { Case, CaseStatus, DisinfectionMethod, DisinfectionPlace, DisposalMethod, Species } from '@/types/api';
+
+import { i18n } from '.';
+import { formatCause, formatVillageWithTownship } from './caseText';
+import type { FieldName } from './failureText';
+import { formatCoordinates, formatNumber, formatWeight } from './numberText';
+import { formatDayAndTime } from './timeText';
+
+/** The fields of a case, a record or a write, by their API names, with the names that belong to its ids. */
+export type FieldValues = Partial<Record<FieldName, unknown>> &
+  Partial<Pick<Case, 'village' | 'township' | 'lat' | 'lng' | 'collectorName' | 'vehiclePlate' | 'plantName'>>;
+
+/** Returns one field of values as the user reads it, or undefined if it has no value to show. */
+export function formatField(field: FieldName, values: FieldValues, now: number): string | undefined {
+  const value = values[field];
+  if (value === undefined || value === null || value === '') return undefined;
+
+  switch (field) {
+    case 'regionId':
+      return values.village && formatVillageWithTownship({ village: values.village, township: values.township });
+    case 'lat': {
+      const position = getPosition(values);
+      return position && formatCoordinates(position);
+    }
+    case 'collectorId':
+      return values.collectorName;
+    case 'vehicleId':
+      return values.vehiclePlate;
+    case 'plantId':
+      return values.plantName;
+    case 'photoId':
+      return undefined;
+    case 'reporterPhone':
+    case 'sourceCallPhone':
+      return formatPhone(String(value));
+    case 'sourceCallAt':
+    case 'at':
+    case 'disposedAt':
+      return formatDayAndTime(String(value), now);
+    case 'estimatedWeightKg':
+    case 'weightKg':
+    case 'receivedWeightKg':
+      return formatWeight(Number(value));
+    case 'areaM2':
+      return `${formatNumber(Number(value))} ${i18n.t('terms.squareMetres')}`;
+    case 'tagNo':
+      return formatEarTag(String(value));
+    case 'cause':
+      return formatCause(String(value));
+    case 'species':
+      return i18n.t(`terms.species.${value as Species}`);
+    case 'toStatus':
+      return i18n.t(`terms.status.${value as CaseStatus}`);
+    case 'place':
+      return i18n.t(`terms.place.${value as DisinfectionPlace}`);
+    case 'method':
+      return i18n.t(`terms.disinfectionMethod.${value as DisinfectionMethod}`);
+    case 'disposalMethod':
+      return i18n.t(`terms.disposalMethod.${value as DisposalMethod}`);
+    default:
+      return String(value);
+  }
+}

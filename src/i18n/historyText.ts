@@ -1,0 +1,48 @@
+import type { Case, CaseEvent, Disinfection, Revision } from '@/types/api';
+
+import { i18n } from '.';
+import { isFieldName } from './failureText';
+import { formatField } from './fieldText';
+import { formatDistance, formatNumber } from './numberText';
+
+export function formatEventTitle({ fromStatus, toStatus }: CaseEvent): string {
+  return fromStatus === toStatus ? i18n.t('history.reassigned') : i18n.t(`terms.status.${toStatus}`);
+}
+
+/** Who did it, and what else the event records. */
+export function formatEventDetail(event: CaseEvent, record: Case): string {
+  const { by, toStatus, collectorId, collectorName: collector, vehiclePlate: plate, distanceM } = event;
+  const { name } = by;
+  if (toStatus === 'new') return i18n.t('history.call', { name, reporter: record.reporterName });
+  if (collectorId === by.id) return i18n.t('history.selfAssignment', { name, plate });
+  if (collectorId) return i18n.t('history.assignment', { name, collector, plate });
+  if (toStatus === 'on_site') {
+    const position =
+      distanceM === undefined
+        ? i18n.t('history.noPosition')
+        : i18n.t('history.distanceFromPin', { distance: formatDistance(distanceM) });
+    return `${name} · ${position}`;
+  }
+  return toStatus === 'delivered' && record.plantName ? `${name} · ${record.plantName}` : name;
+}
+
+/** One line for each field that the revision changed, with its earlier value. */
+export function listRevisionChanges({ previousValues, newValues }: Revision, now: number): string[] {
+  return Object.keys(newValues)
+    .filter(isFieldName)
+    .map((name) => {
+      const field = i18n.t(`terms.field.${name}`);
+      if (name === 'voidReason') return String(newValues[name]);
+      if (name === 'photoId') return i18n.t('history.replacedPhoto');
+      const [before, after] = [previousValues, newValues].map(
+        (values) => formatField(name, values, now) ?? i18n.t('history.noValue'),
+      );
+      return i18n.t('history.change', { field, before, after });
+    });
+}
+
+/** "Site · Spray · 60 m²" */
+export function formatDisinfection({ place, method, areaM2 }: Disinfection): string {
+  const area = `${formatNumber(areaM2)} ${i18n.t('terms.squareMetres')}`;
+  return [i18n.t(`terms.place.${place}`), i18n.t(`terms.disinfectionMethod.${method}`), area].join(' · ');
+}

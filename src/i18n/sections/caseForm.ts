@@ -1,0 +1,26 @@
+import { defineSection } from '../defineSection';
+
+export const caseForm = defineSection({
+  en: {
+    newTitle: 'New case',
+    editTitle: 'Edit case',
+    save: 'Save case',
+    saved: 'Case saved',
+    chooseVillage: 'Choose a village',
+    knownFarm: 'Known farm',
+    confirmedPosition: 'position confirmed on site',
+    useFarm: 'Use',
+    openCase: 'This number has an open case',
+  },
+  zh: {
+    newTitle: '新建工单',
+    editTitle: '修改工单',
+    save: '保存工单',
+    saved: '工单已保存',
+    chooseVillage: '选择所在村',
+    knownFarm: '曾上报的养殖场',
+    confirmedPosition: '位置已经现场确认',
+    useFarm: '填入',
+    openCase: '此号码已有未结工单',
+  },
+});

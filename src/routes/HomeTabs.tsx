@@ -1,0 +1,68 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/Icon';
+import { TabBar } from '@/components/TabBar';
+import { CaseListScreen } from '@/screens/cases/list/CaseListScreen';
+import { ArrivalsScreen } from '@/screens/plant/ArrivalsScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { useUser } from '@/services/ServicesContext';
+import { selectUnreadCount } from '@/store/assignments';
+import { useAppSelector } from '@/store/hooks';
+import type { Role } from '@/types/api';
+import type { TabParamList } from '@/types/navigation';
+
+import { AssignmentAlerts } from './AssignmentAlerts';
+
+type TabName = keyof TabParamList;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const tabs: Record<TabName, { component: ComponentType; icon: IconName; activeIcon: IconName }> = {
+  Cases: { component: CaseListScreen, icon: 'clipboard-text-outline', activeIcon: 'clipboard-text' },
+  Arrivals: { component: ArrivalsScreen, icon: 'truck-delivery-outline', activeIcon: 'truck-delivery' },
+  Profile: { component: ProfileScreen, icon: 'account-outline', activeIcon: 'account' },
+};
+
+/** The first tab is the role's home. */
+const tabNamesByRole: Record<Role, TabName[]> = {
+  collector: ['Cases', 'Profile'],
+  dispatcher: ['Cases', 'Profile'],
+  plant: ['Arrivals', 'Profile'],
+  supervisor: ['Cases', 'Profile'],
+};
+
+export function HomeTabs(): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const unreadCount = useAppSelector(selectUnreadCount);
+
+  return (
+    <>
+      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        {tabNamesByRole[role].map((name) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={tabs[name].component}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarBadge: name === 'Cases' && unreadCount > 0 ? unreadCount : undefined,
+              tabBarIcon: ({ focused, color, size }) => (
+                <MaterialCommunityIcons
+                  aria-hidden
+                  name={tabs[name][focused ? 'activeIcon' : 'icon']}
+                  color={color}
+                  size={size}
+                />
+              ),
+            }}
+          />
+        ))}
+      </Tab.Navigator>
+      {role === 'collector' && <AssignmentAlerts />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+
+import { ScreenBannerContext } from '@/components/Screen';
+import { canCreateCase } from '@/domain/caseAccess';
+import { AssignScreen } from '@/screens/cases/AssignScreen';
+import { CaseCodeScreen } from '@/screens/cases/CaseCodeScreen';
+import { DeliverScreen } from '@/screens/cases/DeliverScreen';
+import { CaseDetailScreen } from '@/screens/cases/detail/CaseDetailScreen';
+import { EditCaseScreen } from '@/screens/cases/form/EditCaseScreen';
+import { NewCaseScreen } from '@/screens/cases/form/NewCaseScreen';
+import { DisinfectionScreen } from '@/screens/disinfection/DisinfectionScreen';
+import { EarTagsScreen } from '@/screens/ear-tags/EarTagsScreen';
+import { InspectionScreen } from '@/screens/inspection/InspectionScreen';
+import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
+import { ReceiptScreen } from '@/screens/plant/ReceiptScreen';
+import { ScanCaseCodeScreen } from '@/screens/plant/ScanCaseCodeScreen';
+import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
+import { SyncBanner } from '@/screens/shared/SyncBanner';
+import { ConflictScreen } from '@/screens/sync/ConflictScreen';
+import { SyncQueueScreen } from '@/screens/sync/SyncQueueScreen';
+import { useUser } from '@/services/ServicesContext';
+import type { RootStackParamList } from '@/types/navigation';
+
+import { HomeTabs } from './HomeTabs';
+
+const Stack = createStackNavigator<RootStackParamList>();
+const banner = <SyncBanner />;
+
+/** A role has only the routes that it can use. */
+export function SignedInStack(): ReactNode {
+  const user = useUser();
+  return (
+    <ScreenBannerContext value={banner}>
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+        <Stack.Screen name="CaseCode" component={CaseCodeScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+        <Stack.Screen name="Conflict" component={ConflictScreen} />
+        {canCreateCase(user) && (
+          <>
+            <Stack.Screen name="NewCase" component={NewCaseScreen} />
+            <Stack.Screen name="EditCase" component={EditCaseScreen} />
+            <Stack.Screen name="Assign" component={AssignScreen} />
+          </>
+        )}
+        {user.role === 'collector' && (
+          <>
+            <Stack.Screen name="Inspection" component={InspectionScreen} />
+            <Stack.Screen name="EarTags" component={EarTagsScreen} />
+            <Stack.Screen name="Deliver" component={DeliverScreen} />
+          </>
+        )}
+        {user.role === 'plant' && (
+          <>
+            <Stack.Screen name="ScanCaseCode" component={ScanCaseCodeScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          </>
+        )}
+        {(user.role === 'collector' || user.role === 'plant') && (
+          <Stack.Screen name="Disinfection" component={DisinfectionScreen} />
+        )}
+      </Stack.Navigator>
+    </ScreenBannerContext>
+  );
+}

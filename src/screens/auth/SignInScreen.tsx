@@ -1,0 +1,102 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/Button';
+import { PasswordField } from '@/components/fields/PasswordField';
+import { TextField } from '@/components/fields/TextField';
+import { ErrorHint, Hint } from '@/components/Hint';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { getLanguage, LANGUAGE_NAMES } from '@/i18n';
+import { useServices } from '@/services/ServicesContext';
+
+import { useSignInForm } from './useSignInForm';
+
+/** The illustration gives way to the form when the keyboard opens or the phone is small. */
+const ILLUSTRATION_SHARE = 0.28;
+const SMALL_ILLUSTRATION_HEIGHT = 88;
+const SMALL_PHONE_HEIGHT = 700;
+
+export function SignInScreen({ expiredUsername }: { expiredUsername?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { control, failureText, submit } = useSignInForm(expiredUsername ?? '');
+  const { height } = useWindowDimensions();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isShortOfRoom = isTyping || height < SMALL_PHONE_HEIGHT || expiredUsername !== undefined;
+
+  return (
+    <Screen
+      header={<BrandRow />}
+      footer={
+        <>
+          <ErrorHint text={failureText} />
+          <Button label={t('signIn.title')} onPress={submit} />
+        </>
+      }
+    >
+      <Image
+        alt=""
+        source={require('../../../assets/art/sign-in.svg')}
+        style={{ height: isShortOfRoom ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_SHARE, borderRadius: 24 }}
+        contentPosition={{ top: '80%' }}
+      />
+      <View className="gap-1 pb-2 pt-4">
+        <Text role="heading" variant="display">
+          {t('signIn.title')}
+        </Text>
+        <Text color="secondary">{t('signIn.tagline')}</Text>
+      </View>
+      {expiredUsername !== undefined && (
+        <Notice
+          tone="warning"
+          icon="lock-clock"
+          title={t('signIn.sessionExpired')}
+          message={t('signIn.sessionExpiredDetail')}
+        />
+      )}
+      <TextField
+        hasNextInput
+        control={control}
+        name="username"
+        label={t('signIn.username')}
+        icon="account-outline"
+        autoCapitalize="none"
+        autoComplete="username"
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('signIn.password')}
+        autoComplete="current-password"
+        onSubmitEditing={() => submit()}
+      />
+      <Hint text={t('signIn.forgotPassword')} />
+    </Screen>
+  );
+}
+
+function BrandRow(): ReactNode {
+  const { t } = useTranslation();
+  const { changeLanguage } = useServices();
+  const otherLanguage = getLanguage() === 'en' ? 'zh' : 'en';
+  return (
+    <View className="flex-row items-center gap-2 px-4 pb-4 pt-2">
+      <Image alt="" source={require('../../../assets/art/logo.svg')} style={{ width: 40, height: 40 }} />
+      <Text variant="heading" className="flex-1">
+        {t('signIn.appName')}
+        <Text color="secondary">{`  ${t('signIn.otherAppName')}`}</Text>
+      </Text>
+      <Button
+        isCompact
+        variant="outline"
+        icon="translate"
+        label={LANGUAGE_NAMES[otherLanguage]}
+        onPress={() => changeLanguage(otherLanguage)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { getFailure } from '@/api/ApiError';
+import { shortTextSchema } from '@/domain/fieldSchemas';
+import { useAttempt } from '@/screens/shared/useAttempt';
+import { useServices } from '@/services/ServicesContext';
+import type { Credentials } from '@/types/api';
+
+const schema = z.object({ username: shortTextSchema, password: z.string().min(1, 'required').max(200, 'textTooLong') });
+
+interface SignInForm {
+  control: Control<Credentials>;
+  failureText?: string;
+  submit: () => Promise<unknown>;
+}
+
+export function useSignInForm(initialUsername: string): SignInForm {
+  const { session } = useServices();
+  const { attempt, failureText } = useAttempt();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { username: initialUsername, password: '' },
+  });
+
+  async function signIn(credentials: Credentials): Promise<void> {
+    try {
+      await session.signIn(credentials);
+    } catch (error) {
+      if (getFailure(error).code !== 'wrong_password') throw error;
+      setError('password', { message: 'wrongPassword' }, { shouldFocus: true });
+    }
+  }
+
+  return { control, failureText, submit: handleSubmit((credentials) => attempt(() => signIn(credentials))) };
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { MapMarker } from '@/device/map/types';
+import { measureDistanceM } from '@/domain/distance';
+import { formatDistance } from '@/i18n/numberText';
+import { MapPreview } from '@/screens/shared/TiledMap';
+import { useLoad } from '@/screens/shared/useLoad';
+import { useUser, useUserServices } from '@/services/ServicesContext';
+import type { Case } from '@/types/api';
+
+import { RouteButton } from './RouteButton';
+
+export function CaseMap({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const { result: fix } = useLoad(useUserServices().position.getRecentFix);
+  const center = { lat: record.lat, lng: record.lng };
+  const markers: MapMarker[] = [{ kind: 'pin', ...center }];
+  if (fix && record.collectorId === user.id) {
+    markers.push({
+      kind: 'user',
+      lat: fix.lat,
+      lng: fix.lng,
+      label: t('map.you', { distance: formatDistance(measureDistanceM(fix, center)) }),
+    });
+  }
+
+  return (
+    <MapPreview height={128} center={center} zoom={15} markers={markers}>
+      <View className="absolute right-2 top-2">
+        <RouteButton record={record} variant="floating" />
+      </View>
+    </MapPreview>
+  );
+}

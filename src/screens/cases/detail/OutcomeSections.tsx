@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { IconCircle } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { getLoad, listValidTags } from '@/domain/caseFacts';
+import { formatAnomalyDetail, formatAnomalyTitle, isArrivalNote } from '@/i18n/anomalyText';
+import { formatAnimals } from '@/i18n/caseText';
+import { formatWeight } from '@/i18n/numberText';
+import { formatTime } from '@/i18n/timeText';
+import type { Case } from '@/types/api';
+
+export function ReceiptSection({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { receipt } = record;
+  if (!receipt) return null;
+  const tagCount = listValidTags(record).length;
+
+  return (
+    <Section title={t('caseDetail.sections.receipt')}>
+      <Card>
+        <Row
+          leading={<IconCircle name="factory" tone="success" />}
+          title={`${formatAnimals({ species: getLoad(record).species, head: receipt.receivedHead })} · ${formatWeight(receipt.receivedWeightKg)}`}
+          subtitle={[
+            t(`terms.disposalMethod.${receipt.disposalMethod}`),
+            receipt.by.name,
+            formatTime(receipt.disposedAt, now),
+          ].join(' · ')}
+        >
+          <Text variant="label" color="secondary">
+            {[
+              record.plantName,
+              tagCount > 0 && t('caseDetail.tagsMatched', { count: receipt.tagsMatched, total: tagCount }),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+export function AnomalyNotices({ record }: { record: Case }): ReactNode {
+  return record.anomalies
+    .filter(({ resolved }) => !resolved)
+    .map((anomaly) => (
+      <Notice
+        key={anomaly.id}
+        tone={isArrivalNote(anomaly) ? 'neutral' : 'danger'}
+        icon={isArrivalNote(anomaly) ? 'map-marker-alert-outline' : 'alert'}
+        title={formatAnomalyTitle(anomaly)}
+        message={formatAnomalyDetail(anomaly)}
+      />
+    ));
+}

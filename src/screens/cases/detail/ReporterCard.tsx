@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconCircle } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { formatPhone } from '@/domain/phone';
+import { formatRegion } from '@/i18n/caseText';
+import { formatTime } from '@/i18n/timeText';
+import { useDialer } from '@/screens/shared/useDialer';
+import type { Case } from '@/types/api';
+
+import { RouteButton } from './RouteButton';
+
+export function ReporterCard({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { dial, dialerDialog } = useDialer();
+  return (
+    <Card className="pt-1">
+      <Row
+        leading={<IconCircle name="account-outline" />}
+        title={record.reporterName}
+        subtitle={[formatPhone(record.reporterPhone), record.township && formatRegion(record.township)]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          <View className="max-w-[35%] items-end">
+            <Text variant="caption" color="secondary">
+              {t('caseDetail.called')}
+            </Text>
+            <Text variant="labelStrong" className="text-right">
+              {formatTime(record.sourceCallAt, now)}
+            </Text>
+          </View>
+        }
+      />
+      <View className="flex-row gap-2 px-3 pb-3">
+        <Button
+          isCompact
+          variant="tint"
+          icon="phone"
+          label={t('common.call')}
+          accessibilityLabel={t('caseDetail.callPerson', { name: record.reporterName })}
+          onPress={() => dial(record.reporterPhone)}
+          className="flex-1"
+        />
+        <RouteButton record={record} variant="tint" className="flex-1" />
+      </View>
+      {dialerDialog}
+    </Card>
+  );
+}

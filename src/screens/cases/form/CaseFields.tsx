@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldPair } from '@/components/fields/FieldPair';
+import { HeadField, WeightField } from '@/components/fields/QuantityFields';
+import { SpeciesField } from '@/components/fields/SpeciesField';
+import { TextField } from '@/components/fields/TextField';
+import { normalizePhone } from '@/domain/phone';
+import { useDialer } from '@/screens/shared/useDialer';
+import { useServices } from '@/services/ServicesContext';
+
+import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import { PinField } from './PinField';
+import { VillageField } from './VillageField';
+
+interface CaseFieldsProps {
+  form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
+  /** Shown under the phone number. */
+  phoneNotice?: ReactNode;
+}
+
+export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { dial, dialerDialog } = useDialer();
+  const { control } = form;
+
+  async function callReporter(): Promise<void> {
+    await form.trigger('reporterPhone', { shouldFocus: true });
+    const phone = normalizePhone(form.getValues('reporterPhone'));
+    if (!phone) return;
+    form.setValue('sourceCallAt', clock.getTimestamp());
+    await dial(phone);
+  }
+
+  return (
+    <>
+      <TextField
+        hasNextInput
+        control={control}
+        name="reporterPhone"
+        label={t('terms.field.reporterPhone')}
+        icon="phone-incoming-outline"
+        inputMode="tel"
+        action={<Button variant="outline" icon="phone" label={t('common.call')} onPress={callReporter} />}
+      />
+      {phoneNotice}
+      <FieldPair>
+        <DateTimeField control={control} name="sourceCallAt" label={t('terms.field.sourceCallAt')} />
+        <TextField
+          control={control}
+          name="reporterName"
+          label={t('terms.field.reporterName')}
+          icon="account-outline"
+          autoCapitalize="words"
+        />
+      </FieldPair>
+      <VillageField control={control} />
+      <PinField control={control} />
+      <SpeciesField control={control} name="species" label={t('terms.field.species')} />
+      <FieldPair>
+        <HeadField hasNextInput control={control} name="reportedHead" label={t('terms.field.reportedHead')} />
+        <WeightField control={control} name="estimatedWeightKg" label={t('terms.field.estimatedWeightKg')} />
+      </FieldPair>
+      {dialerDialog}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
+import { normalizePhone } from '@/domain/phone';
+import { formatCaseSummary, formatVillageWithTownship } from '@/i18n/caseText';
+import { useLoad } from '@/screens/shared/useLoad';
+import { useUserServices } from '@/services/ServicesContext';
+import { selectCases } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
+
+import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
+
+interface KnownFarmNoticeProps {
+  form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
+  newCaseId: string;
+}
+
+/** Offers what earlier cases say about the typed phone number, and warns if one of them is still open. */
+export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { caseCache } = useUserServices();
+  const [phoneText, reporterName, regionId] = useWatch({
+    control: form.control,
+    name: ['reporterPhone', 'reporterName', 'regionId'],
+  });
+  const phone = normalizePhone(phoneText);
+  const earlierCases = useAppSelector(selectCases).filter(({ id }) => id !== newCaseId);
+  // Offline, the cached cases still know the recent farms.
+  useLoad(useCallback(async () => phone && caseCache.fetchCases({ searchText: phone }), [caseCache, phone]));
+
+  const farm = phone && findKnownFarm(earlierCases, phone);
+  if (!farm) return null;
+  const { latestCase, openCase, isPositionConfirmed } = farm;
+  const isFilledIn = reporterName === latestCase.reporterName && regionId === latestCase.regionId;
+
+  function fillInFarm({ position }: KnownFarm): void {
+    form.setValue('reporterName', latestCase.reporterName, { shouldValidate: true });
+    form.setValue('regionId', latestCase.regionId, { shouldValidate: true });
+    form.setValue('pin', position, { shouldValidate: true });
+  }
+
+  const farmDetails = [
+    latestCase.reporterName,
+    formatVillageWithTownship(latestCase),
+    isPositionConfirmed && t('caseForm.confirmedPosition'),
+  ];
+  return (
+    <>
+      {openCase && (
+        <Notice
+          tone="warning"
+          icon="alert-outline"
+          title={t('caseForm.openCase')}
+          message={`${formatCaseSummary(openCase)} · ${t(`terms.status.${openCase.status}`)}`}
+          action={
+            <Button
+              isCompact
+              variant="outline"
+              label={t('common.open')}
+              onPress={() => navigation.navigate('CaseDetail', { caseId: openCase.id })}
+            />
+          }
+        />
+      )}
+      {!isFilledIn && (
+        <Notice
+          tone="info"
+          icon="history"
+          title={t('caseForm.knownFarm')}
+          message={farmDetails.filter(Boolean).join(' · ')}
+          action={<Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={() => fillInFarm(farm)} />}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { useField } from '@/components/fields/useField';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { findLastArrival } from '@/domain/farmHistory';
+import { findNearestCentre } from '@/domain/regionTree';
+import { formatCoordinates } from '@/i18n/numberText';
+import { MapPreview } from '@/screens/shared/TiledMap';
+import { useLoad } from '@/screens/shared/useLoad';
+import { useUser, useUserServices } from '@/services/ServicesContext';
+import { selectCases } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
+import { selectReference } from '@/store/reference';
+import { selectRegionTree } from '@/store/regions';
+import type { Position } from '@/types/position';
+
+import type { CaseFormControl, CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import { FARM_ZOOM, type MapStart, PinPicker } from './PinPicker';
+import { useMyPosition } from './useMyPosition';
+
+const AREA_ZOOM = 13;
+const WHOLE_COUNTRY: MapStart = { center: { lat: 34, lng: 108 }, zoom: 4 };
+
+/** Where the map opens without a pin: at the last arrival in the village, else at the nearest known centre. */
+function useMapStart(villageId: string): MapStart {
+  const user = useUser();
+  const { caseCache } = useUserServices();
+  const cases = useAppSelector(selectCases);
+  const tree = useAppSelector(selectRegionTree);
+  const { plants } = useAppSelector(selectReference);
+  useLoad(useCallback(async () => villageId && caseCache.fetchCases({ scope: villageId }), [caseCache, villageId]));
+
+  const lastArrival = findLastArrival(cases, villageId);
+  if (lastArrival) return { center: lastArrival, zoom: FARM_ZOOM };
+  const centre = findNearestCentre(tree, villageId || user.regionId) ?? plants[0];
+  return centre ? { center: { lat: centre.lat, lng: centre.lng }, zoom: AREA_ZOOM } : WHOLE_COUNTRY;
+}
+
+export function PinField({ control }: { control: CaseFormControl }): ReactNode {
+  const { t } = useTranslation();
+  const label = t('terms.field.lat');
+  const {
+    value: pin,
+    onChange,
+    focusRef,
+    errorText,
+  } = useField<Position | null, CaseFormInput, CaseFormOutput>({ control, name: 'pin', label });
+  const areaStart = useMapStart(useWatch({ control, name: 'regionId' }));
+  const start = pin ? { center: pin, zoom: FARM_ZOOM } : areaStart;
+  const { findMyPosition, failureText, permissionModal } = useMyPosition(onChange);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function confirmPin(position: Position): void {
+    onChange(position);
+    setIsOpen(false);
+  }
+
+  return (
+    <FieldFrame label={label} errorText={errorText ?? (pin ? undefined : failureText)} focusRef={focusRef}>
+      <MapPreview height={156} {...start} markers={pin ? [{ kind: 'pin', ...pin }] : []}>
+        {pin && (
+          <View className="absolute left-2 top-2 rounded-full bg-white px-2 py-1">
+            <Text variant="captionStrong">{formatCoordinates(pin)}</Text>
+          </View>
+        )}
+        <View pointerEvents="box-none" className="absolute inset-x-2 bottom-5 flex-row justify-between">
+          <Button
+            isCompact
+            variant="floating"
+            icon="map-marker-outline"
+            label={t(pin ? 'map.movePin' : 'map.setPin')}
+            onPress={() => setIsOpen(true)}
+          />
+          <IconButton
+            isFloating
+            icon="crosshairs-gps"
+            background="white"
+            accessibilityLabel={t('map.useMyLocation')}
+            onPress={findMyPosition}
+          />
+        </View>
+      </MapPreview>
+      {isOpen && <PinPicker start={start} initialPin={pin} onConfirm={confirmPin} onClose={() => setIsOpen(false)} />}
+      {permissionModal}
+    </FieldFrame>
+  );
+}

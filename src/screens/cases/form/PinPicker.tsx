@@ -1,0 +1,72 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { Header } from '@/components/Header';
+import { ErrorHint } from '@/components/Hint';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { formatCoordinates } from '@/i18n/numberText';
+import { TiledMap } from '@/screens/shared/TiledMap';
+import type { Position } from '@/types/position';
+
+import { useMyPosition } from './useMyPosition';
+
+export const FARM_ZOOM = 15;
+
+export interface MapStart {
+  center: Position;
+  zoom: number;
+}
+
+interface PinPickerProps {
+  start: MapStart;
+  initialPin: Position | null;
+  onConfirm: (position: Position) => void;
+  onClose: () => void;
+}
+
+export function PinPicker({ start, initialPin, onConfirm, onClose }: PinPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [view, setView] = useState(start);
+  const [pin, setPin] = useState(initialPin ?? start.center);
+  const { findMyPosition, failureText, permissionModal } = useMyPosition((position) => {
+    setPin(position);
+    setView({ center: position, zoom: FARM_ZOOM });
+  });
+
+  return (
+    <FullScreenModal title={t('terms.field.lat')} onClose={onClose}>
+      <Screen
+        header={<Header title={t('terms.field.lat')} subtitle={formatCoordinates(pin)} onBack={onClose} />}
+        isScrollable={false}
+        hasBanner={false}
+        footer={
+          <>
+            <ErrorHint text={failureText} />
+            <Button label={t('map.confirmPin')} onPress={() => onConfirm(pin)} />
+          </>
+        }
+      >
+        <TiledMap {...view} markers={[{ kind: 'pin', ...pin }]} onPickPosition={setPin} />
+        <View pointerEvents="none" className="absolute top-3 self-center rounded-full bg-action px-4 py-2">
+          <Text variant="label" color="white">
+            {t('map.pickHint')}
+          </Text>
+        </View>
+        <View className="absolute bottom-8 right-4">
+          <Button
+            isCompact
+            variant="floating"
+            icon="crosshairs-gps"
+            label={t('map.useMyLocation')}
+            onPress={findMyPosition}
+          />
+        </View>
+        {permissionModal}
+      </Screen>
+    </FullScreenModal>
+  );
+}

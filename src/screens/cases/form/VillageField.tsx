@@ -1,0 +1,45 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { PickerButton } from '@/components/fields/PickerButton';
+import { useField } from '@/components/fields/useField';
+import { formatRegion, formatVillage } from '@/i18n/caseText';
+import { useAppSelector } from '@/store/hooks';
+import { selectRegionTree } from '@/store/regions';
+
+import type { CaseFormControl, CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import { VillagePicker } from './VillagePicker';
+
+export function VillageField({ control }: { control: CaseFormControl }): ReactNode {
+  const { t } = useTranslation();
+  const label = t('terms.field.regionId');
+  const { value, onChange, focusRef, errorText } = useField<string, CaseFormInput, CaseFormOutput>({
+    control,
+    name: 'regionId',
+    label,
+  });
+  const entry = useAppSelector((state) => selectRegionTree(state).villagesById.get(value));
+  const [isOpen, setIsOpen] = useState(false);
+
+  function pickVillage(villageId: string): void {
+    onChange(villageId);
+    setIsOpen(false);
+  }
+
+  return (
+    <FieldFrame label={label} errorText={errorText} focusRef={focusRef}>
+      <PickerButton
+        label={label}
+        icon="home-group"
+        trailingIcon="chevron-down"
+        text={entry ? formatVillage(entry.village) : t('caseForm.chooseVillage')}
+        suffix={entry?.township && formatRegion(entry.township)}
+        isPlaceholder={!entry}
+        isInvalid={errorText !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <VillagePicker onPick={pickVillage} onClose={() => setIsOpen(false)} />}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  headSchema,
+  measurementSchema,
+  phoneSchema,
+  pinSchema,
+  shortTextSchema,
+  speciesSchema,
+  timeSchema,
+} from '@/domain/fieldSchemas';
+import { formatPhone } from '@/domain/phone';
+import type { Case } from '@/types/api';
+
+export const caseFormSchema = z.object({
+  reporterPhone: phoneSchema,
+  sourceCallAt: timeSchema,
+  reporterName: shortTextSchema,
+  regionId: z.string().min(1, 'villageRequired'),
+  pin: pinSchema,
+  species: speciesSchema,
+  reportedHead: headSchema,
+  estimatedWeightKg: measurementSchema,
+  /** The version that an edit started from. */
+  version: z.number(),
+});
+
+export type CaseFormInput = z.input<typeof caseFormSchema>;
+export type CaseFormOutput = z.output<typeof caseFormSchema>;
+export type CaseFormControl = Control<CaseFormInput, unknown, CaseFormOutput>;
+
+export function toCaseFormInput(record: Case): CaseFormInput {
+  return {
+    reporterPhone: formatPhone(record.reporterPhone),
+    sourceCallAt: record.sourceCallAt,
+    reporterName: record.reporterName,
+    regionId: record.regionId,
+    pin: { lat: record.lat, lng: record.lng },
+    species: record.species,
+    reportedHead: String(record.reportedHead),
+    estimatedWeightKg: String(record.estimatedWeightKg),
+    version: record.version,
+  };
+}

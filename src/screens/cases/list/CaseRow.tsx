@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { InlineStatus } from '@/components/Badge';
+import { speciesIcons } from '@/components/caseIcons';
+import { IconCircle } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
+import { StatusBadge } from '@/components/StatusBadge';
+import { Text } from '@/components/Text';
+import { getLoad } from '@/domain/caseFacts';
+import { getWorstState } from '@/domain/outbox/item';
+import { isWithCollector } from '@/domain/transitions';
+import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/i18n/caseText';
+import { formatAge } from '@/i18n/timeText';
+import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
+import { useUser } from '@/services/ServicesContext';
+import { selectIsUnread } from '@/store/assignments';
+import { useAppSelector } from '@/store/hooks';
+import { selectCaseItems } from '@/store/outbox';
+import type { Case } from '@/types/api';
+
+export const CaseRow = memo(function CaseRow({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const now = useNow();
+  const syncState = useAppSelector((state) => getWorstState(selectCaseItems(state, record.id)));
+  const isUnread = useAppSelector((state) => selectIsUnread(state, record.id));
+  const load = getLoad(record);
+  const isUnaccepted = user.role === 'dispatcher' && isWithCollector(record.status) && !record.acceptedAt;
+  const isWithColleague = user.role === 'collector' && isWithCollector(record.status) && record.collectorId !== user.id;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('CaseDetail', { caseId: record.id })}
+      className={clsx(
+        'flex-row items-center gap-3 overflow-hidden rounded-2xl border px-3 py-2 active:opacity-70',
+        isUnread ? 'border-brand-tint bg-brand-tint' : 'border-border bg-white',
+      )}
+    >
+      {isUnread && (
+        <View role="img" aria-label={t('caseList.unread')} className="absolute inset-y-0 left-0 w-1 bg-brand" />
+      )}
+      <IconCircle
+        name={speciesIcons[load.species]}
+        size={48}
+        tone={isUnread ? 'brand' : 'neutral'}
+        isFilled={isUnread}
+      />
+      <View className="flex-1">
+        <Text variant="bodyStrong">{formatVillage(record.village)}</Text>
+        <Text variant="label">
+          {formatAnimals(load)}
+          {record.township && <Text variant="label" color="secondary">{` · ${formatRegion(record.township)}`}</Text>}
+        </Text>
+        {syncState ? (
+          <CaseSyncStatus state={syncState} />
+        ) : (
+          <Text variant="caption" color="secondary">
+            {formatCaseNo(record)}
+          </Text>
+        )}
+        {isUnaccepted && <InlineStatus icon="timer-sand" tone="warning" label={t('caseList.notAccepted')} />}
+        {isWithColleague && <InlineStatus icon="account-outline" tone="neutral" label={record.collectorName ?? ''} />}
+      </View>
+      <View className="items-end gap-2">
+        <StatusBadge status={record.status} />
+        <Text
+          variant={isUnread ? 'captionStrong' : 'caption'}
+          color={isUnread ? 'brand' : 'secondary'}
+          className="pr-1"
+        >
+          {formatAge(record.createdAt, now)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+});

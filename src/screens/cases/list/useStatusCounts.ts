@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+
+import { filterCases } from '@/domain/caseSearch';
+import { runInBackground } from '@/services/background';
+import { useUserServices } from '@/services/ServicesContext';
+import { selectCases, selectServerCopies } from '@/store/cases';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
+import type { CaseStatus } from '@/types/api';
+
+const REFRESH_DELAY_MS = 300;
+
+export type StatusCounts = Partial<Record<CaseStatus, number>>;
+
+/** The cases per status: the server's counts with the unsent writes applied, or the phone's own while offline. */
+export function useStatusCounts(searchText: string): StatusCounts {
+  const { api } = useUserServices();
+  const cases = useAppSelector(selectCases);
+  const serverCopies = useAppSelector(selectServerCopies);
+  const isOffline = useAppSelector(selectIsOffline);
+  const isFocused = useIsFocused();
+  const [fetched, setFetched] = useState<{ searchText: string; counts?: StatusCounts }>();
+
+  // Any change to the server's copies can change a count.
+  useEffect(() => {
+    if (!isFocused || isOffline) return undefined;
+    let isCurrent = true;
+    async function fetchCounts(): Promise<void> {
+      // The counts ignore the status filter, and new cases are the smallest page that can carry them.
+      const { statusCounts } = await api.listCases({ status: ['new'], searchText: searchText.trim() || undefined });
+      if (isCurrent) setFetched({ searchText, counts: statusCounts });
+    }
+    const timer = setTimeout(() => runInBackground(fetchCounts()), REFRESH_DELAY_MS);
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [api, searchText, serverCopies, isFocused, isOffline]);
+
+  const serverCounts = fetched?.searchText === searchText && !isOffline ? fetched.counts : undefined;
+  return useMemo(() => {
+    const counts = { ...serverCounts };
+    for (const { id, status } of filterCases(cases, { searchText })) {
+      const countedStatus = serverCounts && serverCopies[id]?.status;
+      if (countedStatus) counts[countedStatus] = (counts[countedStatus] ?? 0) - 1;
+      counts[status] = (counts[status] ?? 0) + 1;
+    }
+    return counts;
+  }, [cases, searchText, serverCopies, serverCounts]);
+}

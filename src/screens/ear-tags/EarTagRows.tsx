@@ -1,0 +1,116 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineStatus } from '@/components/Badge';
+import { IconCircle } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { getLoad } from '@/domain/caseFacts';
+import { formatEarTag, getTagSpecies } from '@/domain/earTag';
+import { UNSYNCED_VERSION } from '@/domain/outbox/item';
+import { formatFailure } from '@/i18n/failureText';
+import { formatTime } from '@/i18n/timeText';
+import { ReasonDialog } from '@/screens/shared/ReasonDialog';
+import { vibrateForScan } from '@/screens/shared/scanFeedback';
+import { useUserServices } from '@/services/ServicesContext';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
+import type { Case, EarTag } from '@/types/api';
+
+import type { RefusedTag } from './useEarTags';
+
+export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNode {
+  const { t } = useTranslation();
+  // The server's refusal comes after the scan was felt as accepted.
+  useEffect(() => vibrateForScan('refused'), []);
+
+  return (
+    <Row
+      className="rounded-2xl bg-danger-tint pr-1"
+      leading={<IconCircle isFilled name="close" tone="danger" size={32} />}
+      title={formatEarTag(tagNo)}
+      titleColor="danger"
+      subtitle={formatFailure(failure)}
+      subtitleColor="ink"
+      trailing={
+        <IconButton
+          icon="close"
+          color="danger"
+          background="transparent"
+          accessibilityLabel={t('earTags.dismiss', { tagNo })}
+          onPress={dismiss}
+        />
+      }
+    >
+      <Text role="alert" variant="caption" color="danger">
+        {t('earTags.refused')}
+      </Text>
+    </Row>
+  );
+}
+
+export function EarTagRow({ record, tag }: { record: Case; tag: EarTag }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { outbox } = useUserServices();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [isVoiding, setIsVoiding] = useState(false);
+  const isChecked = tag.version !== UNSYNCED_VERSION;
+  const tagSpecies = getTagSpecies(tag.tagNo);
+  const voidLabel = t('earTags.void', { tagNo: formatEarTag(tag.tagNo) });
+  const details = [
+    t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
+    tag.isSpare && t('earTags.spare'),
+    !isChecked && t(isOffline ? 'earTags.notChecked' : 'earTags.checking'),
+  ];
+
+  return (
+    <Row
+      className="pr-1"
+      leading={
+        <IconCircle
+          isFilled={isChecked}
+          name={isChecked ? 'check' : 'clock-outline'}
+          tone={isChecked ? 'success' : 'warning'}
+          size={32}
+        />
+      }
+      title={formatEarTag(tag.tagNo)}
+      trailing={
+        <IconButton
+          icon="close"
+          color="secondary"
+          background="transparent"
+          accessibilityLabel={voidLabel}
+          onPress={() => setIsVoiding(true)}
+        />
+      }
+    >
+      <Text variant="caption" color="secondary">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      {tagSpecies && tagSpecies !== getLoad(record).species && !tag.isSpare && (
+        <InlineStatus
+          icon="alert-outline"
+          tone="warning"
+          label={t('earTags.speciesMismatch', { species: t(`terms.species.${tagSpecies}`) })}
+        />
+      )}
+      {isVoiding && (
+        <ReasonDialog
+          tone="danger"
+          title={voidLabel}
+          message={t('earTags.voidDetail')}
+          suggestions={Object.values(t('earTags.voidReasons', { returnObjects: true }))}
+          confirmLabel={t('earTags.voidConfirm')}
+          onConfirm={(voidReason) =>
+            outbox.add(record.id, { type: 'voidEarTag', recordId: tag.id, body: { version: tag.version, voidReason } })
+          }
+          onClose={() => setIsVoiding(false)}
+        />
+      )}
+    </Row>
+  );
+}

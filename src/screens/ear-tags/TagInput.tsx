@@ -1,0 +1,96 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInputInstance, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/fields/FieldFrame';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { getTagPrefix, normalizeEarTag } from '@/domain/earTag';
+
+interface TagInputProps {
+  /** Its leading digits are offered for the next tag. */
+  previousTagNo?: string;
+  /** Receives the normalized tag, and resolves to whether it was stored. The text stays until it is. */
+  onSubmit: (tagNo: string) => Promise<boolean>;
+  /** Sits beside the offered prefix. */
+  option?: ReactNode;
+}
+
+/** Typing is a main path, since many tags carry a code that no phone reads. A keyboard-mode reader types here too. */
+export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInputInstance>(null);
+  const [text, setText] = useState('');
+  const [hasLetters, setHasLetters] = useState(false);
+  const [errorKey, setErrorKey] = useState<'invalid' | 'incomplete'>();
+  const prefix = previousTagNo && getTagPrefix(previousTagNo);
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setErrorKey(undefined);
+  }
+
+  async function submitTag(typedText: string): Promise<void> {
+    inputRef.current?.focus();
+    const tagNo = normalizeEarTag(typedText);
+    if (!tagNo) return setErrorKey('invalid');
+    // The offered digits with too few after them would pass as a short tag of another kind.
+    if (prefix && tagNo.startsWith(prefix) && tagNo.length < previousTagNo.length) return setErrorKey('incomplete');
+    // A reader starts on the next tag at once, so the field is cleared before the save and refilled if that fails.
+    setText('');
+    if (!(await onSubmit(tagNo))) setText(typedText);
+  }
+
+  return (
+    <View className="gap-2">
+      <FieldFrame label={t('earTags.typeLabel')} errorText={errorKey && t(`earTags.${errorKey}`)}>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Input
+              ref={inputRef}
+              accessibilityLabel={t('earTags.typeLabel')}
+              placeholder={t('earTags.placeholder')}
+              icon="keyboard-outline"
+              value={text}
+              onChangeText={changeText}
+              isInvalid={errorKey !== undefined}
+              inputMode={hasLetters ? 'text' : 'numeric'}
+              autoCapitalize="characters"
+              enterKeyHint="done"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              onSubmitEditing={({ nativeEvent }) => submitTag(nativeEvent.text)}
+              trailing={
+                <IconButton
+                  icon={hasLetters ? 'numeric' : 'alphabetical-variant'}
+                  color="secondary"
+                  background="transparent"
+                  accessibilityLabel={t(hasLetters ? 'earTags.useDigits' : 'earTags.useLetters')}
+                  onPress={() => setHasLetters(!hasLetters)}
+                />
+              }
+            />
+          </View>
+          <Button variant="outline" label={t('common.add')} onPress={() => submitTag(text)} className="px-5" />
+        </View>
+      </FieldFrame>
+      <View className="flex-row flex-wrap gap-2">
+        {prefix && (
+          <Button
+            isCompact
+            variant="tint"
+            label={`${prefix.replace(/^(\d)(\d{6})/, '$1 $2 ')}…`}
+            accessibilityLabel={t('earTags.usePrefix', { prefix })}
+            onPress={() => {
+              changeText(prefix);
+              inputRef.current?.focus();
+            }}
+            className="grow"
+          />
+        )}
+        {option}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import type { Load } from '@/domain/caseFacts';
+import { headSchema, measurementSchema } from '@/domain/fieldSchemas';
+import { getWeightGapPercent, hasWeightGap } from '@/domain/receiptGaps';
+import { formatPercent, formatWeight } from '@/i18n/numberText';
+
+import type { ReceiptControl } from './useReceiptForm';
+
+/** Shows, as the operator types, each difference that the receipt will raise as an anomaly. */
+export function MismatchNotices({ control, expected }: { control: ReceiptControl; expected: Load }): ReactNode {
+  const { t } = useTranslation();
+  const [headText, weightText] = useWatch({ control, name: ['receivedHead', 'receivedWeightKg'] });
+  const head = headSchema.safeParse(headText).data;
+  const weightKg = measurementSchema.safeParse(weightText).data;
+
+  return (
+    <>
+      {weightKg !== undefined && hasWeightGap(expected.weightKg, weightKg) && (
+        <WeightMismatch expectedKg={expected.weightKg} receivedKg={weightKg} />
+      )}
+      {head !== undefined && head !== expected.head && (
+        <Notice
+          tone="danger"
+          icon="alert"
+          title={t('receipt.headMismatch')}
+          message={t('receipt.headMismatchDetail', { received: head, expected: expected.head })}
+        />
+      )}
+    </>
+  );
+}
+
+function WeightMismatch({ expectedKg, receivedKg }: { expectedKg: number; receivedKg: number }): ReactNode {
+  const { t } = useTranslation();
+  const difference = `${receivedKg < expectedKg ? '−' : '+'}${formatWeight(Math.abs(receivedKg - expectedKg))}`;
+  const bars = [
+    { label: t('receipt.expected'), weightKg: expectedKg, className: 'bg-slate' },
+    { label: t('receipt.received'), weightKg: receivedKg, className: 'bg-danger' },
+  ];
+
+  return (
+    <Notice
+      tone="danger"
+      icon="alert"
+      title={t('receipt.weightMismatch')}
+      action={
+        <Text variant="bodyStrong" color="danger" className="max-w-[45%] text-right">
+          {difference} · {formatPercent(getWeightGapPercent(expectedKg, receivedKg))}
+        </Text>
+      }
+    >
+      <View className="gap-1">
+        {bars.map(({ label, weightKg, className }) => (
+          <View key={label} className="flex-row items-center gap-2">
+            <Text variant="caption" className="w-1/5">
+              {label}
+            </Text>
+            <View className="flex-1">
+              <View
+                className={`h-2 rounded-full ${className}`}
+                style={{ width: `${(weightKg / Math.max(expectedKg, receivedKg)) * 100}%` }}
+              />
+            </View>
+            <Text variant="captionStrong" className="w-1/5 text-right">
+              {formatWeight(weightKg)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text variant="caption" color="danger">
+        {t('receipt.overLimit')}
+      </Text>
+    </Notice>
+  );
+}

@@ -1,0 +1,143 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateTimeField } from '@/components/fields/DateTimeField';
+import { FieldPair } from '@/components/fields/FieldPair';
+import { HeadField, WeightField } from '@/components/fields/QuantityFields';
+import { Header } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { useNow } from '@/components/NowContext';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { TotalsCard } from '@/components/TotalsCard';
+import { getLoad, listValidTags } from '@/domain/caseFacts';
+import { formatCaseNo, formatVillage } from '@/i18n/caseText';
+import { formatTime } from '@/i18n/timeText';
+import { FormScreen } from '@/screens/shared/FormScreen';
+import { buildLoadTotals } from '@/screens/shared/loadTotals';
+import { useAttempt } from '@/screens/shared/useAttempt';
+import { useCase } from '@/screens/shared/useCase';
+import type { Case } from '@/types/api';
+import type { ScreenProps } from '@/types/navigation';
+
+import { MismatchNotices } from './MismatchNotices';
+import { PlantEvidence } from './PlantEvidence';
+import { ReceiptConfirmation } from './ReceiptConfirmation';
+import { isReceivable } from './receiptDraft';
+import { RescannedTagsField } from './RescannedTagsField';
+import { DISPOSAL_METHODS, type ReceiptOutput, useReceiptForm } from './useReceiptForm';
+
+export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactNode {
+  const { t } = useTranslation();
+  const { caseId } = route.params;
+  const { record, load } = useCase(caseId);
+  const isFocused = useIsFocused();
+  const followUpId = record?.followUpCase?.id;
+  const isDisposed = record?.status === 'disposed';
+
+  useEffect(() => {
+    if (!isFocused) return;
+    if (followUpId) navigation.setParams({ caseId: followUpId });
+    if (isDisposed) navigation.replace('CaseDetail', { caseId });
+  }, [caseId, followUpId, isDisposed, isFocused, navigation]);
+
+  if (!record && load.isLoading) {
+    return (
+      <Screen header={<Header title={t('receipt.title')} />}>
+        <Skeleton hasTotals rowCount={3} />
+      </Screen>
+    );
+  }
+  return <ReceiptForm key={caseId} caseId={caseId} record={record} />;
+}
+
+function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draftForm = useReceiptForm(caseId, record);
+  const { control, handleSubmit } = draftForm.form;
+  const draftAttempt = useAttempt();
+  const [unconfirmedValues, setUnconfirmedValues] = useState<ReceiptOutput>();
+  const expectedCase = isReceivable(record) || record?.status === 'disposed' ? record : undefined;
+
+  const mainAction = expectedCase
+    ? { submit: handleSubmit(setUnconfirmedValues) }
+    : {
+        submit: () => draftAttempt.attempt(() => draftForm.keepDraft().then(navigation.goBack)),
+        failureText: draftAttempt.failureText,
+      };
+
+  return (
+    <FormScreen
+      title={t('receipt.title')}
+      subtitle={record && `${formatCaseNo(record)} · ${formatVillage(record.village)}`}
+      saveLabel={t(expectedCase ? 'receipt.confirm' : 'receipt.keepDraft')}
+      draftForm={{ ...draftForm, ...mainAction }}
+    >
+      {expectedCase ? (
+        <ExpectedLoad record={expectedCase} />
+      ) : (
+        <Notice
+          tone="warning"
+          icon="cellphone-arrow-down"
+          title={t('arrivals.waiting')}
+          message={t(record?.status === 'cancelled' ? 'receipt.cancelledDetail' : 'receipt.waitingDetail')}
+        />
+      )}
+      <FieldPair>
+        <HeadField hasNextInput control={control} name="receivedHead" label={t('terms.field.receivedHead')} />
+        <WeightField control={control} name="receivedWeightKg" label={t('terms.field.receivedWeightKg')} />
+      </FieldPair>
+      {expectedCase && <MismatchNotices control={control} expected={getLoad(expectedCase)} />}
+      <RescannedTagsField
+        control={control}
+        expectedTagNos={expectedCase && listValidTags(expectedCase).map(({ tagNo }) => tagNo)}
+      />
+      <ChoiceField
+        control={control}
+        name="disposalMethod"
+        label={t('terms.field.disposalMethod')}
+        choices={DISPOSAL_METHODS.map((value) => ({ value, label: t(`terms.disposalMethod.${value}`) }))}
+      />
+      <DateTimeField control={control} name="disposedAt" label={t('terms.field.disposedAt')} />
+      {expectedCase && <PlantEvidence record={expectedCase} />}
+      {expectedCase && unconfirmedValues && (
+        <ReceiptConfirmation
+          record={expectedCase}
+          values={unconfirmedValues}
+          onConfirm={draftForm.submit}
+          onClose={() => setUnconfirmedValues(undefined)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function ExpectedLoad({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { inspection } = record;
+  return (
+    <Section
+      title={t('receipt.expected')}
+      accessory={
+        inspection && (
+          <Text variant="caption" color="secondary" className="shrink">
+            {t('receipt.inspectedBy', { time: formatTime(inspection.at, now), name: inspection.by.name })}
+          </Text>
+        )
+      }
+    >
+      <TotalsCard
+        totals={[
+          ...buildLoadTotals(record),
+          { icon: 'tag-outline', label: t('receipt.earTags'), value: String(listValidTags(record).length) },
+        ]}
+      />
+    </Section>
+  );
+}

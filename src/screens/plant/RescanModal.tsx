@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { RowCard } from '@/components/Card';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { Hint } from '@/components/Hint';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { formatEarTag, normalizeEarTag } from '@/domain/earTag';
+import { TagInput } from '@/screens/ear-tags/TagInput';
+import { TagProgress } from '@/screens/ear-tags/TagProgress';
+import { vibrateForScan } from '@/screens/shared/scanFeedback';
+import { ScannerScreen } from '@/screens/shared/ScannerScreen';
+import { toneColors } from '@/theme';
+
+import { compareTags, countOutcome, tagOutcomeStyles } from './tagComparison';
+
+interface RescanModalProps {
+  expectedTagNos?: string[];
+  scannedTagNos: string[];
+  onChange: (tagNos: string[]) => void;
+  onClose: () => void;
+}
+
+export function RescanModal({ expectedTagNos, scannedTagNos, onChange, onClose }: RescanModalProps): ReactNode {
+  const { t } = useTranslation();
+  const [isWrongCode, setIsWrongCode] = useState(false);
+  const tags = compareTags(expectedTagNos, scannedTagNos);
+
+  async function addTag(text: string): Promise<boolean> {
+    const tagNo = normalizeEarTag(text);
+    setIsWrongCode(!tagNo);
+    if (!tagNo || scannedTagNos.includes(tagNo)) {
+      vibrateForScan('repeated');
+    } else {
+      vibrateForScan(expectedTagNos?.includes(tagNo) === false ? 'refused' : 'accepted');
+      onChange([...scannedTagNos, tagNo]);
+    }
+    return true;
+  }
+
+  return (
+    <FullScreenModal title={t('earTags.title')} onClose={onClose}>
+      <ScannerScreen
+        title={t('earTags.title')}
+        hint={t('earTags.hint')}
+        cameraShare={0.4}
+        onCodeScanned={addTag}
+        onBack={onClose}
+        footer={<Button label={t('common.done')} onPress={onClose} />}
+      >
+        <TagProgress
+          count={countOutcome(tags, expectedTagNos ? 'matched' : 'scanned')}
+          required={expectedTagNos?.length}
+        />
+        <TagInput previousTagNo={scannedTagNos.at(-1) ?? expectedTagNos?.[0]} onSubmit={addTag} />
+        {isWrongCode && <Hint icon="alert-outline" color="warning" text={t('earTags.notATag')} />}
+        {tags.length > 0 && (
+          <RowCard>
+            {tags.map(({ tagNo, outcome }) => (
+              <Row
+                key={tagNo}
+                className="pr-1"
+                leading={
+                  <Icon
+                    name={tagOutcomeStyles[outcome].icon}
+                    size={28}
+                    color={toneColors[tagOutcomeStyles[outcome].tone].foreground}
+                  />
+                }
+                title={formatEarTag(tagNo)}
+                subtitle={t(`receipt.tagOutcome.${outcome}`)}
+                trailing={
+                  outcome !== 'notScanned' && (
+                    <IconButton
+                      icon="close"
+                      color="secondary"
+                      background="transparent"
+                      accessibilityLabel={t('earTags.dismiss', { tagNo })}
+                      onPress={() => onChange(scannedTagNos.filter((scanned) => scanned !== tagNo))}
+                    />
+                  )
+                }
+              />
+            ))}
+          </RowCard>
+        )}
+      </ScannerScreen>
+    </FullScreenModal>
+  );
+}

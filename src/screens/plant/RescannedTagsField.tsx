@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { formatEarTag } from '@/domain/earTag';
+import { toneColors } from '@/theme';
+
+import { RescanModal } from './RescanModal';
+import { compareTags, countOutcome, tagOutcomeStyles } from './tagComparison';
+import type { ReceiptControl } from './useReceiptForm';
+
+export function RescannedTagsField({
+  control,
+  expectedTagNos,
+}: {
+  control: ReceiptControl;
+  expectedTagNos?: string[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'tagNos' });
+  const [isScanning, setIsScanning] = useState(false);
+  const tags = compareTags(expectedTagNos, field.value);
+  const matchCount = countOutcome(tags, 'matched');
+  if (expectedTagNos?.length === 0 && tags.length === 0 && !isScanning) return null;
+
+  return (
+    <Card className="gap-1 px-3 pb-3 pt-2">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text variant="bodyStrong">{t('receipt.tagsRescanned')}</Text>
+          <Text
+            variant="captionStrong"
+            color={!expectedTagNos ? 'secondary' : matchCount === tags.length ? 'success' : 'warning'}
+          >
+            {expectedTagNos
+              ? t('receipt.tagMatches', { count: matchCount, total: expectedTagNos.length })
+              : t('receipt.tagsScanned', { count: tags.length })}
+          </Text>
+        </View>
+        <Button
+          isCompact
+          variant="outline"
+          icon="barcode-scan"
+          label={t('common.scan')}
+          onPress={() => setIsScanning(true)}
+        />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
+        {tags.map(({ tagNo, outcome }) => (
+          <View
+            accessible
+            key={tagNo}
+            role="img"
+            aria-label={`${tagNo}: ${t(`receipt.tagOutcome.${outcome}`)}`}
+            className="flex-row items-center gap-1"
+          >
+            <Icon
+              name={tagOutcomeStyles[outcome].icon}
+              size={16}
+              color={toneColors[tagOutcomeStyles[outcome].tone].foreground}
+            />
+            <Text variant="label">{formatEarTag(tagNo)}</Text>
+          </View>
+        ))}
+      </View>
+      {isScanning && (
+        <RescanModal
+          expectedTagNos={expectedTagNos}
+          scannedTagNos={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { ErrorHint, Hint } from '@/components/Hint';
+import { vibrateForScan } from '@/screens/shared/scanFeedback';
+import { ScannerScreen } from '@/screens/shared/ScannerScreen';
+import type { ScreenProps } from '@/types/navigation';
+
+const caseCodeSchema = z.string().trim().toLowerCase().pipe(z.guid());
+
+export function ScanCaseCodeScreen({ navigation }: ScreenProps<'ScanCaseCode'>): ReactNode {
+  const { t } = useTranslation();
+  const [isWrongCode, setIsWrongCode] = useState(false);
+
+  function openReceipt(text: string): void {
+    const caseId = caseCodeSchema.safeParse(text).data;
+    vibrateForScan(caseId ? 'accepted' : 'refused');
+    if (caseId) navigation.replace('Receipt', { caseId });
+    else setIsWrongCode(true);
+  }
+
+  return (
+    <ScannerScreen
+      title={t('caseCode.scanTitle')}
+      hint={t('caseCode.scanHint')}
+      cameraShare={0.7}
+      onCodeScanned={openReceipt}
+      footer={<Button variant="outline" label={t('caseCode.chooseFromList')} onPress={navigation.goBack} />}
+    >
+      <ErrorHint text={isWrongCode ? t('caseCode.notACaseCode') : undefined} />
+      <Hint text={t('caseCode.scanHelp')} />
+    </ScannerScreen>
+  );
+}

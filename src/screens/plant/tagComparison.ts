@@ -1,0 +1,34 @@
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/theme';
+
+export type TagOutcome = 'matched' | 'notScanned' | 'unexpected' | 'scanned';
+
+export const tagOutcomeStyles: Record<TagOutcome, { icon: IconName; tone: Tone }> = {
+  matched: { icon: 'check-circle', tone: 'success' },
+  notScanned: { icon: 'circle-outline', tone: 'neutral' },
+  unexpected: { icon: 'alert-circle', tone: 'danger' },
+  scanned: { icon: 'tag-outline', tone: 'neutral' },
+};
+
+export interface ComparedTag {
+  tagNo: string;
+  outcome: TagOutcome;
+}
+
+/** expectedTagNos is undefined while the collector's tags have not reached the server. */
+export function compareTags(expectedTagNos: string[] | undefined, scannedTagNos: string[]): ComparedTag[] {
+  if (!expectedTagNos) return scannedTagNos.map((tagNo) => ({ tagNo, outcome: 'scanned' }));
+  return [
+    ...scannedTagNos
+      .filter((tagNo) => !expectedTagNos.includes(tagNo))
+      .map((tagNo): ComparedTag => ({ tagNo, outcome: 'unexpected' })),
+    ...expectedTagNos.map((tagNo): ComparedTag => ({
+      tagNo,
+      outcome: scannedTagNos.includes(tagNo) ? 'matched' : 'notScanned',
+    })),
+  ];
+}
+
+export function countOutcome(tags: ComparedTag[], outcome: TagOutcome): number {
+  return tags.filter((tag) => tag.outcome === outcome).length;
+}

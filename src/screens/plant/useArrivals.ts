@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+
+import { useNow } from '@/components/NowContext';
+import { countBusinessDaysAgo } from '@/domain/businessTime';
+import { findEvent } from '@/domain/caseFacts';
+import { selectCases } from '@/store/cases';
+import { selectDrafts } from '@/store/drafts';
+import { useAppSelector } from '@/store/hooks';
+import type { Case } from '@/types/api';
+
+import { isReceivable, listDraftedCaseIds } from './receiptDraft';
+
+/** The cases on one vehicle that are all at the plant, or all still on the way. */
+export interface VehicleLoad {
+  key: string;
+  isAtPlant: boolean;
+  cases: Case[];
+  /** The latest arrival or pickup among the cases. */
+  latestAt: string;
+}
+
+interface Arrivals {
+  loads: VehicleLoad[];
+  /** Drafts for loads that the collector's phone has not reported yet. */
+  waitingDrafts: { caseId: string; record?: Case }[];
+  disposedToday: Case[];
+}
+
+function groupByVehicle(cases: Case[]): VehicleLoad[] {
+  const loadsByKey = new Map<string, VehicleLoad>();
+  for (const record of cases) {
+    const key = `${record.vehicleId}:${record.status}`;
+    const at = findEvent(record, record.status)?.at ?? record.updatedAt;
+    const load = loadsByKey.get(key) ?? { key, isAtPlant: record.status === 'delivered', cases: [], latestAt: at };
+    load.cases.unshift(record);
+    if (Date.parse(at) > Date.parse(load.latestAt)) load.latestAt = at;
+    loadsByKey.set(key, load);
+  }
+  return [...loadsByKey.values()].sort(
+    (first, second) =>
+      Number(second.isAtPlant) - Number(first.isAtPlant) || Date.parse(first.latestAt) - Date.parse(second.latestAt),
+  );
+}
+
+export function useArrivals(): Arrivals {
+  const cases = useAppSelector(selectCases);
+  const drafts = useAppSelector(selectDrafts);
+  const now = useNow();
+
+  return useMemo(() => {
+    const findCase = (caseId: string): Case | undefined =>
+      cases.find(({ originalCase }) => originalCase?.id === caseId) ?? cases.find(({ id }) => id === caseId);
+    return {
+      loads: groupByVehicle(cases.filter(isReceivable)),
+      waitingDrafts: listDraftedCaseIds(Object.keys(drafts))
+        .map((caseId) => ({ caseId, record: findCase(caseId) }))
+        .filter(({ record }) => record?.status !== 'disposed' && !isReceivable(record)),
+      disposedToday: cases.filter(({ receipt }) => receipt && countBusinessDaysAgo(receipt.disposedAt, now) <= 0),
+    };
+  }, [cases, drafts, now]);
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { getFailure } from '@/api/ApiError';
+import { Button } from '@/components/Button';
+import { PasswordField } from '@/components/fields/PasswordField';
+import { Header } from '@/components/Header';
+import { ErrorHint, Hint } from '@/components/Hint';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
+import { useAttempt } from '@/screens/shared/useAttempt';
+import { useUserServices } from '@/services/ServicesContext';
+import type { ScreenProps } from '@/types/navigation';
+
+const schema = z
+  .object({
+    currentPassword: z.string().min(1, 'required'),
+    newPassword: z.string().min(8, 'passwordTooShort'),
+    repeatedPassword: z.string(),
+  })
+  .refine((values) => values.repeatedPassword === values.newPassword, {
+    path: ['repeatedPassword'],
+    message: 'passwordsDiffer',
+  });
+
+export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useUserServices();
+  const { attempt, failureText } = useAttempt();
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+  });
+
+  async function changePassword({ currentPassword, newPassword }: z.output<typeof schema>): Promise<void> {
+    try {
+      await api.changePassword({ currentPassword, newPassword });
+    } catch (error) {
+      const { field } = getFailure(error);
+      if (field !== 'currentPassword' && field !== 'newPassword') throw error;
+      return setError(
+        field,
+        { message: field === 'currentPassword' ? 'wrongPassword' : 'textTooLong' },
+        { shouldFocus: true },
+      );
+    }
+    showToast({ title: t('profile.passwordChanged') });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('profile.changePassword')} />}
+      footer={
+        <>
+          <ErrorHint text={failureText} />
+          <Button
+            label={t('profile.changePassword')}
+            onPress={handleSubmit((values) => attempt(() => changePassword(values)))}
+          />
+        </>
+      }
+    >
+      <PasswordField
+        hasNextInput
+        control={control}
+        name="currentPassword"
+        label={t('profile.currentPassword')}
+        autoComplete="current-password"
+      />
+      <PasswordField
+        hasNextInput
+        control={control}
+        name="newPassword"
+        label={t('profile.newPassword')}
+        autoComplete="new-password"
+      />
+      <PasswordField
+        control={control}
+        name="repeatedPassword"
+        label={t('profile.repeatedPassword')}
+        autoComplete="new-password"
+      />
+      <Hint text={t('profile.passwordHint')} />
+    </Screen>
+  );
+}

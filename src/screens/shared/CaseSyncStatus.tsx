@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { InlineStatus } from '@/components/Badge';
+import type { OutboxItem } from '@/domain/outbox/item';
+
+import { syncStyles } from './syncStyles';
+
+export function CaseSyncStatus({ state }: { state: OutboxItem['state'] }): ReactNode {
+  const { t } = useTranslation();
+  return <InlineStatus label={t(`sync.caseState.${state}`)} {...syncStyles[state]} />;
+}

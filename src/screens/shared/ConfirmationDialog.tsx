@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Dialog, type DialogProps } from '@/components/Dialog';
+import { ErrorHint } from '@/components/Hint';
+
+import { useAttempt } from './useAttempt';
+
+interface ConfirmationDialogProps extends Omit<DialogProps, 'confirmation'> {
+  confirmLabel: string;
+  /** The dialog closes when this resolves, and shows the error when it rejects. */
+  onConfirm: () => Promise<void>;
+}
+
+export function ConfirmationDialog({
+  confirmLabel,
+  onConfirm,
+  children,
+  ...dialogProps
+}: ConfirmationDialogProps): ReactNode {
+  const { attempt, failureText } = useAttempt();
+  const confirm = (): Promise<boolean> => attempt(() => onConfirm().then(dialogProps.onClose));
+  return (
+    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: confirm }}>
+      {children}
+      <ErrorHint text={failureText} />
+    </Dialog>
+  );
+}

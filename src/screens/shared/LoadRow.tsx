@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { speciesIcons } from '@/components/caseIcons';
+import { IconCircle } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { getLoad } from '@/domain/caseFacts';
+import { formatAnimals, formatCaseNo, formatRegion } from '@/i18n/caseText';
+import { formatWeight } from '@/i18n/numberText';
+import type { Case } from '@/types/api';
+
+/** A case as a part of a vehicle's load. */
+export function LoadRow({
+  record,
+  onPress,
+  children,
+}: {
+  record: Case;
+  onPress?: () => void;
+  children?: ReactNode;
+}): ReactNode {
+  const load = getLoad(record);
+  return (
+    <Row
+      className="py-3"
+      leading={<IconCircle name={speciesIcons[load.species]} />}
+      title={formatAnimals(load)}
+      titleSuffix={formatRegion(record.village)}
+      trailing={<Text variant="bodyStrong">{formatWeight(load.weightKg)}</Text>}
+      onPress={onPress}
+    >
+      <Text variant="caption" color="secondary">
+        {formatCaseNo(record)}
+      </Text>
+      {children}
+    </Row>
+  );
+}

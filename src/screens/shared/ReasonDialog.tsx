@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Dialog, type DialogProps } from '@/components/Dialog';
+import { ReasonField } from '@/components/fields/ReasonField';
+import { ErrorHint } from '@/components/Hint';
+import { reasonSchema } from '@/domain/fieldSchemas';
+
+import { useAttempt } from './useAttempt';
+
+const schema = z.object({ reason: reasonSchema });
+
+interface ReasonDialogProps extends Omit<DialogProps, 'confirmation'> {
+  suggestions: string[];
+  confirmLabel: string;
+  /** The dialog closes when this resolves, and shows the error when it rejects. */
+  onConfirm: (reason: string) => Promise<void>;
+}
+
+export function ReasonDialog({
+  suggestions,
+  confirmLabel,
+  onConfirm,
+  children,
+  ...dialogProps
+}: ReasonDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { attempt, failureText } = useAttempt();
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
+  const submit = handleSubmit(({ reason }) => attempt(() => onConfirm(reason).then(dialogProps.onClose)));
+
+  return (
+    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: submit }}>
+      <ReasonField control={control} name="reason" label={t('common.reason')} suggestions={suggestions} />
+      {children}
+      <ErrorHint text={failureText} />
+    </Dialog>
+  );
+}

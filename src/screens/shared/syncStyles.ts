@@ -1,0 +1,11 @@
+import type { IconName } from '@/components/Icon';
+import type { OutboxItem } from '@/domain/outbox/item';
+import type { Tone } from '@/theme';
+
+export const SYNC_STATES: OutboxItem['state'][] = ['pending', 'failed', 'conflict'];
+
+export const syncStyles: Record<OutboxItem['state'], { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'cloud-upload-outline', tone: 'warning' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+  conflict: { icon: 'call-split', tone: 'warning' },
+};

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { getFailure } from '@/api/ApiError';
+import type { Failure } from '@/domain/outbox/item';
+import { formatFailure } from '@/i18n/failureText';
+
+export interface Attempt {
+  /** Runs a user's action. Resolves to false if it rejects, and failureText then says why. */
+  attempt: (action: () => Promise<unknown>) => Promise<boolean>;
+  failureText?: string;
+}
+
+export function useAttempt(): Attempt {
+  const [failure, setFailure] = useState<Failure>();
+
+  async function attempt(action: () => Promise<unknown>): Promise<boolean> {
+    setFailure(undefined);
+    try {
+      await action();
+      return true;
+    } catch (error) {
+      setFailure(getFailure(error));
+      return false;
+    }
+  }
+
+  return { attempt, failureText: failure && formatFailure(failure) };
+}

@@ -1,0 +1,119 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { RowCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { Hint } from '@/components/Hint';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { TotalsCard } from '@/components/TotalsCard';
+import { getWorstState, type OutboxItem } from '@/domain/outbox/item';
+import { formatCaseNo, formatVillage } from '@/i18n/caseText';
+import { formatClockTime } from '@/i18n/timeText';
+import { SYNC_STATES, syncStyles } from '@/screens/shared/syncStyles';
+import { useAttempt } from '@/screens/shared/useAttempt';
+import { useServices, useUserServices } from '@/services/ServicesContext';
+import { selectCase } from '@/store/cases';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
+import { selectItems, selectItemsByCaseId } from '@/store/outbox';
+
+import { SyncItemRow } from './SyncItemRow';
+
+function rankByUrgency(items: OutboxItem[]): number {
+  return SYNC_STATES.indexOf(getWorstState(items) ?? 'pending');
+}
+
+export function SyncQueueScreen(): ReactNode {
+  const { t } = useTranslation();
+  const items = useAppSelector(selectItems);
+  const itemsByCaseId = useAppSelector(selectItemsByCaseId);
+  const groups = [...itemsByCaseId].sort(([, first], [, second]) => rankByUrgency(second) - rankByUrgency(first));
+  const totals = SYNC_STATES.map((state) => ({
+    icon: syncStyles[state].icon,
+    label: t(`sync.state.${state}`),
+    value: String(items.filter((item) => item.state === state).length),
+  }));
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('sync.title')}
+          subtitle={items.length > 0 ? t('sync.savedCount', { count: items.length }) : undefined}
+        />
+      }
+      footer={<SyncNowAction />}
+      hasBanner={false}
+      isScrollable={items.length === 0}
+    >
+      {items.length === 0 ? (
+        <EmptyState title={t('sync.allSent')} message={t('sync.allSentDetail')} />
+      ) : (
+        <FlashList
+          data={groups}
+          keyExtractor={([caseId]) => caseId}
+          renderItem={({ item: [caseId, caseItems] }) => <CaseGroup caseId={caseId} items={caseItems} />}
+          ListHeaderComponent={<TotalsCard totals={totals} />}
+          contentContainerStyle={{ padding: 16, paddingTop: 4 }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function CaseGroup({ caseId, items }: { caseId: string; items: OutboxItem[] }): ReactNode {
+  const { t } = useTranslation();
+  const record = useAppSelector((state) => selectCase(state, caseId));
+  return (
+    <RowCard className="mt-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-mist px-3 py-2">
+        <Text role="heading" variant="labelStrong">
+          {record ? formatVillage(record.village) : t('caseDetail.title')}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {record && formatCaseNo(record)}
+        </Text>
+      </View>
+      {items.map((item) => (
+        <SyncItemRow key={item.id} item={item} />
+      ))}
+    </RowCard>
+  );
+}
+
+function SyncNowAction(): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { outbox, caseSync } = useUserServices();
+  const { attempt } = useAttempt();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [lastTriedAt, setLastTriedAt] = useState<string>();
+
+  function syncNow(): Promise<boolean> {
+    setLastTriedAt(clock.getTimestamp());
+    outbox.skipBackoff();
+    return attempt(caseSync.syncChanges);
+  }
+
+  return (
+    <>
+      {isOffline ? (
+        <Hint
+          isCentered
+          icon="cloud-off-outline"
+          color="warning"
+          text={`${t('sync.offline')} ${t('sync.offlineDetail')}`}
+        />
+      ) : null}
+      {lastTriedAt && (
+        <Hint isCentered icon="history" text={t('sync.lastTried', { time: formatClockTime(lastTriedAt) })} />
+      )}
+      <Button icon="sync" label={t('sync.syncNow')} onPress={syncNow} />
+    </>
+  );
+}

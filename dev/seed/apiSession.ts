@@ -20,7 +20,7 @@ export async function signInToApi(apiUrl: string, username: string): Promise<Api
     });
     if (!response.ok)
       throw new Error(`${method} ${path} as ${username} gave ${response.status}: ${await response.text()}`);
-    return (await response.json()) as Body;
+    return (response.status === 204 ? undefined : await response.json()) as Body;
   }
 
   const credentials = accounts.find((account) => account.username === username);

@@ -1,0 +1,15 @@
+import type { AppStore } from '@/store';
+
+import type { PhoneControls } from '../stand-ins/device/controls';
+
+/** What the page that runs the app offers to the panel around it and to the Playwright tests. */
+export interface Phone {
+  controls: PhoneControls;
+  store: AppStore;
+}
+
+declare global {
+  interface Window {
+    phone?: Phone;
+  }
+}

@@ -1,0 +1,75 @@
+/* A phone draws no focus ring inside an input's pill. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+.workbench {
+  display: flex;
+  flex: 1;
+  gap: 32px;
+  align-items: center;
+  justify-content: center;
+  padding: 16px;
+  min-height: 0;
+  background: #e9ecf1;
+  color: #030e25;
+  font:
+    14px/20px system-ui,
+    sans-serif;
+}
+
+.workbench iframe {
+  box-sizing: content-box;
+  flex: none;
+  width: 390px;
+  height: min(844px, calc(100% - 20px));
+  border: 10px solid #17262c;
+  border-radius: 36px;
+  background: white;
+}
+
+.panel {
+  display: grid;
+  gap: 12px;
+  width: 340px;
+  max-height: 100%;
+  overflow: auto;
+}
+
+.panel fieldset {
+  display: grid;
+  gap: 8px;
+  min-width: 0;
+  margin: 0;
+  padding: 12px;
+  border: 0;
+  border-radius: 16px;
+  background: white;
+  overflow-wrap: anywhere;
+}
+
+.panel legend {
+  float: left;
+  padding: 0;
+  font-weight: 700;
+}
+
+.panel label,
+.panel form {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.panel select,
+.panel button,
+.panel input:not([type]) {
+  min-width: 0;
+  padding: 6px 10px;
+  border: 1px solid #c9d0dc;
+  border-radius: 8px;
+  background: #f4f4f4;
+  font: inherit;
+}

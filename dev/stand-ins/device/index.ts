@@ -1,0 +1,93 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as indexedDb from 'idb-keyval';
+
+import { createLeafletMapView } from '@/device/map/createLeafletMapView';
+import { system } from '@/device/system';
+import type { Device, Permission, PhotoFiles, System } from '@/device/types';
+
+import { CameraPreview } from './CameraPreview';
+import { logActivity, phoneControls, type PhoneState } from './controls';
+import { FramePageHost } from './FramePageHost';
+
+const TOKEN_KEY = 'dev/token';
+
+function createPermission(name: keyof PhoneState['permissions']): Permission {
+  return {
+    getPermission: async () => phoneControls.getState().permissions[name],
+    async requestPermission() {
+      const { permissions, willGrantPrompt } = phoneControls.getState();
+      const status = willGrantPrompt ? 'granted' : 'blocked';
+      phoneControls.update({ permissions: { ...permissions, [name]: status } });
+      return status;
+    },
+  };
+}
+
+async function readPhoto(photoId: string): Promise<Blob> {
+  const blob = await indexedDb.get<Blob>(photoId);
+  if (!blob) throw new Error(`the file of photo ${photoId} is missing`);
+  return blob;
+}
+
+const photoFiles: PhotoFiles = {
+  save: async (photoId, temporaryUri) => indexedDb.set(photoId, await (await fetch(temporaryUri)).blob()),
+  getUri: async (photoId) => URL.createObjectURL(await readPhoto(photoId)),
+  getUploadPart: readPhoto,
+  remove: (photoId) => indexedDb.del(photoId),
+};
+
+/** The browser's own events, and those that the panel stands in for. */
+const previewSystem: System = {
+  ...system,
+  isInForeground: () => phoneControls.getState().isInForeground,
+  addListener(listener) {
+    let previous = phoneControls.getState();
+    const unsubscribeFromPanel = phoneControls.subscribe(() => {
+      const [before, after] = [previous, phoneControls.getState()];
+      previous = after;
+      if (after.isAirplaneMode !== before.isAirplaneMode) listener('networkChange');
+      // A permission is changed in Settings, from which the user then returns.
+      if (after.isInForeground !== before.isInForeground || after.permissions !== before.permissions) {
+        listener(after.isInForeground ? 'foreground' : 'background');
+      }
+    });
+    const unsubscribeFromBrowser = system.addListener(listener);
+    return () => {
+      unsubscribeFromPanel();
+      unsubscribeFromBrowser();
+    };
+  },
+};
+
+export const previewDevice: Device = {
+  photoFiles,
+  storage: AsyncStorage,
+  system: previewSystem,
+  MapView: createLeafletMapView(FramePageHost),
+  camera: { ...createPermission('camera'), Preview: CameraPreview },
+  location: {
+    ...createPermission('location'),
+    async getFix() {
+      const { position } = phoneControls.getState();
+      return position ? { ...position, timestamp: Date.now(), isMocked: false } : undefined;
+    },
+  },
+  secureStorage: {
+    getToken: async () => localStorage.getItem(TOKEN_KEY),
+    setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+    deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+  },
+  links: {
+    async openUrl(url) {
+      if (url.startsWith('tel:') && !phoneControls.getState().canDial) return false;
+      logActivity(`Opened ${url}`);
+      return true;
+    },
+    openSettings: async () => logActivity('Opened Settings'),
+  },
+  notifications: {
+    ...createPermission('notifications'),
+    show: async ({ title, body }) => logActivity(`Notification: ${title}. ${body}`),
+    addPressListener: () => () => undefined,
+  },
+};

@@ -987,7 +987,8 @@ components:
         isUndelivered: { type: boolean, description: Marks a late_delivery whose load is still on the vehicle. }
         gapMinutes: { type: integer, description: The trip's longest time without a track point. }
         gapStartedAt: { $ref: '#/components/schemas/Time' }
-        vehiclePlate: { type: string, description: The vehicle that carried the load when the gap began. }
+        gapEndedAt: { $ref: '#/components/schemas/Time' }
+        vehiclePlate: { type: string, description: The vehicle that carried the load during the gap. }
         arrivalDistanceM: { type: integer, description: Absent when the phone had no position. }
         arrivalReason: { type: string, description: Marks a route_gap as the note on a distant arrival. }
 

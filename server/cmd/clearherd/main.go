@@ -15,6 +15,7 @@ import (
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
+	"clearherd/server/internal/jobs"
 )
 
 const (
@@ -52,6 +53,12 @@ func runServer(logger *slog.Logger) error {
 
 	hub := events.NewHub(pool, logger)
 	go hub.Listen(ctx)
+
+	stopJobs, err := jobs.Runner{Pool: pool, Events: hub, Logger: logger, Now: time.Now}.Start(ctx)
+	if err != nil {
+		return err
+	}
+	defer stopJobs()
 
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Pool:            pool,

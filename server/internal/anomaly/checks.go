@@ -12,7 +12,9 @@ import (
 // A value exactly at a limit is within the rule.
 const (
 	maxWeightGapPercent = 10
-	maxTransitDuration  = 24 * time.Hour
+	maxTrackGap         = 10 * time.Minute
+	// MaxTransitDuration is the longest time from collection to delivery.
+	MaxTransitDuration = 24 * time.Hour
 )
 
 // CheckReceipt compares what the plant received with what the collector inspected.
@@ -34,15 +36,38 @@ func CheckReceipt(inspection api.Inspection, receivedHead int, receivedWeightKg 
 }
 
 // CheckDelivery checks how long a load was on the vehicle.
-func CheckDelivery(collectedAt, deliveredAt time.Time) []Finding {
+func CheckDelivery(collectedAt, deliveredAt time.Time) CheckResult {
 	transitDuration := deliveredAt.Sub(collectedAt)
-	if transitDuration <= maxTransitDuration {
-		return nil
+	return CheckResult{
+		IsViolated: transitDuration > MaxTransitDuration,
+		Finding: Finding{
+			Type:    api.AnomalyTypeLateDelivery,
+			Figures: api.AnomalyFigures{TransitMinutes: new(roundUpMinutes(transitDuration))},
+		},
 	}
-	return []Finding{{
-		Type:    api.AnomalyTypeLateDelivery,
-		Figures: api.AnomalyFigures{TransitMinutes: new(int(math.Ceil(transitDuration.Minutes())))},
-	}}
+}
+
+// CheckUndeliveredLoad is CheckDelivery for a load that is still on the vehicle.
+func CheckUndeliveredLoad(collectedAt, now time.Time) CheckResult {
+	result := CheckDelivery(collectedAt, now)
+	result.Figures.IsUndelivered = new(true)
+	return result
+}
+
+// CheckTrackGap checks a trip's longest time without a track point.
+func CheckTrackGap(startedAt, endedAt time.Time, vehiclePlate string) CheckResult {
+	gapDuration := endedAt.Sub(startedAt)
+	return CheckResult{
+		IsViolated: gapDuration > maxTrackGap,
+		Finding: Finding{
+			Type:     api.AnomalyTypeRouteGap,
+			CauseKey: "trip",
+			Figures: api.AnomalyFigures{
+				GapMinutes: new(roundUpMinutes(gapDuration)), GapStartedAt: new(startedAt.UTC()), GapEndedAt: new(endedAt.UTC()),
+				VehiclePlate: &vehiclePlate,
+			},
+		},
+	}
 }
 
 // NewDistantArrival returns the note for an arrival away from the pin. distanceM is nil without a position.
@@ -68,4 +93,9 @@ func NewDuplicateTag(tagNo string, otherCaseID uuid.UUID) Finding {
 func hasWeightGap(inspectedKg, receivedKg float64) bool {
 	inspected, received := math.Round(inspectedKg*100), math.Round(receivedKg*100)
 	return math.Abs(received-inspected)*100 > inspected*maxWeightGapPercent
+}
+
+// roundUpMinutes keeps a duration that is just over a limit from being shown as the limit itself.
+func roundUpMinutes(duration time.Duration) int {
+	return int(math.Ceil(duration.Minutes()))
 }

@@ -6,5 +6,7 @@ generate:
   embedded-spec: true
 compatibility:
   always-prefix-enum-values: true
+  # Embeds the parts of an allOf, so that the rows of a report share one type for their figures.
+  schema-merging-behavior: v1
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms

@@ -68,9 +68,11 @@ SELECT json_build_object(
 
     'anomalies', ARRAY(
         SELECT json_build_object(
-            'id', a.id::text, 'caseId', case_id, 'type', type, 'figures', figures, 'createdAt', created_at,
-            'resolved', resolved, 'otherCaseNo', (SELECT case_no FROM visible_cases WHERE id = a.other_case_id))
-        FROM anomalies a WHERE case_id = c.id ORDER BY a.id),
+            'id', a.id, 'caseId', case_id, 'type', type, 'figures', figures, 'createdAt', created_at,
+            'resolved', resolved_at IS NOT NULL,
+            'resolution', CASE WHEN resolved_at IS NOT NULL THEN json_build_object('at', resolved_at) END,
+            'otherCaseNo', (SELECT case_no FROM visible_cases WHERE id = a.other_case_id))
+        FROM anomalies a WHERE case_id = c.id ORDER BY sequence_no),
 
     'revisions', ARRAY(
         SELECT json_build_object(

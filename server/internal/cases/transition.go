@@ -100,11 +100,10 @@ func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *s
 			return err
 		}
 	}
-	collectedAt := findEvent(lockedCase, api.CaseStatusCollected).At
-	if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckDelivery(collectedAt, e.at)...); err != nil {
+	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
 		return err
 	}
-	return w.applyEvent(ctx, lockedCase.ID, e)
+	return w.checkTransit(ctx, lockedCase, e.at)
 }
 
 func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) error {

@@ -15,6 +15,8 @@ import (
 	"clearherd/server/internal/problem"
 )
 
+const markWrittenSQL = `UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id() `
+
 // Writer makes one write, as one user, inside the caller's transaction.
 type Writer struct {
 	Tx    pgx.Tx
@@ -29,9 +31,7 @@ type Writer struct {
 // the lock keeps the returned copy true until the commit, and orders concurrent writes so that they cannot deadlock.
 func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
 	args := pgx.NamedArgs{"case_id": caseID}
-	if _, err := w.Tx.Exec(ctx, `
-		UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id()
-		WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args); err != nil {
+	if _, err := w.Tx.Exec(ctx, markWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args); err != nil {
 		return api.Case{}, fmt.Errorf("lock case %s: %w", caseID, err)
 	}
 	w.OnCaseWritten(caseID)

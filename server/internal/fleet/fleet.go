@@ -8,22 +8,11 @@ import (
 	"clearherd/server/internal/database"
 )
 
-// ListVehicles returns the active vehicles of countyIDs, ordered by plate.
-func ListVehicles(ctx context.Context, db database.Querier, countyIDs []string) ([]api.Vehicle, error) {
-	return database.SelectRows[api.Vehicle](ctx, db, `
-		SELECT id, plate, county_id, driver_user_id FROM vehicles
-		WHERE county_id = ANY($1::text[]) AND active ORDER BY plate`, countyIDs)
-}
-
 // ListCollectors returns the active collectors of countyIDs, ordered by name.
 func ListCollectors(ctx context.Context, db database.Querier, countyIDs []string) ([]api.Collector, error) {
 	return database.SelectRows[api.Collector](ctx, db, `
-		SELECT u.id, u.name, u.phone, u.region_id AS county_id, count(c.id) AS open_case_count
-		FROM users u
-		LEFT JOIN cases c ON c.status IN ('assigned', 'on_site', 'collected')
-		                 AND c.county_id = u.region_id AND c.collector_id = u.id
-		WHERE u.region_id = ANY($1::text[]) AND u.role = 'collector' AND u.active
-		GROUP BY u.id ORDER BY u.name, u.id`, countyIDs)
+		SELECT id, name, phone, region_id AS county_id FROM users
+		WHERE region_id = ANY($1::text[]) AND role = 'collector' AND active ORDER BY name, id`, countyIDs)
 }
 
 // ListDispatchers returns the active dispatchers of countyIDs, ordered by name.

@@ -36,6 +36,8 @@ var (
 	operatorCreates           = statuses{403, 403, 403, 201, 403, 403, 403, 404, 404, 404, 404, 401}
 	collectorOrOperatorUpdate = statuses{200, 403, 403, 200, 403, 403, 403, 404, 404, 404, 404, 401}
 	collectorOrOperatorCreate = statuses{201, 403, 403, 201, 403, 403, 403, 404, 404, 404, 404, 401}
+	driverUploads             = statuses{200, 403, 403, 403, 403, 403, 403, 404, 403, 403, 403, 401}
+	mapUsersInScope           = statuses{200, 200, 200, 403, 200, 200, 200, 404, 404, 403, 404, 401}
 	// A dispatcher's transition to the current status is a reassignment. Another role's is an invalid move.
 	dispatcherReassigns = statuses{422, 422, 200, 422, 403, 403, 403, 404, 404, 404, 404, 401}
 	anyoneSignsIn       = statuses{200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200}
@@ -62,6 +64,9 @@ var accessTable = map[string]struct {
 	"listPlants":      {everyUser, useRequest(apitest.Get("/plants"))},
 	"listCases":       {usersInScope, useRequest(apitest.Get("/cases?scope=county"))},
 	"streamEvents":    {upgradeRequired, useRequest(apitest.Get("/events"))},
+
+	"uploadTrack": {driverUploads, useRequest(apitest.BuildUpload(buildParkedPoints(0, 0, 0)...))},
+	"getTrack":    {mapUsersInScope, useRequest(apitest.BuildPlayback(apitest.StartTime, apitest.StartTime))},
 
 	"createCase": {countyStaffCreate, (*apitest.Server).BuildCase},
 	"getCase": {usersInScope, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request {

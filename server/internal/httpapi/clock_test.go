@@ -72,5 +72,5 @@ func TestPhoneThatIs25HoursSlowCausesNoLateDelivery(t *testing.T) {
 		c = apitest.Decode[api.Case](server.Collector.Send(server.BuildTransition(c, status).With(apitest.Fields{"at": server.Clock.Now().Add(-25 * time.Hour)})))
 	}
 
-	assert.Empty(t, c.Anomalies)
+	assert.NotContains(t, getAnomalyFigures(c), api.AnomalyTypeLateDelivery)
 }

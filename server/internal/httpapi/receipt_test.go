@@ -64,8 +64,8 @@ func TestDeliveryIsLateOnlyAfter24Hours(t *testing.T) {
 	server.Clock.Advance(time.Second)
 	lateLoad = server.MoveCase(lateLoad, api.CaseStatusDelivered)
 
-	assert.Empty(t, onTimeLoad.Anomalies)
-	assert.Equal(t, figuresByType{api.AnomalyTypeLateDelivery: {TransitMinutes: new(24*60 + 1)}}, getAnomalyFigures(lateLoad))
+	assert.NotContains(t, getAnomalyFigures(onTimeLoad), api.AnomalyTypeLateDelivery)
+	assert.Equal(t, api.AnomalyFigures{TransitMinutes: new(24*60 + 1)}, getAnomalyFigures(lateLoad)[api.AnomalyTypeLateDelivery])
 }
 
 func TestDeliveryThatSyncsDaysLaterIsNotLate(t *testing.T) {

@@ -12,7 +12,7 @@ func (s *server) GetSettings(w http.ResponseWriter, r *http.Request) {
 }
 
 func (s *server) ListVehicles(w http.ResponseWriter, r *http.Request) {
-	vehicles, err := fleet.ListVehicles(r.Context(), s.pool, getActor(r).CountyIDs)
+	vehicles, err := fleet.ListVehicles(r.Context(), s.pool, getActor(r), s.now())
 	s.writeResult(w, r, api.VehicleList{Items: vehicles}, err)
 }
 

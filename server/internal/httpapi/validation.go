@@ -21,7 +21,12 @@ import (
 const (
 	maxJSONBodyBytes      = 256 << 10
 	maxMultipartBodyBytes = photo.MaxFileBytes + maxJSONBodyBytes
+	maxTrackBodyBytes     = 2 << 20
 )
+
+// maxBodyBytesByRoute lists the routes whose handlers check their own bodies. The validator would read the parts
+// of a photo form as JSON values, and refuse a whole batch for one malformed point.
+var maxBodyBytesByRoute = map[string]int64{"POST /photos": maxMultipartBodyBytes, "POST /tracks": maxTrackBodyBytes}
 
 // The validator names an unknown property only in its message.
 var unknownPropertyMessage = regexp.MustCompile(`^property "(.*)" is unsupported`)
@@ -58,11 +63,9 @@ func validateRequest(spec *openapi3.T, w http.ResponseWriter, r *http.Request) e
 	pathItem := spec.Paths.Value(path)
 	operation := pathItem.GetOperation(method)
 
-	// The validator reads form parts as JSON values. decodeNewPhoto checks the one multipart body.
-	isMultipart := operation.RequestBody != nil && operation.RequestBody.Value.Content.Get("multipart/form-data") != nil
-	maxBodyBytes := int64(maxJSONBodyBytes)
-	if isMultipart {
-		maxBodyBytes = maxMultipartBodyBytes
+	maxBodyBytes, isBodyCheckedByHandler := maxBodyBytesByRoute[r.Pattern]
+	if !isBodyCheckedByHandler {
+		maxBodyBytes = maxJSONBodyBytes
 	}
 	r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
 
@@ -73,7 +76,7 @@ func validateRequest(spec *openapi3.T, w http.ResponseWriter, r *http.Request) e
 		Request:    r,
 		PathParams: map[string]string{"id": r.PathValue("id")},
 		Route:      &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: &unsecuredOperation},
-		Options:    &openapi3filter.Options{ExcludeRequestBody: isMultipart, SkipSettingDefaults: true},
+		Options:    &openapi3filter.Options{ExcludeRequestBody: isBodyCheckedByHandler, SkipSettingDefaults: true},
 	})
 	if err != nil {
 		return describeInvalidRequest(err)

@@ -20,7 +20,7 @@ type Client struct {
 	// GetToken returns the session's token, and signs in if that has not happened yet.
 	GetToken func() string
 
-	t         *testing.T
+	t         testing.TB
 	serverURL string
 }
 
@@ -112,6 +112,9 @@ func (c *Client) exchange(request Request) (Response, error) {
 	response := Response{Status: httpResponse.StatusCode, Header: httpResponse.Header}
 	if response.Body, err = io.ReadAll(httpResponse.Body); err != nil {
 		return Response{}, err
+	}
+	if request.skipsResponseValidation {
+		return response, nil
 	}
 	return response, validateResponse(httpRequest, response)
 }

@@ -20,8 +20,9 @@ type Request struct {
 	// Body is sent as JSON, or as it is if it is a []byte.
 	Body any
 
-	isMultipart bool
-	headers     map[string]string
+	isMultipart             bool
+	skipsResponseValidation bool
+	headers                 map[string]string
 }
 
 // Get returns a GET request.
@@ -54,6 +55,12 @@ func (r Request) WithHeader(name, value string) Request {
 	maps.Copy(headers, r.headers)
 	headers[name] = value
 	r.headers = headers
+	return r
+}
+
+// WithoutResponseValidation returns a copy for a benchmark, or for a response that stays compressed.
+func (r Request) WithoutResponseValidation() Request {
+	r.skipsResponseValidation = true
 	return r
 }
 

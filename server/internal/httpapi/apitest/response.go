@@ -23,7 +23,7 @@ type Response struct {
 	Header http.Header
 	Body   []byte
 
-	t *testing.T
+	t testing.TB
 }
 
 // Decode requires a successful response and returns its body.

@@ -19,6 +19,7 @@ import (
 	"clearherd/server/internal/database/databasetest"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
+	"clearherd/server/internal/tracking"
 )
 
 // Password is the password of every user.
@@ -45,13 +46,13 @@ type Server struct {
 	// Anonymous sends no token.
 	Anonymous *Client
 
-	t       *testing.T
+	t       testing.TB
 	url     string
 	options httpapi.Options
 }
 
 // NewServer starts the API and stops it when the test ends. Each of configure may change its options.
-func NewServer(t *testing.T, configure ...func(*httpapi.Options)) *Server {
+func NewServer(t testing.TB, configure ...func(*httpapi.Options)) *Server {
 	t.Helper()
 	server := NewEmptyServer(t, configure...)
 	server.ExecSQL(organisationSQL)
@@ -59,7 +60,7 @@ func NewServer(t *testing.T, configure ...func(*httpapi.Options)) *Server {
 }
 
 // NewEmptyServer is NewServer without any region or user.
-func NewEmptyServer(t *testing.T, configure ...func(*httpapi.Options)) *Server {
+func NewEmptyServer(t testing.TB, configure ...func(*httpapi.Options)) *Server {
 	t.Helper()
 	server := &Server{Clock: &Clock{now: StartTime}, Pool: databasetest.Open(t), t: t}
 	server.options = httpapi.Options{
@@ -73,6 +74,7 @@ func NewEmptyServer(t *testing.T, configure ...func(*httpapi.Options)) *Server {
 	for _, apply := range configure {
 		apply(&server.options)
 	}
+	require.NoError(t, tracking.CreatePartitions(t.Context(), server.Pool, StartTime))
 	return server.StartInstance()
 }
 
@@ -95,10 +97,10 @@ func (s *Server) StartInstance() *Server {
 
 // RunSubtest runs a subtest that shares this server's data and reports failures as its own.
 func (s *Server) RunSubtest(name string, run func(t *testing.T, server *Server)) {
-	s.t.Run(name, func(t *testing.T) { run(t, s.bindTest(t)) })
+	s.t.(*testing.T).Run(name, func(t *testing.T) { run(t, s.bindTest(t)) })
 }
 
-func (s *Server) bindTest(t *testing.T) *Server {
+func (s *Server) bindTest(t testing.TB) *Server {
 	bound := *s
 	bound.t = t
 	bound.Collector = bound.NewClient("collector")

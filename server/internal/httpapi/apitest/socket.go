@@ -15,7 +15,7 @@ import (
 
 // Socket is a connection to /events.
 type Socket struct {
-	t          *testing.T
+	t          testing.TB
 	connection *websocket.Conn
 }
 

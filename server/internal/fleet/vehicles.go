@@ -1,0 +1,51 @@
+package fleet
+
+import (
+	"context"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/auth"
+	"clearherd/server/internal/database"
+)
+
+const (
+	// A vehicle whose newest point is exactly this old is still online.
+	offlineTimeout    = 5 * time.Minute
+	minMovingSpeedKmh = 5
+)
+
+// ListVehicles returns the active vehicles in the actor's scope, ordered by plate. A plant operator gets no position.
+func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, now time.Time) ([]api.Vehicle, error) {
+	args := pgx.NamedArgs{
+		"county_ids": actor.CountyIDs, "can_see_positions": actor.Role != api.RolePlant,
+		"online_since": now.Add(-offlineTimeout), "min_moving_speed": minMovingSpeedKmh,
+	}
+	return database.SelectRows[api.Vehicle](ctx, db, `
+		WITH current_loads AS MATERIALIZED (
+			SELECT c.vehicle_id, (array_agg(c.collector_id ORDER BY c.created_at DESC, c.id))[1] AS collector_id,
+			       json_agg(json_build_object(
+			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
+			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
+			           'village', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
+			                       FROM regions WHERE id = c.region_id)) ORDER BY c.created_at DESC, c.id) AS cases
+			FROM cases c LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
+			WHERE c.status IN ('assigned', 'on_site', 'collected') AND `+actor.BuildCaseScope("c", args)+`
+			GROUP BY c.vehicle_id
+		)
+		SELECT v.id, v.plate, v.county_id, v.driver_user_id, driver.name AS driver_name, driver.phone AS driver_phone,
+		       CASE WHEN newest.ts IS NULL OR newest.ts < @online_since THEN 'offline'
+		            WHEN newest.speed_kmh >= @min_moving_speed THEN 'moving'
+		            ELSE 'idle' END AS status,
+		       shown.lat AS last_lat, shown.lng AS last_lng, shown.ts AS last_seen_at,
+		       round(shown.speed_kmh) AS speed_kmh, round(shown.heading_degrees) AS heading_degrees,
+		       coalesce(current_loads.cases, '[]') AS current_cases
+		FROM vehicles v
+		LEFT JOIN vehicle_positions newest ON newest.vehicle_id = v.id
+		LEFT JOIN vehicle_positions shown ON shown.vehicle_id = v.id AND @can_see_positions
+		LEFT JOIN current_loads ON current_loads.vehicle_id = v.id
+		LEFT JOIN users driver ON driver.id = coalesce(v.driver_user_id, current_loads.collector_id)
+		WHERE v.county_id = ANY(@county_ids::text[]) AND v.active ORDER BY v.plate`, args)
+}

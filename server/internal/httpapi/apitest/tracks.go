@@ -1,0 +1,71 @@
+package apitest
+
+import (
+	"net/url"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/jobs"
+)
+
+// PointInterval is the time between two points of a phone.
+const PointInterval = 15 * time.Second
+
+const metresPerDegreeOfLatitude = 111_195
+
+// BuildPoint returns a point northM metres north of the pin of BuildCase.
+func BuildPoint(ts time.Time, northM, speedKmh float64) api.NewTrackPoint {
+	return api.NewTrackPoint{TS: ts, Lat: pinLat + northM/metresPerDegreeOfLatitude, Lng: pinLng, SpeedKmh: &speedKmh, AccuracyM: new(5.0)}
+}
+
+// BuildPoints returns the points of a steady drive north, from startNorthM at from until to inclusive.
+func BuildPoints(from, to time.Time, startNorthM, speedKmh float64) []api.NewTrackPoint {
+	var points []api.NewTrackPoint
+	for ts := from; !ts.After(to); ts = ts.Add(PointInterval) {
+		points = append(points, BuildPoint(ts, startNorthM+speedKmh*1000*ts.Sub(from).Hours(), speedKmh))
+	}
+	return points
+}
+
+// BuildUpload returns POST /tracks for "vehicle".
+func BuildUpload(points ...api.NewTrackPoint) Request {
+	return Post("/tracks", Fields{"vehicleId": "vehicle", "points": points})
+}
+
+// BuildPlayback returns GET /tracks for "vehicle".
+func BuildPlayback(from, to time.Time) Request {
+	return Get("/tracks?" + url.Values{
+		"vehicleId": {"vehicle"}, "from": {from.Format(time.RFC3339)}, "to": {to.Format(time.RFC3339)},
+	}.Encode())
+}
+
+// UploadPoints has the collector upload points for "vehicle".
+func (s *Server) UploadPoints(points ...api.NewTrackPoint) api.TrackBatchResult {
+	s.t.Helper()
+	return Decode[api.TrackBatchResult](s.Collector.Send(BuildUpload(points...)))
+}
+
+// GetTrack returns the track of "vehicle" from StartTime until now.
+func (s *Server) GetTrack() api.Track {
+	s.t.Helper()
+	return Decode[api.Track](s.Dispatcher.Send(BuildPlayback(StartTime, s.Clock.Now())))
+}
+
+// GetVehicle returns "vehicle" as the dispatcher sees it.
+func (s *Server) GetVehicle() api.Vehicle {
+	s.t.Helper()
+	return Decode[api.VehicleList](s.Dispatcher.Get("/vehicles")).Items[0]
+}
+
+// NewJobRunner returns this instance's job runner. No schedule runs in a test.
+func (s *Server) NewJobRunner() jobs.Runner {
+	return jobs.Runner{Pool: s.Pool, Events: s.options.Events, Logger: s.options.Logger, Now: s.Clock.Now}
+}
+
+// RunJob runs job once.
+func (s *Server) RunJob(job jobs.Job) {
+	s.t.Helper()
+	require.NoError(s.t, s.NewJobRunner().RunJob(s.t.Context(), job))
+}

@@ -1,0 +1,44 @@
+package tracking
+
+import "slices"
+
+const (
+	maxTruckSpeedKmh = 150
+	// An impossible move costs as much as omitting this many points. A detour needs two such moves, so one of fewer
+	// than 2*jumpPenalty points is omitted. A longer one is kept, and its two moves become gaps.
+	jumpPenalty = 4
+)
+
+func isReachable(from, to point) bool {
+	return measureSpeedKmh(from, to) <= maxTruckSpeedKmh
+}
+
+// removeJumps returns the subsequence with the best score: one per point, less jumpPenalty per impossible move.
+// Comparing each point with the last accepted one instead would trust an outlier that comes first.
+func removeJumps(points []point) []point {
+	// scores[i] is the best score of a subsequence that ends at i, and predecessors[i] its previous index.
+	scores, predecessors := make([]int, len(points)), make([]int, len(points))
+	bestIndex := -1
+	for index := range points {
+		scores[index], predecessors[index] = 1, -1
+		for candidate := index - 1; candidate >= max(0, index-2*jumpPenalty); candidate-- {
+			score := scores[candidate] + 1
+			if score > scores[index] && !isReachable(points[candidate], points[index]) {
+				score -= jumpPenalty
+			}
+			if score > scores[index] {
+				scores[index], predecessors[index] = score, candidate
+			}
+		}
+		if bestIndex < 0 || scores[index] > scores[bestIndex] {
+			bestIndex = index
+		}
+	}
+
+	kept := make([]point, 0, len(points))
+	for index := bestIndex; index >= 0; index = predecessors[index] {
+		kept = append(kept, points[index])
+	}
+	slices.Reverse(kept)
+	return kept
+}

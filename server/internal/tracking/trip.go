@@ -1,0 +1,127 @@
+package tracking
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
+)
+
+// Trip is the journey of a load from its collection to its delivery.
+type Trip struct {
+	from, to time.Time
+	// legs has one entry per vehicle that carried the load, in time order.
+	legs []leg
+}
+
+// leg is one vehicle's track between two inclusive times.
+type leg struct {
+	vehicleID string
+	from, to  time.Time
+}
+
+// Gap is a part of a trip without a point.
+type Gap struct {
+	StartedAt, EndedAt time.Time
+	VehiclePlate       string
+}
+
+type tripEvent struct {
+	ToStatus  api.CaseStatus
+	At        time.Time
+	VehicleID *string
+}
+
+// GetTrip returns the trip of a case, or nil if it has not been collected. An undelivered load's trip ends at now.
+func GetTrip(ctx context.Context, db database.Querier, caseID uuid.UUID, now time.Time) (*Trip, error) {
+	events, err := database.SelectRows[tripEvent](ctx, db,
+		`SELECT to_status, at, vehicle_id FROM case_events WHERE case_id = $1 ORDER BY id`, caseID)
+	if err != nil {
+		return nil, fmt.Errorf("read events of case %s: %w", caseID, err)
+	}
+	collectedAt, isCollected := findEventTime(events, api.CaseStatusCollected)
+	if !isCollected {
+		return nil, nil
+	}
+	endedAt, isDelivered := findEventTime(events, api.CaseStatusDelivered)
+	if !isDelivered {
+		endedAt = now
+	}
+	// The collector's and the operator's clocks can disagree.
+	trip := Trip{from: collectedAt, to: pickLater(collectedAt, endedAt)}
+	for _, event := range events {
+		if event.VehicleID != nil {
+			trip.addAssignment(*event.VehicleID, event.At)
+		}
+	}
+	return &trip, nil
+}
+
+func findEventTime(events []tripEvent, status api.CaseStatus) (at time.Time, isFound bool) {
+	index := slices.IndexFunc(events, func(event tripEvent) bool { return event.ToStatus == status })
+	if index < 0 {
+		return time.Time{}, false
+	}
+	return events[index].At, true
+}
+
+// addAssignment gives the rest of the trip, from assignedAt on, to vehicleID.
+func (t *Trip) addAssignment(vehicleID string, assignedAt time.Time) {
+	if len(t.legs) == 0 {
+		t.legs = []leg{{vehicleID, t.from, t.to}}
+		return
+	}
+	last := &t.legs[len(t.legs)-1]
+	switch {
+	case !assignedAt.After(last.from):
+		last.vehicleID = vehicleID
+	case assignedAt.Before(t.to):
+		// PostgreSQL stores microseconds, so the two legs share no point.
+		last.to = assignedAt.Add(-time.Microsecond)
+		t.legs = append(t.legs, leg{vehicleID, assignedAt, t.to})
+	}
+}
+
+func (t *Trip) getVehicleID(at time.Time) string {
+	index := slices.IndexFunc(t.legs, func(l leg) bool { return !at.After(l.to) })
+	return t.legs[index].vehicleID
+}
+
+// FindLongestGap returns the trip's longest time without a point. Both ends of the trip count as points.
+func (t *Trip) FindLongestGap(ctx context.Context, db database.Querier) (Gap, error) {
+	points, err := selectPoints(ctx, db, t.legs)
+	if err != nil {
+		return Gap{}, err
+	}
+	longest := Gap{StartedAt: t.from, EndedAt: t.from}
+	previousTime := t.from
+	for _, p := range append(points, point{ts: t.to}) {
+		if p.ts.Sub(previousTime) > longest.EndedAt.Sub(longest.StartedAt) {
+			longest.StartedAt, longest.EndedAt = previousTime, p.ts
+		}
+		previousTime = p.ts
+	}
+	// After a vehicle change, the silent vehicle is the one that has the load for most of the gap.
+	midpoint := longest.StartedAt.Add(longest.EndedAt.Sub(longest.StartedAt) / 2)
+	longest.VehiclePlate, err = database.SelectValue[string](ctx, db, `SELECT plate FROM vehicles WHERE id = $1`, t.getVehicleID(midpoint))
+	return longest, err
+}
+
+func pickLater(a, b time.Time) time.Time {
+	if a.After(b) {
+		return a
+	}
+	return b
+}
+
+func pickEarlier(a, b time.Time) time.Time {
+	if a.Before(b) {
+		return a
+	}
+	return b
+}

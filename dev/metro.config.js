@@ -8,12 +8,14 @@ const { withNativeWind } = require('nativewind/metro');
 
 const projectRoot = path.dirname(__dirname);
 
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [projectRoot] },
-  {
-    input: path.join(projectRoot, 'src/theme/global.css'),
-    configPath: path.join(projectRoot, 'tailwind.config.js'),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  },
-);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [projectRoot];
+// Uploaded photos and test output would otherwise start a hot reload.
+config.resolver.blockList = [config.resolver.blockList, /[\\/](\.data|test-results|screenshots)[\\/]/].flat();
+
+module.exports = withNativeWind(config, {
+  input: path.join(projectRoot, 'src/theme/global.css'),
+  configPath: path.join(projectRoot, 'tailwind.config.js'),
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

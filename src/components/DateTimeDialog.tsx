@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toBusinessClock } from '@/domain/businessTime';
-import { formatDay } from '@/i18n/timeText';
+import { formatDay } from '@/format/timeText';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';

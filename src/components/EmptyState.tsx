@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Failure } from '@/domain/outbox/item';
-import { formatFailure } from '@/i18n/failureText';
+import { formatFailure } from '@/format/failureText';
 
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';

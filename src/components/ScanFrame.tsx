@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { colors } from '@/theme';
+
 import { Text } from './Text';
+
+/** A shadow wide enough to dim all of the preview outside the frame. */
+const dimmedSurround = { boxShadow: `0 0 0 1000px ${colors.scrim}` };
 
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-2xl border-l-4 border-t-4',
@@ -13,8 +18,8 @@ const CORNER_CLASSES = [
 /** Corner brackets and a hint, drawn over a camera preview. The frame takes the height that is left for it. */
 export function ScanFrame({ hint }: { hint: string }): ReactNode {
   return (
-    <View pointerEvents="none" className="flex-1 items-center justify-center gap-3 overflow-hidden px-4 pb-4">
-      <View className="max-h-60 w-60 flex-1">
+    <View pointerEvents="none" className="flex-1 items-center justify-center gap-3 overflow-hidden px-4 pb-9 pt-1">
+      <View className="max-h-60 w-60 flex-1 rounded-2xl" style={dimmedSurround}>
         {CORNER_CLASSES.map((cornerClass) => (
           <View key={cornerClass} className={`absolute size-9 border-white ${cornerClass}`} />
         ))}

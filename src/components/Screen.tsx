@@ -8,6 +8,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 /** Room for a field's error message above the keyboard, and for its label below the header. */
 const FIELD_MARGIN = 48;
 
@@ -72,10 +74,10 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            className={hasTabBar ? 'gap-2 bg-white px-4 py-3' : 'gap-2 border-t border-border bg-white px-4 py-3'}
+            className={hasTabBar ? 'bg-white px-4 py-3' : 'border-t border-border bg-white px-4 py-3'}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <DoubleTapGuard>{footer}</DoubleTapGuard>
           </View>
         </KeyboardStickyView>
       ) : null}

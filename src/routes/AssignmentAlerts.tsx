@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/Toast';
 import { useDevice } from '@/device/DeviceContext';
-import { formatCaseSummary } from '@/i18n/caseText';
+import { formatCaseSummary } from '@/format/caseText';
 import { usePermission } from '@/screens/shared/usePermission';
 import { useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';

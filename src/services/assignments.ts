@@ -1,6 +1,6 @@
 import { isWithCollector } from '@/domain/transitions';
+import { formatCaseSummary } from '@/format/caseText';
 import { i18n } from '@/i18n';
-import { formatCaseSummary } from '@/i18n/caseText';
 import { type AnnouncedAssignment, assignmentsStored, selectAssignments } from '@/store/assignments';
 import { selectServerCopies } from '@/store/cases';
 import type { Case } from '@/types/api';

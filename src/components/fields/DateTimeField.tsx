@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatDayAndTime } from '@/i18n/timeText';
+import { formatDayAndTime } from '@/format/timeText';
 
 import { DateTimeDialog } from '../DateTimeDialog';
 import { useNow } from '../NowContext';

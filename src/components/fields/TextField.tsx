@@ -18,7 +18,7 @@ export interface TextFieldProps<Values extends FieldValues, Output>
 }
 
 export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>): ReactNode {
-  const { control, name, label, unit, hasNextInput = false, action, ...inputProps } = props;
+  const { control, name, label, unit, hasNextInput = false, action, isInvalid = false, ...inputProps } = props;
   const { value, onChange, onBlur, focusRef, errorText } = useField<string, Values, Output>({ control, name, label });
 
   return (
@@ -31,7 +31,7 @@ export function TextField<Values extends FieldValues, Output>(props: TextFieldPr
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}
-            isInvalid={errorText !== undefined}
+            isInvalid={isInvalid || errorText !== undefined}
             enterKeyHint={hasNextInput ? 'next' : 'done'}
             submitBehavior={hasNextInput ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={hasNextInput ? () => KeyboardController.setFocusTo('next') : undefined}

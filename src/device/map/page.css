@@ -5,7 +5,7 @@ body,
   height: 100%;
   margin: 0;
   background: var(--panel);
-  font-family: system-ui, Roboto, sans-serif;
+  font-family: -apple-system, Roboto, sans-serif;
 }
 
 .pin::before,

@@ -2,7 +2,8 @@ import { defineSection } from '../defineSection';
 
 export const earTags = defineSection({
   en: {
-    refused: 'Refused as a duplicate, and logged for the supervisor',
+    refused: 'Refused',
+    logged: 'Duplicate tag, logged for the supervisor',
     notATag: 'That code is not an ear tag. Type the number instead.',
     title: 'Scan ear tags',
     hint: 'Hold the barcode or QR code in the frame',
@@ -36,7 +37,8 @@ export const earTags = defineSection({
     },
   },
   zh: {
-    refused: '耳标重复，已拒绝并报监管员',
+    refused: '已拒绝',
+    logged: '耳标重复，已记录并报监管员',
     notATag: '这不是耳标码，请手动输入耳标号。',
     title: '扫描耳标',
     hint: '将条形码或二维码对准框内',

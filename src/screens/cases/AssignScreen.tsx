@@ -18,7 +18,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { canReassign, getNextStep } from '@/domain/caseAccess';
 import { isWithCollector } from '@/domain/transitions';
-import { formatCaseSummary } from '@/i18n/caseText';
+import { formatCaseSummary } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { useLoad } from '@/screens/shared/useLoad';
 import { useUser, useUserServices } from '@/services/ServicesContext';

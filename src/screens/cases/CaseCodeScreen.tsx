@@ -8,7 +8,7 @@ import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { formatCaseNo, formatVillageWithTownship } from '@/i18n/caseText';
+import { formatCaseNo, formatVillageWithTownship } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { LoadRow } from '@/screens/shared/LoadRow';
 import type { ScreenProps } from '@/types/navigation';

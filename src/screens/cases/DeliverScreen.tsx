@@ -17,7 +17,7 @@ import { TotalsCard } from '@/components/TotalsCard';
 import { getNextStep } from '@/domain/caseAccess';
 import { sumLoads } from '@/domain/caseFacts';
 import { getPosition } from '@/domain/distance';
-import { formatNumber } from '@/i18n/numberText';
+import { formatNumber } from '@/format/numberText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { LoadRow } from '@/screens/shared/LoadRow';
 import { useAttempt } from '@/screens/shared/useAttempt';

@@ -13,7 +13,7 @@ import { TextField } from '@/components/fields/TextField';
 import { useField } from '@/components/fields/useField';
 import { canEditOwnRecord, canRecordDisinfection } from '@/domain/caseAccess';
 import { listValidPhotos } from '@/domain/caseFacts';
-import { formatVillageWithTownship } from '@/i18n/caseText';
+import { formatVillageWithTownship } from '@/format/caseText';
 import { MissingPhotoTile, PhotoTile, PhotoTileGrid } from '@/screens/photos/PhotoTiles';
 import { useCamera } from '@/screens/photos/useCamera';
 import { CaseLoader } from '@/screens/shared/CaseLoader';

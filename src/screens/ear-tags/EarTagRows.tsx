@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +11,8 @@ import { Text } from '@/components/Text';
 import { getLoad } from '@/domain/caseFacts';
 import { formatEarTag, getTagSpecies } from '@/domain/earTag';
 import { UNSYNCED_VERSION } from '@/domain/outbox/item';
-import { formatFailure } from '@/i18n/failureText';
-import { formatTime } from '@/i18n/timeText';
+import { formatFailure } from '@/format/failureText';
+import { formatTime } from '@/format/timeText';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { useUserServices } from '@/services/ServicesContext';
@@ -27,14 +28,19 @@ export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNod
   useEffect(() => vibrateForScan('refused'), []);
 
   return (
-    <Row
-      className="rounded-2xl bg-danger-tint pr-1"
-      leading={<IconCircle isFilled name="close" tone="danger" size={32} />}
-      title={formatEarTag(tagNo)}
-      titleColor="danger"
-      subtitle={formatFailure(failure)}
-      subtitleColor="ink"
-      trailing={
+    <View role="alert" className="flex-row gap-3 rounded-2xl bg-danger-tint p-3">
+      <IconCircle isFilled name="close" tone="danger" size={32} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="bodyStrong" color="danger" className="pr-6">
+          {formatEarTag(tagNo)}
+          <Text variant="captionStrong" color="danger">{`  ${t('earTags.refused')}`}</Text>
+        </Text>
+        <Text variant="label">{formatFailure(failure)}</Text>
+        <Text variant="caption" color="danger">
+          {t('earTags.logged')}
+        </Text>
+      </View>
+      <View className="absolute right-0 top-0">
         <IconButton
           icon="close"
           color="danger"
@@ -42,12 +48,8 @@ export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNod
           accessibilityLabel={t('earTags.dismiss', { tagNo })}
           onPress={dismiss}
         />
-      }
-    >
-      <Text role="alert" variant="caption" color="danger">
-        {t('earTags.refused')}
-      </Text>
-    </Row>
+      </View>
+    </View>
   );
 }
 

@@ -9,7 +9,7 @@ import { ErrorHint, Hint } from '@/components/Hint';
 import { canRecordEvidence } from '@/domain/caseAccess';
 import { listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
-import { formatCaseSummary } from '@/i18n/caseText';
+import { formatCaseSummary } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
 import type { Case } from '@/types/api';

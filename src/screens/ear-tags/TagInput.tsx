@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
-import { getTagPrefix, normalizeEarTag } from '@/domain/earTag';
+import { formatEarTag, getTagPrefix, normalizeEarTag } from '@/domain/earTag';
 
 interface TagInputProps {
   /** Its leading digits are offered for the next tag. */
@@ -80,8 +80,9 @@ export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): Re
           <Button
             isCompact
             variant="tint"
-            label={`${prefix.replace(/^(\d)(\d{6})/, '$1 $2 ')}…`}
-            accessibilityLabel={t('earTags.usePrefix', { prefix })}
+            label={t('earTags.usePrefix', {
+              prefix: formatEarTag(previousTagNo).slice(0, prefix.length - previousTagNo.length),
+            })}
             onPress={() => {
               changeText(prefix);
               inputRef.current?.focus();

@@ -22,8 +22,7 @@ export function InspectionPhotos({ record }: { record: Case }): ReactNode {
   const { openCamera, isBlocked, cameraModal } = useCamera({
     caseId: record.id,
     kinds: KINDS,
-    // The camera stays open until both required photos are taken.
-    onPhotoAdded: (_, takenKind) => missingKinds.find((kind) => kind !== takenKind),
+    missingKinds,
   });
 
   return (

@@ -40,7 +40,7 @@ export function PhotoImage({ photo, size, onError }: PhotoImageProps): ReactNode
       <Image
         // An image that failed without signal loads again when the signal returns.
         key={String(hasFailed && isOffline)}
-        alt={t('photos.label', { kind: t(`terms.photoKind.${photo.kind}`) })}
+        accessibilityLabel={t('photos.label', { kind: t(`terms.photoKind.${photo.kind}`) })}
         source={isLocal ? localUri : remoteSource}
         contentFit={size === 'thumbnail' ? 'cover' : 'contain'}
         style={StyleSheet.absoluteFill}

@@ -8,8 +8,9 @@ import { CameraModal } from './CameraModal';
 interface CameraOptions {
   caseId: string;
   kinds: PhotoKind[];
-  /** Returns the kind to take next, or nothing to close the camera. */
-  onPhotoAdded?: (photoId: string, kind: PhotoKind) => PhotoKind | void;
+  /** The camera stays open until each of these has been taken. */
+  missingKinds?: PhotoKind[];
+  onPhotoAdded?: (photoId: string) => void;
 }
 
 interface CameraControl {
@@ -19,12 +20,17 @@ interface CameraControl {
   cameraModal: ReactNode;
 }
 
-export function useCamera({ caseId, kinds, onPhotoAdded }: CameraOptions): CameraControl {
+export function useCamera({ caseId, kinds, missingKinds = [], onPhotoAdded }: CameraOptions): CameraControl {
   const { status, ensurePermission, permissionModal } = usePermission('camera');
   const [kind, setKind] = useState<PhotoKind>();
 
   async function openCamera(firstKind: PhotoKind): Promise<void> {
     if (await ensurePermission()) setKind(firstKind);
+  }
+
+  function handlePhotoAdded(photoId: string): void {
+    onPhotoAdded?.(photoId);
+    setKind(missingKinds.find((missingKind) => missingKind !== kind));
   }
 
   const cameraModal = kind ? (
@@ -33,7 +39,7 @@ export function useCamera({ caseId, kinds, onPhotoAdded }: CameraOptions): Camer
       kind={kind}
       kinds={kinds}
       onKindChange={setKind}
-      onPhotoAdded={(photoId) => setKind(onPhotoAdded?.(photoId, kind) ?? undefined)}
+      onPhotoAdded={handlePhotoAdded}
       onClose={() => setKind(undefined)}
     />
   ) : (

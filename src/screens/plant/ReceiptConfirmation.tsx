@@ -6,9 +6,9 @@ import { ErrorHint, Hint } from '@/components/Hint';
 import { Text } from '@/components/Text';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
 import { hasWeightGap } from '@/domain/receiptGaps';
-import { formatHeadGap, formatWeightGap } from '@/i18n/anomalyText';
-import { formatAnimals } from '@/i18n/caseText';
-import { formatWeight } from '@/i18n/numberText';
+import { formatHeadGap, formatWeightGap } from '@/format/anomalyText';
+import { formatAnimals } from '@/format/caseText';
+import { formatWeight } from '@/format/numberText';
 import type { Case } from '@/types/api';
 
 import { compareTags, countOutcome } from './tagComparison';

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
-import { FieldPair } from '@/components/fields/FieldPair';
-import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { Header } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
@@ -15,8 +13,8 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
-import { formatCaseNo, formatVillage } from '@/i18n/caseText';
-import { formatTime } from '@/i18n/timeText';
+import { formatCaseNo, formatVillage } from '@/format/caseText';
+import { formatTime } from '@/format/timeText';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
 import { useAttempt } from '@/screens/shared/useAttempt';
@@ -24,7 +22,7 @@ import { useCase } from '@/screens/shared/useCase';
 import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-import { MismatchNotices } from './MismatchNotices';
+import { ReceivedLoadFields } from './ReceivedLoadFields';
 import { PlantEvidence } from './PlantEvidence';
 import { ReceiptConfirmation } from './ReceiptConfirmation';
 import { isReceivable } from './receiptDraft';
@@ -88,11 +86,7 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
           message={t(record?.status === 'cancelled' ? 'receipt.cancelledDetail' : 'receipt.waitingDetail')}
         />
       )}
-      <FieldPair>
-        <HeadField hasNextInput control={control} name="receivedHead" label={t('terms.field.receivedHead')} />
-        <WeightField control={control} name="receivedWeightKg" label={t('terms.field.receivedWeightKg')} />
-      </FieldPair>
-      {expectedCase && <MismatchNotices control={control} expected={getLoad(expectedCase)} />}
+      <ReceivedLoadFields control={control} expected={expectedCase && getLoad(expectedCase)} />
       <RescannedTagsField
         control={control}
         expectedTagNos={expectedCase && listValidTags(expectedCase).map(({ tagNo }) => tagNo)}

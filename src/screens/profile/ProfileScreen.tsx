@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { canCreateCase } from '@/domain/caseAccess';
 import { formatPhone } from '@/domain/phone';
-import { formatRegionPath } from '@/i18n/userText';
+import { formatRegionPath } from '@/format/userText';
 import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
 import type { PermissionName } from '@/screens/shared/PermissionModal';
 import { useServices, useUser } from '@/services/ServicesContext';

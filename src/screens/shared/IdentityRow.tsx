@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { formatUserRegion } from '@/i18n/userText';
+import { formatUserRegion } from '@/format/userText';
 import { useUser } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/outbox';

@@ -5,8 +5,8 @@ import { IconCircle } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { getLoad } from '@/domain/caseFacts';
-import { formatAnimals, formatCaseNo, formatRegion } from '@/i18n/caseText';
-import { formatWeight } from '@/i18n/numberText';
+import { formatAnimals, formatCaseNo, formatRegion } from '@/format/caseText';
+import { formatWeight } from '@/format/numberText';
 import type { Case } from '@/types/api';
 
 /** A case as a part of a vehicle's load. */

@@ -48,10 +48,10 @@ export function ScannerScreen({
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View style={{ height: isTyping ? insets.top + HEADER_HEIGHT : height * cameraShare }}>
         <CameraFrame {...headerProps} isCameraOn={isCameraOn} onCodeScanned={isTyping ? undefined : handleCode}>
-          <View className="flex-1 justify-center bg-scrim pb-6">
+          <View className="flex-1 justify-center">
             {!isTyping && isCameraOn && <ScanFrame hint={hint} />}
             {!isTyping && !isCameraOn && status !== undefined && (
-              <View className="items-center gap-3 px-6">
+              <View className="items-center gap-3 px-6 pb-6">
                 <Text variant="bodyStrong" color="white" className="text-center">
                   {t('permissions.camera.blockedTitle')}
                 </Text>

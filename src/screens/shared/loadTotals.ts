@@ -1,9 +1,9 @@
 import { speciesIcons } from '@/components/caseIcons';
 import type { Total } from '@/components/TotalsCard';
 import { getLoad } from '@/domain/caseFacts';
+import { getHeadUnit } from '@/format/caseText';
+import { formatNumber } from '@/format/numberText';
 import { i18n } from '@/i18n';
-import { getHeadUnit } from '@/i18n/caseText';
-import { formatNumber } from '@/i18n/numberText';
 import type { Case } from '@/types/api';
 
 /** The head count and the weight of one case, for a totals card. */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getFailure } from '@/api/ApiError';
 import type { Failure } from '@/domain/outbox/item';
-import { formatFailure } from '@/i18n/failureText';
+import { formatFailure } from '@/format/failureText';
 
 export interface Attempt {
   /** Runs a user's action. Resolves to false if it rejects, and failureText then says why. */

@@ -10,9 +10,9 @@ import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
 import { findServerRecord } from '@/domain/outbox/conflict';
 import type { CaseWrite, OutboxItem } from '@/domain/outbox/item';
-import type { FieldName } from '@/i18n/failureText';
-import { type FieldValues, formatField } from '@/i18n/fieldText';
-import { formatTime } from '@/i18n/timeText';
+import type { FieldName } from '@/format/failureText';
+import { type FieldValues, formatField } from '@/format/fieldText';
+import { formatTime } from '@/format/timeText';
 import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 

@@ -8,7 +8,7 @@ import { ErrorHint } from '@/components/Hint';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { OutboxItem } from '@/domain/outbox/item';
-import { formatCaseNo, formatVillage } from '@/i18n/caseText';
+import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { CallDispatcherButton } from '@/screens/shared/CallDispatcherButton';
 import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
 import { useAttempt } from '@/screens/shared/useAttempt';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { type CaseWrite, isCaseLevelWrite, withVersion } from '@/domain/outbox/item';
 import { selectSchedule } from '@/store/outbox';

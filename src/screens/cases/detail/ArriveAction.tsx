@@ -7,7 +7,7 @@ import { ErrorHint } from '@/components/Hint';
 import { useDevice } from '@/device/DeviceContext';
 import type { Fix } from '@/device/types';
 import { isArrivalReasonRequired, measureDistanceM } from '@/domain/distance';
-import { formatDistance } from '@/i18n/numberText';
+import { formatDistance } from '@/format/numberText';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { usePermission } from '@/screens/shared/usePermission';

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
@@ -14,9 +15,9 @@ import { getNextStep } from '@/domain/caseAccess';
 import { findEvent } from '@/domain/caseFacts';
 import { getWorstState } from '@/domain/outbox/item';
 import { isOpen } from '@/domain/transitions';
+import { formatCaseNo, formatVillage } from '@/format/caseText';
+import { splitDuration } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import { formatCaseNo, formatVillage } from '@/i18n/caseText';
-import { splitDuration } from '@/i18n/timeText';
 import { CallDispatcherButton } from '@/screens/shared/CallDispatcherButton';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
@@ -100,7 +101,13 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
           {syncState && <CaseSyncStatus state={syncState} />}
         </Header>
       }
-      footer={step && <NextStepAction record={record} step={step} />}
+      footer={
+        step && (
+          <DoubleTapGuard key={step}>
+            <NextStepAction record={record} step={step} />
+          </DoubleTapGuard>
+        )
+      }
       refreshControl={refreshControl}
     >
       {record.status !== 'cancelled' && <ProgressSteps status={record.status} />}
@@ -112,7 +119,7 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
       {step === 'collect' && <CollectChecklist record={record} />}
       <AnomalyNotices record={record} />
       <CaseMap record={record} />
-      {(step === 'arrive' || step === 'collect') && (
+      {(step === 'arrive' || (step === 'collect' && !record.inspection)) && (
         <View className="pt-1">
           <Section title={t('caseDetail.nothingOnSite')} accessory={<CallDispatcherButton />} />
         </View>

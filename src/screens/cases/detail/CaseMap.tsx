@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { MapMarker } from '@/device/map/types';
 import { measureDistanceM } from '@/domain/distance';
-import { formatDistance } from '@/i18n/numberText';
+import { formatDistance } from '@/format/numberText';
 import { MapPreview } from '@/screens/shared/TiledMap';
 import { useLoad } from '@/screens/shared/useLoad';
 import { useUser, useUserServices } from '@/services/ServicesContext';

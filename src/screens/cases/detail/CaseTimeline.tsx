@@ -6,8 +6,8 @@ import { statusStyles } from '@/components/caseIcons';
 import { useNow } from '@/components/NowContext';
 import { Section } from '@/components/Section';
 import { TimelineEntry } from '@/components/Timeline';
-import { formatEventDetail, formatEventTitle, listRevisionChanges } from '@/i18n/historyText';
-import { formatTime } from '@/i18n/timeText';
+import { formatEventDetail, formatEventTitle, listRevisionChanges } from '@/format/historyText';
+import { formatTime } from '@/format/timeText';
 import type { Case } from '@/types/api';
 
 /** The status events and the edits, newest first. */

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { isWithCollector } from '@/domain/transitions';
-import { formatTime } from '@/i18n/timeText';
+import { formatTime } from '@/format/timeText';
 import { useDialer } from '@/screens/shared/useDialer';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';

@@ -9,10 +9,10 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
-import { formatAnomalyDetail, formatAnomalyTitle, isArrivalNote } from '@/i18n/anomalyText';
-import { formatAnimals } from '@/i18n/caseText';
-import { formatWeight } from '@/i18n/numberText';
-import { formatTime } from '@/i18n/timeText';
+import { formatAnomalyDetail, formatAnomalyTitle, isArrivalNote } from '@/format/anomalyText';
+import { formatAnimals } from '@/format/caseText';
+import { formatWeight } from '@/format/numberText';
+import { formatTime } from '@/format/timeText';
 import type { Case } from '@/types/api';
 
 export function ReceiptSection({ record }: { record: Case }): ReactNode {

@@ -9,8 +9,8 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatPhone } from '@/domain/phone';
-import { formatRegion } from '@/i18n/caseText';
-import { formatTime } from '@/i18n/timeText';
+import { formatRegion } from '@/format/caseText';
+import { formatTime } from '@/format/timeText';
 import { useDialer } from '@/screens/shared/useDialer';
 import type { Case } from '@/types/api';
 

@@ -1,11 +1,11 @@
 import type { IconName } from '@/components/Icon';
 import { isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { countPhotos, getRequiredTagCount, listMissingRequirements } from '@/domain/collectRequirements';
+import { formatCause } from '@/format/caseText';
+import { formatList } from '@/format/failureText';
+import { formatDisinfection } from '@/format/historyText';
+import { formatTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import { formatCause } from '@/i18n/caseText';
-import { formatList } from '@/i18n/failureText';
-import { formatDisinfection } from '@/i18n/historyText';
-import { formatTime } from '@/i18n/timeText';
 import type { Case } from '@/types/api';
 
 export interface ChecklistStep {

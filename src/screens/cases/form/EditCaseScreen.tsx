@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { canEditCase } from '@/domain/caseAccess';
 import { pickChangedFields } from '@/domain/changedFields';
-import { formatCaseNo } from '@/i18n/caseText';
+import { formatCaseNo } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { useDraftForm } from '@/screens/shared/useDraftForm';

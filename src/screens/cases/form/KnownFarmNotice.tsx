@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
 import { normalizePhone } from '@/domain/phone';
-import { formatCaseSummary, formatVillageWithTownship } from '@/i18n/caseText';
+import { formatCaseSummary, formatVillageWithTownship } from '@/format/caseText';
 import { useLoad } from '@/screens/shared/useLoad';
 import { useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { findLastArrival } from '@/domain/farmHistory';
 import { findNearestCentre } from '@/domain/regionTree';
-import { formatCoordinates } from '@/i18n/numberText';
+import { formatCoordinates } from '@/format/numberText';
 import { MapPreview } from '@/screens/shared/TiledMap';
 import { useLoad } from '@/screens/shared/useLoad';
 import { useUser, useUserServices } from '@/services/ServicesContext';

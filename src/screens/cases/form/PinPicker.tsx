@@ -8,7 +8,7 @@ import { Header } from '@/components/Header';
 import { ErrorHint } from '@/components/Hint';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { formatCoordinates } from '@/i18n/numberText';
+import { formatCoordinates } from '@/format/numberText';
 import { TiledMap } from '@/screens/shared/TiledMap';
 import type { Position } from '@/types/position';
 

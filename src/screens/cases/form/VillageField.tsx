@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { PickerButton } from '@/components/fields/PickerButton';
 import { useField } from '@/components/fields/useField';
-import { formatRegion, formatVillage } from '@/i18n/caseText';
+import { formatRegion, formatVillage } from '@/format/caseText';
 import { useAppSelector } from '@/store/hooks';
 import { selectRegionTree } from '@/store/regions';
 

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { CASE_STATUSES } from '@/domain/transitions';
-import { formatNumber } from '@/i18n/numberText';
+import { formatNumber } from '@/format/numberText';
 import type { CaseStatus } from '@/types/api';
 
 import type { StatusCounts } from './useStatusCounts';

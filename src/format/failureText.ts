@@ -1,7 +1,6 @@
 import type { Failure } from '@/domain/outbox/item';
-
-import { i18n } from '.';
-import { terms } from './sections';
+import { i18n } from '@/i18n';
+import { terms } from '@/i18n/sections';
 
 export type FieldName = keyof typeof terms.en.field;
 

@@ -1,9 +1,9 @@
-import { formatEarTag } from '@/domain/earTag';
 import { getPosition } from '@/domain/distance';
+import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
+import { i18n } from '@/i18n';
 import type { Case, CaseStatus, DisinfectionMethod, DisinfectionPlace, DisposalMethod, Species } from '@/types/api';
 
-import { i18n } from '.';
 import { formatCause, formatVillageWithTownship } from './caseText';
 import type { FieldName } from './failureText';
 import { formatCoordinates, formatNumber, formatWeight } from './numberText';

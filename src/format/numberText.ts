@@ -1,6 +1,5 @@
+import { i18n } from '@/i18n';
 import type { Position } from '@/types/position';
-
-import { i18n } from '.';
 
 // Both languages write numbers alike.
 const numberFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });

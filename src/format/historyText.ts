@@ -1,6 +1,6 @@
+import { i18n } from '@/i18n';
 import type { Case, CaseEvent, Disinfection, Revision } from '@/types/api';
 
-import { i18n } from '.';
 import { isFieldName } from './failureText';
 import { formatField } from './fieldText';
 import { formatDistance, formatNumber } from './numberText';

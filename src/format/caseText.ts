@@ -1,7 +1,7 @@
 import { getLoad, type Load } from '@/domain/caseFacts';
+import { getLanguage, i18n } from '@/i18n';
 import type { Case, RegionName, Species } from '@/types/api';
 
-import { getLanguage, i18n } from '.';
 import { formatNumber } from './numberText';
 
 /** The causes that the inspection form offers. The API stores any text. */

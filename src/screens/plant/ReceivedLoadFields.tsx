@@ -1,3 +1,6 @@
+import { FieldPair } from '@/components/fields/FieldPair';
+import { HeadField, WeightField } from '@/components/fields/QuantityFields';
+
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,23 +11,38 @@ import { Text } from '@/components/Text';
 import type { Load } from '@/domain/caseFacts';
 import { headSchema, measurementSchema } from '@/domain/fieldSchemas';
 import { getWeightGapPercent, hasWeightGap } from '@/domain/receiptGaps';
-import { formatPercent, formatWeight } from '@/i18n/numberText';
+import { formatPercent, formatWeight } from '@/format/numberText';
 
 import type { ReceiptControl } from './useReceiptForm';
 
-/** Shows, as the operator types, each difference that the receipt will raise as an anomaly. */
-export function MismatchNotices({ control, expected }: { control: ReceiptControl; expected: Load }): ReactNode {
+/** The received head and weight. Each difference from expected that would be an anomaly shows as it is typed. */
+export function ReceivedLoadFields({ control, expected }: { control: ReceiptControl; expected?: Load }): ReactNode {
   const { t } = useTranslation();
   const [headText, weightText] = useWatch({ control, name: ['receivedHead', 'receivedWeightKg'] });
   const head = headSchema.safeParse(headText).data;
   const weightKg = measurementSchema.safeParse(weightText).data;
+  const isHeadWrong = expected !== undefined && head !== undefined && head !== expected.head;
+  const isWeightWrong = expected !== undefined && weightKg !== undefined && hasWeightGap(expected.weightKg, weightKg);
 
   return (
     <>
-      {weightKg !== undefined && hasWeightGap(expected.weightKg, weightKg) && (
-        <WeightMismatch expectedKg={expected.weightKg} receivedKg={weightKg} />
-      )}
-      {head !== undefined && head !== expected.head && (
+      <FieldPair>
+        <HeadField
+          hasNextInput
+          control={control}
+          name="receivedHead"
+          label={t('terms.field.receivedHead')}
+          isInvalid={isHeadWrong}
+        />
+        <WeightField
+          control={control}
+          name="receivedWeightKg"
+          label={t('terms.field.receivedWeightKg')}
+          isInvalid={isWeightWrong}
+        />
+      </FieldPair>
+      {isWeightWrong && <WeightMismatch expectedKg={expected.weightKg} receivedKg={weightKg} />}
+      {isHeadWrong && (
         <Notice
           tone="danger"
           icon="alert"

@@ -1,8 +1,8 @@
 import { formatEarTag } from '@/domain/earTag';
 import { getWeightGapPercent } from '@/domain/receiptGaps';
+import { i18n } from '@/i18n';
 import type { Anomaly } from '@/types/api';
 
-import { i18n } from '.';
 import { formatDistance, formatNumber, formatPercent, formatWeight } from './numberText';
 
 /** A pin set from a phone call is a guess, so a distant arrival is shown as a note and not as an alarm. */

@@ -1,6 +1,6 @@
+import { getLanguage, i18n } from '@/i18n';
 import type { User } from '@/types/api';
 
-import { getLanguage, i18n } from '.';
 import { formatRegion } from './caseText';
 
 /** "Wuxue county", or 黄冈市武穴市 */

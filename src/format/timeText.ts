@@ -3,8 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
 import { countBusinessDaysAgo, toBusinessClock } from '@/domain/businessTime';
-
-import { getLanguage, i18n, type Language } from '.';
+import { getLanguage, i18n, type Language } from '@/i18n';
 
 const locales: Record<Language, Locale> = { en: enGB, zh: zhCN };
 

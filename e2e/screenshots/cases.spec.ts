@@ -1,0 +1,176 @@
+import { seedTodayCases } from '../../dev/seed/todayCases';
+import { test } from '../support/fixtures';
+import { fillNewCase, openCase, takeInspectionPhotos } from '../support/steps';
+import { captureScreen, scrollDown } from './capture';
+
+test('sign-in and an empty county', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await captureScreen(phone, 'sign-in', 'Forgot your password?');
+  await phone.submitCredentials('disabled', 'password');
+  await captureScreen(phone, 'sign-in-refused', 'Account not enabled');
+  await phone.signIn('collector');
+  await captureScreen(phone, 'case-list-empty', 'No cases yet');
+  await phone.press('New case');
+  await phone.press('Save case');
+  await captureScreen(phone, 'new-case-invalid', 'Choose the village');
+  await phone.press(/^Village:/);
+  await captureScreen(phone, 'village-picker', 'By township');
+  await phone.search('zhuhe');
+  await captureScreen(phone, 'village-picker-search', 'Zhuhe village');
+});
+
+test('the dispatcher', async ({ openPhone, server }) => {
+  await seedTodayCases(server.url);
+  const phone = await openPhone('dispatcher');
+  await captureScreen(phone, 'case-list-dispatcher', 'Not accepted yet');
+  await fillNewCase(phone);
+  await phone.fill('Caller phone', '139 7172 9981');
+  await captureScreen(phone, 'new-case', 'Draft saved');
+  await phone.press('Move pin');
+  await captureScreen(phone, 'pin-picker', 'Tap the farm');
+  await phone.press('Confirm pin');
+  await phone.press(/^Call time/);
+  await captureScreen(phone, 'time-picker', 'Minute');
+  await phone.press('Cancel');
+  await phone.fill('Caller phone', '138 7193 2057');
+  await captureScreen(phone, 'new-case-known-farm', 'Known farm');
+  await phone.press('Back');
+  await phone.press(/Huda village/);
+  await phone.press('Assign');
+  await phone.choose(/^Sun Hao/);
+  await captureScreen(phone, 'assign', 'Spare vehicle');
+  await phone.press('Assign case');
+  await captureScreen(phone, 'case-detail-dispatcher', 'Not accepted yet');
+  await phone.press('Cancel case');
+  await captureScreen(phone, 'cancel-case', 'Cancel this case?');
+  await phone.press('Keep it');
+  await phone.press('Back');
+  await phone.search('luhe');
+  await phone.press(/Luhe village/);
+  await captureScreen(phone, 'case-detail-disposed', 'Weight gap');
+});
+
+test('the collector', async ({ openPhone, server }) => {
+  const phone = await openPhone('collector');
+  await seedTodayCases(server.url);
+  await captureScreen(phone, 'case-list', 'Liuchang village · Cattle × 1');
+  await phone.getText('New case assigned').click();
+  await phone.press('Arrive');
+  await captureScreen(phone, 'arrive-reason', 'from the pin');
+  await phone.press('Cancel');
+  await phone.press('Back');
+  await openCase(phone);
+  await captureScreen(phone, 'case-detail', 'Before you collect');
+  await scrollDown(phone, 2000);
+  await captureScreen(phone, 'case-detail-scrolled', 'Timeline');
+  await phone.press('Site photo');
+  await captureScreen(phone, 'photo-viewer', '2 of 2');
+  await phone.press('Back');
+  await phone.press('Collect');
+  await captureScreen(phone, 'collect-blocked', 'Not ready to collect');
+  await phone.press(/^Scan: Ear tags/);
+  await phone.scanCode('142118200012304');
+  await captureScreen(phone, 'ear-tags', 'Already on case');
+  await phone.press('Done');
+  await phone.press('Add: Site disinfection');
+  await captureScreen(phone, 'disinfection', 'Quicklime');
+  await phone.press('Back');
+  await phone.press('Case code');
+  await captureScreen(phone, 'case-code', 'Show this code');
+  await phone.press('Back');
+  await phone.press('Back');
+  await phone.press(/Yangpu village.*Collected/);
+  await phone.press('Deliver');
+  await captureScreen(phone, 'deliver', 'Deliver 1 case');
+});
+
+test('the collector without signal', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'on_site' });
+  const phone = await openPhone('collector', {
+    permissions: { camera: 'askable', location: 'granted', notifications: 'granted' },
+  });
+  await openCase(phone);
+  await phone.goOffline();
+  await phone.press(/^Inspect:/);
+  await phone.press('Take photo');
+  await captureScreen(phone, 'permission', 'Allow the camera');
+  await phone.press('Continue');
+  await captureScreen(phone, 'camera', 'whole carcass');
+  await phone.press('Back');
+  await phone.fill('Total weight', '285');
+  await phone.choose('Disease');
+  await takeInspectionPhotos(phone);
+  await captureScreen(phone, 'inspection', 'Pending');
+  await phone.press('Save inspection');
+  await phone.expectText('2 of 4 done');
+  await phone.press('Back');
+  await phone.openTab('Profile');
+  await captureScreen(phone, 'profile', '3 waiting');
+  await phone.press('Change password');
+  await captureScreen(phone, 'change-password', 'Current password');
+});
+
+test('a conflict and a refused tag', async ({ openPhone, api }) => {
+  const edited = await api.buildCase({ status: 'new', regionId: '421182102235' });
+  await api.buildCase({ status: 'on_site' });
+  const dispatcher = await openPhone('dispatcher');
+  await dispatcher.press(/Liuchang village/);
+  await dispatcher.press('Edit case');
+  await dispatcher.fill('Estimated weight', '450');
+  await dispatcher.fill('Caller phone', '13971724406');
+  await api.dispatcher.request('PATCH', `/cases/${edited.id}`, { version: edited.version, estimatedWeightKg: 420 });
+  await dispatcher.press('Save changes');
+  await dispatcher.press(/was not sent/);
+  await dispatcher.press('Review');
+  await captureScreen(dispatcher, 'conflict', 'Server copy');
+
+  const collector = await openPhone('collector');
+  await openCase(collector);
+  await collector.goOffline();
+  await collector.press(/^Scan: Ear tags/);
+  await collector.scanCode('142118200012399');
+  await collector.press('Done');
+  await api.buildCase({
+    status: 'on_site',
+    regionId: '421182103216',
+    evidence: ['earTags'],
+    tagNos: ['142118200012399'],
+  });
+  await collector.goOnline();
+  await collector.expectText('was not sent');
+  await collector.goOffline();
+  await collector.press(/^Inspect:/);
+  await takeInspectionPhotos(collector);
+  await collector.press(/was not sent/);
+  await captureScreen(collector, 'sync-queue', 'Already on case');
+});
+
+test('the plant operator', async ({ openPhone, server }) => {
+  const cases = await seedTodayCases(server.url);
+  const phone = await openPhone('plant');
+  await captureScreen(phone, 'plant-arrivals', 'On the way');
+  await phone.press('Scan case code');
+  await captureScreen(phone, 'scan-case-code', 'Choose from the list');
+  const delivered = cases.find(({ status }) => status === 'delivered')!;
+  await phone.scanCode(delivered.id);
+  await phone.fill('Received weight', '420');
+  await phone.choose('Rendering');
+  await phone.press('Scan');
+  for (const { tagNo } of delivered.earTags) await phone.scanCode(tagNo);
+  await phone.press('Done');
+  await captureScreen(phone, 'plant-receipt', '4 of 4 match');
+  await phone.press('Confirm disposal');
+  await captureScreen(phone, 'plant-receipt-confirmation', 'A receipt is final');
+});
+
+test('Chinese', async ({ openPhone, server }) => {
+  await seedTodayCases(server.url);
+  const phone = await openPhone('collector');
+  await phone.openTab('Profile');
+  await phone.press(/^Language/);
+  await phone.choose('中文');
+  await phone.openTab('工单');
+  await captureScreen(phone, 'case-list-chinese', '洋西港村');
+  await phone.press(/洋西港村/);
+  await captureScreen(phone, 'case-detail-chinese', '收集前需完成');
+});

@@ -1,0 +1,113 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import accounts from '../../dev/accounts.json';
+import type {} from '../../dev/preview/phone';
+import type { PhoneState } from '../../dev/stand-ins/device/controls';
+
+type Name = string | RegExp;
+
+/** Drives the app as its user would: by the words on the screen that is in front. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** The topmost dialog or, without one, the page. Screens further back in the stack are hidden from roles. */
+  private get front(): Locator {
+    return this.page.locator('[aria-modal="true"], body').last();
+  }
+
+  getButton(name: Name) {
+    return this.front.getByRole('button', { name, exact: true });
+  }
+
+  getChoice(name: Name) {
+    return this.front.getByRole('radio', { name, exact: true });
+  }
+
+  getField(label: string) {
+    return this.front.getByRole('textbox', { name: label, exact: true });
+  }
+
+  getText(text: Name) {
+    return this.front
+      .getByText(text)
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true })
+      .first();
+  }
+
+  async press(name: Name) {
+    await this.getButton(name).first().click();
+  }
+
+  async choose(name: Name) {
+    await this.getChoice(name).first().click();
+  }
+
+  async fill(label: string, text: string) {
+    await this.getField(label).fill(text);
+  }
+
+  async search(text: string) {
+    await this.front.getByRole('searchbox').fill(text);
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async expectText(text: Name, timeout?: number) {
+    await expect(this.getText(text)).toBeVisible({ timeout });
+  }
+
+  async expectStatus(status: string) {
+    await expect(this.front.getByRole('img', { name: new RegExp(`^Step \\d of 6: ${status}$`) })).toBeVisible();
+  }
+
+  async submitCredentials(username: string, password: string) {
+    await this.fill('Username', username);
+    await this.fill('Password', password);
+    await this.press('Sign in');
+  }
+
+  async signIn(username: string) {
+    await this.submitCredentials(username, accounts.find((account) => account.username === username)!.password);
+    await expect(this.page.getByRole('tablist', { includeHidden: true })).toBeAttached();
+  }
+
+  async setState(changes: Partial<PhoneState>) {
+    await this.page.waitForFunction(() => window.phone);
+    await this.page.evaluate((values) => window.phone!.controls.update(values), changes);
+  }
+
+  getState() {
+    return this.page.evaluate(() => window.phone!.controls.getState());
+  }
+
+  /** Holds code in front of the camera until an open scanner has read it. */
+  async scanCode(code: string) {
+    await this.setState({ codeInView: code });
+    await this.page.waitForFunction(() => window.phone!.controls.getState().codeInView === '');
+  }
+
+  /** Goes offline once the lists that forms need are on the phone, as they are after any time with signal. */
+  async goOffline() {
+    await this.page.waitForFunction(() => {
+      const { reference, regions, session } = window.phone!.store.getState();
+      const needsVillages = session.status === 'signedIn' && ['collector', 'dispatcher'].includes(session.user.role);
+      return reference.settings && (regions.county || !needsVillages);
+    });
+    await this.setState({ isAirplaneMode: true });
+  }
+
+  async goOnline() {
+    await this.setState({ isAirplaneMode: false });
+  }
+
+  async restartApp() {
+    await this.page.reload();
+  }
+
+  async waitUntilSynced() {
+    await this.page.waitForFunction(() => window.phone!.store.getState().outbox.ids.length === 0);
+  }
+}

@@ -1,0 +1,106 @@
+import type { Case, CaseList } from '@/types/api';
+
+import type { CaseBuilder } from '../../dev/seed/caseBuilder';
+import { expect } from './fixtures';
+import type { Phone } from './phone';
+
+/** The village of the case builder's default case. */
+export const VILLAGE = /^Yangxigang village/;
+export const TAG_NOS = ['142118200012345', '142118200012346', '142118200012347'];
+
+export function readCase(api: CaseBuilder, caseId: string) {
+  return api.dispatcher.request<Case>('GET', `/cases/${caseId}`);
+}
+
+export async function listCases(api: CaseBuilder) {
+  return (await api.dispatcher.request<CaseList>('GET', '/cases')).items;
+}
+
+export function transitionAsDispatcher(api: CaseBuilder, record: Case, transition: object) {
+  const body = { version: record.version, at: new Date().toISOString(), ...transition };
+  return api.dispatcher.request<Case>('POST', `/cases/${record.id}/transition`, body);
+}
+
+export async function openCase(phone: Phone) {
+  await phone.press(/Yangxigang village/);
+}
+
+export async function pickVillage(phone: Phone, searchText: string, name: RegExp) {
+  await phone.press(/^Village:/);
+  await phone.search(searchText);
+  await phone.press(name);
+}
+
+/** Fills New case for three pigs, with the pin at the phone's position. */
+export async function fillNewCase(phone: Phone) {
+  await phone.press('New case');
+  await phone.fill('Caller phone', '139 7172 4406');
+  await phone.fill('Reporter name', 'Hu Guoqing');
+  await pickVillage(phone, 'yangxigang', VILLAGE);
+  await phone.press('Use my location');
+  await phone.expectText(/° N/);
+  await phone.fill('Head count', '3');
+  await phone.fill('Estimated weight', '300');
+}
+
+export async function takeInspectionPhotos(phone: Phone) {
+  await phone.press('Take photo');
+  await phone.press('Capture');
+  await phone.expectText('Show the pen or yard');
+  await expect(phone.getButton('Capture')).toHaveAttribute('aria-busy', 'false');
+  await phone.press('Capture');
+  await expect(phone.getButton('Capture')).toBeHidden();
+}
+
+export async function inspectLoad(phone: Phone) {
+  await phone.press(/^Inspect:/);
+  await phone.fill('Total weight', '285');
+  await phone.choose('Disease');
+  await takeInspectionPhotos(phone);
+  await phone.press('Save inspection');
+}
+
+export async function scanTags(phone: Phone, tagNos: string[]) {
+  await phone.press(/^Scan: Ear tags/);
+  for (const [index, tagNo] of tagNos.entries()) {
+    await phone.scanCode(tagNo);
+    await phone.expectText(`${index + 1} of 3`);
+  }
+  await phone.press('Done');
+}
+
+export async function disinfectSite(phone: Phone) {
+  await phone.press('Add: Site disinfection');
+  await phone.choose('Glutaraldehyde 2%');
+  await phone.fill('Area', '60');
+  await phone.press('Add Disinfection photo');
+  await phone.press('Capture');
+  await expect(phone.getButton('Retake')).toBeVisible();
+  await phone.press('Save disinfection');
+}
+
+/** From an assigned three-pig case on the screen to Collected. */
+export async function collectLoad(phone: Phone, tagNos = TAG_NOS) {
+  await phone.press('Arrive');
+  await inspectLoad(phone);
+  await scanTags(phone, tagNos);
+  await disinfectSite(phone);
+  await phone.expectText('4 of 4 done');
+  await phone.press('Collect');
+  await phone.expectStatus('Collected');
+}
+
+export async function deliverLoad(phone: Phone) {
+  await phone.press('Deliver');
+  await phone.press(/^Deliver \d case/);
+  await phone.expectStatus('Delivered');
+}
+
+export async function confirmReceipt(phone: Phone, weightKg: string) {
+  await phone.fill('Received weight', weightKg);
+  await phone.choose('Rendering');
+  await phone.press('Confirm disposal');
+  await phone.press('Confirm');
+  await phone.expectText('Disposed today');
+  await phone.waitUntilSynced();
+}

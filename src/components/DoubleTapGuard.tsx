@@ -1,0 +1,28 @@
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+const DOUBLE_TAP_MS = 400;
+
+/**
+ * Ignores touches just after it appears or its screen gains focus. Every main action is at the same position,
+ * so the second half of a gloved double tap would otherwise press the next one.
+ */
+export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
+  const navigation = use(NavigationContext);
+  const [isArmed, setIsArmed] = useState(false);
+
+  useEffect(() => navigation?.addListener('focus', () => setIsArmed(false)), [navigation]);
+
+  useEffect(() => {
+    if (isArmed) return undefined;
+    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isArmed]);
+
+  return (
+    <View pointerEvents={isArmed ? 'auto' : 'none'} className="gap-2">
+      {children}
+    </View>
+  );
+}

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/database"
@@ -48,6 +49,7 @@ func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, cla
 	rows, err := db.Query(ctx, `
 		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
 		     page AS (SELECT * FROM visible_cases c WHERE `+clauses+`),
+		`+anomaly.DocumentsSQL+`,
 		`+selectCasesSQL, args)
 	if err != nil {
 		return nil, fmt.Errorf("select cases: %w", err)

@@ -1,6 +1,6 @@
 -- Each row of the "page" CTE as one JSON document in the shape of the API's Case.
 -- A single statement reads the case and its records from one snapshot.
--- The caller starts the WITH clause and defines "page" and "visible_cases" in it.
+-- The caller starts the WITH clause and defines "page", "visible_cases" and "anomaly_documents" in it.
 inspection_documents AS NOT MATERIALIZED (
     SELECT case_id, is_late, at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
@@ -66,13 +66,7 @@ SELECT json_build_object(
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM receipts WHERE case_id = c.id),
 
-    'anomalies', ARRAY(
-        SELECT json_build_object(
-            'id', a.id, 'caseId', case_id, 'type', type, 'figures', figures, 'createdAt', created_at,
-            'resolved', resolved_at IS NOT NULL,
-            'resolution', CASE WHEN resolved_at IS NOT NULL THEN json_build_object('at', resolved_at) END,
-            'otherCaseNo', (SELECT case_no FROM visible_cases WHERE id = a.other_case_id))
-        FROM anomalies a WHERE case_id = c.id ORDER BY sequence_no),
+    'anomalies', ARRAY(SELECT document FROM anomaly_documents WHERE case_id = c.id ORDER BY sequence_no),
 
     'revisions', ARRAY(
         SELECT json_build_object(

@@ -76,6 +76,16 @@ func normalizeEarTag(field, text string) (string, error) {
 	return compact, nil
 }
 
+// getCaseNoDigits returns a typed case number without its separators. Its last part may lack the leading zeros.
+func getCaseNoDigits(text string) string {
+	const partCount, minSequenceLength = 3, 3
+	parts := digitRun.FindAllString(norm.NFKC.String(text), -1)
+	if len(parts) == partCount {
+		parts[2] = strings.Repeat("0", max(0, minSequenceLength-len(parts[2]))) + parts[2]
+	}
+	return strings.Join(parts, "")
+}
+
 func findNationalTag(text string) (tagNo string, isOnlyRun bool) {
 	runCount := 0
 	for _, run := range digitRun.FindAllString(text, -1) {

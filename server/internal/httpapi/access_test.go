@@ -38,6 +38,9 @@ var (
 	collectorOrOperatorCreate = statuses{201, 403, 403, 201, 403, 403, 403, 404, 404, 404, 404, 401}
 	driverUploads             = statuses{200, 403, 403, 403, 403, 403, 403, 404, 403, 403, 403, 401}
 	mapUsersInScope           = statuses{200, 200, 200, 403, 200, 200, 200, 404, 404, 403, 404, 401}
+	reportUsersInScope        = statuses{403, 403, 200, 403, 200, 200, 200, 403, 404, 403, 404, 401}
+	supervisorCreates         = statuses{403, 403, 403, 403, 201, 201, 201, 404, 404, 404, 404, 401}
+	supervisorUpdates         = statuses{403, 403, 403, 403, 200, 200, 200, 404, 404, 404, 404, 401}
 	// A dispatcher's transition to the current status is a reassignment. Another role's is an invalid move.
 	dispatcherReassigns = statuses{422, 422, 200, 422, 403, 403, 403, 404, 404, 404, 404, 401}
 	anyoneSignsIn       = statuses{200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200}
@@ -67,6 +70,17 @@ var accessTable = map[string]struct {
 
 	"uploadTrack": {driverUploads, useRequest(apitest.BuildUpload(buildParkedPoints(0, 0, 0)...))},
 	"getTrack":    {mapUsersInScope, useRequest(apitest.BuildPlayback(apitest.StartTime, apitest.StartTime))},
+
+	"traceCases":    {everyUser, useRequest(apitest.Get("/trace?tag=2345"))},
+	"getReport":     {reportUsersInScope, useRequest(apitest.Get("/reports?scope=county&" + todayQuery))},
+	"exportReport":  {reportUsersInScope, useRequest(apitest.Get("/reports/export?scope=county&" + todayQuery))},
+	"listAnomalies": {reportUsersInScope, useRequest(apitest.Get("/anomalies?scope=county"))},
+	"flagCase": {supervisorCreates, useCase(api.CaseStatusAssigned, func(_ *apitest.Server, c api.Case) apitest.Request {
+		return buildFlag(c)
+	})},
+	"resolveAnomaly": {supervisorUpdates, useCase(api.CaseStatusAssigned, func(s *apitest.Server, c api.Case) apitest.Request {
+		return buildResolution(flagCase(s, c))
+	})},
 
 	"createCase": {countyStaffCreate, (*apitest.Server).BuildCase},
 	"getCase": {usersInScope, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request {

@@ -17,6 +17,11 @@ func (s *server) GetCase(w http.ResponseWriter, r *http.Request, id api.RecordID
 	s.writeResult(w, r, found, err)
 }
 
+func (s *server) TraceCases(w http.ResponseWriter, r *http.Request, params api.TraceCasesParams) {
+	list, err := cases.Trace(r.Context(), s.pool, getActor(r), s.now(), params)
+	s.writeResult(w, r, list, err)
+}
+
 func (s *server) CreateCase(w http.ResponseWriter, r *http.Request, params api.CreateCaseParams) {
 	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.CreateCase)
 }

@@ -19,7 +19,10 @@ import (
 	"clearherd/server/internal/problem"
 )
 
-const corsPreflightMaxAge = 2 * time.Hour
+const (
+	corsPreflightMaxAge  = 2 * time.Hour
+	maxConcurrentExports = 1
+)
 
 var loadSpec = sync.OnceValues(api.GetSpec)
 
@@ -44,6 +47,8 @@ type server struct {
 	auth     auth.Service
 	photos   photo.Store
 	settings api.Settings
+
+	exportSemaphore chan struct{}
 }
 
 // NewHandler returns the whole API. Every route but sign-in requires a session.
@@ -60,6 +65,8 @@ func NewHandler(options Options) (http.Handler, error) {
 		auth:     auth.Service{Pool: options.Pool, SigningKey: options.TokenSigningKey, Now: options.Now},
 		photos:   photo.Store{Directory: options.PhotoDirectory},
 		settings: options.Settings,
+
+		exportSemaphore: make(chan struct{}, maxConcurrentExports),
 	}
 
 	routes := http.NewServeMux()

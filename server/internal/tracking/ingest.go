@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
@@ -77,19 +78,22 @@ func isValidPoint(p api.NewTrackPoint, now time.Time) bool {
 		!p.TS.After(now.Add(maxClockLead)) && !p.TS.Before(now.Add(-MaxPointAge))
 }
 
-// getValidReading returns nil, for unknown, unless reading is between 0 and maxValue.
-func getValidReading(reading *float64, maxValue float64) *float32 {
+type readings = pgtype.FlatArray[pgtype.Float4]
+
+// getValidReading returns NULL, for unknown, unless reading is between 0 and maxValue.
+func getValidReading(reading *float64, maxValue float64) pgtype.Float4 {
 	if reading == nil || *reading < 0 || *reading > maxValue {
-		return nil
+		return pgtype.Float4{}
 	}
-	return new(float32(*reading))
+	return pgtype.Float4{Float32: float32(*reading), Valid: true}
 }
 
 func insertPoints(ctx context.Context, db database.Querier, now time.Time, vehicleID string, points []api.NewTrackPoint) error {
 	count := len(points)
-	times, mockedFlags := make([]time.Time, count), make([]bool, count)
-	lats, lngs := make([]float64, count), make([]float64, count)
-	speeds, accuracies, headings := make([]*float32, count), make([]*float32, count), make([]*float32, count)
+	// pgx encodes a FlatArray without reflection.
+	times, mockedFlags := make(pgtype.FlatArray[time.Time], count), make(pgtype.FlatArray[bool], count)
+	lats, lngs := make(pgtype.FlatArray[float64], count), make(pgtype.FlatArray[float64], count)
+	speeds, accuracies, headings := make(readings, count), make(readings, count), make(readings, count)
 	for index, p := range points {
 		times[index], lats[index], lngs[index], mockedFlags[index] = p.TS, p.Lat, p.Lng, p.IsMocked
 		speeds[index] = getValidReading(p.SpeedKmh, maxSpeedKmh)

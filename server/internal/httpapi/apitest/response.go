@@ -61,6 +61,7 @@ func (r Response) RequireInvalidField(expectedField string) {
 func init() {
 	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
 	openapi3filter.RegisterBodyDecoder("image/png", openapi3filter.FileBodyDecoder)
+	openapi3filter.RegisterBodyDecoder("application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", openapi3filter.FileBodyDecoder)
 }
 
 var loadRouter = sync.OnceValues(func() (routers.Router, error) {

@@ -1,0 +1,17 @@
+// Package businessday defines the day on which a case is numbered and counted, wherever the server runs.
+package businessday
+
+import "time"
+
+// Zone is the time zone of business days.
+var Zone = time.FixedZone("UTC+8", 8*60*60)
+
+// GetStart returns the first instant of the business day with the calendar date of date.
+func GetStart(date time.Time) time.Time {
+	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, Zone)
+}
+
+// GetEnd returns the first instant after the business day with the calendar date of date.
+func GetEnd(date time.Time) time.Time {
+	return GetStart(date).AddDate(0, 0, 1)
+}

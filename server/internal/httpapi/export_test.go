@@ -1,0 +1,140 @@
+package httpapi_test
+
+import (
+	"bytes"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi/apitest"
+	"clearherd/server/internal/report"
+)
+
+func exportWorkbook(t *testing.T, client *apitest.Client, language api.Language) *excelize.File {
+	t.Helper()
+	response := client.MustSend(apitest.Get("/reports/export?" + todayQuery + "&language=" + string(language)))
+	workbook, err := excelize.OpenReader(bytes.NewReader(response.Body))
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, workbook.Close()) })
+	return workbook
+}
+
+func readRows(t *testing.T, workbook *excelize.File, sheetName string) [][]string {
+	t.Helper()
+	rows, err := workbook.GetRows(sheetName)
+	require.NoError(t, err)
+	return rows
+}
+
+// readLedger returns the cells of each case that are not empty, by their heading.
+func readLedger(t *testing.T, workbook *excelize.File) []map[string]string {
+	t.Helper()
+	rows := readRows(t, workbook, workbook.GetSheetName(1))
+	return apitest.Map(rows[1:], func(row []string) map[string]string {
+		cells := map[string]string{}
+		for index, text := range row {
+			if text != "" {
+				cells[rows[0][index]] = text
+			}
+		}
+		return cells
+	})
+}
+
+func TestLedgerRowHoldsTheWholeCase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := deliverAfterHalfAnHour(server)
+	server.CountySupervisor.MustSend(buildResolution(c.Anomalies[0]))
+	server.Clock.Advance(time.Hour)
+	server.Operator.MustSend(server.BuildReceipt(c).With(apitest.Fields{"receivedHead": 2, "receivedWeightKg": 420.5}))
+	expected := []map[string]string{{
+		"Case number": "421182-20270110-001", "Status": "Disposed", "County": "武穴市", "Township": "梅川镇", "Village": "石牛村",
+		"Reporter": "Wang Jianguo", "Caller phone": "13800000000", "Call time": "2027-01-10 10:00",
+		"Species": "Pig", "Tag count": "1", "Ear tags": c.EarTags[0].TagNo,
+		"Reported head": "1", "Reported weight (kg)": "500.00", "Inspected head": "1", "Inspected weight (kg)": "500.00",
+		"Received head": "2", "Received weight (kg)": "420.50",
+		"Collector": "collector", "Plate": "鄂J00001", "Plant": "Main plant", "Disposal method": "Rendering",
+		"Created at": "2027-01-10 10:00", "Assigned at": "2027-01-10 10:00", "Arrived at": "2027-01-10 10:00",
+		"Collected at": "2027-01-10 10:00", "Delivered at": "2027-01-10 10:30", "Disposed at": "2027-01-10 11:30",
+		"Open anomalies": "Weight gap; Head count gap", "Resolved anomalies": "Route gap",
+	}}
+
+	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestWorkbookKeepsFormulasMarkupChineseAndLongTagsAsText(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ExecSQL(`UPDATE regions SET name = '</script><b>' WHERE id = 'village'`)
+	c := server.MoveCase(createCaseWith(server, apitest.Fields{"reporterName": "=1+1"}), api.CaseStatusAssigned)
+	addTag(server, c, "012345678901234567")
+
+	workbook := exportWorkbook(t, server.CountySupervisor, api.LanguageEn)
+
+	for _, text := range []string{"=1+1", "</script><b>", "012345678901234567", "梅川镇"} {
+		cellNames, err := workbook.SearchSheet("Ledger", text)
+		require.NoError(t, err)
+		require.Len(t, cellNames, 1, text)
+		actual, err := workbook.GetCellType("Ledger", cellNames[0])
+		require.NoError(t, err)
+		assert.Equal(t, excelize.CellTypeInlineString, actual, text)
+	}
+}
+
+func TestSummarySheetHoldsTheReportsTotalsAndTheRowLimit(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusDisposed)
+	server.CreateCase(api.CaseStatusNew)
+
+	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
+
+	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00"})
+	assert.Contains(t, actual, []string{"Most cases in one export", "100,000"})
+}
+
+func TestChineseWorkbookHasAChineseHeadingOnEveryColumn(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	workbook := exportWorkbook(t, server.CountySupervisor, api.LanguageZh)
+
+	assert.Equal(t, []string{"汇总", "台账"}, workbook.GetSheetList())
+	for _, actual := range readRows(t, workbook, "台账")[0] {
+		assert.Regexp(t, `^\p{Han}`, actual)
+	}
+}
+
+func TestLedgerHoldsOnlyTheScopeAndRange(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.CreateCase(api.CaseStatusCancelled)
+	server.CreateOtherCase()
+	createCaseWith(server, apitest.Fields{"createdAt": apitest.StartTime.Add(-day)})
+
+	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, expected.CaseNo, actual[0]["Case number"])
+}
+
+func TestExportOverTheRowLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ExecSQL(`
+		INSERT INTO case_summaries (case_id, created_at, status, species, county_id, region_id)
+		SELECT lpad(n::text, 32, '0')::uuid, $1, 'new', 'pig', 'county', 'village' FROM generate_series(1, $2::integer) n`,
+		apitest.StartTime, report.MaxExportRowCount+1)
+
+	actual := server.CountySupervisor.Get("/reports/export?" + todayQuery)
+
+	actual.RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeExportTooLarge)
+}

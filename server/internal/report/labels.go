@@ -1,0 +1,96 @@
+package report
+
+import (
+	"strings"
+
+	"clearherd/server/internal/api"
+)
+
+type label struct{ english, chinese string }
+
+// labels has the workbook's text, by column name or enum value.
+var labels = map[string]label{
+	"summary":                    {"Summary", "汇总"},
+	"ledger":                     {"Ledger", "台账"},
+	"region":                     {"Region", "地区"},
+	"period":                     {"Period", "期间"},
+	"total":                      {"Total", "合计"},
+	"exported_at":                {"Exported (UTC+8)", "导出时间（北京时间）"},
+	"average_collection_minutes": {"Average minutes from call to collection", "来电至收集平均用时（分钟）"},
+	"open_anomaly_count":         {"Open anomalies raised in the period", "期间内未处理异常"},
+	"row_limit":                  {"Most cases in one export", "单次导出上限（件）"},
+
+	"case_count":          {"Cases", "工单数"},
+	"reported_head":       {"Reported head", "报告数量"},
+	"reported_weight_kg":  {"Reported weight (kg)", "报告重量（公斤）"},
+	"inspected_head":      {"Inspected head", "查勘数量"},
+	"inspected_weight_kg": {"Inspected weight (kg)", "查勘重量（公斤）"},
+	"received_head":       {"Received head", "接收数量"},
+	"received_weight_kg":  {"Received weight (kg)", "接收重量（公斤）"},
+
+	"case_no":            {"Case number", "工单编号"},
+	"status":             {"Status", "状态"},
+	"county":             {"County", "县（市、区）"},
+	"township":           {"Township", "乡镇"},
+	"village":            {"Village", "村"},
+	"reporter_name":      {"Reporter", "报告人"},
+	"source_call_phone":  {"Caller phone", "来电号码"},
+	"source_call_at":     {"Call time", "来电时间"},
+	"species":            {"Species", "畜禽种类"},
+	"tag_count":          {"Tag count", "耳标数量"},
+	"tag_nos":            {"Ear tags", "耳标号"},
+	"collector":          {"Collector", "收集员"},
+	"plate":              {"Plate", "车牌号"},
+	"plant":              {"Plant", "处理厂"},
+	"disposal_method":    {"Disposal method", "处理方式"},
+	"created_at":         {"Created at", "登记时间"},
+	"assigned_at":        {"Assigned at", "派单时间"},
+	"arrived_at":         {"Arrived at", "到场时间"},
+	"collected_at":       {"Collected at", "收集时间"},
+	"delivered_at":       {"Delivered at", "送达时间"},
+	"disposed_at":        {"Disposed at", "处理时间"},
+	"open_anomalies":     {"Open anomalies", "未处理异常"},
+	"resolved_anomalies": {"Resolved anomalies", "已处理异常"},
+	"cancel_reason":      {"Cancellation reason", "取消原因"},
+
+	"new":       {"New", "新上报"},
+	"assigned":  {"Assigned", "已派单"},
+	"on_site":   {"On site", "已到场"},
+	"collected": {"Collected", "已收集"},
+	"delivered": {"Delivered", "已送达"},
+	"disposed":  {"Disposed", "已处理"},
+	"cancelled": {"Cancelled", "已取消"},
+
+	"pig":     {"Pig", "猪"},
+	"cattle":  {"Cattle", "牛"},
+	"sheep":   {"Sheep", "羊"},
+	"poultry": {"Poultry", "家禽"},
+	"other":   {"Other", "其他"},
+
+	"rendering":    {"Rendering", "化制"},
+	"incineration": {"Incineration", "焚烧"},
+	"burial":       {"Burial", "深埋"},
+
+	"weight_gap":      {"Weight gap", "重量不符"},
+	"head_gap":        {"Head count gap", "数量不符"},
+	"tag_duplicate":   {"Duplicate tag", "耳标重复"},
+	"route_gap":       {"Route gap", "轨迹中断"},
+	"distant_arrival": {"Arrival note", "到场说明"},
+	"late_delivery":   {"Late delivery", "送达超时"},
+	"manual_flag":     {"Flagged by a supervisor", "人工标记"},
+}
+
+func (b *workbook) translate(key string) string {
+	if b.language == api.LanguageZh {
+		return labels[key].chinese
+	}
+	return labels[key].english
+}
+
+func (b *workbook) translateEach(keys []string) string {
+	texts := make([]string, len(keys))
+	for index, key := range keys {
+		texts[index] = b.translate(key)
+	}
+	return strings.Join(texts, "; ")
+}

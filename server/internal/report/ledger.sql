@@ -1,0 +1,32 @@
+-- One row per case, without its WHERE and ORDER BY clauses. Each column's name is the key of its heading.
+-- The quantities come from the summaries, so that the columns add up to the report's totals.
+SELECT c.case_no, s.status::text AS status, county.name::text AS county, township.name::text AS township,
+       village.name::text AS village, c.reporter_name::text, c.source_call_phone::text, c.source_call_at,
+       s.species::text AS species, tags.tag_count, tags.tag_nos,
+       s.reported_head, s.reported_weight / 100::float8 AS reported_weight_kg,
+       s.inspected_head, s.inspected_weight / 100::float8 AS inspected_weight_kg,
+       s.received_head, s.received_weight / 100::float8 AS received_weight_kg,
+       collector.name::text AS collector, vehicle.plate::text, plant.name::text AS plant, r.disposal_method,
+       c.created_at, times.assigned_at, times.arrived_at, times.collected_at, times.delivered_at, r.disposed_at,
+       found.open_anomalies, found.resolved_anomalies, c.cancel_reason::text
+FROM case_summaries s
+JOIN cases c ON c.id = s.case_id
+JOIN regions county ON county.id = c.county_id
+JOIN regions village ON village.id = c.region_id
+LEFT JOIN regions township ON township.id = village.parent_id AND township.level = 'township'
+LEFT JOIN users collector ON collector.id = c.collector_id
+LEFT JOIN vehicles vehicle ON vehicle.id = c.vehicle_id
+LEFT JOIN plants plant ON plant.id = c.plant_id
+LEFT JOIN receipts r ON r.case_id = c.id,
+LATERAL (
+    SELECT count(*)::integer AS tag_count, string_agg(tag_no, ' ' ORDER BY tag_no) AS tag_nos
+    FROM ear_tags WHERE case_id = c.id AND void_reason IS NULL AND NOT is_late) tags,
+LATERAL (
+    SELECT min(at) FILTER (WHERE to_status = 'assigned') AS assigned_at, min(at) FILTER (WHERE to_status = 'on_site') AS arrived_at,
+           min(at) FILTER (WHERE to_status = 'collected') AS collected_at, min(at) FILTER (WHERE to_status = 'delivered') AS delivered_at
+    FROM case_events WHERE case_id = c.id AND from_status <> to_status) times,
+LATERAL (
+    SELECT string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NULL) AS open_anomalies,
+           string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NOT NULL) AS resolved_anomalies
+    FROM anomalies, LATERAL (SELECT CASE WHEN figures ? 'arrivalReason' THEN 'distant_arrival' ELSE type END AS label_key) label
+    WHERE case_id = c.id) found

@@ -1,0 +1,77 @@
+package report
+
+import (
+	"cmp"
+	"context"
+	_ "embed"
+	"fmt"
+	"slices"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/xuri/excelize/v2"
+)
+
+//go:embed ledger.sql
+var ledgerSQL string
+
+const defaultLedgerColumnWidth = 17
+
+var (
+	ledgerColumnWidths = map[string]float64{"case_no": 22, "tag_nos": 36, "plant": 28, "open_anomalies": 28, "resolved_anomalies": 28}
+	// These columns hold label keys, separated by spaces.
+	translatedColumns = []string{"status", "species", "disposal_method", "open_anomalies", "resolved_anomalies"}
+)
+
+// writeLedger passes each row from the database to the sheet's temporary file, so memory holds one row at a time.
+func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, selected selection) error {
+	filter := selected.buildFilter("s", "s")
+	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, filter.Args)
+	if err != nil {
+		return fmt.Errorf("select ledger: %w", err)
+	}
+	defer rows.Close()
+	columns := rows.FieldDescriptions()
+	sheet, err := b.startLedger(columns)
+	if err != nil {
+		return fmt.Errorf("start ledger sheet: %w", err)
+	}
+
+	for rowNumber := 2; rows.Next(); rowNumber++ {
+		values, err := rows.Values()
+		if err != nil {
+			return fmt.Errorf("read ledger row %d: %w", rowNumber, err)
+		}
+		for index, value := range values {
+			if keys, isText := value.(string); isText && slices.Contains(translatedColumns, columns[index].Name) {
+				values[index] = b.translateEach(strings.Fields(keys))
+			}
+		}
+		if err := b.writeRow(sheet, rowNumber, values); err != nil {
+			return fmt.Errorf("write ledger row %d: %w", rowNumber, err)
+		}
+	}
+	if err := rows.Err(); err != nil {
+		return fmt.Errorf("read ledger: %w", err)
+	}
+	return sheet.Flush()
+}
+
+func (b *workbook) startLedger(columns []pgconn.FieldDescription) (*excelize.StreamWriter, error) {
+	sheet, err := b.file.NewStreamWriter(b.translate("ledger"))
+	if err != nil {
+		return nil, err
+	}
+	headings := make([]any, len(columns))
+	for index, column := range columns {
+		headings[index] = b.newHeading(column.Name)
+		if err := sheet.SetColWidth(index+1, index+1, cmp.Or(ledgerColumnWidths[column.Name], defaultLedgerColumnWidth)); err != nil {
+			return nil, err
+		}
+	}
+	if err := sheet.SetPanes(&excelize.Panes{Freeze: true, XSplit: 1, YSplit: 1, TopLeftCell: "B2", ActivePane: "bottomRight"}); err != nil {
+		return nil, err
+	}
+	return sheet, b.writeRow(sheet, 1, headings)
+}

@@ -1,0 +1,88 @@
+package report
+
+import (
+	"time"
+
+	"clearherd/server/internal/api"
+)
+
+const (
+	labelColumnWidth  = 36
+	figureColumnWidth = 20
+)
+
+var figureKeys = []string{
+	"case_count", "reported_head", "reported_weight_kg", "inspected_head", "inspected_weight_kg", "received_head", "received_weight_kg",
+}
+
+func (b *workbook) writeSummary(summary api.Report, selected selection, now time.Time) error {
+	sheet, err := b.file.NewStreamWriter(b.translate("summary"))
+	if err != nil {
+		return err
+	}
+	if err := sheet.SetColWidth(1, 1, labelColumnWidth); err != nil {
+		return err
+	}
+	if err := sheet.SetColWidth(2, 1+len(figureKeys), figureColumnWidth); err != nil {
+		return err
+	}
+	for index, values := range b.buildSummaryRows(summary, selected, now) {
+		if err := b.writeRow(sheet, index+1, values); err != nil {
+			return err
+		}
+	}
+	return sheet.Flush()
+}
+
+func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now time.Time) [][]any {
+	var averageMinutes any
+	if summary.AverageCollectionMinutes != nil {
+		averageMinutes = *summary.AverageCollectionMinutes
+	}
+	rows := [][]any{
+		{b.newHeading("region"), summary.Scope.Name},
+		{b.newHeading("period"), formatPeriod(selected.firstDay, selected.lastDay)},
+		{b.newHeading("exported_at"), now},
+		{b.newHeading("average_collection_minutes"), averageMinutes},
+		{b.newHeading("open_anomaly_count"), summary.OpenAnomalyCount},
+		{b.newHeading("row_limit"), summary.ExportRowLimit},
+	}
+	startTable := func(key string) {
+		headings := []any{b.newHeading(key)}
+		for _, figureKey := range figureKeys {
+			headings = append(headings, b.newHeading(figureKey))
+		}
+		rows = append(rows, nil, headings)
+	}
+	addFigures := func(label string, f api.ReportFigures) {
+		rows = append(rows, []any{
+			label, f.CaseCount, f.ReportedHead, f.ReportedWeightKg, f.InspectedHead, f.InspectedWeightKg, f.ReceivedHead, f.ReceivedWeightKg,
+		})
+	}
+
+	startTable("region")
+	for _, row := range summary.ByRegion {
+		addFigures(row.Region.Name, row.ReportFigures)
+	}
+	addFigures(b.translate("total"), summary.Totals)
+	startTable("status")
+	for _, row := range summary.ByStatus {
+		addFigures(b.translate(string(row.Status)), row.ReportFigures)
+	}
+	startTable("species")
+	for _, row := range summary.BySpecies {
+		addFigures(b.translate(string(row.Species)), row.ReportFigures)
+	}
+	startTable("period")
+	for _, row := range summary.Trend {
+		addFigures(formatPeriod(row.From.Time, row.To.Time), row.ReportFigures)
+	}
+	return rows
+}
+
+func formatPeriod(firstDay, lastDay time.Time) string {
+	if firstDay.Equal(lastDay) {
+		return firstDay.Format(time.DateOnly)
+	}
+	return firstDay.Format(time.DateOnly) + " – " + lastDay.Format(time.DateOnly)
+}

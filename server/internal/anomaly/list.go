@@ -40,7 +40,7 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 			'village', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name) FROM regions WHERE id = c.region_id),
 			'county', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name) FROM regions WHERE id = c.county_id))
 		FROM anomaly_documents a JOIN visible_cases c ON c.id = a.case_id
-		WHERE `+filter.BuildSQL()+` ORDER BY a.created_at DESC, a.id DESC LIMIT @row_limit`, filter.Args)
+		WHERE `+filter.BuildSQL()+` ORDER BY a.created_at DESC, a.id DESC LIMIT @row_limit`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return api.AnomalyList{}, fmt.Errorf("select anomalies: %w", err)
 	}

@@ -3,8 +3,9 @@ package cases
 import (
 	"context"
 	"fmt"
-	"strconv"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
@@ -14,11 +15,27 @@ import (
 	"clearherd/server/internal/region"
 )
 
-const (
-	pageSize = 30
-	// The summary has the species that reports count: the inspected one if there is an inspection.
-	hasSpeciesSQL = "EXISTS (SELECT FROM case_summaries WHERE case_id = c.id AND species = @species)"
+const pageSize = 30
+
+// listSource is a table that a list can be selected from. Its alias is c.
+type listSource struct {
+	table string
+	// speciesCondition compares the species that reports count: the inspected one if there is an inspection.
+	speciesCondition string
+}
+
+var (
+	caseSource    = listSource{"cases", "EXISTS (SELECT FROM case_summaries WHERE case_id = c.id AND species = @species)"}
+	summarySource = listSource{"(SELECT case_id AS id, * FROM case_summaries)", "c.species = @species"}
 )
+
+// chooseSource reads a range of days from the narrow summaries, unless a condition needs a column that they lack.
+func chooseSource(actor auth.Actor, params api.ListCasesParams) listSource {
+	if params.From != nil && params.SearchText == nil && params.Since == nil && actor.Role != api.RolePlant {
+		return summarySource
+	}
+	return caseSource
+}
 
 // List returns one page of the cases in the actor's scope that match params, newest first.
 func List(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListCasesParams) (api.CaseList, error) {
@@ -31,22 +48,20 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 		return api.CaseList{}, fmt.Errorf("read sync cursor: %w", err)
 	}
 
-	caseFilter, err := buildFilter(ctx, db, actor, params)
+	source := chooseSource(actor, params)
+	caseFilter, err := buildFilter(ctx, db, actor, source, params)
 	if err != nil {
 		return api.CaseList{}, err
 	}
 	if params.Cursor == nil && params.Since == nil {
-		statusCounts, err := countByStatus(ctx, db, actor, params, caseFilter)
+		statusCounts, err := countByStatus(ctx, db, source, caseFilter)
 		if err != nil {
 			return api.CaseList{}, err
 		}
 		list.StatusCounts = &statusCounts
 	}
-	if params.Species != nil {
-		caseFilter.AddCondition(hasSpeciesSQL, pgx.NamedArgs{"species": *params.Species})
-	}
 	if params.Status != nil {
-		caseFilter.AddCondition("c.status = ANY(@statuses::text[]::case_status[])", pgx.NamedArgs{"statuses": *params.Status})
+		caseFilter.AddCondition("c.status = ANY(@statuses)", pgx.NamedArgs{"statuses": formatStatuses(*params.Status)})
 	}
 	if params.Cursor != nil {
 		if err := caseFilter.AddCursor("c", *params.Cursor); err != nil {
@@ -54,20 +69,19 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 		}
 	}
 
-	// The extra row shows whether another page follows.
-	clauses := caseFilter.BuildSQL() + " ORDER BY c.created_at DESC, c.id DESC LIMIT " + strconv.Itoa(pageSize+1)
-	list.Items, err = selectCases(ctx, db, actor, clauses, caseFilter.Args)
-	if len(list.Items) > pageSize {
-		list.Items = list.Items[:pageSize]
-		lastCase := list.Items[pageSize-1]
-		list.NextCursor = new(database.FormatCursor(lastCase.CreatedAt, lastCase.ID))
+	caseIDs, nextCursor, err := selectPage(ctx, db, source, caseFilter)
+	if err != nil {
+		return api.CaseList{}, err
 	}
+	list.NextCursor = nextCursor
+	list.Items, err = selectCases(ctx, db, actor, "c.id = ANY(@case_ids)", pgx.NamedArgs{"case_ids": caseIDs})
 	return list, err
 }
 
-// buildFilter returns the conditions on the table named c for every parameter but species, status and cursor.
-func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListCasesParams) (*database.Filter, error) {
+// buildFilter covers the actor's scope and every parameter that also narrows the status counts.
+func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, source listSource, params api.ListCasesParams) (*database.Filter, error) {
 	caseFilter := database.NewFilter()
+	caseFilter.AddCondition(actor.BuildCaseScope("c", caseFilter.Args), nil)
 	if params.Scope != nil {
 		scope, err := region.GetScope(ctx, db, actor.RegionID, *params.Scope)
 		if err != nil {
@@ -93,22 +107,49 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, par
 	if params.Since != nil {
 		caseFilter.AddCondition("c.write_transaction_id >= @since::text::xid8", pgx.NamedArgs{"since": *params.Since})
 	}
+	if params.Species != nil {
+		caseFilter.AddCondition(source.speciesCondition, pgx.NamedArgs{"species": *params.Species})
+	}
 	return caseFilter, nil
 }
 
-func countByStatus(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListCasesParams, caseFilter *database.Filter) (map[string]int, error) {
-	table, speciesCondition := "cases", hasSpeciesSQL
-	// The cases behind a report's figure are counted from the narrow summaries, which have no text and no plant.
-	if params.From != nil && params.SearchText == nil && actor.Role != api.RolePlant {
-		table, speciesCondition = "case_summaries", "c.species = @species"
+// formatStatuses returns plain strings, which pgx can send as an array of the enum. The planner could not
+// estimate a cast from text.
+func formatStatuses(statuses []api.CaseStatus) []string {
+	texts := make([]string, len(statuses))
+	for index, status := range statuses {
+		texts[index] = string(status)
 	}
-	conditions := actor.BuildCaseScope("c", caseFilter.Args) + " AND " + caseFilter.BuildSQL()
-	if params.Species != nil {
-		conditions += " AND " + speciesCondition
-		caseFilter.Args["species"] = *params.Species
-	}
+	return texts
+}
+
+func countByStatus(ctx context.Context, db database.Querier, source listSource, caseFilter *database.Filter) (map[string]int, error) {
 	return database.SelectValue[map[string]int](ctx, db, `
 		SELECT coalesce(json_object_agg(status, case_count), '{}') FROM (
-			SELECT status, count(*) AS case_count FROM `+table+` c WHERE `+conditions+` GROUP BY status) counts`,
-		caseFilter.Args)
+			SELECT status, count(*) AS case_count FROM `+source.table+` c WHERE `+caseFilter.BuildSQL()+` GROUP BY status) counts`,
+		database.PlanForArguments, caseFilter.Args)
+}
+
+// selectPage selects only ids, so that the large query of selectCases is planned once and not for each request.
+func selectPage(ctx context.Context, db database.Querier, source listSource, caseFilter *database.Filter) (caseIDs []uuid.UUID, nextCursor *string, err error) {
+	type pageRow struct {
+		ID        uuid.UUID
+		CreatedAt time.Time
+	}
+	// The extra row shows whether another page follows.
+	caseFilter.Args["row_limit"] = pageSize + 1
+	rows, err := database.SelectRows[pageRow](ctx, db, `
+		SELECT c.id, c.created_at FROM `+source.table+` c WHERE `+caseFilter.BuildSQL()+`
+		ORDER BY c.created_at DESC, c.id DESC LIMIT @row_limit`, database.PlanForArguments, caseFilter.Args)
+	if err != nil {
+		return nil, nil, fmt.Errorf("select page of cases: %w", err)
+	}
+	if len(rows) > pageSize {
+		rows = rows[:pageSize]
+		nextCursor = new(database.FormatCursor(rows[pageSize-1].CreatedAt, rows[pageSize-1].ID))
+	}
+	for _, row := range rows {
+		caseIDs = append(caseIDs, row.ID)
+	}
+	return caseIDs, nextCursor, nil
 }

@@ -44,11 +44,11 @@ func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, pho
 	return key, err
 }
 
-// selectCases returns the visible cases that match clauses: a condition on c, with optional ORDER BY and LIMIT.
-func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, clauses string, args pgx.NamedArgs) ([]api.Case, error) {
+// selectCases returns the visible cases that match a condition on c, newest first.
+func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, condition string, args pgx.NamedArgs) ([]api.Case, error) {
 	rows, err := db.Query(ctx, `
 		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
-		     page AS (SELECT * FROM visible_cases c WHERE `+clauses+`),
+		     page AS (SELECT * FROM visible_cases c WHERE `+condition+`),
 		`+anomaly.DocumentsSQL+`,
 		`+selectCasesSQL, args)
 	if err != nil {

@@ -11,6 +11,10 @@ import (
 	"clearherd/server/internal/problem"
 )
 
+// PlanForArguments, as a query's first argument, has PostgreSQL plan it for the values of the others.
+// A cached plan cannot suit both one day of a village and a year of the province.
+const PlanForArguments = pgx.QueryExecModeCacheDescribe
+
 // Filter is a conjunction of SQL conditions, with their arguments.
 type Filter struct {
 	conditions []string

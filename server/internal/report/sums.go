@@ -42,17 +42,18 @@ func sumSummaries(ctx context.Context, tx pgx.Tx, selected selection, trend []ap
 	// PostgreSQL can run a plain GROUP BY in parallel, but not GROUPING SETS. So the summaries are read once,
 	// into cells, and the report's rows are sums of cells.
 	rows, err := database.SelectRows[group](ctx, tx, `
-		WITH cells AS (
-			SELECT status, species, `+unitColumn+` AS unit_id, width_bucket(created_at, @bucket_starts::timestamptz[]) AS bucket_number,
+		WITH units AS (
+			-- For a village, which has no child, child_id is the village itself.
+			SELECT id AS unit_id, coalesce(path[array_position(path, @root_id) + 1], id) AS child_id FROM regions
+			WHERE `+unitCondition+`
+		), cells AS (
+			SELECT status, species, child_id, width_bucket(created_at, @bucket_starts::timestamptz[]) AS bucket_number,
 			       count(*) AS case_count, sum(reported_head) AS reported_head, sum(reported_weight) AS reported_weight,
 			       sum(inspected_head) AS inspected_head, sum(inspected_weight) AS inspected_weight,
 			       sum(received_head) AS received_head, sum(received_weight) AS received_weight,
 			       sum(collection_seconds) AS collection_seconds, count(collection_seconds) AS collection_count
-			FROM case_summaries s WHERE `+filter.BuildSQL()+` GROUP BY 1, 2, 3, 4
-		), units AS MATERIALIZED (
-			-- For a village, which has no child, child_id is the village itself.
-			SELECT id AS unit_id, coalesce(path[array_position(path, @root_id) + 1], id) AS child_id FROM regions
-			WHERE `+unitCondition+`
+			FROM case_summaries s JOIN units ON unit_id = s.`+unitColumn+`
+			WHERE `+filter.BuildSQL()+` GROUP BY 1, 2, 3, 4
 		)
 		SELECT coalesce(status::text, '') AS status, coalesce(species::text, '') AS species,
 		       coalesce(child_id, '') AS child_id, coalesce(bucket_number, 0) AS bucket_number,
@@ -61,8 +62,7 @@ func sumSummaries(ctx context.Context, tx pgx.Tx, selected selection, trend []ap
 		       coalesce(sum(inspected_head), 0) AS inspected_head, coalesce(sum(inspected_weight), 0) / 100 AS inspected_weight_kg,
 		       coalesce(sum(received_head), 0) AS received_head, coalesce(sum(received_weight), 0) / 100 AS received_weight_kg,
 		       round(sum(collection_seconds) / nullif(sum(collection_count), 0) / 60)::integer AS average_collection_minutes
-		FROM cells JOIN units USING (unit_id)
-		GROUP BY GROUPING SETS ((), (status), (species), (child_id), (bucket_number))`, filter.Args)
+		FROM cells GROUP BY GROUPING SETS ((), (status), (species), (child_id), (bucket_number))`, filter.Args)
 
 	groups := make(map[groupKey]group, len(rows))
 	for _, row := range rows {

@@ -6,7 +6,7 @@ import { buildSync } from 'esbuild';
 import colors from '../src/theme/colors.json';
 
 const { outputFiles } = buildSync({
-  entryPoints: ['src/device/map/page.ts'],
+  entryPoints: ['src/device/map/page/index.ts'],
   bundle: true,
   minify: true,
   write: false,

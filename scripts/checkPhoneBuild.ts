@@ -12,6 +12,7 @@ import { runScript } from '../dev/environment/prerequisites';
 const PLATFORMS = ['android', 'ios'];
 const EXPECTED_IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationTemporaryUsageDescriptionDictionary',
   'NSLocationWhenInUseUsageDescription',
 ];

@@ -4,6 +4,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's screen does not scroll to a view that is parked outside it, such as a hidden toast. */
+#root {
+  overflow: clip;
+}
+
 .workbench {
   display: flex;
   flex: 1;

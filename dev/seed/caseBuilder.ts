@@ -12,6 +12,8 @@ export interface CasePlan extends Partial<Omit<NewCase, 'createdAt'>> {
   status: CaseStatus;
   /** How long ago the farmer called. The steps are spread over that time. */
   ageMinutes?: number;
+  /** Instead of ageMinutes: the time of each status from New on, in epoch milliseconds. */
+  stepTimes?: number[];
   /** Only `collector` can take a case past Assigned. */
   collectorId?: string;
   /** The ear tags. They default to one unused number per head. */
@@ -30,6 +32,7 @@ export interface CaseBuilder {
 }
 
 export const DEFAULT_PIN = { lat: 30.0126, lng: 115.6893 };
+const SECONDS_PER_RECORD = 10;
 const FIRST_TAG_SERIAL = 12301;
 const pictureNames: Partial<Record<PhotoKind, string>> = { disinfection: 'sprayer', receipt: 'scale' };
 
@@ -49,7 +52,10 @@ export async function createCaseBuilder(apiUrl: string): Promise<CaseBuilder> {
     );
   }
 
-  async function addEvidence(record: Case, plan: CasePlan, tagNos: string[], at: string): Promise<void> {
+  async function addEvidence(record: Case, plan: CasePlan, tagNos: string[], arrivedAt: string): Promise<void> {
+    let recordCount = 0;
+    const getNextTime = (): string =>
+      new Date(Date.parse(arrivedAt) + ++recordCount * SECONDS_PER_RECORD * 1000).toISOString();
     const {
       id: caseId,
       species,
@@ -63,21 +69,29 @@ export async function createCaseBuilder(apiUrl: string): Promise<CaseBuilder> {
       collector.request('POST', path, { id: randomUUID(), caseId, ...body });
 
     if (evidence.includes('inspection')) {
-      await post('/inspections', { species, head, weightKg, cause: 'disease', sourceCallPhone, sourceCallAt, at });
-      await uploadPhoto(collector, record, 'carcass', at);
-      await uploadPhoto(collector, record, 'site', at);
+      await post('/inspections', {
+        species,
+        head,
+        weightKg,
+        cause: 'disease',
+        sourceCallPhone,
+        sourceCallAt,
+        at: getNextTime(),
+      });
+      await uploadPhoto(collector, record, 'carcass', getNextTime());
+      await uploadPhoto(collector, record, 'site', getNextTime());
     }
     for (const tagNo of evidence.includes('earTags') ? tagNos : [])
-      await post('/eartags', { tagNo, method: 'scan', scannedAt: at });
+      await post('/eartags', { tagNo, method: 'scan', scannedAt: getNextTime() });
     if (evidence.includes('disinfection')) {
-      const { id: photoId } = await uploadPhoto(collector, record, 'disinfection', at);
+      const { id: photoId } = await uploadPhoto(collector, record, 'disinfection', getNextTime());
       await post('/disinfections', {
         place: 'site',
         method: 'spray',
         agent: 'Glutaraldehyde 2%',
         areaM2: 60,
         photoId,
-        at,
+        at: getNextTime(),
       });
     }
   }
@@ -86,10 +100,12 @@ export async function createCaseBuilder(apiUrl: string): Promise<CaseBuilder> {
     const { status, ageMinutes = 60, collectorId = 'collector', tagNos: plannedTagNos, receivedWeightKg } = plan;
     const stepCount = PROGRESS_STATUSES.findIndex((candidate) => candidate === status);
     const getStepTime = (step: number): string =>
-      new Date(Date.now() - ageMinutes * 60_000 * (1 - step / (Math.max(stepCount, 1) + 1))).toISOString();
+      new Date(
+        plan.stepTimes?.[step] ?? Date.now() - ageMinutes * 60_000 * (1 - step / (Math.max(stepCount, 1) + 1)),
+      ).toISOString();
 
     let record = await dispatcher.request<Case>('POST', '/cases', buildNewCase(plan, getStepTime(0)));
-    const tagNos = plannedTagNos ?? allocateTagNos(record);
+    const tagNos = plannedTagNos ?? (stepCount >= 2 ? allocateTagNos(record) : []);
     async function moveCase(
       session: ApiSession,
       step: number,
@@ -104,11 +120,11 @@ export async function createCaseBuilder(apiUrl: string): Promise<CaseBuilder> {
       await moveCase(dispatcher, 1, { toStatus: 'assigned', collectorId, vehicleId: `vehicle-${collectorId}` });
     if (stepCount >= 2)
       await moveCase(collector, 2, { toStatus: 'on_site', lat: record.lat + 0.00036, lng: record.lng });
-    if (stepCount >= 2) await addEvidence(record, plan, tagNos, getStepTime(2.5));
+    if (stepCount >= 2) await addEvidence(record, plan, tagNos, getStepTime(2));
     if (stepCount >= 3) await moveCase(collector, 3, { toStatus: 'collected' });
     if (stepCount >= 4) await moveCase(collector, 4, { toStatus: 'delivered' });
     if (stepCount >= 5) {
-      await uploadPhoto(plant, record, 'receipt', getStepTime(4.5));
+      await uploadPhoto(plant, record, 'receipt', getStepTime(5));
       await plant.request('POST', '/receipts', {
         id: randomUUID(),
         caseId: record.id,

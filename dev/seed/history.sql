@@ -30,7 +30,7 @@ WITH slots AS (
            row_number() OVER (ORDER BY business_date, county_id, slot) AS serial,
            1 + floor(size * CASE species WHEN 'poultry' THEN 150 WHEN 'cattle' THEN 1.3 ELSE 4 END)::integer AS head
     FROM slots WHERE chance < CASE county_id WHEN '421182' THEN 0.6 ELSE 0.15 END
-    -- Shortly after midnight, today's cases began yesterday and hold that day's numbers.
+    -- Wuxue's yesterday was made through the API, with its track.
     AND (county_id, business_date) NOT IN (SELECT county_id, business_date FROM case_number_counters)
 )
 SELECT gen_random_uuid() AS id, county_id, village_id, species, head, outcome, serial, sequence, business_date, code,
@@ -105,7 +105,7 @@ FROM photos JOIN history ON history.id = case_id WHERE kind = 'disinfection';
 INSERT INTO receipts (id, case_id, plant_id, received_head, received_weight_kg, tag_nos, tags_matched, disposal_method,
                       disposed_at, by_user_id)
 SELECT gen_random_uuid(), id, plant_id, head,
-       round((weight_kg * CASE WHEN outcome > 0.975 THEN 0.84 ELSE 0.97 + random() * 0.05 END)::numeric, 2),
+       round((weight_kg * CASE WHEN outcome > 0.975 THEN 0.84 ELSE 0.97 + random() * 0.05 END)::numeric, 1),
        tag_nos, cardinality(tag_nos), pg_temp.pick_random('{rendering,rendering,rendering,incineration}'),
        called_at + interval '5 hours', operator_id
 FROM disposed_history

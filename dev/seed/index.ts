@@ -3,8 +3,9 @@ import type { Client } from 'pg';
 import type { Photo } from '@/types/api';
 
 import { withConnection } from '../environment/database';
+import { createCaseBuilder } from './caseBuilder';
 import { readSeedFile, seedOrganisation } from './organisation';
-import { seedTodayCases } from './todayCases';
+import { seedToday, seedYesterday } from './workingDays';
 
 /** Seeds a migrated database that has no regions yet. The server at apiUrl must be running on it. */
 export function seedDevelopmentData(databaseUrl: string, apiUrl: string): Promise<void> {
@@ -12,12 +13,14 @@ export function seedDevelopmentData(databaseUrl: string, apiUrl: string): Promis
     if ((await client.query('SELECT FROM regions LIMIT 1')).rowCount) return;
     console.log('Seeding the database...');
     await seedOrganisation(client);
-    const [disposedCase] = await seedTodayCases(apiUrl);
+    const builder = await createCaseBuilder(apiUrl);
+    await seedYesterday(builder);
+    const [disposedCase] = await seedToday(builder);
     await seedHistory(client, disposedCase?.photos.filter(({ kind }) => kind !== 'receipt') ?? []);
   });
 }
 
-async function seedHistory(client: Client, samplePhotos: Photo[]): Promise<void> {
+export async function seedHistory(client: Client, samplePhotos: Photo[]): Promise<void> {
   await client.query('BEGIN');
   await client.query('CREATE TEMPORARY TABLE sample_photos (kind text, remote_key text) ON COMMIT DROP');
   await client.query(

@@ -64,7 +64,7 @@ function drawRoads(tile: Tile): string {
     .filter(({ interval }) => interval * pixelsPerRoad >= MIN_ROAD_GAP_PIXELS / 2)
     .map(({ interval, color, casing, width }) => {
       const path = traceRoads(tile, 'eastWest', interval) + traceRoads(tile, 'northSouth', interval);
-      const scaledWidth = width * Math.min(1, (interval * pixelsPerRoad) / (MIN_ROAD_GAP_PIXELS * 2));
+      const scaledWidth = width * Math.min(1, (interval * pixelsPerRoad) / (MIN_ROAD_GAP_PIXELS * 3));
       return `<path d="${path}" stroke="${casing}" stroke-width="${scaledWidth + 1.5}"/><path d="${path}" stroke="${color}" stroke-width="${scaledWidth}"/>`;
     })
     .join('');

@@ -9,6 +9,7 @@ import type {
   PermissionStatus,
   PhotoFiles,
   SystemEvent,
+  TrackFix,
 } from '@/device/types';
 
 /** What a phone keeps through a restart of the app. Tests read and change it directly. */
@@ -26,6 +27,12 @@ export interface PhoneState {
   isInForeground: boolean;
   locationPermission: PermissionStatus;
   getFix: Location['getFix'];
+  /** Whether background location updates are on. */
+  isTracking: boolean;
+  /** Delivers a background fix to the running app. */
+  handleFix?: (fix: TrackFix) => Promise<void>;
+  /** Secure storage throws, as it can on a locked phone. */
+  isKeychainLocked?: boolean;
 }
 
 /** The device as one run of the app sees it. */
@@ -48,6 +55,7 @@ export function createPhoneState(): PhoneState {
     isInForeground: true,
     locationPermission: 'granted',
     getFix: async () => undefined,
+    isTracking: false,
   };
 }
 
@@ -61,7 +69,11 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
     storage: createStorage(state, runCall),
     photoFiles: createPhotoFiles(state, runCall),
     secureStorage: {
-      getToken: () => runCall(() => state.token),
+      getToken: () =>
+        runCall(() => {
+          if (state.isKeychainLocked) throw new Error('the keychain is locked');
+          return state.token;
+        }),
       setToken: (token) => runCall(() => void (state.token = token)),
       deleteToken: () => runCall(() => void (state.token = null)),
     },
@@ -80,6 +92,13 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
         return () => systemListeners.delete(listener);
       },
     },
+    backgroundLocation: {
+      ...createPermission(() => state.locationPermission),
+      start: () => runCall(() => void (state.isTracking = true)),
+      stop: () => runCall(() => void (state.isTracking = false)),
+      setFixHandler: (handleFix) => void (state.handleFix = handleFix),
+    },
+    shareFile: async () => undefined,
     camera: { ...grantedPermission, Preview: () => null },
     links: { openUrl: async () => true, openSettings: async () => undefined },
     MapView: () => null,

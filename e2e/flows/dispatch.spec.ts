@@ -10,9 +10,8 @@ test('a case created from a call appears as New with its source call', async ({ 
   await phone.fill('Reporter name', 'Hu Guoqing');
   await pickVillage(phone, '洋西港', VILLAGE);
   await phone.press('Set pin');
-  await phone.page
-    .getByRole('dialog')
-    .frameLocator('iframe')
+  await phone
+    .getMap()
     .locator('#map')
     .click({ position: { x: 100, y: 200 } });
   await expect(phone.getText('30.0100° N, 115.6900° E')).toBeHidden();

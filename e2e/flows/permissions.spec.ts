@@ -1,7 +1,12 @@
 import { expect, test } from '../support/fixtures';
 import { openCase } from '../support/steps';
 
-const GRANTED = { camera: 'granted', location: 'granted', notifications: 'granted' } as const;
+const GRANTED = {
+  camera: 'granted',
+  location: 'granted',
+  backgroundLocation: 'granted',
+  notifications: 'granted',
+} as const;
 
 test('the app explains the camera before the system asks', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'on_site' });

@@ -1,4 +1,4 @@
-import { seedTodayCases } from '../../dev/seed/todayCases';
+import { seedToday } from '../../dev/seed/workingDays';
 import { test } from '../support/fixtures';
 import { fillNewCase, openCase, takeInspectionPhotos } from '../support/steps';
 import { captureScreen, scrollDown } from './capture';
@@ -19,8 +19,8 @@ test('sign-in and an empty county', async ({ openPhone }) => {
   await captureScreen(phone, 'village-picker-search', 'Zhuhe village');
 });
 
-test('the dispatcher', async ({ openPhone, server }) => {
-  await seedTodayCases(server.url);
+test('the dispatcher', async ({ openPhone, api }) => {
+  await seedToday(api);
   const phone = await openPhone('dispatcher');
   await captureScreen(phone, 'case-list-dispatcher', 'Not accepted yet');
   await fillNewCase(phone);
@@ -50,9 +50,9 @@ test('the dispatcher', async ({ openPhone, server }) => {
   await captureScreen(phone, 'case-detail-disposed', 'Weight gap');
 });
 
-test('the collector', async ({ openPhone, server }) => {
+test('the collector', async ({ openPhone, api }) => {
   const phone = await openPhone('collector');
-  await seedTodayCases(server.url);
+  await seedToday(api);
   await captureScreen(phone, 'case-list', 'Liuchang village · Cattle × 1');
   await phone.getText('New case assigned').click();
   await phone.press('Arrive');
@@ -87,7 +87,7 @@ test('the collector', async ({ openPhone, server }) => {
 test('the collector without signal', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'on_site' });
   const phone = await openPhone('collector', {
-    permissions: { camera: 'askable', location: 'granted', notifications: 'granted' },
+    permissions: { camera: 'askable', location: 'granted', backgroundLocation: 'granted', notifications: 'granted' },
   });
   await openCase(phone);
   await phone.goOffline();
@@ -145,8 +145,8 @@ test('a conflict and a refused tag', async ({ openPhone, api }) => {
   await captureScreen(collector, 'sync-queue', 'Already on case');
 });
 
-test('the plant operator', async ({ openPhone, server }) => {
-  const cases = await seedTodayCases(server.url);
+test('the plant operator', async ({ openPhone, api }) => {
+  const cases = await seedToday(api);
   const phone = await openPhone('plant');
   await captureScreen(phone, 'plant-arrivals', 'On the way');
   await phone.press('Scan case code');
@@ -163,8 +163,8 @@ test('the plant operator', async ({ openPhone, server }) => {
   await captureScreen(phone, 'plant-receipt-confirmation', 'A receipt is final');
 });
 
-test('Chinese', async ({ openPhone, server }) => {
-  await seedTodayCases(server.url);
+test('Chinese', async ({ openPhone, api }) => {
+  await seedToday(api);
   const phone = await openPhone('collector');
   await phone.openTab('Profile');
   await phone.press(/^Language/);

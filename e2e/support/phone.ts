@@ -35,6 +35,11 @@ export class Phone {
       .first();
   }
 
+  /** The Leaflet page of the screen that is in front. */
+  getMap() {
+    return this.front.locator('iframe:not([aria-hidden="true"] *)').filter({ visible: true }).last().contentFrame();
+  }
+
   async press(name: Name) {
     await this.getButton(name).first().click();
   }

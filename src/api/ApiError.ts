@@ -24,20 +24,25 @@ export class ApiError extends Error {
 
 /** Classifies an axios error. Only a problem response is the API's own; any other comes from a proxy or a Wi-Fi portal. */
 export function toApiError(error: unknown): ApiError {
-  if (!isAxiosError<Problem>(error)) throw error;
+  if (!isAxiosError<Problem | ArrayBuffer>(error)) throw error;
   const { response } = error;
   if (!response) {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return new ApiError({ code: isTimeout ? 'timeout' : 'unreachable' });
   }
   if (String(response.headers['content-type']).startsWith('application/problem+json')) {
-    const { code, field, otherCaseNo, missingRequirements, serverCopy } = response.data;
+    const { code, field, otherCaseNo, missingRequirements, serverCopy } = decodeProblem(response.data);
     return new ApiError({ code, field, otherCaseNo, missingRequirements }, serverCopy);
   }
   if (response.status === 413) return new ApiError({ code: 'request_too_large' });
   if (response.status === 429) return new ApiError({ code: 'too_many_attempts' });
   // 511 is a portal's request to sign in to the network.
   return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
+}
+
+/** A download's error arrives as bytes, like the file that was asked for. */
+function decodeProblem(data: Problem | ArrayBuffer): Problem {
+  return 'code' in data ? data : (JSON.parse(new TextDecoder().decode(data)) as Problem);
 }
 
 /** Returns what to tell the user about an error from a service. All but an ApiError come from the phone's storage. */

@@ -1,6 +1,9 @@
 import type { UploadPart } from '@/device/types';
 import type { OutboxItem } from '@/domain/outbox/item';
+import type { Language } from '@/i18n';
 import type {
+  AnomalyList,
+  AnomalyQuery,
   Case,
   CaseList,
   CaseQuery,
@@ -11,14 +14,26 @@ import type {
   PhotoSize,
   Plant,
   Region,
+  RegionLevel,
+  Report,
+  ReportQuery,
   Session,
   Settings,
+  TraceList,
+  TraceQuery,
+  Track,
+  TrackBatch,
+  TrackQuery,
   User,
   Vehicle,
 } from '@/types/api';
 
+import { ApiError } from './ApiError';
 import { createTransport, type TransportOptions } from './transport';
 import { buildWriteRequest } from './writeRequest';
+
+export const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const EXPORT_TIMEOUT_MS = 180_000;
 
 /** The case or record that a write created or changed. A receipt has no version. */
 export interface WrittenRecord {
@@ -46,6 +61,14 @@ export interface ApiClient {
   listCases: (query: CaseQuery) => Promise<CaseList>;
   getCase: (caseId: string) => Promise<Case>;
   sendItem: (item: OutboxItem, file?: UploadPart) => Promise<WrittenRecord>;
+  uploadTrack: (batch: TrackBatch) => Promise<void>;
+  getTrack: (query: TrackQuery) => Promise<Track>;
+  traceCases: (query: TraceQuery) => Promise<TraceList>;
+  getReport: (query: ReportQuery) => Promise<Report>;
+  exportReport: (query: ReportQuery, language: Language) => Promise<Uint8Array>;
+  listAnomalies: (query: AnomalyQuery) => Promise<AnomalyList>;
+  /** Returns rootId and its descendants down to maxLevel. */
+  listUpperRegions: (rootId: string, maxLevel: RegionLevel) => Promise<Region[]>;
   getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
 }
 
@@ -56,8 +79,8 @@ export function createApiClient(options: TransportOptions): ApiClient {
     return (await sendRequest<Body>({ url, params })).data;
   }
 
-  async function getItems<Item>(url: string): Promise<Item[]> {
-    return (await getJson<{ items: Item[] }>(url)).items;
+  async function getItems<Item>(url: string, params?: object): Promise<Item[]> {
+    return (await getJson<{ items: Item[] }>(url, params)).items;
   }
 
   async function postJson<Body>(url: string, data?: object): Promise<Body> {
@@ -76,6 +99,28 @@ export function createApiClient(options: TransportOptions): ApiClient {
     listPlants: () => getItems('/plants'),
     listCases: (query) => getJson('/cases', { ...query, status: query.status?.join(',') }),
     getCase: (caseId) => getJson(`/cases/${caseId}`),
+    getTrack: (query) => getJson('/tracks', query),
+    traceCases: (query) => getJson('/trace', query),
+    getReport: (query) => getJson('/reports', query),
+    listAnomalies: (query) => getJson('/anomalies', query),
+    listUpperRegions: (rootId, maxLevel) => getItems('/regions', { rootId, maxLevel }),
+
+    async uploadTrack(batch) {
+      const result = await postJson<object>('/tracks', batch);
+      // The phone drops the points on success, so a Wi-Fi portal's JSON must not pass for it.
+      if (!('acceptedCount' in result)) throw new ApiError({ code: 'unreachable' });
+    },
+
+    async exportReport(query, language) {
+      const { data, headers } = await sendRequest<ArrayBuffer>({
+        url: '/reports/export',
+        params: { ...query, language },
+        responseType: 'arraybuffer',
+        timeout: EXPORT_TIMEOUT_MS,
+      });
+      if (headers['content-type'] !== WORKBOOK_MIME_TYPE) throw new ApiError({ code: 'unreachable' });
+      return new Uint8Array(data);
+    },
 
     async listRegions(rootId, etag) {
       const { status, data, headers } = await sendRequest<{ items: Region[] }>({

@@ -36,6 +36,10 @@ export function buildWriteRequest(caseId: string, write: CaseWrite, file?: Uploa
       return patch(`/disinfections/${write.recordId}`);
     case 'voidPhoto':
       return patch(`/photos/${write.recordId}`);
+    case 'flagCase':
+      return post('/anomalies');
+    case 'resolveAnomaly':
+      return post(`/anomalies/${write.recordId}/resolution`);
     case 'createPhoto':
       return {
         ...post('/photos'),

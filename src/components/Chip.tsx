@@ -2,7 +2,9 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from './Icon';
+import type { ColorName } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -11,9 +13,12 @@ interface ChipProps {
   onPress: () => void;
   /** A filter's count, in a bubble. */
   count?: string;
+  icon?: { name: IconName; color?: ColorName };
   hasCheckMark?: boolean;
   /** For a chip that is switched on its own, and is not one of a group. */
   isCheckbox?: boolean;
+  /** Less side padding, so that a row of four fits a phone. */
+  isDense?: boolean;
   className?: string;
 }
 
@@ -22,8 +27,10 @@ export function Chip({
   isSelected,
   onPress,
   count,
+  icon,
   hasCheckMark = false,
   isCheckbox = false,
+  isDense = false,
   className,
 }: ChipProps): ReactNode {
   return (
@@ -32,11 +39,13 @@ export function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       className={clsx(
-        'min-h-touch flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70',
+        'min-h-touch flex-row items-center justify-center rounded-full border active:opacity-70',
+        isDense ? 'gap-1 px-2' : 'gap-1.5 px-3.5',
         isSelected ? 'border-brand bg-brand' : 'border-input-border bg-white',
         className,
       )}
     >
+      {icon && <Icon name={icon.name} size={18} color={isSelected ? 'white' : icon.color} />}
       {hasCheckMark && isSelected && <Icon name="check" size={18} color="white" />}
       <Text variant="labelStrong" color={isSelected ? 'white' : 'ink'} className="shrink">
         {label}

@@ -16,6 +16,8 @@ export interface InputProps extends Omit<TextInputProps, 'style' | 'className'> 
   leading?: ReactNode;
   trailing?: ReactNode;
   isCentered?: boolean;
+  /** Without the grey pill, for an input that sits in a pill of the screen's own. */
+  isPlain?: boolean;
 }
 
 /** The classes of the grey pill that every input and picker shares. */
@@ -34,6 +36,7 @@ export function Input(props: InputProps): ReactNode {
     leading,
     trailing,
     isCentered,
+    isPlain = false,
     onFocus,
     onBlur,
     ...inputProps
@@ -41,7 +44,7 @@ export function Input(props: InputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View className={getPillClassName(isInvalid, isFocused)}>
+    <View className={isPlain ? 'flex-row items-center' : getPillClassName(isInvalid, isFocused)}>
       {leading}
       {icon && (
         <View className="pl-4">

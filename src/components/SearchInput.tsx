@@ -10,10 +10,11 @@ const MAX_SEARCH_LENGTH = 100;
 interface SearchInputProps {
   placeholder: string;
   value: string;
+  isPlain?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchInput({ placeholder, value, onChangeText }: SearchInputProps): ReactNode {
+export function SearchInput({ placeholder, value, isPlain, onChangeText }: SearchInputProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Input
@@ -22,6 +23,7 @@ export function SearchInput({ placeholder, value, onChangeText }: SearchInputPro
       iconColor="secondary"
       accessibilityLabel={placeholder}
       placeholder={placeholder}
+      isPlain={isPlain}
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_SEARCH_LENGTH}

@@ -15,6 +15,8 @@ interface TimelineEntryProps {
   details: string[];
   /** The last entry has no line to a next one. */
   isLast: boolean;
+  /** Larger text, for a timeline that is the screen's main content. */
+  isProminent?: boolean;
   children?: ReactNode;
 }
 
@@ -26,25 +28,26 @@ export function TimelineEntry({
   time,
   details,
   isLast,
+  isProminent = false,
   children,
 }: TimelineEntryProps): ReactNode {
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
-        <IconCircle name={icon} tone={tone} isFilled={isFilled} size={30} />
+        <IconCircle name={icon} tone={tone} isFilled={isFilled} size={isProminent ? 34 : 30} />
         {!isLast && <View className="w-0.5 flex-1 bg-border" />}
       </View>
       <View className="flex-1 pb-3">
         <View className="flex-row items-center justify-between gap-2">
-          <Text variant="labelStrong" className="shrink">
+          <Text variant={isProminent ? 'bodyStrong' : 'labelStrong'} className="shrink">
             {title}
           </Text>
           <Text variant="caption" color="secondary">
             {time}
           </Text>
         </View>
-        {details.map((detail) => (
-          <Text key={detail} variant="caption" color="secondary">
+        {details.map((detail, index) => (
+          <Text key={index} variant={isProminent ? 'label' : 'caption'} color="secondary">
             {detail}
           </Text>
         ))}

@@ -39,6 +39,27 @@ export interface Location extends Permission {
   getFix: (timeoutMs: number) => Promise<Fix | undefined>;
 }
 
+export interface TrackFix extends Fix {
+  speedKmh?: number;
+  headingDegrees?: number;
+  accuracyM?: number;
+}
+
+/** Positions that keep coming while the app is in the background or has been killed. */
+export interface BackgroundLocation extends Permission {
+  /** Android shows notice for as long as the updates run. Starting again is harmless. */
+  start: (notice: { title: string; body: string }) => Promise<void>;
+  stop: () => Promise<void>;
+  /** Call it once while the entry module loads: the system may launch the app only to deliver a fix. */
+  setFixHandler: (handleFix: (fix: TrackFix) => Promise<void>) => void;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: Uint8Array;
+}
+
 /** What FormData accepts as a file: React Native's descriptor, or a Blob. */
 export type UploadPart = { uri: string; name: string; type: string } | Blob;
 
@@ -96,6 +117,9 @@ export interface System {
 export interface Device {
   camera: Camera;
   location: Location;
+  backgroundLocation: BackgroundLocation;
+  /** Opens the phone's share sheet. */
+  shareFile: (file: SharedFile) => Promise<void>;
   photoFiles: PhotoFiles;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;

@@ -3,7 +3,9 @@ import { getWeightGapPercent } from '@/domain/receiptGaps';
 import { i18n } from '@/i18n';
 import type { Anomaly } from '@/types/api';
 
-import { formatDistance, formatNumber, formatPercent, formatWeight } from './numberText';
+import { formatArrivalDistance } from './historyText';
+import { formatNumber, formatPercent, formatWeight } from './numberText';
+import { formatDuration } from './timeText';
 
 /** A pin set from a phone call is a guess, so a distant arrival is shown as a note and not as an alarm. */
 export function isArrivalNote(anomaly: Anomaly): boolean {
@@ -27,7 +29,7 @@ export function formatHeadGap(inspectedHead: number, receivedHead: number): stri
 }
 
 /** Words an anomaly with its figures. */
-export function formatAnomalyDetail({ type, figures, otherCaseNo }: Anomaly): string {
+export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedBy }: Anomaly): string {
   switch (type) {
     case 'weight_gap':
       return formatWeightGap(figures.inspectedWeightKg ?? 0, figures.receivedWeightKg ?? 0);
@@ -38,13 +40,23 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo }: Anomaly): st
       return i18n.t(otherCaseNo ? 'anomalies.duplicateTagOfCase' : 'anomalies.duplicateTag', values);
     }
     case 'late_delivery': {
-      const { transitMinutes = 0 } = figures;
-      return i18n.t('anomalies.transit', { hours: Math.floor(transitMinutes / 60), minutes: transitMinutes % 60 });
+      const duration = formatDuration((figures.transitMinutes ?? 0) * 60_000);
+      return i18n.t(figures.isUndelivered ? 'anomalies.undelivered' : 'anomalies.transit', { duration });
     }
-    case 'route_gap': {
-      const { arrivalDistanceM, arrivalReason } = figures;
-      const distance = arrivalDistanceM === undefined ? undefined : formatDistance(arrivalDistanceM);
-      return `${arrivalReason} · ${distance ? i18n.t('history.distanceFromPin', { distance }) : i18n.t('history.noPosition')}`;
-    }
+    case 'route_gap':
+      return figures.arrivalReason === undefined
+        ? i18n.t('anomalies.routeGap', {
+            plate: figures.vehiclePlate,
+            duration: formatDuration((figures.gapMinutes ?? 0) * 60_000),
+          })
+        : `${figures.arrivalReason} · ${formatArrivalDistance(figures.arrivalDistanceM)}`;
+    case 'manual_flag':
+      return `${note} · ${flaggedBy?.name}`;
   }
+}
+
+export function formatResolution({ resolution }: Anomaly): string {
+  return resolution?.by
+    ? i18n.t('anomalies.resolvedBy', { name: resolution.by.name, note: resolution.note })
+    : i18n.t('anomalies.resolvedByData');
 }

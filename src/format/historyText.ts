@@ -9,6 +9,12 @@ export function formatEventTitle({ fromStatus, toStatus }: CaseEvent): string {
   return fromStatus === toStatus ? i18n.t('history.reassigned') : i18n.t(`terms.status.${toStatus}`);
 }
 
+export function formatArrivalDistance(distanceM: number | undefined): string {
+  return distanceM === undefined
+    ? i18n.t('history.noPosition')
+    : i18n.t('history.distanceFromPin', { distance: formatDistance(distanceM) });
+}
+
 /** Who did it, and what else the event records. */
 export function formatEventDetail(event: CaseEvent, record: Case): string {
   const { by, toStatus, collectorId, collectorName: collector, vehiclePlate: plate, distanceM } = event;
@@ -16,13 +22,7 @@ export function formatEventDetail(event: CaseEvent, record: Case): string {
   if (toStatus === 'new') return i18n.t('history.call', { name, reporter: record.reporterName });
   if (collectorId === by.id) return i18n.t('history.selfAssignment', { name, plate });
   if (collectorId) return i18n.t('history.assignment', { name, collector, plate });
-  if (toStatus === 'on_site') {
-    const position =
-      distanceM === undefined
-        ? i18n.t('history.noPosition')
-        : i18n.t('history.distanceFromPin', { distance: formatDistance(distanceM) });
-    return `${name} · ${position}`;
-  }
+  if (toStatus === 'on_site') return `${name} · ${formatArrivalDistance(distanceM)}`;
   return toStatus === 'delivered' && record.plantName ? `${name} · ${record.plantName}` : name;
 }
 

@@ -3,11 +3,13 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
 import { countBusinessDaysAgo, toBusinessClock } from '@/domain/businessTime';
+import { getDayStart } from '@/domain/dateRange';
 import { getLanguage, i18n, type Language } from '@/i18n';
+import type { DateRange } from '@/types/ranges';
 
 const locales: Record<Language, Locale> = { en: enGB, zh: zhCN };
 
-function formatPattern(instant: string | number, pattern: string): string {
+export function formatPattern(instant: string | number, pattern: string): string {
   return format(toBusinessClock(instant), pattern, { locale: locales[getLanguage()] });
 }
 
@@ -15,7 +17,7 @@ function formatNearDay(instant: string, now: number): string | undefined {
   return [i18n.t('time.today'), i18n.t('time.yesterday')][countBusinessDaysAgo(instant, now)];
 }
 
-function formatDate(instant: string, now: number): string {
+export function formatDate(instant: string, now: number): string {
   const isThisYear = toBusinessClock(instant).getFullYear() === toBusinessClock(now).getFullYear();
   return formatPattern(instant, i18n.t(isThisYear ? 'time.datePattern' : 'time.dateWithYearPattern'));
 }
@@ -55,6 +57,20 @@ export function splitDuration(durationMs: number): { value: number; unit: string
   if (minutes < 60) return { value: minutes, unit: i18n.t('time.minuteUnit') };
   if (minutes < 48 * 60) return { value: Math.floor(minutes / 60), unit: i18n.t('time.hourUnit') };
   return { value: Math.floor(minutes / (24 * 60)), unit: i18n.t('time.dayUnit') };
+}
+
+/** "14 min" or "3 h 20 min" */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / 60_000);
+  if (totalMinutes < 60) return `${totalMinutes} ${i18n.t('time.minuteUnit')}`;
+  return i18n.t('time.hoursAndMinutes', { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 });
+}
+
+/** "Yesterday" or "4 Jan – 10 Jan" */
+export function formatDateRange({ from, to }: DateRange, now: number): string {
+  return from === to
+    ? formatDay(getDayStart(from), now)
+    : [from, to].map((date) => formatDate(getDayStart(date), now)).join(' – ');
 }
 
 /** "6 min ago" */

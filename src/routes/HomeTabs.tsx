@@ -8,6 +8,9 @@ import { TabBar } from '@/components/TabBar';
 import { CaseListScreen } from '@/screens/cases/list/CaseListScreen';
 import { ArrivalsScreen } from '@/screens/plant/ArrivalsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { TraceScreen } from '@/screens/trace/TraceScreen';
+import { VehicleMapScreen } from '@/screens/vehicles/VehicleMapScreen';
 import { useUser } from '@/services/ServicesContext';
 import { selectUnreadCount } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
@@ -23,15 +26,18 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const tabs: Record<TabName, { component: ComponentType; icon: IconName; activeIcon: IconName }> = {
   Cases: { component: CaseListScreen, icon: 'clipboard-text-outline', activeIcon: 'clipboard-text' },
   Arrivals: { component: ArrivalsScreen, icon: 'truck-delivery-outline', activeIcon: 'truck-delivery' },
+  Map: { component: VehicleMapScreen, icon: 'map-outline', activeIcon: 'map' },
+  Trace: { component: TraceScreen, icon: 'timeline-text-outline', activeIcon: 'timeline-text' },
+  Reports: { component: ReportsScreen, icon: 'chart-box-outline', activeIcon: 'chart-box' },
   Profile: { component: ProfileScreen, icon: 'account-outline', activeIcon: 'account' },
 };
 
 /** The first tab is the role's home. */
 const tabNamesByRole: Record<Role, TabName[]> = {
-  collector: ['Cases', 'Profile'],
-  dispatcher: ['Cases', 'Profile'],
-  plant: ['Arrivals', 'Profile'],
-  supervisor: ['Cases', 'Profile'],
+  collector: ['Cases', 'Map', 'Trace', 'Profile'],
+  dispatcher: ['Cases', 'Map', 'Trace', 'Reports', 'Profile'],
+  plant: ['Arrivals', 'Trace', 'Profile'],
+  supervisor: ['Reports', 'Map', 'Trace', 'Profile'],
 };
 
 export function HomeTabs(): ReactNode {

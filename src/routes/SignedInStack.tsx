@@ -16,9 +16,13 @@ import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 import { ReceiptScreen } from '@/screens/plant/ReceiptScreen';
 import { ScanCaseCodeScreen } from '@/screens/plant/ScanCaseCodeScreen';
 import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
+import { AnomaliesScreen } from '@/screens/reports/AnomaliesScreen';
+import { ReportCasesScreen } from '@/screens/reports/ReportCasesScreen';
 import { SyncBanner } from '@/screens/shared/SyncBanner';
 import { ConflictScreen } from '@/screens/sync/ConflictScreen';
 import { SyncQueueScreen } from '@/screens/sync/SyncQueueScreen';
+import { CaseTraceScreen } from '@/screens/trace/CaseTraceScreen';
+import { PlaybackScreen } from '@/screens/vehicles/PlaybackScreen';
 import { useUser } from '@/services/ServicesContext';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -40,6 +44,14 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
+        <Stack.Screen name="CaseTrace" component={CaseTraceScreen} />
+        {user.role !== 'plant' && <Stack.Screen name="Playback" component={PlaybackScreen} />}
+        {(user.role === 'dispatcher' || user.role === 'supervisor') && (
+          <>
+            <Stack.Screen name="ReportCases" component={ReportCasesScreen} />
+            <Stack.Screen name="Anomalies" component={AnomaliesScreen} />
+          </>
+        )}
         {canCreateCase(user) && (
           <>
             <Stack.Screen name="NewCase" component={NewCaseScreen} />

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '@/device/types';
 export interface Collection<Value> {
   load: (key: string) => Promise<Value | undefined>;
   loadAll: () => Promise<Value[]>;
+  listKeys: () => Promise<string[]>;
   /** Stores all entries or none. */
   save: (entries: Record<string, Value>) => Promise<void>;
   remove: (keys: readonly string[]) => Promise<void>;
@@ -15,9 +16,14 @@ export function createCollection<Value>(storage: KeyValueStorage, prefix: string
     return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json) as Value]));
   }
 
+  async function listStorageKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  }
+
   return {
     load: async (key) => (await loadValues([prefix + key]))[0],
-    loadAll: async () => loadValues((await storage.getAllKeys()).filter((key) => key.startsWith(prefix))),
+    loadAll: async () => loadValues(await listStorageKeys()),
+    listKeys: async () => (await listStorageKeys()).map((key) => key.slice(prefix.length)),
 
     async save(entries) {
       const pairs = Object.entries(entries).map(([key, value]): [string, string] => [

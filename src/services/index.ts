@@ -3,9 +3,11 @@ import { i18n, type Language } from '@/i18n';
 import { type AppStore, createStore } from '@/store';
 import { sessionEnded } from '@/store/session';
 
+import { runInBackground } from './background';
 import { type Clock, createClock } from './clock';
 import { createCollection } from './collection';
 import { createSessionService, type SessionService } from './session';
+import { createTrackRecorder } from './track/recorder';
 
 export interface Adapters {
   apiUrl: string;
@@ -22,11 +24,24 @@ export interface Services {
   changeLanguage: (language: Language) => Promise<void>;
 }
 
-export function createServices({ apiUrl, device }: Adapters): Services {
+export function createServices({ apiUrl: configuredUrl, device }: Adapters): Services {
+  const apiUrl = configuredUrl.replace(/\/$/, '');
   const store = createStore();
   const clock = createClock(device.storage);
-  const session = createSessionService({ apiUrl: apiUrl.replace(/\/$/, ''), device, store, clock });
+  const trackRecorder = createTrackRecorder({ apiUrl, device, clock });
+  const session = createSessionService({ apiUrl, device, store, clock, trackRecorder });
   const storedSettings = createCollection<Language>(device.storage, 'settings/');
+
+  device.backgroundLocation.setFixHandler(trackRecorder.recordFix);
+
+  /** A launch in the background can find the keychain locked. It is readable by the time the user opens the app. */
+  function restoreInForeground(): void {
+    const removeListener = device.system.addListener((event) => {
+      if (event !== 'foreground') return;
+      removeListener();
+      if (!session.getUserServices()) runInBackground(session.restore());
+    });
+  }
 
   return {
     device,
@@ -43,6 +58,7 @@ export function createServices({ apiUrl, device }: Adapters): Services {
       } catch (error) {
         // Nothing stored is removed, so signing in again brings back the user's work.
         store.dispatch(sessionEnded({}));
+        restoreInForeground();
         throw error;
       }
     },

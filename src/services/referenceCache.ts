@@ -1,5 +1,5 @@
 import { canCreateCase } from '@/domain/caseAccess';
-import { type ReferenceData, referenceStored } from '@/store/reference';
+import { type ReferenceData, referenceStored, vehiclesLoaded } from '@/store/reference';
 import { type CountyRegions, countyStored, selectCounty } from '@/store/regions';
 
 import type { UserContext } from './userContext';
@@ -8,6 +8,8 @@ import type { UserContext } from './userContext';
 export interface ReferenceCache {
   load: () => Promise<void>;
   refreshLists: () => Promise<void>;
+  /** Updates the vehicles' positions, in memory only. */
+  refreshVehicles: () => Promise<void>;
   refreshRegions: () => Promise<void>;
 }
 
@@ -33,6 +35,10 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
       const lists = { collectors, dispatchers, vehicles, plants, settings };
       dispatch(referenceStored(lists));
       await storedLists.save({ lists });
+    },
+
+    async refreshVehicles() {
+      dispatch(vehiclesLoaded(await api.listVehicles()));
     },
 
     async refreshRegions() {

@@ -8,6 +8,8 @@ import type { Credentials, Session, User } from '@/types/api';
 import { runInBackground } from './background';
 import type { Clock } from './clock';
 import { createCollection } from './collection';
+import { openStoredProfile, readStoredSession } from './storedSession';
+import type { TrackRecorder } from './track/recorder';
 import type { UserContext } from './userContext';
 import { loadUserServices, startSyncing, type UserServices } from './userServices';
 
@@ -16,6 +18,7 @@ export interface SessionDependencies {
   device: Device;
   store: AppStore;
   clock: Clock;
+  trackRecorder: TrackRecorder;
 }
 
 export interface SessionService {
@@ -29,8 +32,14 @@ export interface SessionService {
   getUserServices: () => UserServices | undefined;
 }
 
-export function createSessionService({ apiUrl, device, store, clock }: SessionDependencies): SessionService {
-  const storedProfile = createCollection<User>(device.storage, 'session/');
+export function createSessionService({
+  apiUrl,
+  device,
+  store,
+  clock,
+  trackRecorder,
+}: SessionDependencies): SessionService {
+  const storedProfile = openStoredProfile(device.storage);
   let controller: AbortController | undefined;
   let userServices: UserServices | undefined;
 
@@ -52,6 +61,7 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
       api,
       device,
       clock,
+      trackRecorder,
       dispatch,
       signal,
       getState: store.getState,
@@ -96,7 +106,11 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
 
   async function endSession(expiredUsername?: string): Promise<void> {
     clearSession(expiredUsername);
-    await Promise.all([device.secureStorage.deleteToken(), storedProfile.remove(['user'])]);
+    await Promise.all([
+      device.secureStorage.deleteToken(),
+      storedProfile.remove(['user']),
+      trackRecorder.stopRecording(),
+    ]);
   }
 
   return {
@@ -104,8 +118,8 @@ export function createSessionService({ apiUrl, device, store, clock }: SessionDe
     getUserServices: () => userServices,
 
     async restore() {
-      const [token, user] = await Promise.all([device.secureStorage.getToken(), storedProfile.load('user')]);
-      if (token && user) await startSession({ token, user });
+      const session = await readStoredSession(device);
+      if (session) await startSession(session);
       else store.dispatch(sessionEnded({}));
     },
 

@@ -7,6 +7,7 @@ import type { User } from '@/types/api';
 
 import type { Clock } from './clock';
 import type { Collection } from './collection';
+import type { TrackRecorder } from './track/recorder';
 
 /** What the services of one signed-in user share. After the session ends, dispatch does nothing. */
 export interface UserContext {
@@ -14,6 +15,7 @@ export interface UserContext {
   api: ApiClient;
   device: Device;
   clock: Clock;
+  trackRecorder: TrackRecorder;
   getState: () => RootState;
   dispatch: (action: UnknownAction) => void;
   /** Aborts when the session ends. */

@@ -3,6 +3,7 @@ import type { SystemEvent } from '@/device/types';
 import type { AppStore } from '@/store';
 import { selectServerCopies } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
+import { selectTrackedVehicleId } from '@/store/tracking';
 
 import { type Assignments, createAssignments } from './assignments';
 import { runInBackground } from './background';
@@ -15,6 +16,8 @@ import { createPhotos, type Photos } from './photos';
 import { createPositionReader, type PositionReader } from './position';
 import { createPreferences, type UserPreferences } from './preferences';
 import { createReferenceCache, type ReferenceCache } from './referenceCache';
+import { createReports, type Reports } from './reports';
+import { createTracking, type Tracking } from './track/tracking';
 import type { UserContext } from './userContext';
 
 /** The services of the signed-in user. Each sign-in gets new ones, so nothing passes from one user to the next. */
@@ -29,6 +32,8 @@ export interface UserServices {
   position: PositionReader;
   preferences: UserPreferences;
   referenceCache: ReferenceCache;
+  reports: Reports;
+  tracking: Tracking;
 }
 
 /** Creates the services and fills the store from the phone's storage. It makes no request. */
@@ -50,6 +55,8 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
     api: context.api,
     position,
     caseSync: createCaseSync(context, caseCache),
+    reports: createReports(context),
+    tracking: createTracking(context),
     photos: createPhotos(context, outbox, position),
   };
 }
@@ -66,7 +73,7 @@ export function startSyncing(
   services: UserServices,
   { apiUrl, token, store }: Connection,
 ): void {
-  const { assignments, caseCache, caseSync, outbox, referenceCache } = services;
+  const { assignments, caseCache, caseSync, outbox, referenceCache, tracking } = services;
   let hasRefreshFailed = false;
   const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
 
@@ -92,11 +99,15 @@ export function startSyncing(
   function resumeSending(): void {
     outbox.skipBackoff('offline');
     liveEvents.reconnectNow();
+    runInBackground(tracking.uploadPoints());
   }
 
   function handleSystemEvent(event: SystemEvent): void {
     if (event === 'background') return runInBackground(caseCache.evictOldCases());
-    if (event === 'foreground') refreshReference();
+    if (event === 'foreground') {
+      refreshReference();
+      runInBackground(tracking.refresh());
+    }
     resumeSending();
     syncChanges();
   }
@@ -106,6 +117,7 @@ export function startSyncing(
     const [before, after] = [previousState, store.getState()];
     previousState = after;
     if (selectServerCopies(after) !== selectServerCopies(before)) assignments.announceNewAssignments();
+    if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
     if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();
   });
   const removeSystemListener = device.system.addListener(handleSystemEvent);
@@ -115,6 +127,7 @@ export function startSyncing(
   });
 
   runInBackground(caseCache.evictOldCases());
+  runInBackground(tracking.refresh());
   refreshReference();
   resumeSending();
 }

@@ -9,6 +9,7 @@ import { preferencesSlice } from './preferences';
 import { referenceSlice } from './reference';
 import { regionsSlice } from './regions';
 import { sessionEnded, sessionSlice } from './session';
+import { trackingSlice } from './tracking';
 
 const reduceSlices = combineSlices(
   assignmentsSlice,
@@ -20,6 +21,7 @@ const reduceSlices = combineSlices(
   referenceSlice,
   regionsSlice,
   sessionSlice,
+  trackingSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;

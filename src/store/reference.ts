@@ -17,9 +17,12 @@ const initialState: ReferenceData = { collectors: [], dispatchers: [], vehicles:
 export const referenceSlice = createSlice({
   name: 'reference',
   initialState,
-  reducers: { referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => payload },
+  reducers: {
+    referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => payload,
+    vehiclesLoaded: (state, { payload: vehicles }: PayloadAction<Vehicle[]>) => ({ ...state, vehicles }),
+  },
   selectors: { selectReference: (state) => state },
 });
 
-export const { referenceStored } = referenceSlice.actions;
+export const { referenceStored, vehiclesLoaded } = referenceSlice.actions;
 export const { selectReference } = referenceSlice.selectors;

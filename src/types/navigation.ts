@@ -1,5 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { CaseQuery, ReportQuery } from './api';
+import type { DateRange, TimeRange } from './ranges';
+
 interface CaseParams {
   caseId: string;
 }
@@ -7,6 +10,9 @@ interface CaseParams {
 export type TabParamList = {
   Cases: undefined;
   Arrivals: undefined;
+  Map: undefined;
+  Trace: undefined;
+  Reports: undefined;
   Profile: undefined;
 };
 
@@ -24,6 +30,11 @@ export type RootStackParamList = {
   Disinfection: CaseParams & { disinfectionId?: string };
   ScanCaseCode: undefined;
   Receipt: CaseParams;
+  /** Without a range it shows today. */
+  Playback: { vehicleId: string; range?: TimeRange };
+  CaseTrace: CaseParams;
+  ReportCases: { title: string; query: CaseQuery & DateRange };
+  Anomalies: { query: ReportQuery };
   ChangePassword: undefined;
   SyncQueue: undefined;
   Conflict: { itemId: string };

@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import type { TrackBatch } from '@/types/api';
+
 import { type CaseStore, createCaseStore } from './caseStore';
 import { createEventSockets, type EventSockets } from './eventSockets';
 import { createFaults, type Faults } from './faults';
@@ -29,6 +31,8 @@ export interface ApiStandIn
   cases: CaseStore;
   /** Holds each uploaded photo under its id. */
   photoDirectory: string;
+  /** The accepted uploads of track points, in order. */
+  trackBatches: TrackBatch[];
   requests: LoggedRequest[];
   /** While false, every connection is reset, as for a phone without signal. */
   setReachable: (isReachable: boolean) => void;
@@ -42,7 +46,8 @@ export async function startApiStandIn(): Promise<ApiStandIn> {
   const sockets = createEventSockets(sessions);
   const cases = createCaseStore(sockets.publishCase);
   const faults = createFaults();
-  const routeRequest = createRouter(sessions, cases, photoDirectory);
+  const trackBatches: TrackBatch[] = [];
+  const routeRequest = createRouter(sessions, cases, photoDirectory, trackBatches);
   const requests: LoggedRequest[] = [];
   let isReachable = true;
 
@@ -68,6 +73,7 @@ export async function startApiStandIn(): Promise<ApiStandIn> {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     cases,
     photoDirectory,
+    trackBatches,
     requests,
     addFault: faults.addFault,
     clearFaults: faults.clearFaults,

@@ -31,8 +31,22 @@ export const PLANT: Plant = {
 };
 
 export const vehicles: Vehicle[] = [
-  { id: 'vehicle-collector', plate: '鄂J·5K218', countyId: COUNTY_ID, driverUserId: 'collector' },
-  { id: 'vehicle-collector2', plate: '鄂J·2H731', countyId: COUNTY_ID, driverUserId: 'collector2' },
+  {
+    id: 'vehicle-collector',
+    plate: '鄂J·5K218',
+    countyId: COUNTY_ID,
+    driverUserId: 'collector',
+    status: 'offline',
+    currentCases: [],
+  },
+  {
+    id: 'vehicle-collector2',
+    plate: '鄂J·2H731',
+    countyId: COUNTY_ID,
+    driverUserId: 'collector2',
+    status: 'offline',
+    currentCases: [],
+  },
 ];
 
 function buildUser(id: string, name: string, role: Role, regionId = COUNTY_ID): User {

@@ -1,4 +1,4 @@
-import type { Credentials, User } from '@/types/api';
+import type { Credentials, TrackBatch, User } from '@/types/api';
 
 import type { CaseStore } from './caseStore';
 import { isInScope, listRegions, PLANT, users, vehicles } from './organisation';
@@ -11,6 +11,7 @@ export function createRouter(
   sessions: Sessions,
   cases: CaseStore,
   photoDirectory: string,
+  trackBatches: TrackBatch[],
 ): (request: ApiRequest) => Reply {
   const handleWrite = createWriteHandler(cases, photoDirectory);
 
@@ -22,10 +23,18 @@ export function createRouter(
     if (!user) throw new ProblemError('unauthenticated');
 
     if (isWriteRoute(route)) return handleWrite(request, user);
+    if (route === 'POST /tracks') return storeTrackBatch(request.body as TrackBatch, user);
     if (route === 'GET /regions') return buildRegionsReply(request, user);
     if (route !== 'POST /auth/logout') return { status: 200, body: readResource(request, user) };
     sessions.endSession(token);
     return { status: 204 };
+  }
+
+  function storeTrackBatch(batch: TrackBatch, user: User): Reply {
+    if (vehicles.find(({ id }) => id === batch.vehicleId)?.driverUserId !== user.id)
+      throw new ProblemError('forbidden');
+    trackBatches.push(batch);
+    return { status: 200, body: { acceptedCount: batch.points.length, rejectedCount: 0 } };
   }
 
   function readResource({ route, pathId, query }: ApiRequest, user: User): object {
@@ -37,7 +46,7 @@ export function createRouter(
       case 'GET /vehicles':
         return { items: vehicles.filter(({ countyId }) => isInScope(user, countyId)) };
       case 'GET /collectors':
-        return { items: listStaff(user, 'collector').map((collector) => ({ ...collector, openCaseCount: 0 })) };
+        return { items: listStaff(user, 'collector') };
       case 'GET /dispatchers':
         return { items: listStaff(user, 'dispatcher') };
       case 'GET /plants':

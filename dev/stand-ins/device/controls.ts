@@ -7,7 +7,7 @@ import type { Position } from '@/types/position';
 export interface PhoneState {
   /** Null while the phone has no fix. */
   position: Position | null;
-  permissions: Record<'camera' | 'location' | 'notifications', PermissionStatus>;
+  permissions: Record<'camera' | 'location' | 'backgroundLocation' | 'notifications', PermissionStatus>;
   /** The user's answer to a system prompt. */
   willGrantPrompt: boolean;
   canDial: boolean;
@@ -31,7 +31,7 @@ const listeners = new Set<() => void>();
 
 let state: PhoneState = {
   position: { lat: 30.0129, lng: 115.6896 },
-  permissions: { camera: 'granted', location: 'granted', notifications: 'granted' },
+  permissions: { camera: 'granted', location: 'granted', backgroundLocation: 'granted', notifications: 'granted' },
   willGrantPrompt: true,
   canDial: true,
   isAirplaneMode: false,

@@ -3,13 +3,23 @@ import * as indexedDb from 'idb-keyval';
 
 import { createLeafletMapView } from '@/device/map/createLeafletMapView';
 import { system } from '@/device/system';
-import type { Device, Permission, PhotoFiles, System } from '@/device/types';
+import type {
+  BackgroundLocation,
+  Device,
+  Fix,
+  Permission,
+  PhotoFiles,
+  SharedFile,
+  System,
+  TrackFix,
+} from '@/device/types';
 
 import { CameraPreview } from './CameraPreview';
 import { logActivity, phoneControls, type PhoneState } from './controls';
 import { FramePageHost } from './FramePageHost';
 
 const TOKEN_KEY = 'dev/token';
+const FIX_INTERVAL_MS = 1_000;
 
 function createPermission(name: keyof PhoneState['permissions']): Permission {
   return {
@@ -21,6 +31,11 @@ function createPermission(name: keyof PhoneState['permissions']): Permission {
       return status;
     },
   };
+}
+
+function readFix(): Fix | undefined {
+  const { position } = phoneControls.getState();
+  return position ? { ...position, timestamp: Date.now(), isMocked: false } : undefined;
 }
 
 async function readPhoto(photoId: string): Promise<Blob> {
@@ -59,18 +74,43 @@ const previewSystem: System = {
   },
 };
 
+function createBackgroundLocation(): BackgroundLocation {
+  let fixHandler: ((fix: TrackFix) => Promise<void>) | undefined;
+  let timer: ReturnType<typeof setInterval> | undefined;
+
+  function deliverFix(): void {
+    const fix = readFix();
+    if (fix) void fixHandler?.({ ...fix, speedKmh: 0, accuracyM: 8 });
+  }
+
+  return {
+    ...createPermission('backgroundLocation'),
+    setFixHandler: (handleFix) => (fixHandler = handleFix),
+    start: async () => void (timer ??= setInterval(deliverFix, FIX_INTERVAL_MS)),
+    async stop() {
+      clearInterval(timer);
+      timer = undefined;
+    },
+  };
+}
+
+/** The browser's download stands in for the share sheet. */
+async function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const href = URL.createObjectURL(new Blob([new Uint8Array(content)], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
 export const previewDevice: Device = {
   photoFiles,
+  backgroundLocation: createBackgroundLocation(),
+  shareFile: downloadFile,
   storage: AsyncStorage,
   system: previewSystem,
   MapView: createLeafletMapView(FramePageHost),
   camera: { ...createPermission('camera'), Preview: CameraPreview },
   location: {
     ...createPermission('location'),
-    async getFix() {
-      const { position } = phoneControls.getState();
-      return position ? { ...position, timestamp: Date.now(), isMocked: false } : undefined;
-    },
+    getFix: async () => readFix(),
   },
   secureStorage: {
     getToken: async () => localStorage.getItem(TOKEN_KEY),

@@ -1,8 +1,12 @@
 // Unlike the classic API, expo-location/next works on phones without Google Play services.
-import { Location as ExpoLocation, LocationProfile } from 'expo-location/next';
+import { Location as ExpoLocation, LocationProfile, type Position } from 'expo-location/next';
 
-import type { Location } from '../types';
+import type { Fix, Location } from '../types';
 import { toPermissionStatus } from './permission';
+
+export function toFix({ coordinates, timestamp, mocked }: Position): Fix {
+  return { lat: coordinates.latitude, lng: coordinates.longitude, timestamp, isMocked: mocked };
+}
 
 export const location: Location = {
   getPermission: async () => toPermissionStatus(await ExpoLocation.getForegroundPermissions()),
@@ -13,8 +17,6 @@ export const location: Location = {
       timeout: timeoutMs / 1000,
       profile: LocationProfile.OTHER_NAVIGATION,
     });
-    if (!position) return undefined;
-    const { coordinates, timestamp, mocked } = position;
-    return { lat: coordinates.latitude, lng: coordinates.longitude, timestamp, isMocked: mocked };
+    return position ? toFix(position) : undefined;
   },
 };

@@ -55,6 +55,13 @@ export function applyWrite(record: Case | undefined, write: CaseWrite, user: Use
       return addRecord(record, 'photos', { ...write.body, ...unsynced, remoteKey: '' });
     case 'voidPhoto':
       return editRecord(record, 'photos', write.recordId, write.body);
+    case 'flagCase': {
+      const { id, caseId, note } = write.body;
+      const flag = { id, caseId, note, flaggedBy: by, figures: {}, createdAt: record.updatedAt, resolved: false };
+      return addRecord(record, 'anomalies', { ...flag, type: 'manual_flag' });
+    }
+    case 'resolveAnomaly':
+      return resolveAnomaly(record, write, by);
     case 'createDisinfection':
       return addRecord(record, 'disinfections', { ...write.body, ...unsynced });
     case 'editDisinfection':
@@ -117,6 +124,13 @@ function applyReceipt(record: Case, body: NewReceipt, by: Person): Case {
   };
 }
 
+function resolveAnomaly(record: Case, { recordId, body }: WriteOf<'resolveAnomaly'>, by: Person): Case {
+  const target = record.anomalies.find(({ id, resolved }) => id === recordId && !resolved);
+  if (!target) return record;
+  const resolved = { ...target, resolved: true, resolution: { note: body.note, by, at: record.updatedAt } };
+  return { ...record, anomalies: record.anomalies.map((anomaly) => (anomaly === target ? resolved : anomaly)) };
+}
+
 function buildEvent(record: Case, transition: Omit<Transition, 'version'>, by: Person): CaseEvent {
   const { toStatus, at, reason } = transition;
   const position = getPosition(transition);
@@ -126,7 +140,7 @@ function buildEvent(record: Case, transition: Omit<Transition, 'version'>, by: P
 
 type ListName = 'earTags' | 'photos' | 'disinfections';
 
-function addRecord<Name extends ListName>(record: Case, listName: Name, added: Case[Name][number]): Case {
+function addRecord<Name extends ListName | 'anomalies'>(record: Case, listName: Name, added: Case[Name][number]): Case {
   return record[listName].some(({ id }) => id === added.id)
     ? record
     : { ...record, [listName]: [...record[listName], added] };

@@ -7,9 +7,11 @@ import type {
   NewCase,
   NewDisinfection,
   NewEarTag,
+  NewFlag,
   NewInspection,
   NewPhoto,
   NewReceipt,
+  NewResolution,
   Problem,
   ProblemCode,
   Transition,
@@ -39,7 +41,9 @@ export type CaseWrite =
   | { type: 'createPhoto'; body: NewPhoto }
   | { type: 'voidPhoto'; recordId: string; body: Voiding }
   | { type: 'createDisinfection'; body: NewDisinfection }
-  | { type: 'editDisinfection'; recordId: string; body: DisinfectionEdit };
+  | { type: 'editDisinfection'; recordId: string; body: DisinfectionEdit }
+  | { type: 'flagCase'; body: NewFlag }
+  | { type: 'resolveAnomaly'; recordId: string; body: NewResolution };
 
 /** A code of the server, or one for a failure that the phone found. */
 export type FailureCode = ProblemCode | 'unreachable' | 'timeout' | 'upload_failed' | 'storage_failed';

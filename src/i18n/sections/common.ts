@@ -38,6 +38,9 @@ export const common = defineSection({
     tabs: {
       Cases: 'Cases',
       Arrivals: 'Arrivals',
+      Map: 'Map',
+      Trace: 'Trace',
+      Reports: 'Reports',
       Profile: 'Profile',
     },
   },
@@ -78,6 +81,9 @@ export const common = defineSection({
     tabs: {
       Cases: '工单',
       Arrivals: '到厂',
+      Map: '地图',
+      Trace: '追溯',
+      Reports: '报表',
       Profile: '我的',
     },
   },

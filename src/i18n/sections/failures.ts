@@ -2,6 +2,9 @@ import { defineSection } from '../defineSection';
 
 export const failures = defineSection({
   en: {
+    range_too_long: 'That date range is too long.',
+    export_too_large: 'There are too many cases for one workbook. Choose a shorter range or a smaller area.',
+    already_resolved: 'Another supervisor has already resolved this anomaly.',
     unreachable: 'No connection to the server. Check your signal and try again.',
     timeout: 'The server is taking too long to answer. Try again.',
     upload_failed: 'Upload stopped after 3 retries.',
@@ -31,6 +34,9 @@ export const failures = defineSection({
     internal_error: 'The server has a problem. Try again shortly.',
   },
   zh: {
+    range_too_long: '所选日期范围过长。',
+    export_too_large: '工单过多，无法导出为一个表格，请缩短日期或缩小范围。',
+    already_resolved: '其他监管员已处理此异常。',
     unreachable: '无法连接服务器，请检查信号后重试。',
     timeout: '服务器响应超时，请重试。',
     upload_failed: '重试 3 次后仍上传失败。',

@@ -3,7 +3,7 @@ import { defineSection } from '../defineSection';
 export const map = defineSection({
   en: {
     title: 'Map',
-    noTiles: 'No map picture. The pin still works.',
+    noTiles: 'The map picture did not load. Markers still work.',
     you: 'You · {{distance}}',
     route: 'Route',
     routeTitle: 'Open the route in',

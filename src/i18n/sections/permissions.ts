@@ -23,6 +23,16 @@ export const permissions = defineSection({
       secondReason: 'The record shows where each piece of evidence was taken.',
       consequence: 'Without your location, every arrival needs a written reason.',
     },
+    backgroundLocation: {
+      title: 'Share the vehicle’s position',
+      blockedTitle: 'Location sharing is off',
+      firstReasonTitle: 'Prove the route to the plant',
+      firstReason: 'The track shows that a load went straight from the farm to the plant.',
+      secondReasonTitle: 'Only while you have a case',
+      secondReason:
+        'It stops by itself at Deliver. Choose “Allow all the time”, so that it goes on with the screen off.',
+      consequence: 'Without it your vehicle shows as offline, and each trip is reported as a route gap.',
+    },
     notifications: {
       title: 'Allow notifications',
       blockedTitle: 'Notifications are off',
@@ -55,6 +65,15 @@ export const permissions = defineSection({
       secondReasonTitle: '标记养殖场和照片位置',
       secondReason: '记录中会显示每项证据的取证地点。',
       consequence: '不开启位置，每次到场都需要填写原因。',
+    },
+    backgroundLocation: {
+      title: '共享车辆位置',
+      blockedTitle: '位置共享已关闭',
+      firstReasonTitle: '证明运输路线',
+      firstReason: '轨迹可以证明畜禽从养殖场直接运到了处理厂。',
+      secondReasonTitle: '仅在有工单时记录',
+      secondReason: '送达后自动停止。请选择“始终允许”，以便熄屏后继续记录。',
+      consequence: '不开启，您的车辆会显示为离线，每次运输都会被记为轨迹中断。',
     },
     notifications: {
       title: '允许通知',

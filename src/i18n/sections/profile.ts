@@ -2,6 +2,7 @@ import { defineSection } from '../defineSection';
 
 export const profile = defineSection({
   en: {
+    backgroundLocation: 'Vehicle tracking',
     title: 'Profile',
     region: 'Region',
     vehicle: 'Vehicle',
@@ -33,6 +34,7 @@ export const profile = defineSection({
     version: 'ClearHerd {{version}}',
   },
   zh: {
+    backgroundLocation: '车辆定位',
     title: '我的',
     region: '辖区',
     vehicle: '车辆',

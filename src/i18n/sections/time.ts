@@ -2,6 +2,12 @@ import { defineSection } from '../defineSection';
 
 export const time = defineSection({
   en: {
+    monthPattern: 'MMMM yyyy',
+    shortMonthPattern: 'MMM',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    rangeHint: 'Tap the first day, then the last.',
+    rangeTooLong: 'That is {{count}} days. Choose at most {{limit}}.',
+    month: 'Month',
     today: 'Today',
     yesterday: 'Yesterday',
     now: 'Now',
@@ -19,6 +25,12 @@ export const time = defineSection({
     minute: 'Minute',
   },
   zh: {
+    monthPattern: 'yyyy年M月',
+    shortMonthPattern: 'M月',
+    hoursAndMinutes: '{{hours}} 小时 {{minutes}} 分钟',
+    rangeHint: '先点按开始日期，再点按结束日期。',
+    rangeTooLong: '已选 {{count}} 天，最多可选 {{limit}} 天。',
+    month: '月份',
     today: '今天',
     yesterday: '昨天',
     now: '现在',

@@ -1,21 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { ErrorHint, Hint } from '@/components/Hint';
+import { parseCaseCode } from '@/domain/traceSearch';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
 import type { ScreenProps } from '@/types/navigation';
-
-const caseCodeSchema = z.string().trim().toLowerCase().pipe(z.guid());
 
 export function ScanCaseCodeScreen({ navigation }: ScreenProps<'ScanCaseCode'>): ReactNode {
   const { t } = useTranslation();
   const [isWrongCode, setIsWrongCode] = useState(false);
 
   function openReceipt(text: string): void {
-    const caseId = caseCodeSchema.safeParse(text).data;
+    const caseId = parseCaseCode(text);
     vibrateForScan(caseId ? 'accepted' : 'refused');
     if (caseId) navigation.replace('Receipt', { caseId });
     else setIsWrongCode(true);

@@ -27,7 +27,7 @@ import { LanguageRow, OfflineVillagesRow, PermissionRow } from './SettingRows';
 import { SyncQueuePill } from './SyncQueuePill';
 
 const permissionsByRole: Record<Role, PermissionName[]> = {
-  collector: ['location', 'camera', 'notifications'],
+  collector: ['location', 'backgroundLocation', 'camera', 'notifications'],
   dispatcher: ['location'],
   plant: ['camera'],
   supervisor: [],
@@ -53,7 +53,7 @@ export function ProfileScreen(): ReactNode {
         </View>
       </View>
       <WorkplaceCard />
-      {user.role !== 'supervisor' && <SyncQueuePill />}
+      <SyncQueuePill />
       <View>
         <LanguageRow />
         {permissionsByRole[user.role].map((name) => (

@@ -10,11 +10,12 @@ import { Hint } from '@/components/Hint';
 import { Icon, IconCircle, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-export type PermissionName = 'camera' | 'location' | 'notifications';
+export type PermissionName = 'camera' | 'location' | 'backgroundLocation' | 'notifications';
 
 export const permissionIcons: Record<PermissionName, Record<'main' | 'first' | 'second', IconName>> = {
   camera: { main: 'camera-outline', first: 'image-outline', second: 'barcode-scan' },
   location: { main: 'crosshairs-gps', first: 'map-marker-check-outline', second: 'map-outline' },
+  backgroundLocation: { main: 'map-marker-path', first: 'truck-check-outline', second: 'timer-outline' },
   notifications: { main: 'bell-outline', first: 'clipboard-text-outline', second: 'bell-sleep-outline' },
 };
 

@@ -23,7 +23,11 @@ export function useLoad<Result>(load: () => Promise<Result>): Load<Result> {
       (result) => ({ result }),
       (error: unknown) => ({ failure: getFailure(error) }),
     );
-    if (runNumber === runCountRef.current) setSettled({ load, ...outcome });
+    if (runNumber !== runCountRef.current) return;
+    // A reload that fails keeps the earlier result on the screen.
+    setSettled((earlier) =>
+      earlier?.load === load && earlier.result && 'failure' in outcome ? earlier : { load, ...outcome },
+    );
   }, [load]);
 
   useFocusEffect(useCallback(() => void reload(), [reload]));

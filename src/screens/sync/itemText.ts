@@ -8,6 +8,8 @@ export const writeIcons: Record<CaseWrite['type'], IconName> = {
   createCase: 'file-document-outline',
   editCase: 'file-document-edit-outline',
   transitionCase: 'arrow-right-bold-outline',
+  flagCase: 'flag-outline',
+  resolveAnomaly: 'check-decagram-outline',
   acceptCase: 'check',
   createReceipt: 'scale',
   createInspection: 'clipboard-text-outline',

@@ -2,6 +2,7 @@ import { getTargetId, type OutboxItem, UNSYNCED_VERSION, withVersion } from '@/d
 import { itemsRemoved, itemsStored, selectCaseItems, selectItem } from '@/store/outbox';
 
 import { keyById } from '../collection';
+import { createTaskQueue } from '../taskQueue';
 import type { UserContext } from '../userContext';
 
 /** The outbox's items. Each change is on the phone's storage before the screens or the worker can see it. */
@@ -23,7 +24,7 @@ export function createItemStore({ device, dispatch, getState, signal, openWork }
   const stored = openWork<OutboxItem>('outbox');
   /** By "targetId@sentVersion". It serves a form that was opened before the user's earlier write was answered. */
   const responseVersions = new Map<string, number>();
-  let lastChange: Promise<unknown> = Promise.resolve();
+  const runInOrder = createTaskQueue();
 
   async function saveItems(items: OutboxItem[]): Promise<void> {
     await stored.save(keyById(items));
@@ -73,14 +74,11 @@ export function createItemStore({ device, dispatch, getState, signal, openWork }
       await saveItems(successors.map((later) => ({ ...later, write: withVersion(later.write, responseVersion) })));
     },
 
-    runExclusively(change) {
-      const result = lastChange.then(() => {
+    runExclusively: (change) =>
+      runInOrder(() => {
         // The store now holds no items, or another user's. What is on the storage waits for the next sign-in.
         if (signal.aborted) throw new Error('the session has ended');
         return change();
-      });
-      lastChange = result.catch(() => undefined);
-      return result;
-    },
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import { ApiError, getFailure } from '@/api/ApiError';
 import type { WrittenRecord } from '@/api/client';
-import type { Failure, OutboxItem } from '@/domain/outbox/item';
-import type { Case } from '@/types/api';
+import type { CaseWrite, Failure, OutboxItem } from '@/domain/outbox/item';
+import type { Case, Transition } from '@/types/api';
 
 import type { CaseCache } from '../caseCache';
 import type { UserContext } from '../userContext';
@@ -14,7 +14,7 @@ export type SendOutcome = 'settled' | 'offline' | 'temporaryError';
 
 /** Returns the function that sends one item and stores its outcome. Sending an item twice is harmless. */
 export function createSender(
-  { api, device, clock }: UserContext,
+  { api, device, clock, trackRecorder }: UserContext,
   items: ItemStore,
   cache: CaseCache,
 ): (item: OutboxItem) => Promise<SendOutcome> {
@@ -22,6 +22,8 @@ export function createSender(
     const { write } = item;
     let record: WrittenRecord;
     try {
+      // The server checks the trip's track at Deliver, so the buffered points go first.
+      if (isDelivery(write)) await trackRecorder.uploadPoints().catch(rethrowIfOffline);
       const file = write.type === 'createPhoto' ? await device.photoFiles.getUploadPart(write.body.id) : undefined;
       record = await api.sendItem(item, file);
     } catch (error) {
@@ -48,8 +50,7 @@ export function createSender(
   async function handleConflict(item: OutboxItem, serverCopy: Case, failure: Failure): Promise<SendOutcome> {
     await cache.storeCases([serverCopy]);
     const { write } = item;
-    const isDelivery = write.type === 'transitionCase' && write.body.toStatus === 'delivered';
-    if (isDelivery && (serverCopy.status === 'delivered' || serverCopy.status === 'disposed')) {
+    if (isDelivery(write) && (serverCopy.status === 'delivered' || serverCopy.status === 'disposed')) {
       // The collector and the operator both confirmed it. A queued receipt may follow if nothing else changed.
       return completeItem(item, serverCopy.version === write.body.version + 1 ? serverCopy.version : undefined);
     }
@@ -83,6 +84,15 @@ export function createSender(
     sendItem(item).catch((error: unknown) =>
       error instanceof ApiError && error.isOffline ? 'offline' : 'temporaryError',
     );
+}
+
+/** Points that the server could not take do not hold a delivery. They close its route gap when they arrive. */
+function rethrowIfOffline(error: unknown): void {
+  if (error instanceof ApiError && error.isOffline) throw error;
+}
+
+function isDelivery(write: CaseWrite): write is CaseWrite & { body: Transition & { toStatus: 'delivered' } } {
+  return write.type === 'transitionCase' && write.body.toStatus === 'delivered';
 }
 
 /** A case can leave the user's scope after the server has accepted a write to it. */

@@ -18,6 +18,7 @@ import { isOpen } from '@/domain/transitions';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { splitDuration } from '@/format/timeText';
 import { i18n } from '@/i18n';
+import { AnomalyNotice } from '@/screens/shared/AnomalyNotice';
 import { CallDispatcherButton } from '@/screens/shared/CallDispatcherButton';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
@@ -38,8 +39,8 @@ import { CollectorCard } from './CollectorCard';
 import { DisinfectionSection, EarTagSection, InspectionSection, PhotoSection } from './EvidenceSections';
 import { NextStepAction } from './NextStepAction';
 import { OtherActions } from './OtherActions';
-import { AnomalyNotices, ReceiptSection } from './OutcomeSections';
 import { ProgressSteps } from './ProgressSteps';
+import { ReceiptSection } from './ReceiptSection';
 import { ReporterCard } from './ReporterCard';
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactNode {
@@ -117,7 +118,11 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
       {record.collectorId !== undefined && record.collectorId !== user.id && <CollectorCard record={record} />}
       <OtherActions record={record} />
       {step === 'collect' && <CollectChecklist record={record} />}
-      <AnomalyNotices record={record} />
+      {record.anomalies
+        .filter(({ resolved }) => !resolved)
+        .map((anomaly) => (
+          <AnomalyNotice key={anomaly.id} anomaly={anomaly} />
+        ))}
       <CaseMap record={record} />
       {(step === 'arrive' || (step === 'collect' && !record.inspection)) && (
         <View className="pt-1">

@@ -28,7 +28,7 @@ export function CaseMap({ record }: { record: Case }): ReactNode {
   }
 
   return (
-    <MapPreview height={128} center={center} zoom={15} markers={markers}>
+    <MapPreview height={128} viewpoint={{ center, zoom: 15 }} markers={markers}>
       <View className="absolute right-2 top-2">
         <RouteButton record={record} variant="floating" />
       </View>

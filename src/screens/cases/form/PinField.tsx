@@ -63,7 +63,7 @@ export function PinField({ control }: { control: CaseFormControl }): ReactNode {
 
   return (
     <FieldFrame label={label} errorText={errorText ?? (pin ? undefined : failureText)} focusRef={focusRef}>
-      <MapPreview height={156} {...start} markers={pin ? [{ kind: 'pin', ...pin }] : []}>
+      <MapPreview height={156} viewpoint={start} markers={pin ? [{ kind: 'pin', ...pin }] : []}>
         {pin && (
           <View className="absolute left-2 top-2 rounded-full bg-white px-2 py-1">
             <Text variant="captionStrong">{formatCoordinates(pin)}</Text>

@@ -19,6 +19,7 @@ export const FARM_ZOOM = 15;
 export interface MapStart {
   center: Position;
   zoom: number;
+  moveCount?: number;
 }
 
 interface PinPickerProps {
@@ -34,7 +35,7 @@ export function PinPicker({ start, initialPin, onConfirm, onClose }: PinPickerPr
   const [pin, setPin] = useState(initialPin ?? start.center);
   const { findMyPosition, failureText, permissionModal } = useMyPosition((position) => {
     setPin(position);
-    setView({ center: position, zoom: FARM_ZOOM });
+    setView(({ moveCount = 0 }) => ({ center: position, zoom: FARM_ZOOM, moveCount: moveCount + 1 }));
   });
 
   return (
@@ -50,7 +51,7 @@ export function PinPicker({ start, initialPin, onConfirm, onClose }: PinPickerPr
           </>
         }
       >
-        <TiledMap {...view} markers={[{ kind: 'pin', ...pin }]} onPickPosition={setPin} />
+        <TiledMap viewpoint={view} markers={[{ kind: 'pin', ...pin }]} onPickPosition={setPin} />
         <View pointerEvents="none" className="absolute top-3 self-center rounded-full bg-action px-4 py-2">
           <Text variant="label" color="white">
             {t('map.pickHint')}

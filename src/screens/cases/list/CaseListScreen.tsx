@@ -15,15 +15,14 @@ import { Text } from '@/components/Text';
 import { formatDayHeading } from '@/format/timeText';
 import { formatUserRegion } from '@/format/userText';
 import { IdentityRow } from '@/screens/shared/IdentityRow';
+import { NextPageFooter } from '@/screens/shared/NextPageFooter';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
+import { TrackingBanner } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
-import { selectIsOffline } from '@/store/connection';
-import { useAppSelector } from '@/store/hooks';
 
 import { CaseRow } from './CaseRow';
 import { StatusChips } from './StatusChips';
 import { type CaseListEntry, useCaseList } from './useCaseList';
-import type { CasePages } from './useCasePages';
 
 /** The last row can scroll clear of the add button. */
 const listPadding = { paddingHorizontal: 16, paddingBottom: 84 };
@@ -58,6 +57,7 @@ export function CaseListScreen(): ReactNode {
 
   return (
     <Screen header={<IdentityRow />} isScrollable={false}>
+      <TrackingBanner />
       <View className="px-4 pb-3 pt-1">
         <SearchInput
           placeholder={t('caseList.searchPlaceholder')}
@@ -126,22 +126,7 @@ function ListEntry({ record, isFirstOfDay, isFirst }: CaseListEntry & { isFirst:
           )}
         </View>
       )}
-      <CaseRow record={record} />
-    </View>
-  );
-}
-
-function NextPageFooter({ pages }: { pages: CasePages }): ReactNode {
-  const { t } = useTranslation();
-  const isOffline = useAppSelector(selectIsOffline);
-  if (!pages.boundaryCase || isOffline) return null;
-  return (
-    <View className="pt-2">
-      {pages.nextPageFailure ? (
-        <Button variant="outline" icon="refresh" label={t('caseList.moreFailed')} onPress={pages.loadNextPage} />
-      ) : (
-        <Skeleton rowCount={1} />
-      )}
+      <CaseRow record={record} target="CaseDetail" />
     </View>
   );
 }

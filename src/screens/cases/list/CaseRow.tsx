@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,13 @@ import { useAppSelector } from '@/store/hooks';
 import { selectCaseItems } from '@/store/outbox';
 import type { Case } from '@/types/api';
 
-export const CaseRow = memo(function CaseRow({ record }: { record: Case }): ReactNode {
+interface CaseRowProps {
+  record: Case;
+  /** The screen that the row opens. */
+  target: 'CaseDetail' | 'CaseTrace';
+}
+
+export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -36,7 +42,7 @@ export const CaseRow = memo(function CaseRow({ record }: { record: Case }): Reac
   return (
     <Pressable
       role="button"
-      onPress={() => navigation.navigate('CaseDetail', { caseId: record.id })}
+      onPress={() => navigation.dispatch(StackActions.push(target, { caseId: record.id }))}
       className={clsx(
         'flex-row items-center gap-3 overflow-hidden rounded-2xl border px-3 py-2 active:opacity-70',
         isUnread ? 'border-brand-tint bg-brand-tint' : 'border-border bg-white',

@@ -1,16 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useNow } from '@/components/NowContext';
 import { countBusinessDaysAgo } from '@/domain/businessTime';
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { type CaseFilter, filterCases } from '@/domain/caseSearch';
+import { type Pages, usePages } from '@/screens/shared/usePages';
+import { useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import type { Case } from '@/types/api';
 
-import { type CasePages, useCasePages } from './useCasePages';
 import { type StatusCounts, useStatusCounts } from './useStatusCounts';
 
 const SEARCH_DELAY_MS = 300;
@@ -25,7 +26,7 @@ interface CaseListState {
   setFilter: (filter: CaseFilter) => void;
   entries: CaseListEntry[];
   statusCounts: StatusCounts;
-  pages: CasePages;
+  pages: Pages<Case>;
   /** True until the server has answered for the filter as it is now typed. */
   isLoading: boolean;
 }
@@ -34,13 +35,22 @@ interface CaseListState {
 export function useCaseList(): CaseListState {
   const [filter, setFilter] = useState<CaseFilter>({ searchText: '' });
   const [serverSearchText] = useDebounce(filter.searchText, SEARCH_DELAY_MS);
-  const pages = useCasePages({ status: filter.status, searchText: serverSearchText });
+  const { caseCache } = useUserServices();
+  const { status } = filter;
+  const pages = usePages(
+    useCallback(
+      (cursor) =>
+        caseCache.fetchCases({ status: status && [status], searchText: serverSearchText.trim() || undefined, cursor }),
+      [caseCache, status, serverSearchText],
+    ),
+  );
   const statusCounts = useStatusCounts(serverSearchText);
   const cases = useAppSelector(selectCases);
   const isOffline = useAppSelector(selectIsOffline);
   const now = useNow();
   const isLoading = pages.isLoading || serverSearchText !== filter.searchText;
-  const boundaryCase = isOffline || isLoading ? undefined : pages.boundaryCase;
+  // The cache may have gaps after the oldest case fetched so far.
+  const boundaryCase = pages.hasNextPage && !isOffline && !isLoading ? pages.items.at(-1) : undefined;
 
   const entries = useMemo(() => {
     const listedCases = filterCases(cases, filter).filter(

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
-import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
-import { formatAnomalyDetail, formatAnomalyTitle, isArrivalNote } from '@/format/anomalyText';
 import { formatAnimals } from '@/format/caseText';
 import { formatWeight } from '@/format/numberText';
 import { formatTime } from '@/format/timeText';
@@ -46,18 +44,4 @@ export function ReceiptSection({ record }: { record: Case }): ReactNode {
       </Card>
     </Section>
   );
-}
-
-export function AnomalyNotices({ record }: { record: Case }): ReactNode {
-  return record.anomalies
-    .filter(({ resolved }) => !resolved)
-    .map((anomaly) => (
-      <Notice
-        key={anomaly.id}
-        tone={isArrivalNote(anomaly) ? 'neutral' : 'danger'}
-        icon={isArrivalNote(anomaly) ? 'map-marker-alert-outline' : 'alert'}
-        title={formatAnomalyTitle(anomaly)}
-        message={formatAnomalyDetail(anomaly)}
-      />
-    ));
 }

@@ -1,0 +1,171 @@
+import { getDayStart, toBusinessDate } from '@/domain/dateRange';
+import { formatDate } from '@/format/timeText';
+import type { Vehicle } from '@/types/api';
+
+import { withConnection } from '../../dev/environment/database';
+import type { CaseBuilder } from '../../dev/seed/caseBuilder';
+import { seedYesterday } from '../../dev/seed/workingDays';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+
+const PLATE = '鄂J·5K218';
+
+function postPoint(api: CaseBuilder, ageMinutes: number, lat = 30) {
+  const ts = new Date(Date.now() - ageMinutes * 60_000).toISOString();
+  const points = [{ ts, lat, lng: 115.6, speedKmh: 40, headingDegrees: 90 }];
+  return api.collector.request('POST', '/tracks', { vehicleId: 'vehicle-collector', points });
+}
+
+async function openPlayback(phone: Phone, plate: string) {
+  await phone.openTab('Map');
+  await phone.press('Search and list');
+  await phone.search(plate.slice(3).toLowerCase());
+  await phone.press(new RegExp(plate));
+  await phone.press('Playback');
+}
+
+/** Taps a day in the calendar, after turning back to its month. */
+async function pressDay(phone: Phone, daysAgo: number) {
+  const name = formatDate(getDayStart(toBusinessDate(Date.now() - daysAgo * 86_400_000)), Date.now());
+  await expect(phone.getButton('Decrease Month')).toBeVisible();
+  if (!(await phone.getButton(name).isVisible())) await phone.press('Decrease Month');
+  await phone.press(name);
+}
+
+async function playYesterday(phone: Phone) {
+  await openPlayback(phone, PLATE);
+  await phone.press(/^Dates:/);
+  await pressDay(phone, 1);
+  await phone.press('Confirm');
+}
+
+test('a vehicle that has sent no point for 6 minutes shows offline on the map', async ({ openPhone, api }) => {
+  await postPoint(api, 6);
+  const phone = await openPhone('dispatcher');
+
+  await phone.openTab('Map');
+
+  await expect(phone.getMap().getByRole('button', { name: `${PLATE}, Offline` })).toBeVisible();
+});
+
+test('a refresh moves the marker and leaves the view where it is', async ({ openPhone, api }) => {
+  await postPoint(api, 1);
+  const phone = await openPhone('dispatcher');
+  await phone.openTab('Map');
+  const marker = phone.getMap().getByRole('button', { name: `${PLATE}, Moving · 40 km/h` });
+  const plant = phone.getMap().locator('.plant');
+  const [markerBefore, plantBefore] = [await marker.boundingBox(), await plant.boundingBox()];
+
+  await postPoint(api, 0, 29.99);
+
+  await expect.poll(async () => (await marker.boundingBox())?.y, { timeout: 25_000 }).toBeGreaterThan(markerBefore!.y);
+  expect(await plant.boundingBox()).toEqual(plantBefore);
+});
+
+test('tapping a vehicle shows its driver and its current cases', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'assigned' });
+  await postPoint(api, 0);
+  const phone = await openPhone('dispatcher');
+  await phone.openTab('Map');
+
+  await phone.getMap().getByRole('button', { name: PLATE }).click();
+
+  await phone.expectText('Driver Chen Wei');
+  await expect(phone.getButton(/^Yangxigang Pig × 3 Assigned/)).toBeVisible();
+});
+
+test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone, server }) => {
+  await withConnection(server.databaseUrl, (client) =>
+    client.query(`
+      INSERT INTO vehicles (id, plate, county_id) SELECT 'many-' || n, '鄂A·' || n, '421182' FROM generate_series(1, 1000) n;
+      INSERT INTO vehicle_positions (vehicle_id, ts, lat, lng)
+      SELECT 'many-' || n, now(), 29.5 + n % 31 / 10.0, 109 + n % 67 / 10.0 FROM generate_series(1, 1000) n`),
+  );
+  const phone = await openPhone('province');
+
+  await phone.openTab('Map');
+
+  const symbols = phone.getMap().locator('.cluster, .vehicle');
+  await expect(symbols.first()).toBeVisible();
+  expect(await symbols.count()).toBeLessThan(60);
+});
+
+test('without tiles the markers still show, and a note says why', async ({ openPhone, api }) => {
+  await postPoint(api, 0);
+  const phone = await openPhone('dispatcher');
+  await phone.page.route(/\/\d+\/\d+\/\d+\.svg$/, (route) => route.abort());
+
+  await phone.openTab('Map');
+
+  await phone.expectText('The map picture did not load');
+  await expect(phone.getMap().getByRole('button', { name: PLATE })).toBeVisible();
+});
+
+test("a collector's open case shares the vehicle's position", async ({ openPhone, api }) => {
+  const phone = await openPhone('collector', { position: { lat: 30.1, lng: 115.7 } });
+
+  await api.buildCase({ status: 'assigned' });
+
+  await phone.expectText('Location is shared');
+  const findVehicle = async () =>
+    (await api.dispatcher.request<{ items: Vehicle[] }>('GET', '/vehicles')).items.find(({ plate }) => plate === PLATE);
+  await expect.poll(findVehicle).toMatchObject({ status: 'idle', lastLat: 30.1, lastLng: 115.7 });
+});
+
+test("yesterday's track draws with its stops, and the slider moves the marker", async ({ openPhone, api }) => {
+  await seedYesterday(api);
+  const phone = await openPhone('county');
+  await playYesterday(phone);
+  const map = phone.getMap();
+  await expect(map.locator('.track-line')).toHaveCount(2);
+  await expect(map.locator('.gap-line')).toHaveCount(1);
+  await expect(map.locator('.caseStop')).toHaveText([/^1Huda/, /^2Wanglong/, /^3Jiajia/]);
+  const line = await map.locator('.track-line').first().elementHandle();
+  const markerBefore = await map.locator('.cursor').boundingBox();
+
+  await phone.page.getByRole('slider').click();
+
+  await expect.poll(() => map.locator('.cursor').boundingBox()).not.toEqual(markerBefore);
+  expect(await line!.evaluate((element) => element.isConnected), 'the line was not redrawn').toBe(true);
+});
+
+test('Play advances the time at the marker', async ({ openPhone, api }) => {
+  await seedYesterday(api);
+  const phone = await openPhone('county');
+  await playYesterday(phone);
+  await phone.choose('16×');
+
+  await phone.press('Play');
+
+  await phone.expectText(/^Next: stop 2/, 30_000);
+});
+
+test('a stop on the slider opens its case', async ({ openPhone, api }) => {
+  const [, secondCase] = await seedYesterday(api);
+  const phone = await openPhone('county');
+  await playYesterday(phone);
+
+  await phone.press('Stop 2, Wanglong');
+
+  await phone.expectText(secondCase.caseNo);
+});
+
+test('a vehicle without points has no track in this period', async ({ openPhone }) => {
+  const phone = await openPhone('dispatcher');
+
+  await openPlayback(phone, '鄂J·2H731');
+
+  await phone.expectText('No track in this period');
+});
+
+test('a range over 7 days is refused with the reason', async ({ openPhone }) => {
+  const phone = await openPhone('dispatcher');
+  await openPlayback(phone, PLATE);
+  await phone.press(/^Dates:/);
+
+  await pressDay(phone, 0);
+  await pressDay(phone, 7);
+  await phone.press('Confirm');
+
+  await phone.expectText('That is 8 days. Choose at most 7.');
+});

@@ -1,0 +1,106 @@
+import { UTCDate } from '@date-fns/utc';
+import { clsx } from 'clsx';
+import { addMonths, eachDayOfInterval, endOfISOWeek, endOfMonth, format, startOfISOWeek, startOfMonth } from 'date-fns';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { countDays, getDayStart, toBusinessDate } from '@/domain/dateRange';
+import { formatDate, formatDateRange, formatPattern } from '@/format/timeText';
+import type { DateRange } from '@/types/ranges';
+
+import { Dialog } from './Dialog';
+import { ErrorHint, Hint } from './Hint';
+import { useNow } from './NowContext';
+import { StepButton } from './StepButton';
+import { Text } from './Text';
+
+interface DateRangeDialogProps {
+  value: DateRange;
+  maxDayCount: number;
+  onConfirm: (range: DateRange) => void;
+  onClose: () => void;
+}
+
+/** Returns the dates of the whole weeks that cover a month. */
+function listCalendarDates(month: UTCDate): string[] {
+  const interval = { start: startOfISOWeek(startOfMonth(month)), end: endOfISOWeek(endOfMonth(month)) };
+  return eachDayOfInterval(interval).map((day) => format(day, 'yyyy-MM-dd'));
+}
+
+export function DateRangeDialog({ value, maxDayCount, onConfirm, onClose }: DateRangeDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const today = toBusinessDate(now);
+  const [range, setRange] = useState(value);
+  const [isChoosingEnd, setIsChoosingEnd] = useState(false);
+  const [month, setMonth] = useState(new UTCDate(value.to));
+  const monthPrefix = format(month, 'yyyy-MM');
+  const dates = listCalendarDates(month);
+  const isTooLong = countDays(range) > maxDayCount;
+
+  function chooseDate(date: string): void {
+    const anchor = isChoosingEnd ? range.from : date;
+    setRange(date < anchor ? { from: date, to: anchor } : { from: anchor, to: date });
+    setIsChoosingEnd(!isChoosingEnd);
+  }
+
+  return (
+    <Dialog
+      title={formatDateRange(range, now)}
+      confirmation={{ label: t('common.confirm'), onPress: () => isTooLong || onConfirm(range) }}
+      onClose={onClose}
+    >
+      <View className="flex-row items-center rounded-full bg-input">
+        <StepButton direction="decrease" label={t('time.month')} onPress={() => setMonth(addMonths(month, -1))} />
+        <Text variant="bodyStrong" className="flex-1 text-center">
+          {formatPattern(getDayStart(`${monthPrefix}-01`), t('time.monthPattern'))}
+        </Text>
+        <StepButton
+          direction="increase"
+          label={t('time.month')}
+          isDisabled={today.startsWith(monthPrefix)}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
+      </View>
+      <View className="-mx-2 flex-row flex-wrap">
+        {dates.slice(0, 7).map((date) => (
+          <Text key={date} variant="caption" color="secondary" className="w-[14.28%] pb-1 text-center">
+            {formatPattern(getDayStart(date), 'EEEEEE')}
+          </Text>
+        ))}
+        {dates.map((date) => {
+          const isEnd = date === range.from || date === range.to;
+          const isWithin = date >= range.from && date <= range.to;
+          return (
+            <Pressable
+              key={date}
+              role="button"
+              aria-label={formatDate(getDayStart(date), now)}
+              disabled={date > today}
+              onPress={() => chooseDate(date)}
+              className={clsx(
+                'h-touch w-[14.28%] items-center justify-center rounded-xl active:opacity-70',
+                isEnd ? 'bg-brand' : isWithin ? 'bg-brand-tint' : 'bg-white',
+              )}
+            >
+              <Text
+                variant={isWithin ? 'bodyStrong' : 'body'}
+                color={
+                  isEnd ? 'white' : date > today ? 'input-border' : date.startsWith(monthPrefix) ? 'ink' : 'secondary'
+                }
+              >
+                {Number(date.slice(-2))}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+      {isTooLong ? (
+        <ErrorHint text={t('time.rangeTooLong', { count: countDays(range), limit: maxDayCount })} />
+      ) : (
+        <Hint text={t('time.rangeHint')} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,22 @@
+import * as L from 'leaflet';
+
+/** Leaflet reads a string as HTML, so all text is given to it inside an element. */
+export function createElement(className: string, textContent = ''): HTMLElement {
+  return Object.assign(document.createElement('span'), { className, textContent });
+}
+
+/** path is one of @mdi/js. */
+export function createGlyph(path: string, rotationDegrees = 0): HTMLElement {
+  const glyph = createElement('glyph');
+  glyph.innerHTML = `<svg viewBox="0 0 24 24"><path d="${path}"/></svg>`;
+  glyph.style.transform = `rotate(${rotationDegrees}deg)`;
+  return glyph;
+}
+
+/** A symbol with a label under it, centred in a touch target of 48 pixels. */
+export function createIcon(className: string, content: HTMLElement, label?: string): L.DivIcon {
+  const [root, symbol] = [createElement('marker'), createElement('symbol')];
+  symbol.append(content);
+  root.append(symbol, ...(label ? [createElement('label', label)] : []));
+  return L.divIcon({ className, html: root, iconSize: [48, 48] });
+}

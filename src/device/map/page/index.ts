@@ -1,0 +1,80 @@
+// Runs inside the map's web view. scripts/buildMapPage.ts bundles it with Leaflet into one HTML string.
+import 'leaflet/dist/leaflet.css';
+import './page.css';
+
+import * as L from 'leaflet';
+
+import type { MapState, MapViewpoint, PartMessage } from '../types';
+import { sendMessage } from './bridge';
+import { createElement } from './elements';
+import { createCursor, renderLines, renderMarkers, sendPickedPosition } from './markers';
+import { createVehicleLayer } from './vehicles';
+
+const MAX_FIT_ZOOM = 15;
+const FIT_MARGIN_PIXELS = 36;
+
+const map = L.map('map', {
+  zoomControl: false,
+  attributionControl: false,
+  center: [0, 0],
+  zoom: 1,
+  minZoom: 1,
+  maxZoom: 18,
+});
+L.control.attribution({ prefix: false }).addTo(map);
+const [tileLayer, lineLayer, markerLayer] = [
+  L.layerGroup().addTo(map),
+  L.layerGroup().addTo(map),
+  L.layerGroup().addTo(map),
+];
+const renderVehicles = createVehicleLayer(map);
+const moveCursor = createCursor(map);
+
+function moveView(viewpoint: MapViewpoint): void {
+  map.invalidateSize();
+  if ('center' in viewpoint) {
+    map.setView(viewpoint.center, viewpoint.zoom, { animate: false });
+  } else if (viewpoint.positions.length > 0) {
+    const { top = 0, bottom = 0 } = viewpoint.paddingPixels ?? {};
+    map.fitBounds(L.latLngBounds(viewpoint.positions), {
+      animate: false,
+      maxZoom: MAX_FIT_ZOOM,
+      paddingTopLeft: [FIT_MARGIN_PIXELS, FIT_MARGIN_PIXELS + top],
+      paddingBottomRight: [FIT_MARGIN_PIXELS, FIT_MARGIN_PIXELS + bottom],
+    });
+  }
+}
+
+function renderTiles(tiles: MapState['tiles']): void {
+  tileLayer.clearLayers();
+  const templates = tiles?.tileUrlTemplates ?? [];
+  const attribution = createElement('', tiles?.tileAttribution).innerHTML;
+  sendMessage({ type: 'tileAvailability', isAvailable: templates.length > 0 });
+  for (const template of templates) {
+    L.tileLayer(template, { subdomains: '01234567', attribution })
+      .on('tileload', () => sendMessage({ type: 'tileAvailability', isAvailable: true }))
+      .on('tileerror', () => sendMessage({ type: 'tileAvailability', isAvailable: false }))
+      .addTo(tileLayer);
+  }
+}
+
+function renderPart(part: PartMessage): void {
+  switch (part.name) {
+    case 'viewpoint':
+      return moveView(part.value);
+    case 'tiles':
+      return renderTiles(part.value);
+    case 'lines':
+      return renderLines(lineLayer, part.value ?? []);
+    case 'markers':
+      return renderMarkers(markerLayer, part.value ?? []);
+    case 'vehicles':
+      return renderVehicles(part.value ?? []);
+    case 'cursor':
+      return moveCursor(part.value);
+  }
+}
+
+map.on('click', (event) => sendPickedPosition(event.latlng));
+window.addEventListener('message', (event: MessageEvent<string>) => renderPart(JSON.parse(event.data) as PartMessage));
+sendMessage({ type: 'ready' });

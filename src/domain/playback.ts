@@ -1,0 +1,118 @@
+import type { Track } from '@/types/api';
+import type { Position } from '@/types/position';
+
+/** A stop or a gap, however long, takes this much of the playback, so that idle hours are skipped. */
+export const IDLE_PLAYBACK_MS = 45_000;
+
+interface Keyframe {
+  /** Epoch milliseconds. */
+  time: number;
+  /** Milliseconds of playback from the start. */
+  offset: number;
+}
+
+export interface PlaybackFrame extends Position {
+  time: number;
+  /** Undefined within a gap. */
+  speedKmh?: number;
+}
+
+export interface Playback {
+  durationMs: number;
+  getOffset: (time: number) => number;
+  getFrame: (offset: number) => PlaybackFrame;
+}
+
+/** Returns the index of the last of sortedValues that is at most value, or 0. */
+function findFloorIndex(sortedValues: number[], value: number): number {
+  let [low, high] = [0, sortedValues.length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (sortedValues[middle]! <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Returns the piecewise linear function through the pairs of inputs and outputs, which both ascend. */
+function createMapping(inputs: number[], outputs: number[]): (input: number) => number {
+  return (input) => {
+    const { index, share } = locate(inputs, input);
+    return interpolate(outputs[index]!, outputs[index + 1], share);
+  };
+}
+
+function locate(sortedValues: number[], value: number): { index: number; share: number } {
+  const index = findFloorIndex(sortedValues, value);
+  const [start, end] = [sortedValues[index]!, sortedValues[index + 1]];
+  return { index, share: end === undefined ? 0 : Math.max(0, (value - start) / (end - start)) };
+}
+
+function interpolate(start: number, end: number | undefined, share: number): number {
+  return start + ((end ?? start) - start) * share;
+}
+
+function buildKeyframes({ stops, gaps }: Track, startTime: number, endTime: number): Keyframe[] {
+  const keyframes: Keyframe[] = [{ time: startTime, offset: 0 }];
+  function advanceTo(time: number, maxOffsetStep: number): void {
+    const last = keyframes.at(-1)!;
+    const timeStep = Math.min(time, endTime) - last.time;
+    if (timeStep > 0)
+      keyframes.push({ time: last.time + timeStep, offset: last.offset + Math.min(timeStep, maxOffsetStep) });
+  }
+
+  const idlePeriods = [...stops, ...gaps].map(({ startedAt, endedAt }) => ({
+    start: Date.parse(startedAt),
+    end: Date.parse(endedAt),
+  }));
+  for (const { start, end } of idlePeriods.sort((first, second) => first.start - second.start)) {
+    advanceTo(start, Infinity);
+    advanceTo(end, IDLE_PLAYBACK_MS);
+  }
+  advanceTo(endTime, Infinity);
+  return keyframes;
+}
+
+/** Maps the slider to the track. The track must have at least one point. */
+export function createPlayback(track: Track): Playback {
+  const { points } = track;
+  const pointTimes = points.map(({ ts }) => Date.parse(ts));
+  const gapStartTimes = new Set(track.gaps.map(({ startedAt }) => Date.parse(startedAt)));
+  const keyframes = buildKeyframes(track, pointTimes[0]!, pointTimes.at(-1)!);
+  const [times, offsets] = [keyframes.map(({ time }) => time), keyframes.map(({ offset }) => offset)];
+  const getTime = createMapping(offsets, times);
+
+  return {
+    durationMs: offsets.at(-1)!,
+    getOffset: createMapping(times, offsets),
+
+    getFrame(offset) {
+      const time = getTime(offset);
+      const { index, share } = locate(pointTimes, time);
+      const [point, next] = [points[index]!, points[index + 1]];
+      // Nobody knows where the vehicle was during a gap, so the marker waits at its start.
+      if (share > 0 && gapStartTimes.has(pointTimes[index]!)) return { time, lat: point.lat, lng: point.lng };
+      return {
+        time,
+        lat: interpolate(point.lat, next?.lat, share),
+        lng: interpolate(point.lng, next?.lng, share),
+        speedKmh: Math.round(interpolate(point.speedKmh, next?.speedKmh, share)),
+      };
+    },
+  };
+}
+
+/** Returns the runs of points between the track's gaps. */
+export function splitAtGaps({ points, gaps }: Track): Position[][] {
+  const gapEndTimes = new Set(gaps.map(({ endedAt }) => Date.parse(endedAt)));
+  const runs: Position[][] = [];
+  for (const { ts, lat, lng } of points) {
+    if (runs.length === 0 || gapEndTimes.has(Date.parse(ts))) runs.push([]);
+    runs.at(-1)!.push({ lat, lng });
+  }
+  return runs;
+}
+
+export function sumGapDurationMs({ gaps }: Track): number {
+  return gaps.reduce((sum, { startedAt, endedAt }) => sum + Date.parse(endedAt) - Date.parse(startedAt), 0);
+}

@@ -1,0 +1,46 @@
+import { defineSection } from '../defineSection';
+
+export const vehicles = defineSection({
+  en: {
+    title: 'Vehicles',
+    all: 'All',
+    status: {
+      moving: 'Moving',
+      idle: 'Idle',
+      offline: 'Offline',
+    },
+    speed: '{{value}} km/h',
+    searchPlaceholder: 'Search plate or driver',
+    showList: 'Search and list',
+    showMap: 'Show the map',
+    showAll: 'Show all vehicles',
+    updated: 'updated {{age}}',
+    neverSeen: 'no position yet',
+    noCases: 'No open case on this vehicle.',
+    noPositions: 'No vehicle here has a position yet.',
+    noMatch: 'No vehicle found',
+    noMatchHint: 'Check the plate, or choose another status.',
+    playback: 'Playback',
+  },
+  zh: {
+    title: '车辆',
+    all: '全部',
+    status: {
+      moving: '行驶',
+      idle: '停车',
+      offline: '离线',
+    },
+    speed: '{{value}} 公里/时',
+    searchPlaceholder: '搜索车牌或司机',
+    showList: '搜索和列表',
+    showMap: '显示地图',
+    showAll: '显示全部车辆',
+    updated: '{{age}}更新',
+    neverSeen: '尚无位置',
+    noCases: '此车没有未结工单。',
+    noPositions: '暂无车辆上报位置。',
+    noMatch: '未找到车辆',
+    noMatchHint: '请检查车牌，或选择其他状态。',
+    playback: '轨迹回放',
+  },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconCircle } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { formatAnomalyDetail, formatAnomalyTitle, formatResolution } from '@/format/anomalyText';
+import { formatRegion } from '@/format/caseText';
+import { formatDayAndTime } from '@/format/timeText';
+import { getAnomalyStyle } from '@/screens/shared/AnomalyNotice';
+import type { ListedAnomaly } from '@/types/api';
+
+export function AnomalyRow({ anomaly }: { anomaly: ListedAnomaly }): ReactNode {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { icon, tone } = getAnomalyStyle(anomaly);
+  return (
+    <Row
+      className="pr-1"
+      leading={<IconCircle name={icon} tone={tone} />}
+      title={formatAnomalyTitle(anomaly)}
+      subtitle={formatAnomalyDetail(anomaly)}
+      subtitleColor="ink"
+      onPress={() => navigation.navigate('CaseTrace', { caseId: anomaly.caseId })}
+    >
+      <Text variant="caption" color="secondary">
+        {[formatRegion(anomaly.county), anomaly.caseNo, formatDayAndTime(anomaly.createdAt, now)].join(' · ')}
+      </Text>
+      {anomaly.resolved && (
+        <Text variant="caption" color="success">
+          {formatResolution(anomaly)}
+        </Text>
+      )}
+    </Row>
+  );
+}

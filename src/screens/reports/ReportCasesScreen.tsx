@@ -1,0 +1,32 @@
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Header } from '@/components/Header';
+import { useNow } from '@/components/NowContext';
+import { Screen } from '@/components/Screen';
+import { formatDateRange } from '@/format/timeText';
+import { CaseRow } from '@/screens/cases/list/CaseRow';
+import { PagedList } from '@/screens/shared/PagedList';
+import { usePages } from '@/screens/shared/usePages';
+import { useUserServices } from '@/services/ServicesContext';
+import type { ScreenProps } from '@/types/navigation';
+
+/** The cases behind one figure of a report. */
+export function ReportCasesScreen({ route }: ScreenProps<'ReportCases'>): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { caseCache } = useUserServices();
+  const { title, query } = route.params;
+  const pages = usePages(useCallback((cursor) => caseCache.fetchCases({ ...query, cursor }), [caseCache, query]));
+
+  return (
+    <Screen header={<Header title={title} subtitle={formatDateRange(query, now)} />} isScrollable={false}>
+      <PagedList
+        pages={pages}
+        renderItem={(record) => <CaseRow record={record} target="CaseTrace" />}
+        emptyState={<EmptyState title={t('reports.noCases')} message={t('reports.noCasesHint')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
+import { Text } from '@/components/Text';
+import { getDayStart } from '@/domain/dateRange';
+import { formatNumber } from '@/format/numberText';
+import { formatDate, formatDateRange, formatPattern } from '@/format/timeText';
+import { colors } from '@/theme';
+import type { Report, TrendRow } from '@/types/api';
+
+const PLOT_HEIGHT = 96;
+const PLOT_MARGIN = 8;
+const MAX_LABEL_COUNT = 4;
+
+/** Returns a round, even number that is at least value, so that the middle gridline is a whole number too. */
+function getAxisMaximum(value: number): number {
+  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(value / 2)));
+  return Math.max(2, Math.ceil(value / step) * step);
+}
+
+interface TrendChartProps {
+  report: Report;
+  onOpenPeriod: (row: TrendRow) => void;
+}
+
+export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: TrendChartProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [width, setWidth] = useState(0);
+  const [tappedDate, setTappedDate] = useState<string>();
+  const highestCount = Math.max(...trend.map(({ caseCount }) => caseCount));
+  const selectedRow =
+    trend.find(({ from }) => from === tappedDate) ?? trend.find(({ caseCount }) => caseCount === highestCount);
+  const axisMaximum = getAxisMaximum(highestCount);
+  const getX = (index: number): number => ((index + 0.5) / trend.length) * width;
+  const getY = (count: number): number => PLOT_MARGIN + PLOT_HEIGHT * (1 - count / axisMaximum);
+  const points = trend.map(({ caseCount }, index) => `${getX(index)},${getY(caseCount)}`).join(' ');
+  const gridValues = [axisMaximum, axisMaximum / 2, 0];
+  const labelInterval = Math.ceil(trend.length / MAX_LABEL_COUNT);
+  const formatValue = (row: TrendRow): string =>
+    t('reports.trendValue', { period: formatDateRange(row, now), count: row.caseCount });
+  const formatLabel = ({ from }: TrendRow): string =>
+    trendBucket === 'month'
+      ? formatPattern(getDayStart(from), t('time.shortMonthPattern'))
+      : formatDate(getDayStart(from), now);
+
+  return (
+    <Card className="px-3 pb-3">
+      <View className="flex-row flex-wrap items-center justify-between">
+        <Text role="heading" variant="bodyStrong">
+          {t(`reports.trend.${trendBucket}`)}
+        </Text>
+        {selectedRow && (
+          <Pressable
+            role="button"
+            onPress={() => onOpenPeriod(selectedRow)}
+            className="min-h-touch flex-row items-center active:opacity-70"
+          >
+            <Text variant="labelStrong" color="brand">
+              {formatValue(selectedRow)}
+            </Text>
+            <Icon name="chevron-right" color="brand" />
+          </Pressable>
+        )}
+      </View>
+      <View className="flex-row gap-1">
+        <View className="items-end justify-between" style={{ height: PLOT_HEIGHT + 2 * PLOT_MARGIN }}>
+          {gridValues.map((value) => (
+            <Text key={value} variant="caption" color="secondary" allowFontScaling={false}>
+              {formatNumber(value)}
+            </Text>
+          ))}
+        </View>
+        <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN}>
+            {gridValues.map((value) => (
+              <Line
+                key={value}
+                x1={0}
+                x2={width}
+                y1={getY(value)}
+                y2={getY(value)}
+                stroke={value === 0 ? colors['input-border'] : colors.border}
+              />
+            ))}
+            <Polygon
+              points={`${getX(0)},${getY(0)} ${points} ${getX(trend.length - 1)},${getY(0)}`}
+              fill={colors.brand}
+              fillOpacity={0.1}
+            />
+            <Polyline points={points} fill="none" stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
+            {trend.map((row, index) => (
+              <Circle
+                key={row.from}
+                cx={getX(index)}
+                cy={getY(row.caseCount)}
+                r={row === selectedRow ? 5 : trend.length > 14 ? 0 : 3}
+                fill={row === selectedRow ? colors.brand : colors.white}
+                stroke={colors.brand}
+                strokeWidth={1.5}
+              />
+            ))}
+          </Svg>
+          <View className="h-4">
+            {trend.map(
+              (row, index) =>
+                index % labelInterval === 0 && (
+                  <View key={row.from} className="absolute -ml-10 w-20" style={{ left: getX(index) }}>
+                    <Text variant="caption" color="secondary" allowFontScaling={false} className="text-center">
+                      {formatLabel(row)}
+                    </Text>
+                  </View>
+                ),
+            )}
+          </View>
+          <View className="absolute inset-0 flex-row">
+            {trend.map((row) => (
+              <Pressable
+                key={row.from}
+                role="radio"
+                aria-checked={row === selectedRow}
+                aria-label={formatValue(row)}
+                onPress={() => setTappedDate(row.from)}
+                className="flex-1"
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}

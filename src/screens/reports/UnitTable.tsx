@@ -1,0 +1,149 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { formatRegion } from '@/format/caseText';
+import { formatNumber } from '@/format/numberText';
+import type { Region, Report } from '@/types/api';
+
+import { type Basis, formatTonnes, getQuantities, type Quantities } from './figures';
+
+const COLLAPSED_ROW_COUNT = 6;
+
+type Column = 'name' | keyof Quantities;
+
+interface UnitTableProps {
+  report: Report;
+  basis: Basis;
+  onOpenRegion: (region: Region) => void;
+  onOpenTotal: () => void;
+}
+
+export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTableProps): ReactNode {
+  const { t } = useTranslation();
+  const [sort, setSort] = useState<{ column: Column; isDescending: boolean }>({
+    column: 'caseCount',
+    isDescending: true,
+  });
+  const [isExpanded, setIsExpanded] = useState(false);
+  const headings: Record<Column, string> = {
+    name: t('reports.unit'),
+    caseCount: t('reports.cases'),
+    head: t('reports.head'),
+    weightKg: t('reports.weightInTonnes'),
+  };
+
+  const rows = report.byRegion
+    .map((row) => ({
+      region: row.region,
+      name: row.region.pinyinName ?? row.region.name,
+      ...getQuantities(row, basis),
+    }))
+    .sort((first, second) => {
+      const order =
+        sort.column === 'name' ? first.name.localeCompare(second.name) : first[sort.column] - second[sort.column];
+      return sort.isDescending ? -order : order;
+    });
+  const hiddenCount = isExpanded ? 0 : Math.max(0, rows.length - COLLAPSED_ROW_COUNT);
+
+  return (
+    <Section title={t('reports.byUnit')}>
+      <Card>
+        <View className="flex-row bg-brand pl-3 pr-7">
+          {(Object.keys(headings) as Column[]).map((column) => (
+            <Pressable
+              key={column}
+              role="button"
+              aria-label={t('reports.sortBy', { column: headings[column] })}
+              onPress={() =>
+                setSort({ column, isDescending: column === sort.column ? !sort.isDescending : column !== 'name' })
+              }
+              className={clsx(
+                'min-h-touch flex-row items-center active:opacity-70',
+                column === 'name' ? 'flex-[1.5]' : 'flex-1 justify-end',
+              )}
+            >
+              {column === sort.column && (
+                <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={14} color="white" />
+              )}
+              <Text variant="captionStrong" color="white" className="shrink text-right">
+                {headings[column]}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+        {rows.slice(0, rows.length - hiddenCount).map(({ region, ...quantities }, index) => (
+          <TableRow
+            key={region.id}
+            name={formatRegion(region)}
+            quantities={quantities}
+            className={index % 2 === 1 ? 'bg-mist' : 'bg-white'}
+            onPress={() => onOpenRegion(region)}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <TableRow
+            name={t('reports.moreUnits', { count: hiddenCount })}
+            icon="chevron-down"
+            className="bg-white"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <TableRow
+          isTotal
+          name={t('reports.total')}
+          quantities={getQuantities(report.totals, basis)}
+          className="bg-panel"
+          onPress={onOpenTotal}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+interface TableRowProps {
+  name: string;
+  quantities?: Quantities;
+  icon?: IconName;
+  isTotal?: boolean;
+  className: string;
+  onPress: () => void;
+}
+
+function TableRow({
+  name,
+  quantities,
+  icon = 'chevron-right',
+  isTotal = false,
+  className,
+  onPress,
+}: TableRowProps): ReactNode {
+  const variant = isTotal ? 'labelStrong' : 'label';
+  const cells = quantities
+    ? [formatNumber(quantities.caseCount), formatNumber(quantities.head), formatTonnes(quantities.weightKg)]
+    : [];
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={clsx('min-h-touch flex-row items-center py-1 pl-3 pr-1 active:opacity-70', className)}
+    >
+      <Text variant={variant} color={quantities ? 'ink' : 'brand'} className="flex-[1.5]">
+        {name}
+      </Text>
+      {cells.map((cell, index) => (
+        <Text key={index} variant={variant} className="flex-1 text-right">
+          {cell}
+        </Text>
+      ))}
+      <View className="w-6 items-end">
+        <Icon name={icon} color="secondary" />
+      </View>
+    </Pressable>
+  );
+}

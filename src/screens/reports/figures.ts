@@ -1,0 +1,20 @@
+import type { ReportFigures } from '@/types/api';
+
+export const BASES = ['reported', 'inspected', 'received'] as const;
+
+/** Whose count and weight the report shows: the farmer's, the collector's or the plant's. */
+export type Basis = (typeof BASES)[number];
+
+export interface Quantities {
+  caseCount: number;
+  head: number;
+  weightKg: number;
+}
+
+export function getQuantities(figures: ReportFigures, basis: Basis): Quantities {
+  return { caseCount: figures.caseCount, head: figures[`${basis}Head`], weightKg: figures[`${basis}WeightKg`] };
+}
+
+export function formatTonnes(weightKg: number): string {
+  return new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(weightKg / 1000);
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { Hint } from '@/components/Hint';
+import type { IconName } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { formatAnomalyDetail, formatAnomalyTitle, formatResolution, isArrivalNote } from '@/format/anomalyText';
+import type { Tone } from '@/theme';
+import type { Anomaly, AnomalyType } from '@/types/api';
+
+export const anomalyIcons: Record<AnomalyType, IconName> = {
+  weight_gap: 'scale-unbalanced',
+  head_gap: 'counter',
+  tag_duplicate: 'tag-multiple-outline',
+  route_gap: 'signal-off',
+  late_delivery: 'clock-alert-outline',
+  manual_flag: 'flag-outline',
+};
+
+export function getAnomalyStyle(anomaly: Anomaly): { icon: IconName; tone: Tone } {
+  const isNote = isArrivalNote(anomaly);
+  return {
+    icon: isNote ? 'map-marker-alert-outline' : anomalyIcons[anomaly.type],
+    tone: isNote || anomaly.resolved ? 'neutral' : 'danger',
+  };
+}
+
+export function AnomalyNotice({ anomaly, children }: { anomaly: Anomaly; children?: ReactNode }): ReactNode {
+  return (
+    <Notice {...getAnomalyStyle(anomaly)} title={formatAnomalyTitle(anomaly)} message={formatAnomalyDetail(anomaly)}>
+      {anomaly.resolved && <Hint icon="check-circle-outline" text={formatResolution(anomaly)} />}
+      {children}
+    </Notice>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Skeleton } from '@/components/Skeleton';
+
+import type { Pages } from './usePages';
+
+export function NextPageFooter({ pages }: { pages: Pages<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (!pages.hasNextPage) return null;
+  return (
+    <View className="pt-2">
+      {pages.nextPageFailure ? (
+        <Button variant="outline" icon="refresh" label={t('caseList.moreFailed')} onPress={pages.loadNextPage} />
+      ) : (
+        <Skeleton rowCount={1} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { AnomalyNotice } from '@/screens/shared/AnomalyNotice';
+import { ReasonDialog } from '@/screens/shared/ReasonDialog';
+import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
+import type { Anomaly } from '@/types/api';
+
+/** An anomaly, which a supervisor can resolve. */
+export function ReviewedAnomaly({ anomaly }: { anomaly: Anomaly }): ReactNode {
+  const { t } = useTranslation();
+  const { role } = useUser();
+  const { outbox } = useUserServices();
+  const [isResolving, setIsResolving] = useState(false);
+  return (
+    <AnomalyNotice anomaly={anomaly}>
+      {role === 'supervisor' && !anomaly.resolved && (
+        <Button
+          isCompact
+          variant="outline"
+          icon="check"
+          label={t('trace.resolve')}
+          onPress={() => setIsResolving(true)}
+        />
+      )}
+      {isResolving && (
+        <ReasonDialog
+          title={t('trace.resolveQuestion')}
+          message={t('trace.resolveDetail')}
+          suggestions={Object.values(t('trace.resolveNotes', { returnObjects: true }))}
+          confirmLabel={t('trace.resolve')}
+          onConfirm={(note) =>
+            outbox.add(anomaly.caseId, { type: 'resolveAnomaly', recordId: anomaly.id, body: { note } })
+          }
+          onClose={() => setIsResolving(false)}
+        />
+      )}
+    </AnomalyNotice>
+  );
+}
+
+export function FlagButton({ caseId }: { caseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const { outbox } = useUserServices();
+  // The open dialog keeps one id, which makes a second tap the same flag.
+  const [flagId, setFlagId] = useState<string>();
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon="flag-outline"
+        label={t('trace.flag')}
+        onPress={() => setFlagId(device.system.createId())}
+      />
+      {flagId && (
+        <ReasonDialog
+          icon="flag-outline"
+          tone="danger"
+          title={t('trace.flag')}
+          message={t('trace.flagDetail')}
+          suggestions={Object.values(t('trace.flagNotes', { returnObjects: true }))}
+          confirmLabel={t('trace.flagConfirm')}
+          onConfirm={(note) => outbox.add(caseId, { type: 'flagCase', body: { id: flagId, caseId, note } })}
+          onClose={() => setFlagId(undefined)}
+        />
+      )}
+    </>
+  );
+}

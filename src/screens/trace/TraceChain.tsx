@@ -1,0 +1,178 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { speciesIcons } from '@/components/caseIcons';
+import { Hint } from '@/components/Hint';
+import { IconCircle } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { StatusBadge } from '@/components/StatusBadge';
+import { Text } from '@/components/Text';
+import { TimelineEntry } from '@/components/Timeline';
+import { getLoad } from '@/domain/caseFacts';
+import { isArrivalNote } from '@/format/anomalyText';
+import { formatAnimals, formatCaseNo, formatVillage } from '@/format/caseText';
+import { formatTime } from '@/format/timeText';
+import { CaseNotices } from '@/screens/cases/detail/CaseNotices';
+import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
+import { MapPreview } from '@/screens/shared/TiledMap';
+import { buildTrackLines } from '@/screens/vehicles/trackLayers';
+import { useUser } from '@/services/ServicesContext';
+import type { Anomaly, Case, Trace, TripTrack } from '@/types/api';
+
+import { FlagButton, ReviewedAnomaly } from './AnomalyReview';
+import { listTraceSteps, type TraceStep } from './traceSteps';
+
+function isAlarm(anomaly: Anomaly): boolean {
+  return !anomaly.resolved && !isArrivalNote(anomaly);
+}
+
+export function TraceChain({ trace }: { trace: Trace }): ReactNode {
+  const { role } = useUser();
+  const { case: record, track } = trace;
+  const steps = listTraceSteps(trace, useNow());
+
+  return (
+    <>
+      <CaseHeading record={record} />
+      <CaseNotices record={record} />
+      {record.anomalies
+        .filter(({ type }) => type === 'manual_flag')
+        .map((flag) => (
+          <ReviewedAnomaly key={flag.id} anomaly={flag} />
+        ))}
+      <View>
+        {steps.map((step, index) => (
+          <StepEntry
+            key={step.name}
+            step={step}
+            isCancelled={record.status === 'cancelled'}
+            isLast={index === steps.length - 1}
+          >
+            {step.name === 'track' && track && track.points.length > 0 && <TripMap track={track} />}
+          </StepEntry>
+        ))}
+      </View>
+      {role === 'supervisor' && <FlagButton caseId={record.id} />}
+    </>
+  );
+}
+
+function CaseHeading({ record }: { record: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const load = getLoad(record);
+  const count = record.anomalies.filter(isAlarm).length;
+  return (
+    <Card>
+      <Row
+        className="gap-2 py-3 pr-1"
+        leading={<IconCircle name={speciesIcons[load.species]} size={48} />}
+        title={formatVillage(record.village)}
+        subtitle={formatAnimals(load)}
+        subtitleColor="ink"
+        trailing={
+          <View className="items-end gap-1">
+            <StatusBadge status={record.status} />
+            {count > 0 && <Badge icon="alert" tone="danger" label={t('trace.anomalyCount', { count })} />}
+          </View>
+        }
+        onPress={() => navigation.dispatch(StackActions.push('CaseDetail', { caseId: record.id }))}
+      >
+        <Text variant="caption" color="secondary">
+          {formatCaseNo(record)}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+interface StepEntryProps {
+  step: TraceStep;
+  isCancelled: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { name, icon, at, details, edits, photos, anomalies } = step;
+  const hasAlarm = anomalies.some(isAlarm);
+  const isFinished = name === 'disposal' && at !== undefined;
+  const tone = hasAlarm ? 'danger' : isFinished ? 'success' : at ? 'brand' : 'neutral';
+
+  return (
+    <TimelineEntry
+      isProminent
+      icon={hasAlarm ? 'alert' : at ? icon : 'dots-horizontal'}
+      tone={tone}
+      isFilled={hasAlarm || isFinished}
+      title={t(`trace.step.${name}`)}
+      time={at ? formatTime(at, now) : t(isCancelled ? 'trace.never' : 'trace.notYet')}
+      details={details}
+      isLast={isLast}
+    >
+      {edits.map((edit) => (
+        <Hint key={edit} icon="pencil-outline" color="warning" text={edit} />
+      ))}
+      {photos.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 pt-1">
+          {photos.map((photo) => (
+            <PhotoThumbnail key={photo.id} photo={photo} className="size-14" />
+          ))}
+        </View>
+      )}
+      {children}
+      {anomalies.map((anomaly) => (
+        <View key={anomaly.id} className="pt-1">
+          <ReviewedAnomaly anomaly={anomaly} />
+        </View>
+      ))}
+    </TimelineEntry>
+  );
+}
+
+function TripMap({ track }: { track: TripTrack }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const layers = useMemo(() => {
+    const positions = track.points.map(({ lat, lng }) => ({ lat, lng }));
+    const markers = [...positions.slice(0, 1), ...positions.slice(-1)].map((position) => ({
+      kind: 'start' as const,
+      ...position,
+    }));
+    return {
+      viewpoint: { positions, paddingPixels: { top: -20, bottom: -20 } },
+      lines: buildTrackLines(track),
+      markers,
+    };
+  }, [track]);
+  const openPlayback = (): void =>
+    navigation.dispatch(
+      StackActions.push('Playback', { vehicleId: track.vehicleId, range: { from: track.from, to: track.to } }),
+    );
+
+  return (
+    <View className="pt-1">
+      <MapPreview height={132} {...layers}>
+        {role !== 'plant' && (
+          <Button
+            isCompact
+            variant="floating"
+            icon="play"
+            label={t('vehicles.playback')}
+            onPress={openPlayback}
+            className="absolute right-2 top-2 px-3"
+          />
+        )}
+      </MapPreview>
+    </View>
+  );
+}

@@ -1,0 +1,120 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebounce } from 'use-debounce';
+
+import { Button } from '@/components/Button';
+import { EmptyState, ErrorState } from '@/components/EmptyState';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { Header } from '@/components/Header';
+import { Hint } from '@/components/Hint';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { SearchInput } from '@/components/SearchInput';
+import { Section } from '@/components/Section';
+import { Skeleton } from '@/components/Skeleton';
+import { formatEarTag, normalizeEarTag } from '@/domain/earTag';
+import { buildTraceQuery, parseCaseCode } from '@/domain/traceSearch';
+import { CaseRow } from '@/screens/cases/list/CaseRow';
+import { vibrateForScan } from '@/screens/shared/scanFeedback';
+import { ScannerScreen } from '@/screens/shared/ScannerScreen';
+import { floatingShadow } from '@/theme';
+import type { TraceQuery } from '@/types/api';
+
+import { TraceChain } from './TraceChain';
+import { useTraces } from './useTraces';
+
+const SEARCH_DELAY_MS = 400;
+
+export function TraceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  // A scanned case code holds an id, which users never see, so it is kept apart from the text.
+  const [search, setSearch] = useState<{ text: string; caseCode?: string }>({ text: '' });
+  const [settledText] = useDebounce(search.caseCode ?? search.text, SEARCH_DELAY_MS);
+  const query = useMemo(() => buildTraceQuery(settledText), [settledText]);
+  const [isScanning, setIsScanning] = useState(false);
+
+  function searchCode(code: string): void {
+    const caseCode = parseCaseCode(code);
+    vibrateForScan('accepted');
+    setSearch(caseCode ? { text: '', caseCode } : { text: formatEarTag(normalizeEarTag(code) ?? code) });
+    setIsScanning(false);
+  }
+
+  const searchBand = (
+    <View className="bg-brand" style={{ marginTop: -insets.top, paddingTop: insets.top }}>
+      {isFocused && <StatusBar style="light" />}
+      <Header isOnDark title={t('trace.title')} hasBackButton={false} />
+      <View className="absolute inset-x-0 bottom-0 h-10 rounded-t-3xl bg-white" />
+      <View className="mx-4 mb-3 flex-row items-center gap-1 rounded-full bg-white p-1" style={floatingShadow}>
+        <View className="flex-1">
+          <SearchInput
+            isPlain
+            placeholder={t('trace.searchPlaceholder')}
+            value={search.text}
+            onChangeText={(text) => setSearch({ text })}
+          />
+        </View>
+        <IconButton
+          icon="barcode-scan"
+          color="white"
+          background="action"
+          accessibilityLabel={t('trace.scanTitle')}
+          onPress={() => setIsScanning(true)}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen header={searchBand}>
+      {query ? <TraceResults query={query} /> : <EmptyState title={t('trace.start')} message={t('trace.startHint')} />}
+      {isScanning && (
+        <FullScreenModal title={t('trace.scanTitle')} onClose={() => setIsScanning(false)}>
+          <ScannerScreen
+            title={t('trace.scanTitle')}
+            hint={t('earTags.hint')}
+            cameraShare={0.78}
+            onCodeScanned={searchCode}
+            onBack={() => setIsScanning(false)}
+            footer={<Button variant="outline" label={t('trace.typeInstead')} onPress={() => setIsScanning(false)} />}
+          >
+            <Hint text={t('trace.startHint')} />
+          </ScannerScreen>
+        </FullScreenModal>
+      )}
+    </Screen>
+  );
+}
+
+function TraceResults({ query }: { query: TraceQuery }): ReactNode {
+  const { t } = useTranslation();
+  const { traces, hasMore, load } = useTraces(query);
+  const [firstTrace] = traces;
+
+  if (load.isLoading) return <Skeleton />;
+  if (!firstTrace && load.failure) return <ErrorState failure={load.failure} onRetry={load.reload} />;
+  if (!firstTrace) return <EmptyState icon="magnify" title={t('trace.noMatch')} message={t('trace.noMatchHint')} />;
+  return (
+    <>
+      {load.failure && <Hint color="warning" icon="cloud-off-outline" text={t('trace.cachedOnly')} />}
+      {traces.length === 1 ? (
+        <TraceChain trace={firstTrace} />
+      ) : (
+        <Section
+          title={t('trace.matches', { count: traces.length })}
+          subtitle={hasMore ? t('trace.moreMatches') : undefined}
+        >
+          {traces.map(({ case: record }) => (
+            <CaseRow key={record.id} record={record} target="CaseTrace" />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

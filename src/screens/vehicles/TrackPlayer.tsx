@@ -1,0 +1,161 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { RowCard } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Dialog } from '@/components/Dialog';
+import { IconButton } from '@/components/IconButton';
+import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { TotalsCard } from '@/components/TotalsCard';
+import { createPlayback, sumGapDurationMs } from '@/domain/playback';
+import { formatVillage } from '@/format/caseText';
+import { formatNumber } from '@/format/numberText';
+import { formatClockTime, formatDay, formatTime, splitDuration } from '@/format/timeText';
+import { TiledMap } from '@/screens/shared/TiledMap';
+import type { Track } from '@/types/api';
+
+import { PlaybackSlider } from './PlaybackSlider';
+import { buildTrackLines, buildTrackMarkers, type CaseStop, listCaseStops } from './trackLayers';
+import { SPEEDS, usePlayer } from './usePlayer';
+
+const HOUR_MS = 3_600_000;
+const SHEET_OVERLAP = 24;
+
+/** Plays a track that has at least one point. */
+export function TrackPlayer({ track }: { track: Track }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const playback = useMemo(() => createPlayback(track), [track]);
+  const stops = useMemo(() => listCaseStops(track), [track]);
+  const layers = useMemo(() => {
+    const viewpoint = {
+      positions: track.points.map(({ lat, lng }) => ({ lat, lng })),
+      paddingPixels: { top: 0, bottom: SHEET_OVERLAP },
+    };
+    return { viewpoint, lines: buildTrackLines(track), markers: buildTrackMarkers(track) };
+  }, [track]);
+  const player = usePlayer(playback.durationMs);
+  const [sharedStop, setSharedStop] = useState<CaseStop>();
+  const { time, speedKmh, ...cursor } = playback.getFrame(player.offset);
+  const timestamp = new Date(time).toISOString();
+  const nextStop = stops.find(({ startedAt }) => Date.parse(startedAt) > time);
+  const [startTime = '', endTime = ''] = [track.points[0]?.ts, track.points.at(-1)?.ts];
+
+  function openCase(caseId: string): void {
+    setSharedStop(undefined);
+    navigation.dispatch(StackActions.push('CaseDetail', { caseId }));
+  }
+
+  function openStop(stop: CaseStop | undefined): void {
+    const [onlyCase, secondCase] = stop?.cases ?? [];
+    if (secondCase) setSharedStop(stop);
+    else if (onlyCase) openCase(onlyCase.id);
+  }
+
+  return (
+    <>
+      <View className="min-h-40 flex-1" style={{ marginBottom: -SHEET_OVERLAP }}>
+        <TiledMap
+          {...layers}
+          cursor={cursor}
+          noteOffset={SHEET_OVERLAP}
+          onPressMarker={(id) => openStop(stops[Number(id) - 1])}
+        />
+      </View>
+      <View className="shrink overflow-hidden rounded-t-3xl bg-white">
+        <ScrollView contentContainerClassName="gap-2 px-4 pb-3 pt-4">
+          <TrackTotals track={track} durationMs={Date.parse(endTime) - Date.parse(startTime)} />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="heading">
+              {formatClockTime(timestamp)}
+              <Text variant="label" color="secondary">
+                {`  ${formatDay(timestamp, now)} · ${speedKmh === undefined ? t('playback.noSignal') : t('vehicles.speed', { value: speedKmh })}`}
+              </Text>
+            </Text>
+            <Text variant="caption" color="secondary">
+              {nextStop && t('playback.nextStop', { number: nextStop.number, village: nextStop.villageName })}
+            </Text>
+          </View>
+          <View className="flex-row items-end gap-3">
+            <View className="pb-1">
+              <IconButton
+                size={56}
+                icon={player.isPlaying ? 'pause' : 'play'}
+                color="white"
+                background="action"
+                accessibilityLabel={t(player.isPlaying ? 'playback.pause' : 'playback.play')}
+                onPress={player.togglePlaying}
+              />
+            </View>
+            <View className="flex-1">
+              <PlaybackSlider
+                playback={playback}
+                player={player}
+                stops={stops}
+                gaps={track.gaps}
+                onPressStop={openStop}
+              />
+              <View className="flex-row justify-between">
+                {[startTime, endTime].map((edgeTime, index) => (
+                  <Text key={index} variant="caption" color="secondary">
+                    {formatTime(edgeTime, now)}
+                  </Text>
+                ))}
+              </View>
+            </View>
+          </View>
+          <View role="radiogroup" aria-label={t('playback.speed')} className="flex-row items-center gap-2">
+            <Text variant="label" color="secondary" className="w-[60px]">
+              {t('playback.speed')}
+            </Text>
+            {SPEEDS.map((speed) => (
+              <Chip
+                key={speed}
+                label={`${speed}×`}
+                isSelected={speed === player.speed}
+                onPress={() => player.setSpeed(speed)}
+                className="flex-1"
+              />
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+      {sharedStop && (
+        <Dialog title={t('playback.chooseCase')} onClose={() => setSharedStop(undefined)}>
+          <RowCard>
+            {sharedStop.cases.map(({ id, caseNo, village }) => (
+              <Row key={id} title={formatVillage(village)} subtitle={caseNo} onPress={() => openCase(id)} />
+            ))}
+          </RowCard>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function TrackTotals({ track, durationMs }: { track: Track; durationMs: number }): ReactNode {
+  const { t } = useTranslation();
+  const toTotal = (totalMs: number): { value: string; unit: string } =>
+    totalMs < HOUR_MS
+      ? { value: String(splitDuration(totalMs).value), unit: t('time.minuteUnit') }
+      : { value: (totalMs / HOUR_MS).toFixed(1), unit: t('time.hourUnit') };
+  return (
+    <TotalsCard
+      totals={[
+        {
+          icon: 'map-marker-distance',
+          label: t('playback.distance'),
+          value: formatNumber(Math.round(track.distanceM / 100) / 10),
+          unit: t('playback.kilometres'),
+        },
+        { icon: 'timer-outline', label: t('playback.duration'), ...toTotal(durationMs) },
+        { icon: 'signal-off', label: t('playback.noSignal'), ...toTotal(sumGapDurationMs(track)) },
+      ]}
+    />
+  );
+}

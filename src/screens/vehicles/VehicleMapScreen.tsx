@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipBar } from '@/components/ChipBar';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { ScreenBannerContext } from '@/components/Screen';
+import { VEHICLE_STATUSES } from '@/domain/vehicleStatus';
+import { formatFailure } from '@/format/failureText';
+import { TiledMap } from '@/screens/shared/TiledMap';
+import { toneColors } from '@/theme';
+import type { Vehicle } from '@/types/api';
+
+import { useVehicleMap } from './useVehicleMap';
+import { VehicleList } from './VehicleList';
+import { VehicleSheet } from './VehicleSheet';
+import { vehicleStyles } from './vehicleText';
+
+/** How far the sheet's rounded corners reach over the map. */
+const SHEET_OVERLAP = 24;
+
+export function VehicleMapScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const banner = use(ScreenBannerContext);
+  const vehicleMap = useVehicleMap();
+  const { download, allVehicles, vehicles, status, setStatus, selectedVehicle, selectVehicle, mapState } = vehicleMap;
+  const [isListShown, setIsListShown] = useState(false);
+  const hasSheet = selectedVehicle !== undefined && !isListShown;
+
+  function showOnMap(vehicle: Vehicle): void {
+    Keyboard.dismiss();
+    setIsListShown(false);
+    vehicleMap.showVehicle(vehicle);
+  }
+
+  function openMarker(id: string): void {
+    if (vehicles.some((vehicle) => vehicle.id === id)) selectVehicle(id);
+    else navigation.navigate('CaseDetail', { caseId: id });
+  }
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1" style={{ marginBottom: hasSheet ? -SHEET_OVERLAP : 0 }}>
+        <TiledMap
+          {...mapState}
+          noteOffset={hasSheet ? SHEET_OVERLAP : 0}
+          onPressMarker={openMarker}
+          onPickPosition={() => selectVehicle()}
+        />
+        <View
+          pointerEvents="box-none"
+          className={`absolute inset-0 gap-2 ${isListShown ? 'bg-white' : 'bg-transparent'}`}
+          style={{ paddingTop: insets.top + 8 }}
+        >
+          <ChipBar label={t('caseList.statusFilter')}>
+            <Chip
+              label={`${t('vehicles.all')} ${allVehicles.length}`}
+              isSelected={!status}
+              onPress={() => setStatus()}
+              isDense
+              className="grow"
+            />
+            {VEHICLE_STATUSES.map((choice) => (
+              <Chip
+                key={choice}
+                icon={{ name: vehicleStyles[choice].icon, color: toneColors[vehicleStyles[choice].tone].foreground }}
+                label={`${t(`vehicles.status.${choice}`)} ${allVehicles.filter((vehicle) => vehicle.status === choice).length}`}
+                isSelected={choice === status}
+                onPress={() => setStatus(choice)}
+                isDense
+                className="grow"
+              />
+            ))}
+          </ChipBar>
+          {banner}
+          {download.failure && allVehicles.length === 0 && (
+            <View className="px-4">
+              <Notice
+                tone="danger"
+                icon="cloud-alert-outline"
+                title={t('common.loadFailed')}
+                message={formatFailure(download.failure)}
+                action={<Button isCompact variant="outline" label={t('common.retry')} onPress={download.reload} />}
+              />
+            </View>
+          )}
+          {!isListShown && !download.isLoading && !download.failure && mapState.vehicles?.length === 0 && (
+            <View className="px-4">
+              <Notice tone="info" icon="information-outline" title={t('vehicles.noPositions')} />
+            </View>
+          )}
+          {isListShown && <VehicleList vehicles={vehicles} onSelect={showOnMap} />}
+        </View>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-4 flex-row justify-between"
+          style={{ bottom: 24 + (hasSheet ? SHEET_OVERLAP : 0) }}
+        >
+          <Button
+            isCompact
+            variant="floating"
+            icon={isListShown ? 'map-outline' : 'magnify'}
+            label={t(isListShown ? 'vehicles.showMap' : 'vehicles.showList')}
+            onPress={() => setIsListShown(!isListShown)}
+          />
+          {!isListShown && (
+            <IconButton
+              isFloating
+              icon="fit-to-screen-outline"
+              background="white"
+              accessibilityLabel={t('vehicles.showAll')}
+              onPress={vehicleMap.showAllVehicles}
+            />
+          )}
+        </View>
+      </View>
+      {hasSheet && <VehicleSheet vehicle={selectedVehicle} onClose={() => selectVehicle()} />}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { WORKBOOK_MIME_TYPE } from '@/api/client';
+import { getLanguage } from '@/i18n';
+import type { Report, ReportQuery } from '@/types/api';
+
+import { runInBackground } from './background';
+import type { UserContext } from './userContext';
+
+export interface DatedReport {
+  query: ReportQuery;
+  report: Report;
+  fetchedAt: string;
+  /** The server could not be reached, and this is the phone's copy. */
+  isCached?: boolean;
+}
+
+export interface Reports {
+  /** Falls back to the phone's copy, if its last report was for the same query. */
+  fetchReport: (query: ReportQuery) => Promise<DatedReport>;
+  shareWorkbook: (query: ReportQuery, fileName: string) => Promise<void>;
+}
+
+export function createReports({ api, clock, device, openCache }: UserContext): Reports {
+  const stored = openCache<DatedReport>('reports');
+
+  return {
+    async fetchReport(query) {
+      try {
+        const last = { query, report: await api.getReport(query), fetchedAt: clock.getTimestamp() };
+        runInBackground(stored.save({ last }));
+        return last;
+      } catch (error) {
+        const last = await stored.load('last');
+        if (!last || JSON.stringify(last.query) !== JSON.stringify(query)) throw error;
+        return { ...last, isCached: true };
+      }
+    },
+
+    async shareWorkbook(query, fileName) {
+      const content = await api.exportReport(query, getLanguage());
+      await device.shareFile({ name: fileName, mimeType: WORKBOOK_MIME_TYPE, content });
+    },
+  };
+}

@@ -1,0 +1,154 @@
+import { getFailure } from '@/api/ApiError';
+import { createApiClient } from '@/api/client';
+import type { Device, TrackFix } from '@/device/types';
+import { i18n } from '@/i18n';
+import type { TimeRange } from '@/types/ranges';
+
+import type { Clock } from '../clock';
+import { createCollection } from '../collection';
+import { readStoredSession } from '../storedSession';
+import { createTaskQueue } from '../taskQueue';
+import { openTrackBuffer } from './buffer';
+
+export const POINT_INTERVAL_MS = 15_000;
+/** After this long without a point the office sees the vehicle as offline. */
+export const INTERRUPTION_MS = 5 * 60_000;
+
+/** What is being recorded. It is on the storage, because the system can relaunch the app just to deliver a fix. */
+export interface Recording {
+  userId: string;
+  vehicleId: string;
+  /** The time of the last point, or of the start, in epoch milliseconds. */
+  lastActiveTime: number;
+  hasPoint: boolean;
+  interruption?: TimeRange;
+}
+
+/** Records and uploads the vehicle's track. It needs no screen, no store and no restored session. */
+export interface TrackRecorder {
+  startRecording: (userId: string, vehicleId: string) => Promise<void>;
+  stopRecording: () => Promise<void>;
+  /** Returns the recording, after noting a silence that is still going on as an interruption. */
+  checkRecording: () => Promise<Recording | undefined>;
+  dismissInterruption: () => Promise<void>;
+  recordFix: (fix: TrackFix) => Promise<void>;
+  /** Sends the signed-in user's buffered points, oldest first. It rejects if the server could not take them. */
+  uploadPoints: () => Promise<void>;
+}
+
+export function createTrackRecorder({
+  apiUrl,
+  device,
+  clock,
+}: {
+  apiUrl: string;
+  device: Device;
+  clock: Clock;
+}): TrackRecorder {
+  const stored = createCollection<Recording>(device.storage, 'track/');
+  const changeInOrder = createTaskQueue();
+  const uploadInOrder = createTaskQueue();
+  let pendingUploadCount = 0;
+
+  function updateRecording(change: (recording: Recording) => Recording): Promise<Recording | undefined> {
+    return changeInOrder(async () => {
+      const earlier = await stored.load('recording');
+      const recording = earlier && change(earlier);
+      if (recording && recording !== earlier) await stored.save({ recording });
+      return recording;
+    });
+  }
+
+  /** A satellite fix carries the true time, and a network fix the phone's own, which may be wrong. */
+  function correctFixTime(timestamp: number): number {
+    const now = clock.getTime();
+    const corrected = timestamp + now - Date.now();
+    return Math.abs(timestamp - now) <= Math.abs(corrected - now) ? timestamp : corrected;
+  }
+
+  /** Resolves to whether the fix became a point. Fixes come about once a second. */
+  async function bufferFix({ timestamp, ...measurements }: TrackFix): Promise<boolean> {
+    const recording = await stored.load('recording');
+    const time = correctFixTime(timestamp);
+    if (!recording || (recording.hasPoint && Math.abs(time - recording.lastActiveTime) < POINT_INTERVAL_MS))
+      return false;
+
+    const buffer = openTrackBuffer(device.storage, recording.userId);
+    await buffer.addPoint(recording.vehicleId, { ts: new Date(time).toISOString(), ...measurements });
+    await buffer.removeExpiredChunks(clock.getTime());
+    await stored.save({ recording: { ...noteInterruption(recording, time), lastActiveTime: time, hasPoint: true } });
+    return true;
+  }
+
+  async function sendChunks(): Promise<void> {
+    const session = await readStoredSession(device);
+    if (!session) return;
+    // This client ends no session: whatever fails here, the points stay and the user stays signed in.
+    const api = createApiClient({ baseUrl: apiUrl, getToken: () => session.token });
+    const buffer = openTrackBuffer(device.storage, session.user.id);
+    const refusedVehicleIds = new Set<string>();
+
+    for (const key of await buffer.listChunkKeys()) {
+      const chunk = await buffer.loadChunk(key);
+      if (!chunk || refusedVehicleIds.has(chunk.vehicleId)) continue;
+      try {
+        await api.uploadTrack(chunk);
+      } catch (error) {
+        if (!['forbidden', 'not_found'].includes(getFailure(error).code)) throw error;
+        // The assignment of this vehicle may still be in the outbox. Its points wait, and hold up no other's.
+        refusedVehicleIds.add(chunk.vehicleId);
+        continue;
+      }
+      await changeInOrder(() => buffer.removePoints(key, chunk.points.length));
+    }
+  }
+
+  function uploadPoints(): Promise<void> {
+    pendingUploadCount++;
+    return uploadInOrder(sendChunks).finally(() => pendingUploadCount--);
+  }
+
+  return {
+    uploadPoints,
+    checkRecording: () => updateRecording((recording) => noteInterruption(recording, clock.getTime())),
+
+    startRecording: (userId, vehicleId) =>
+      changeInOrder(async () => {
+        const earlier = await stored.load('recording');
+        if (earlier?.userId !== userId || earlier.vehicleId !== vehicleId) {
+          await stored.save({ recording: { userId, vehicleId, lastActiveTime: clock.getTime(), hasPoint: false } });
+        }
+        await device.backgroundLocation.start({
+          title: i18n.t('tracking.sharing'),
+          body: i18n.t('tracking.sharingDetail'),
+        });
+      }),
+
+    stopRecording: () =>
+      changeInOrder(async () => {
+        if (!(await stored.load('recording'))) return;
+        await device.backgroundLocation.stop();
+        await stored.remove(['recording']);
+      }),
+
+    async dismissInterruption() {
+      await updateRecording((recording) => ({
+        ...recording,
+        interruption: undefined,
+        lastActiveTime: clock.getTime(),
+      }));
+    },
+
+    async recordFix(fix) {
+      const isBuffered = await changeInOrder(() => bufferFix(fix));
+      // A failed upload is tried again with the next point.
+      if (isBuffered && pendingUploadCount === 0) await uploadPoints().catch(() => undefined);
+    },
+  };
+}
+
+function noteInterruption(recording: Recording, time: number): Recording {
+  if (time - recording.lastActiveTime <= INTERRUPTION_MS) return recording;
+  const interruption = { from: new Date(recording.lastActiveTime).toISOString(), to: new Date(time).toISOString() };
+  return { ...recording, interruption };
+}

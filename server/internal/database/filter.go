@@ -11,7 +11,7 @@ import (
 	"clearherd/server/internal/problem"
 )
 
-// PlanForArguments, as a query's first argument, has PostgreSQL plan it for the values of the others.
+// PlanForArguments has PostgreSQL plan a query for the values of its arguments, and is passed before them.
 // A cached plan cannot suit both one day of a village and a year of the province.
 const PlanForArguments = pgx.QueryExecModeCacheDescribe
 

@@ -10,12 +10,12 @@ import (
 	"clearherd/server/internal/problem"
 )
 
-// decodeJSON reads the request body.
+// decodeJSON reads a body that the request validator has accepted.
 func decodeJSON[T any](r *http.Request) (T, error) {
 	var body T
 	err := json.NewDecoder(r.Body).Decode(&body)
 	// The schema accepts 2.0 as an integer, and encoding/json does not.
-	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok && typeError.Field != "" {
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
 		return body, problem.NewInvalidField(typeError.Field, "is not written as a value of type %s", typeError.Type)
 	}
 	if err != nil {

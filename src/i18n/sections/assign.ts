@@ -25,7 +25,7 @@ export const assign = defineSection({
     title: '派单',
     reassignTitle: '改派',
     confirm: '确认派单',
-    take: '我来处理',
+    take: '自行接单',
     vehicleTitle: '选择车辆',
     openCases_other: '{{count}} 个未结工单',
     noOpenCases: '空闲',
@@ -35,7 +35,7 @@ export const assign = defineSection({
     empty: '没有收集员或车辆',
     emptyHint: '请联系管理员为本县添加。',
     reasons: {
-      busy: '收集员忙不过来',
+      busy: '收集员任务已满',
       nearer: '其他人距离更近',
       breakdown: '车辆故障',
     },

@@ -2,6 +2,7 @@ import { defineSection } from '../defineSection';
 
 export const earTags = defineSection({
   en: {
+    nextDisinfection: 'Next: disinfection',
     refused: 'Refused',
     logged: 'Duplicate tag, logged for the supervisor',
     notATag: 'That code is not an ear tag. Type the number instead.',
@@ -37,6 +38,7 @@ export const earTags = defineSection({
     },
   },
   zh: {
+    nextDisinfection: '下一步：消毒',
     refused: '已拒绝',
     logged: '耳标重复，已记录并报监管员',
     notATag: '这不是耳标码，请手动输入耳标号。',
@@ -65,7 +67,7 @@ export const earTags = defineSection({
     dismiss: '移除 {{tagNo}}',
     void: '作废 {{tagNo}}',
     voidConfirm: '作废耳标',
-    voidDetail: '耳标会保留在记录中，其号码将被释放。',
+    voidDetail: '耳标会保留在记录中，该耳标号可重新登记。',
     voidReasons: {
       typo: '输入错误',
       wrongAnimal: '扫错了畜禽',

@@ -28,7 +28,7 @@ export const history = defineSection({
     noPosition: '无定位',
     edited: {
       case: '工单已修改',
-      inspection: '查勘已修改',
+      inspection: '查勘记录已修改',
       disinfection: '消毒记录已修改',
       ear_tag: '耳标已作废',
       photo: '照片已作废',

@@ -12,8 +12,8 @@ export const inspection = defineSection({
   zh: {
     estimate: '约 {{weight}}',
     title: '查勘',
-    save: '保存查勘',
-    saved: '查勘已保存',
+    save: '保存查勘记录',
+    saved: '查勘记录已保存',
     photoRule: '尸体和现场照片至少各 1 张',
     notes: '备注（选填）',
   },

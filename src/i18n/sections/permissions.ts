@@ -70,7 +70,7 @@ export const permissions = defineSection({
       title: '共享车辆位置',
       blockedTitle: '位置共享已关闭',
       firstReasonTitle: '证明运输路线',
-      firstReason: '轨迹可以证明畜禽从养殖场直接运到了处理厂。',
+      firstReason: '轨迹可以证明病死畜禽从养殖场直接运到了处理厂。',
       secondReasonTitle: '仅在有工单时记录',
       secondReason: '送达后自动停止。请选择“始终允许”，以便熄屏后继续记录。',
       consequence: '不开启，您的车辆会显示为离线，每次运输都会被记为轨迹中断。',

@@ -48,7 +48,7 @@ export const photos = defineSection({
       site: '请拍到圈舍或场地',
       tag: '请靠近，拍清耳标号码',
       disinfection: '请拍到消毒区域',
-      receipt: '请拍到磅秤上的货物',
+      receipt: '请拍到磅秤上的病死畜禽',
     },
     uploaded: '已上传',
     pending: '待上传',

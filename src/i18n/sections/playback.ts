@@ -41,6 +41,6 @@ export const playback = defineSection({
     pause: '暂停',
     position: '播放进度',
     speed: '倍速',
-    chooseCase: '此站的工单',
+    chooseCase: '此停靠点的工单',
   },
 });

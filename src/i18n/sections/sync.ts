@@ -97,7 +97,7 @@ export const sync = defineSection({
       transitionCase: '变更为{{status}}',
       acceptCase: '接单',
       flagCase: '人工标记',
-      resolveAnomaly: '处理异常',
+      resolveAnomaly: '核处异常',
       createReceipt: '接收登记',
       createInspection: '查勘',
       editInspection: '修改查勘',

@@ -122,7 +122,7 @@ export const terms = defineSection({
     animals: '{{species}} × {{head}} {{unit}}',
     numberPending: '编号待生成',
     mixedHeadUnit: '头(只)',
-    late: '迟到记录',
+    late: '补传记录',
     voided: '已作废',
     role: {
       collector: '收集员',
@@ -173,7 +173,7 @@ export const terms = defineSection({
     },
     disinfectionMethod: {
       spray: '喷洒',
-      lime: '生石灰',
+      lime: '撒石灰',
       other: '其他',
     },
     disposalMethod: {

@@ -21,7 +21,7 @@ export const tracking = defineSection({
     unavailable: '位置未共享',
     unavailableDetail: '您的车辆显示为离线，点按处理。',
     interrupted: '位置共享曾中断',
-    interruptedDetail: '{{from}} 至 {{to}} 没有位置',
+    interruptedDetail: '{{from}} 至 {{to}} 无定位记录',
     batteryTitle: '请让清牧保持运行',
     batteryAndroid:
       '请确认手机已开启定位。然后在设置中打开“电池”，选择“无限制”，并允许“自启动”。否则手机会为省电而关闭清牧，行程中将出现轨迹中断。',

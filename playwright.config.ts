@@ -20,6 +20,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: './e2e/flows' },
-    { name: 'screenshots', testDir: './e2e/screenshots', use: { deviceScaleFactor: 2 } },
+    // These two walk through the same screens and states.
+    { name: 'accessibility', testDir: './e2e/screens' },
+    { name: 'screenshots', testDir: './e2e/screens', timeout: 300_000, use: { deviceScaleFactor: 2 } },
   ],
 });

@@ -20,7 +20,7 @@ function startPhone(): void {
   const apiUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
   installAirplaneMode(apiUrl);
   const services = createServices({ apiUrl, device: previewDevice });
-  window.phone = { controls: phoneControls, store: services.store };
+  window.phone = { controls: phoneControls, store: services.store, changeLanguage: services.changeLanguage };
   runInBackground(services.start());
   registerRootComponent(() => <App services={services} />);
 }

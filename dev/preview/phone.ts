@@ -1,3 +1,4 @@
+import type { Services } from '@/services';
 import type { AppStore } from '@/store';
 
 import type { PhoneControls } from '../stand-ins/device/controls';
@@ -6,6 +7,7 @@ import type { PhoneControls } from '../stand-ins/device/controls';
 export interface Phone {
   controls: PhoneControls;
   store: AppStore;
+  changeLanguage: Services['changeLanguage'];
 }
 
 declare global {

@@ -1,7 +1,7 @@
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import { fillNewCase, listCases, openCase, pickVillage, readCase, VILLAGE } from '../support/steps';
 
-test('a case created from a call appears as New with its source call', async ({ openPhone, api }) => {
+test('a case created from a call appears as New with its source call', ACCEPTANCE, async ({ openPhone, api }) => {
   const phone = await openPhone('dispatcher');
   await phone.expectText('No cases yet');
 

@@ -1,5 +1,5 @@
 import { DEFAULT_PIN } from '../../dev/seed/caseBuilder';
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import {
   collectLoad,
   confirmReceipt,
@@ -55,7 +55,7 @@ test('one case goes from the call to disposal through all three roles', async ({
   expect(actual.anomalies).toEqual([]);
 });
 
-test('arriving 2 km from the pin asks for a reason and stores a note', async ({ openPhone, api }) => {
+test('the reason for a distant arrival is stored as a note', async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'assigned' });
   const phone = await openPhone('collector', { position: getPositionNorthOfPin(2000) });
   await openCase(phone);
@@ -71,19 +71,22 @@ test('arriving 2 km from the pin asks for a reason and stores a note', async ({ 
   expect((await readCase(api, id)).anomalies).toMatchObject([expected]);
 });
 
-test('arriving 100 m from the pin goes to On site without a prompt', async ({ openPhone, api }) => {
+test('Arrive asks for a reason at 2 km from the pin, and not at 100 m', ACCEPTANCE, async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'assigned' });
-  const phone = await openPhone('collector', { position: getPositionNorthOfPin(100) });
+  const phone = await openPhone('collector', { position: getPositionNorthOfPin(2000) });
   await openCase(phone);
+  await phone.press('Arrive');
+  await phone.expectText('You are 2 km from the pin');
+  await phone.press('Cancel');
 
+  await phone.setState({ position: getPositionNorthOfPin(100) });
   await phone.press('Arrive');
 
   await phone.expectStatus('On site');
-  await phone.waitUntilSynced();
-  expect(await readCase(api, id)).toMatchObject({ status: 'on_site', anomalies: [] });
+  await expect.poll(() => readCase(api, id)).toMatchObject({ status: 'on_site', anomalies: [] });
 });
 
-test('Collect is blocked while three pigs have two tags', async ({ openPhone, api }) => {
+test('Collect is blocked while three pigs have two tags', ACCEPTANCE, async ({ openPhone, api }) => {
   const evidence = ['inspection', 'earTags', 'disinfection'] as const;
   const { id } = await api.buildCase({ status: 'on_site', evidence: [...evidence], tagNos: TAG_NOS.slice(0, 2) });
   const phone = await openPhone('collector');
@@ -182,18 +185,22 @@ test('Deliver can hand over one case only', async ({ openPhone, api }) => {
   expect((await listCases(api)).map(({ status }) => status)).toEqual(['delivered', 'collected']);
 });
 
-test('receiving 420 kg of 500 kg disposes of the case and raises a weight gap', async ({ openPhone, api }) => {
-  const { id } = await api.buildCase({ status: 'collected', estimatedWeightKg: 500, ageMinutes: 10 });
-  const phone = await openPhone('plant');
-  await phone.press(/Yangxigang/);
+test(
+  'receiving 420 kg of 500 kg disposes of the case and raises a weight gap',
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    const { id } = await api.buildCase({ status: 'collected', estimatedWeightKg: 500, ageMinutes: 10 });
+    const phone = await openPhone('plant');
+    await phone.press(/Yangxigang/);
 
-  await phone.fill('Received weight', '420');
-  await phone.expectText('−80 kg · 16%');
-  await confirmReceipt(phone, '420');
+    await phone.fill('Received weight', '420');
+    await phone.expectText('−80 kg · 16%');
+    await confirmReceipt(phone, '420');
 
-  const expectedAnomaly = { type: 'weight_gap', figures: { inspectedWeightKg: 500, receivedWeightKg: 420 } };
-  expect(await readCase(api, id)).toMatchObject({ status: 'disposed', anomalies: [expectedAnomaly] });
-});
+    const expectedAnomaly = { type: 'weight_gap', figures: { inspectedWeightKg: 500, receivedWeightKg: 420 } };
+    expect(await readCase(api, id)).toMatchObject({ status: 'disposed', anomalies: [expectedAnomaly] });
+  },
+);
 
 test('the operator can confirm the arrival of a vehicle', async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'collected' });

@@ -1,20 +1,24 @@
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import { openCase, readCase } from '../support/steps';
 
-test("an assignment reaches the collector's phone with a toast within 10 seconds", async ({ openPhone, api }) => {
-  await api.buildCase({ status: 'new' });
-  const collector = await openPhone('collector');
-  const dispatcher = await openPhone('dispatcher');
-  await openCase(dispatcher);
-  await dispatcher.press('Assign');
-  await dispatcher.choose(/^Chen Wei/);
+test(
+  "an assignment reaches the collector's phone with a toast within 10 seconds",
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    await api.buildCase({ status: 'new' });
+    const collector = await openPhone('collector');
+    const dispatcher = await openPhone('dispatcher');
+    await openCase(dispatcher);
+    await dispatcher.press('Assign');
+    await dispatcher.choose(/^Chen Wei/);
 
-  await dispatcher.press('Assign case');
+    await dispatcher.press('Assign case');
 
-  await collector.expectText('New case assigned', 10_000);
-  await expect(collector.getButton(/^New assignment Yangxigang village.*Assigned/)).toBeVisible();
-  await expect(collector.page.getByRole('tab', { name: '1 Cases' })).toBeVisible();
-});
+    await collector.expectText('New case assigned', 10_000);
+    await expect(collector.getButton(/^New assignment Yangxigang village.*Assigned/)).toBeVisible();
+    await expect(collector.page.getByRole('tab', { name: '1 Cases' })).toBeVisible();
+  },
+);
 
 test('an assignment in the background raises a notification', async ({ openPhone, api }) => {
   const phone = await openPhone('collector', { isInForeground: false });
@@ -60,7 +64,7 @@ test.describe('two phones edit one case', () => {
     return second;
   }
 
-  test('the second save is rejected and the server copy is shown', async ({ openPhone, api }) => {
+  test('the second save is rejected and the server copy is shown', ACCEPTANCE, async ({ openPhone, api }) => {
     const phone = await saveConflictingEdits(openPhone);
 
     await phone.expectText('Your change was not saved');

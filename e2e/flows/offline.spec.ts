@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import {
   collectLoad,
   confirmReceipt,
@@ -12,29 +12,31 @@ import {
   transitionAsDispatcher,
 } from '../support/steps';
 
-test('photos taken in airplane mode show pending, then uploaded once the network returns', async ({
-  openPhone,
-  api,
-}) => {
-  await api.buildCase({ status: 'on_site' });
-  const dispatcher = await openPhone('dispatcher');
-  await openCase(dispatcher);
-  const collector = await openPhone('collector');
-  await openCase(collector);
-  await collector.goOffline();
-  await collector.press(/^Inspect:/);
-  await collector.fill('Total weight', '285');
-  await collector.choose('Disease');
-  await takeInspectionPhotos(collector);
-  await collector.press('Save inspection');
-  await collector.press(/^Inspection Saved/);
-  await expect(collector.page.getByText('Pending', { exact: true })).toHaveCount(2);
+test(
+  'photos taken in airplane mode show pending, then uploaded once the network returns',
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    await api.buildCase({ status: 'on_site' });
+    const dispatcher = await openPhone('dispatcher');
+    await openCase(dispatcher);
+    const collector = await openPhone('collector');
+    await openCase(collector);
+    await collector.goOffline();
+    await collector.press(/^Inspect:/);
+    await collector.fill('Total weight', '285');
+    await collector.choose('Disease');
+    await takeInspectionPhotos(collector);
+    await collector.press('Save inspection');
+    await collector.press('Done');
+    await collector.press(/^Inspection Saved/);
+    await expect(collector.page.getByText('Pending', { exact: true })).toHaveCount(2);
 
-  await collector.goOnline();
+    await collector.goOnline();
 
-  await expect(collector.page.getByText('Uploaded', { exact: true })).toHaveCount(2);
-  await dispatcher.expectText('2 uploaded');
-});
+    await expect(collector.page.getByText('Uploaded', { exact: true })).toHaveCount(2);
+    await dispatcher.expectText('2 uploaded');
+  },
+);
 
 test('a walk-in done offline through Deliver arrives whole after a restart', async ({ openPhone, api }) => {
   const phone = await openPhone('collector');

@@ -3,28 +3,32 @@ import { readFileSync } from 'node:fs';
 
 import { signInToApi } from '../../dev/seed/apiSession';
 import { seedYesterday } from '../../dev/seed/workingDays';
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import { openCase, readCase, TAG_NOS, transitionAsDispatcher } from '../support/steps';
 
 /** Young enough that a trip without a track is no route gap. */
 const RECENT = { ageMinutes: 10 };
 
-test('searching a tag in Trace shows every step from the call to disposal, with photos', async ({ openPhone, api }) => {
-  const [{ earTags }] = await seedYesterday(api);
-  const phone = await openPhone('province');
-  await phone.openTab('Trace');
+test(
+  'searching a tag in Trace shows every step from the call to disposal, with photos',
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    const [{ earTags }] = await seedYesterday(api);
+    const phone = await openPhone('province');
+    await phone.openTab('Trace');
 
-  await phone.search(earTags[0].tagNo.replace(/^(\d)(\d{6})/, '$1-$2 '));
+    await phone.search(earTags[0].tagNo.replace(/^(\d)(\d{6})/, '$1-$2 '));
 
-  for (const step of ['Call', 'Assignment', 'Inspection', 'Collection', 'Track', 'Receipt', 'Disposal']) {
-    await phone.expectText(new RegExp(`^${step}$`));
-  }
-  await expect(phone.getText('Not yet')).toBeHidden();
-  for (const kind of ['Carcass', 'Site', 'Disinfection', 'Receipt']) {
-    await expect(phone.getButton(`${kind} photo`).locator('img')).toHaveJSProperty('naturalWidth', 360);
-  }
-  await expect(phone.getMap().locator('.track-line').first()).toBeAttached();
-});
+    for (const step of ['Call', 'Assignment', 'Inspection', 'Collection', 'Track', 'Receipt', 'Disposal']) {
+      await phone.expectText(new RegExp(`^${step}$`));
+    }
+    await expect(phone.getText('Not yet')).toBeHidden();
+    for (const kind of ['Carcass', 'Site', 'Disinfection', 'Receipt']) {
+      await expect(phone.getButton(`${kind} photo`).locator('img')).toHaveJSProperty('naturalWidth', 360);
+    }
+    await expect(phone.getMap().locator('.track-line').first()).toBeAttached();
+  },
+);
 
 test('a step that has not happened shows as such', async ({ openPhone, api }) => {
   const { caseNo } = await api.buildCase({ status: 'delivered', ...RECENT });
@@ -66,7 +70,7 @@ test('a scanned case code opens its trace', async ({ openPhone, api }) => {
   await phone.expectText(caseNo);
 });
 
-test('a refused duplicate tag is listed in Reports', async ({ openPhone, api }) => {
+test('a refused duplicate tag is listed in Reports', ACCEPTANCE, async ({ openPhone, api }) => {
   const holder = await api.buildCase({ status: 'collected', regionId: '421182103216', tagNos: TAG_NOS });
   await api.buildCase({ status: 'on_site' });
   const collector = await openPhone('collector');
@@ -81,29 +85,29 @@ test('a refused duplicate tag is listed in Reports', async ({ openPhone, api }) 
   await supervisor.expectText(`1 421182 00012345 was refused: it is on case ${holder.caseNo}`);
 });
 
-test('a county supervisor can select only that county, and its totals are the sum of its cases', async ({
-  openPhone,
-  api,
-  server,
-}) => {
-  await api.buildCase({ status: 'disposed', reportedHead: 3, estimatedWeightKg: 285 });
-  await api.buildCase({ status: 'collected', species: 'poultry', reportedHead: 120, estimatedWeightKg: 240.5 });
-  await api.buildCase({ status: 'cancelled' });
-  const now = new Date().toISOString();
-  await (
-    await signInToApi(server.url, 'other-dispatcher')
-  ).request('POST', '/cases', {
-    ...{ id: randomUUID(), regionId: '420683101219', lat: 32.1, lng: 112.7, createdAt: now, sourceCallAt: now },
-    ...{ reporterName: 'Lu Dehua', reporterPhone: '13900000001', sourceCallPhone: '13900000001' },
-    ...{ species: 'pig', reportedHead: 9, estimatedWeightKg: 900 },
-  });
+test(
+  'a county supervisor can select only that county, and its totals are the sum of its cases',
+  ACCEPTANCE,
+  async ({ openPhone, api, server }) => {
+    await api.buildCase({ status: 'disposed', reportedHead: 3, estimatedWeightKg: 285 });
+    await api.buildCase({ status: 'collected', species: 'poultry', reportedHead: 120, estimatedWeightKg: 240.5 });
+    await api.buildCase({ status: 'cancelled' });
+    const now = new Date().toISOString();
+    await (
+      await signInToApi(server.url, 'other-dispatcher')
+    ).request('POST', '/cases', {
+      ...{ id: randomUUID(), regionId: '420683101219', lat: 32.1, lng: 112.7, createdAt: now, sourceCallAt: now },
+      ...{ reporterName: 'Lu Dehua', reporterPhone: '13900000001', sourceCallPhone: '13900000001' },
+      ...{ species: 'pig', reportedHead: 9, estimatedWeightKg: 900 },
+    });
 
-  const phone = await openPhone('county');
+    const phone = await openPhone('county');
 
-  await expect(phone.getButton('Cases 3 Animals 123 head Weight 525.5 kg')).toBeVisible();
-  await phone.press(/^Area:/);
-  await expect(phone.getChoice(/./)).toHaveText([/^Wuxue/]);
-});
+    await expect(phone.getButton('Cases 3 Animals 123 head Weight 525.5 kg')).toBeVisible();
+    await phone.press(/^Area:/);
+    await expect(phone.getChoice(/./)).toHaveText([/^Wuxue/]);
+  },
+);
 
 test('the table drills down from the province to a county', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'collected' });

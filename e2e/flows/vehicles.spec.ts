@@ -5,7 +5,7 @@ import type { Vehicle } from '@/types/api';
 import { withConnection } from '../../dev/environment/database';
 import type { CaseBuilder } from '../../dev/seed/caseBuilder';
 import { seedYesterday } from '../../dev/seed/workingDays';
-import { expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 
 const PLATE = '鄂J·5K218';
@@ -39,14 +39,18 @@ async function playYesterday(phone: Phone) {
   await phone.press('Confirm');
 }
 
-test('a vehicle that has sent no point for 6 minutes shows offline on the map', async ({ openPhone, api }) => {
-  await postPoint(api, 6);
-  const phone = await openPhone('dispatcher');
+test(
+  'a vehicle that has sent no point for 6 minutes shows offline on the map',
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    await postPoint(api, 6);
+    const phone = await openPhone('dispatcher');
 
-  await phone.openTab('Map');
+    await phone.openTab('Map');
 
-  await expect(phone.getMap().getByRole('button', { name: `${PLATE}, Offline` })).toBeVisible();
-});
+    await expect(phone.getMap().getByRole('button', { name: `${PLATE}, Offline` })).toBeVisible();
+  },
+);
 
 test('a refresh moves the marker and leaves the view where it is', async ({ openPhone, api }) => {
   await postPoint(api, 1);
@@ -112,22 +116,26 @@ test("a collector's open case shares the vehicle's position", async ({ openPhone
   await expect.poll(findVehicle).toMatchObject({ status: 'idle', lastLat: 30.1, lastLng: 115.7 });
 });
 
-test("yesterday's track draws with its stops, and the slider moves the marker", async ({ openPhone, api }) => {
-  await seedYesterday(api);
-  const phone = await openPhone('county');
-  await playYesterday(phone);
-  const map = phone.getMap();
-  await expect(map.locator('.track-line')).toHaveCount(2);
-  await expect(map.locator('.gap-line')).toHaveCount(1);
-  await expect(map.locator('.caseStop')).toHaveText([/^1Huda/, /^2Wanglong/, /^3Jiajia/]);
-  const line = await map.locator('.track-line').first().elementHandle();
-  const markerBefore = await map.locator('.cursor').boundingBox();
+test(
+  "yesterday's track draws with its stops, and the slider moves the marker",
+  ACCEPTANCE,
+  async ({ openPhone, api }) => {
+    await seedYesterday(api);
+    const phone = await openPhone('county');
+    await playYesterday(phone);
+    const map = phone.getMap();
+    await expect(map.locator('.track-line')).toHaveCount(2);
+    await expect(map.locator('.gap-line')).toHaveCount(1);
+    await expect(map.locator('.caseStop')).toHaveText([/^1Huda/, /^2Wanglong/, /^3Jiajia/]);
+    const line = await map.locator('.track-line').first().elementHandle();
+    const markerBefore = await map.locator('.cursor').boundingBox();
 
-  await phone.page.getByRole('slider').click();
+    await phone.page.getByRole('slider').click();
 
-  await expect.poll(() => map.locator('.cursor').boundingBox()).not.toEqual(markerBefore);
-  expect(await line!.evaluate((element) => element.isConnected), 'the line was not redrawn').toBe(true);
-});
+    await expect.poll(() => map.locator('.cursor').boundingBox()).not.toEqual(markerBefore);
+    expect(await line!.evaluate((element) => element.isConnected), 'the line was not redrawn').toBe(true);
+  },
+);
 
 test('Play advances the time at the marker', async ({ openPhone, api }) => {
   await seedYesterday(api);

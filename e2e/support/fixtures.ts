@@ -63,4 +63,7 @@ export const test = base.extend<Fixtures>({
   },
 });
 
+/** Marks the one test of each of the product's acceptance checks. Run them with `--grep @acceptance`. */
+export const ACCEPTANCE = { tag: '@acceptance' };
+
 export { expect };

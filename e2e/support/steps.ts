@@ -52,7 +52,7 @@ export async function takeInspectionPhotos(phone: Phone) {
   await expect(phone.getButton('Capture')).toBeHidden();
 }
 
-export async function inspectLoad(phone: Phone) {
+async function inspectLoad(phone: Phone) {
   await phone.press(/^Inspect:/);
   await phone.fill('Total weight', '285');
   await phone.choose('Disease');
@@ -60,17 +60,16 @@ export async function inspectLoad(phone: Phone) {
   await phone.press('Save inspection');
 }
 
-export async function scanTags(phone: Phone, tagNos: string[]) {
-  await phone.press(/^Scan: Ear tags/);
+async function scanTags(phone: Phone, tagNos: string[]) {
+  await phone.expectText('0 of 3');
   for (const [index, tagNo] of tagNos.entries()) {
     await phone.scanCode(tagNo);
     await phone.expectText(`${index + 1} of 3`);
   }
-  await phone.press('Done');
+  await phone.press('Next: disinfection');
 }
 
-export async function disinfectSite(phone: Phone) {
-  await phone.press('Add: Site disinfection');
+async function disinfectSite(phone: Phone) {
   await phone.choose('Glutaraldehyde 2%');
   await phone.fill('Area', '60');
   await phone.press('Add Disinfection photo');

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,7 +47,14 @@ function EarTagScanner({ record }: { record: Case }): ReactNode {
       footer={
         <>
           <ErrorHint text={failureText} />
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          {getNextEvidenceScreen(record) === 'Disinfection' ? (
+            <Button
+              label={t('earTags.nextDisinfection')}
+              onPress={() => navigation.dispatch(StackActions.replace('Disinfection', { caseId: record.id }))}
+            />
+          ) : (
+            <Button label={t('common.done')} onPress={navigation.goBack} />
+          )}
         </>
       }
     >

@@ -1,4 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
+import { selectCase } from '@/store/cases';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -54,7 +56,7 @@ function toInspectionInput(record: Case): InspectionInput {
 export function useInspectionForm(record: Case): DraftForm<InspectionInput, InspectionOutput> {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock, device } = useServices();
+  const { clock, device, store } = useServices();
   const { outbox, position } = useUserServices();
 
   async function buildWrite(
@@ -84,7 +86,10 @@ export function useInspectionForm(record: Case): DraftForm<InspectionInput, Insp
     async onSave(values, initialValues) {
       await outbox.add(record.id, await buildWrite(values, initialValues));
       showToast({ title: t('inspection.saved') });
-      navigation.goBack();
+      const nextScreen =
+        initialValues.version === null && getNextEvidenceScreen(selectCase(store.getState(), record.id));
+      if (nextScreen) navigation.dispatch(StackActions.replace(nextScreen, { caseId: record.id }));
+      else navigation.goBack();
     },
   });
 }

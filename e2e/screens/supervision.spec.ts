@@ -3,7 +3,7 @@ import { seedHistory } from '../../dev/seed';
 import { createSimulatedVehicles } from '../../dev/seed/simulatedVehicles';
 import { seedToday, seedYesterday } from '../../dev/seed/workingDays';
 import { test } from '../support/fixtures';
-import { captureScreen, scrollDown } from './capture';
+import { inspectScreen, scrollDown } from './inspectScreen';
 
 test('the map and playback', async ({ openPhone, api, server }) => {
   await seedYesterday(api);
@@ -11,11 +11,11 @@ test('the map and playback', async ({ openPhone, api, server }) => {
   await createSimulatedVehicles(server.url);
   const phone = await openPhone('dispatcher');
   await phone.openTab('Map');
-  await captureScreen(phone, 'vehicle-map', 'Moving 1');
+  await inspectScreen(phone, 'vehicle-map', 'Moving 1');
   await phone.getMap().getByRole('button', { name: '5K218' }).click();
-  await captureScreen(phone, 'vehicle-map-selected', 'Driver Chen Wei');
+  await inspectScreen(phone, 'vehicle-map-selected', 'Driver Chen Wei');
   await phone.press('Search and list');
-  await captureScreen(phone, 'vehicle-list', 'Driver Sun Hao');
+  await inspectScreen(phone, 'vehicle-list', 'Driver Sun Hao');
   await phone.press(/5K218/);
   await phone.press('Playback');
   await phone.press(/^Dates:/);
@@ -24,11 +24,11 @@ test('the map and playback', async ({ openPhone, api, server }) => {
     .getByRole('button', { name: /^\d+ \w+/, disabled: false })
     .nth(-2)
     .click();
-  await captureScreen(phone, 'date-range', 'Tap the first day');
+  await inspectScreen(phone, 'date-range', 'Tap the first day');
   await phone.press('Confirm');
   await phone.expectText('Next: stop 1');
   await phone.page.getByRole('slider').click();
-  await captureScreen(phone, 'track-playback', 'Distance');
+  await inspectScreen(phone, 'track-playback', 'Distance');
 });
 
 test('reports and the trace', async ({ openPhone, api, server }) => {
@@ -37,19 +37,19 @@ test('reports and the trace', async ({ openPhone, api, server }) => {
   await withConnection(server.databaseUrl, (client) => seedHistory(client, disposed.photos.slice(0, 3)));
   const phone = await openPhone('province');
   await phone.press(/^Area:/);
-  await captureScreen(phone, 'report-scope', 'Shennongjia');
+  await inspectScreen(phone, 'report-scope', 'Shennongjia');
   await phone.press('Huanggang');
   await phone.press('All of Huanggang');
-  await captureScreen(phone, 'reports', 'Cases per day');
+  await inspectScreen(phone, 'reports', 'Cases per day');
   await scrollDown(phone, 3000);
-  await captureScreen(phone, 'reports-scrolled', 'Export report');
+  await inspectScreen(phone, 'reports-scrolled', 'Export report');
   await phone.press('All anomalies');
-  await captureScreen(phone, 'anomalies', 'All types');
+  await inspectScreen(phone, 'anomalies', 'All types');
   await phone.press('Back');
   await phone.openTab('Trace');
-  await captureScreen(phone, 'trace-start', 'Follow any animal');
+  await inspectScreen(phone, 'trace-start', 'Follow any animal');
   await phone.search(disposed.earTags[0].tagNo);
-  await captureScreen(phone, 'trace', 'Assignment');
+  await inspectScreen(phone, 'trace', 'Assignment');
   await scrollDown(phone, 3000);
-  await captureScreen(phone, 'trace-scrolled', 'Flag this case');
+  await inspectScreen(phone, 'trace-scrolled', 'Flag this case');
 });

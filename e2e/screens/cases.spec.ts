@@ -1,87 +1,89 @@
 import { seedToday } from '../../dev/seed/workingDays';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { fillNewCase, openCase, takeInspectionPhotos } from '../support/steps';
-import { captureScreen, scrollDown } from './capture';
+import { inspectScreen, scrollDown } from './inspectScreen';
 
 test('sign-in and an empty county', async ({ openPhone }) => {
   const phone = await openPhone();
-  await captureScreen(phone, 'sign-in', 'Forgot your password?');
+  await inspectScreen(phone, 'sign-in', 'Forgot your password?');
   await phone.submitCredentials('disabled', 'password');
-  await captureScreen(phone, 'sign-in-refused', 'Account not enabled');
+  await inspectScreen(phone, 'sign-in-refused', 'Account not enabled');
   await phone.signIn('collector');
-  await captureScreen(phone, 'case-list-empty', 'No cases yet');
+  await inspectScreen(phone, 'case-list-empty', 'No cases yet');
   await phone.press('New case');
   await phone.press('Save case');
-  await captureScreen(phone, 'new-case-invalid', 'Choose the village');
+  await inspectScreen(phone, 'new-case-invalid', 'Choose the village');
   await phone.press(/^Village:/);
-  await captureScreen(phone, 'village-picker', 'By township');
+  await inspectScreen(phone, 'village-picker', 'By township');
   await phone.search('zhuhe');
-  await captureScreen(phone, 'village-picker-search', 'Zhuhe village');
+  await inspectScreen(phone, 'village-picker-search', 'Zhuhe village');
 });
 
 test('the dispatcher', async ({ openPhone, api }) => {
   await seedToday(api);
   const phone = await openPhone('dispatcher');
-  await captureScreen(phone, 'case-list-dispatcher', 'Not accepted yet');
+  await inspectScreen(phone, 'case-list-dispatcher', 'Not accepted yet');
   await fillNewCase(phone);
   await phone.fill('Caller phone', '139 7172 9981');
-  await captureScreen(phone, 'new-case', 'Draft saved');
+  await inspectScreen(phone, 'new-case', 'Draft saved');
   await phone.press('Move pin');
-  await captureScreen(phone, 'pin-picker', 'Tap the farm');
+  await inspectScreen(phone, 'pin-picker', 'Tap the farm');
   await phone.press('Confirm pin');
   await phone.press(/^Call time/);
-  await captureScreen(phone, 'time-picker', 'Minute');
+  await inspectScreen(phone, 'time-picker', 'Minute');
   await phone.press('Cancel');
   await phone.fill('Caller phone', '138 7193 2057');
-  await captureScreen(phone, 'new-case-known-farm', 'Known farm');
+  await inspectScreen(phone, 'new-case-known-farm', 'Known farm');
   await phone.press('Back');
   await phone.press(/Huda village/);
   await phone.press('Assign');
   await phone.choose(/^Sun Hao/);
-  await captureScreen(phone, 'assign', 'Spare vehicle');
+  await inspectScreen(phone, 'assign', 'Spare vehicle');
   await phone.press('Assign case');
-  await captureScreen(phone, 'case-detail-dispatcher', 'Not accepted yet');
+  await inspectScreen(phone, 'case-detail-dispatcher', 'Not accepted yet');
   await phone.press('Cancel case');
-  await captureScreen(phone, 'cancel-case', 'Cancel this case?');
+  await inspectScreen(phone, 'cancel-case', 'Cancel this case?');
   await phone.press('Keep it');
   await phone.press('Back');
   await phone.search('luhe');
   await phone.press(/Luhe village/);
-  await captureScreen(phone, 'case-detail-disposed', 'Weight gap');
+  await inspectScreen(phone, 'case-detail-disposed', 'Weight gap');
 });
 
 test('the collector', async ({ openPhone, api }) => {
   const phone = await openPhone('collector');
   await seedToday(api);
-  await captureScreen(phone, 'case-list', 'Liuchang village · Cattle × 1');
-  await phone.getText('New case assigned').click();
+  await inspectScreen(phone, 'case-list-toast', 'Liuchang village · Cattle × 1');
+  await expect(phone.getText('New case assigned')).toBeHidden();
+  await inspectScreen(phone, 'case-list', 'Liuchang village');
+  await phone.press(/Liuchang village/);
   await phone.press('Arrive');
-  await captureScreen(phone, 'arrive-reason', 'from the pin');
+  await inspectScreen(phone, 'arrive-reason', 'from the pin');
   await phone.press('Cancel');
   await phone.press('Back');
   await openCase(phone);
-  await captureScreen(phone, 'case-detail', 'Before you collect');
+  await inspectScreen(phone, 'case-detail', 'Before you collect');
   await scrollDown(phone, 2000);
-  await captureScreen(phone, 'case-detail-scrolled', 'Timeline');
+  await inspectScreen(phone, 'case-detail-scrolled', 'Timeline');
   await phone.press('Site photo');
-  await captureScreen(phone, 'photo-viewer', '2 of 2');
+  await inspectScreen(phone, 'photo-viewer', '2 of 2');
   await phone.press('Back');
   await phone.press('Collect');
-  await captureScreen(phone, 'collect-blocked', 'Not ready to collect');
+  await inspectScreen(phone, 'collect-blocked', 'Not ready to collect');
   await phone.press(/^Scan: Ear tags/);
-  await phone.scanCode('142118200012304');
-  await captureScreen(phone, 'ear-tags', 'Already on case');
+  await phone.scanCode('142118200012303');
+  await inspectScreen(phone, 'ear-tags', 'Already on case');
   await phone.press('Done');
   await phone.press('Add: Site disinfection');
-  await captureScreen(phone, 'disinfection', 'Quicklime');
+  await inspectScreen(phone, 'disinfection', 'Quicklime');
   await phone.press('Back');
   await phone.press('Case code');
-  await captureScreen(phone, 'case-code', 'Show this code');
+  await inspectScreen(phone, 'case-code', 'Show this code');
   await phone.press('Back');
   await phone.press('Back');
   await phone.press(/Yangpu village.*Collected/);
   await phone.press('Deliver');
-  await captureScreen(phone, 'deliver', 'Deliver 1 case');
+  await inspectScreen(phone, 'deliver', 'Deliver 1 case');
 });
 
 test('the collector without signal', async ({ openPhone, api }) => {
@@ -93,21 +95,22 @@ test('the collector without signal', async ({ openPhone, api }) => {
   await phone.goOffline();
   await phone.press(/^Inspect:/);
   await phone.press('Take photo');
-  await captureScreen(phone, 'permission', 'Allow the camera');
+  await inspectScreen(phone, 'permission', 'Allow the camera');
   await phone.press('Continue');
-  await captureScreen(phone, 'camera', 'whole carcass');
+  await inspectScreen(phone, 'camera', 'whole carcass');
   await phone.press('Back');
   await phone.fill('Total weight', '285');
   await phone.choose('Disease');
   await takeInspectionPhotos(phone);
-  await captureScreen(phone, 'inspection', 'Pending');
+  await inspectScreen(phone, 'inspection', 'Pending');
   await phone.press('Save inspection');
+  await phone.press('Done');
   await phone.expectText('2 of 4 done');
   await phone.press('Back');
   await phone.openTab('Profile');
-  await captureScreen(phone, 'profile', '3 waiting');
+  await inspectScreen(phone, 'profile', '3 waiting');
   await phone.press('Change password');
-  await captureScreen(phone, 'change-password', 'Current password');
+  await inspectScreen(phone, 'change-password', 'Current password');
 });
 
 test('a conflict and a refused tag', async ({ openPhone, api }) => {
@@ -122,7 +125,7 @@ test('a conflict and a refused tag', async ({ openPhone, api }) => {
   await dispatcher.press('Save changes');
   await dispatcher.press(/was not sent/);
   await dispatcher.press('Review');
-  await captureScreen(dispatcher, 'conflict', 'Server copy');
+  await inspectScreen(dispatcher, 'conflict', 'Server copy');
 
   const collector = await openPhone('collector');
   await openCase(collector);
@@ -142,15 +145,15 @@ test('a conflict and a refused tag', async ({ openPhone, api }) => {
   await collector.press(/^Inspect:/);
   await takeInspectionPhotos(collector);
   await collector.press(/was not sent/);
-  await captureScreen(collector, 'sync-queue', 'Already on case');
+  await inspectScreen(collector, 'sync-queue', 'Already on case');
 });
 
 test('the plant operator', async ({ openPhone, api }) => {
   const cases = await seedToday(api);
   const phone = await openPhone('plant');
-  await captureScreen(phone, 'plant-arrivals', 'On the way');
+  await inspectScreen(phone, 'plant-arrivals', 'On the way');
   await phone.press('Scan case code');
-  await captureScreen(phone, 'scan-case-code', 'Choose from the list');
+  await inspectScreen(phone, 'scan-case-code', 'Choose from the list');
   const delivered = cases.find(({ status }) => status === 'delivered')!;
   await phone.scanCode(delivered.id);
   await phone.fill('Received weight', '420');
@@ -158,19 +161,7 @@ test('the plant operator', async ({ openPhone, api }) => {
   await phone.press('Scan');
   for (const { tagNo } of delivered.earTags) await phone.scanCode(tagNo);
   await phone.press('Done');
-  await captureScreen(phone, 'plant-receipt', '4 of 4 match');
+  await inspectScreen(phone, 'plant-receipt', '4 of 4 match');
   await phone.press('Confirm disposal');
-  await captureScreen(phone, 'plant-receipt-confirmation', 'A receipt is final');
-});
-
-test('Chinese', async ({ openPhone, api }) => {
-  await seedToday(api);
-  const phone = await openPhone('collector');
-  await phone.openTab('Profile');
-  await phone.press(/^Language/);
-  await phone.choose('中文');
-  await phone.openTab('工单');
-  await captureScreen(phone, 'case-list-chinese', '洋西港村');
-  await phone.press(/洋西港村/);
-  await captureScreen(phone, 'case-detail-chinese', '收集前需完成');
+  await inspectScreen(phone, 'plant-receipt-confirmation', 'A receipt is final');
 });

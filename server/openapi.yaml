@@ -735,6 +735,7 @@ components:
         caseNo: { type: string }
         status: { $ref: '#/components/schemas/CaseStatus' }
         village: { $ref: '#/components/schemas/RegionName' }
+        township: { $ref: '#/components/schemas/RegionName' }
         species: { $ref: '#/components/schemas/Species' }
         head: { type: integer }
         lat: { $ref: '#/components/schemas/Latitude' }
@@ -1297,7 +1298,7 @@ components:
         trendBucket: { $ref: '#/components/schemas/TrendBucket' }
         trend: { type: array, description: Every bucket of the range in order., items: { $ref: '#/components/schemas/TrendRow' } }
         averageCollectionMinutes: { type: integer, description: From the call to Collect. Absent when no case was collected. }
-        openAnomalyCount: { type: integer, description: What `GET /anomalies?state=open` lists for the same scope and range. }
+        openAnomalyCount: { type: integer, description: 'What `GET /anomalies?state=open` lists for the same scope and range, less the arrival notes.' }
         exportRowLimit: { type: integer, description: The highest `totals.caseCount` that can be exported. }
     ReportFigures:
       type: object

@@ -29,6 +29,9 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 			       json_agg(json_build_object(
 			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
 			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
+			           'township', (SELECT json_build_object('id', t.id, 'name', t.name, 'pinyinName', t.pinyin_name)
+			                        FROM regions v JOIN regions t ON t.id = v.parent_id
+			                        WHERE v.id = c.region_id AND t.level = 'township'),
 			           'village', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
 			                       FROM regions WHERE id = c.region_id)) ORDER BY c.created_at DESC, c.id) AS cases
 			FROM cases c LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late

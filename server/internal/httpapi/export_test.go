@@ -70,6 +70,17 @@ func TestLedgerRowHoldsTheWholeCase(t *testing.T) {
 	assert.Equal(t, expected, actual)
 }
 
+func TestLedgerHoldsTheSourceCallAsTheInspectionCorrectedIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	server.Collector.MustSend(server.BuildInspection(c).With(apitest.Fields{"sourceCallPhone": "13911112222"}))
+
+	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))
+
+	assert.Equal(t, "13911112222", actual[0]["Caller phone"])
+}
+
 func TestWorkbookKeepsFormulasMarkupChineseAndLongTagsAsText(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

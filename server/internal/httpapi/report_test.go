@@ -141,6 +141,17 @@ func TestOpenAnomalyCountLeavesOutResolvedOnesAndOtherRegions(t *testing.T) {
 	assert.Equal(t, 1, actual.OpenAnomalyCount)
 }
 
+func TestOpenAnomalyCountLeavesOutArrivalNotes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	arrival := server.BuildTransition(server.CreateCase(api.CaseStatusAssigned), api.CaseStatusOnSite)
+	server.Collector.MustSend(arrival.With(apitest.Fields{"lat": 30.1, "reason": "Wrong pin"}))
+
+	actual := getReport(server.CountySupervisor, todayQuery)
+
+	assert.Zero(t, actual.OpenAnomalyCount)
+}
+
 func TestReportRangeIsAtMost1830Days(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

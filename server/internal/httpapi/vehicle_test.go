@@ -96,7 +96,7 @@ func TestCurrentCaseShowsTheInspectedAnimals(t *testing.T) {
 	c := server.CreateCase(api.CaseStatusOnSite)
 	server.Collector.MustSend(server.BuildInspection(c).With(apitest.Fields{"species": "sheep", "head": 3}))
 	expected := []api.VehicleCase{
-		{ID: c.ID, CaseNo: c.CaseNo, Status: c.Status, Village: c.Village, Lat: c.Lat, Lng: c.Lng, Species: api.SpeciesSheep, Head: 3},
+		{ID: c.ID, CaseNo: c.CaseNo, Status: c.Status, Village: c.Village, Township: c.Township, Lat: c.Lat, Lng: c.Lng, Species: api.SpeciesSheep, Head: 3},
 	}
 
 	actual := server.GetVehicle().CurrentCases

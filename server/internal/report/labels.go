@@ -17,7 +17,7 @@ var labels = map[string]label{
 	"total":                      {"Total", "合计"},
 	"exported_at":                {"Exported (UTC+8)", "导出时间（北京时间）"},
 	"average_collection_minutes": {"Average minutes from call to collection", "来电至收集平均用时（分钟）"},
-	"open_anomaly_count":         {"Open anomalies raised in the period", "期间内未处理异常"},
+	"open_anomaly_count":         {"Open anomalies raised in the period", "期间内待核处异常"},
 	"row_limit":                  {"Most cases in one export", "单次导出上限（件）"},
 
 	"case_count":          {"Cases", "工单数"},
@@ -49,8 +49,8 @@ var labels = map[string]label{
 	"collected_at":       {"Collected at", "收集时间"},
 	"delivered_at":       {"Delivered at", "送达时间"},
 	"disposed_at":        {"Disposed at", "处理时间"},
-	"open_anomalies":     {"Open anomalies", "未处理异常"},
-	"resolved_anomalies": {"Resolved anomalies", "已处理异常"},
+	"open_anomalies":     {"Open anomalies", "待核处异常"},
+	"resolved_anomalies": {"Resolved anomalies", "已核处异常"},
 	"cancel_reason":      {"Cancellation reason", "取消原因"},
 
 	"new":       {"New", "新上报"},

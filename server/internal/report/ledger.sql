@@ -1,7 +1,9 @@
 -- One row per case, without its WHERE and ORDER BY clauses. Each column's name is the key of its heading.
 -- The quantities come from the summaries, so that the columns add up to the report's totals.
 SELECT c.case_no, s.status::text AS status, county.name::text AS county, township.name::text AS township,
-       village.name::text AS village, c.reporter_name::text, c.source_call_phone::text, c.source_call_at,
+       village.name::text AS village, c.reporter_name::text,
+       coalesce(i.source_call_phone, c.source_call_phone)::text AS source_call_phone,
+       coalesce(i.source_call_at, c.source_call_at) AS source_call_at,
        s.species::text AS species, tags.tag_count, tags.tag_nos,
        s.reported_head, s.reported_weight / 100::float8 AS reported_weight_kg,
        s.inspected_head, s.inspected_weight / 100::float8 AS inspected_weight_kg,
@@ -10,6 +12,7 @@ SELECT c.case_no, s.status::text AS status, county.name::text AS county, townshi
        c.created_at, times.assigned_at, times.arrived_at, times.collected_at, times.delivered_at, r.disposed_at,
        found.open_anomalies, found.resolved_anomalies, c.cancel_reason::text
 FROM case_summaries s
+LEFT JOIN inspections i ON i.case_id = s.case_id AND NOT i.is_late
 JOIN cases c ON c.id = s.case_id
 JOIN regions county ON county.id = c.county_id
 JOIN regions village ON village.id = c.region_id

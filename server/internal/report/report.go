@@ -110,10 +110,11 @@ func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report
 	return result, err
 }
 
+// countOpenAnomalies leaves out the notes on distant arrivals, which are no alarm.
 func countOpenAnomalies(ctx context.Context, tx pgx.Tx, selected selection) (int, error) {
 	filter := selected.buildFilter("a", "s")
 	// PostgreSQL drops a LEFT JOIN that no condition uses, as for a whole province.
 	return database.SelectValue[int](ctx, tx, `
 		SELECT count(*) FROM anomalies a LEFT JOIN case_summaries s ON s.case_id = a.case_id
-		WHERE a.resolved_at IS NULL AND `+filter.BuildSQL(), filter.Args)
+		WHERE a.resolved_at IS NULL AND NOT a.figures ? 'arrivalReason' AND `+filter.BuildSQL(), filter.Args)
 }

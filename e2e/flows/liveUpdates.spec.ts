@@ -25,7 +25,7 @@ test('an assignment in the background raises a notification', async ({ openPhone
 
   await api.buildCase({ status: 'assigned' });
 
-  const expected = ['Notification: New case assigned. Yangxigang village · Pig × 3'];
+  const expected = ['Notification: New case assigned. Yangxigang village · Huaqiao · Pig × 3'];
   await expect.poll(async () => (await phone.getState()).activity).toEqual(expected);
 });
 

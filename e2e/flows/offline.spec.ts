@@ -103,6 +103,7 @@ test('a load scanned before its collector has synced waits as a draft', async ({
   const operator = await openPhone('plant');
   await operator.press('Scan case code');
   await operator.scanCode(id);
+  await operator.fill('Received head', '3');
   await operator.fill('Received weight', '280');
   await operator.choose('Rendering');
   await operator.press('Keep as draft');

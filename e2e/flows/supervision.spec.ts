@@ -168,6 +168,6 @@ test('Export hands a workbook to the share sheet', async ({ openPhone, api }) =>
   await phone.press('Export report');
 
   const file = await download;
-  expect(file.suggestedFilename()).toMatch(/^ClearHerd 421182 .*\.xlsx$/);
+  expect(file.suggestedFilename()).toMatch(/^ClearHerd Wuxue .*\.xlsx$/);
   expect(readFileSync(await file.path(), 'latin1')).toContain('xl/workbook.xml');
 });

@@ -75,7 +75,7 @@ test('tapping a vehicle shows its driver and its current cases', async ({ openPh
   await phone.getMap().getByRole('button', { name: PLATE }).click();
 
   await phone.expectText('Driver Chen Wei');
-  await expect(phone.getButton(/^Yangxigang Pig × 3 Assigned/)).toBeVisible();
+  await expect(phone.getButton(/^Yangxigang Pig × 3 · Huaqiao Assigned/)).toBeVisible();
 });
 
 test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone, server }) => {

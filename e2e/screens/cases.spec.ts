@@ -53,7 +53,7 @@ test('the dispatcher', async ({ openPhone, api }) => {
 test('the collector', async ({ openPhone, api }) => {
   const phone = await openPhone('collector');
   await seedToday(api);
-  await inspectScreen(phone, 'case-list-toast', 'Liuchang village · Cattle × 1');
+  await inspectScreen(phone, 'case-list-toast', 'Liuchang village · Huaqiao · Cattle × 1');
   await expect(phone.getText('New case assigned')).toBeHidden();
   await inspectScreen(phone, 'case-list', 'Liuchang village');
   await phone.press(/Liuchang village/);

@@ -36,9 +36,9 @@ export function formatAnimals({ species, head }: Omit<Load, 'weightKg'>): string
   return i18n.t('terms.animals', values);
 }
 
-/** "Hujia village · Pig × 3" */
+/** "Hujia village · Huaqiao · Pig × 3" */
 export function formatCaseSummary(record: Case): string {
-  return `${formatVillage(record.village)} · ${formatAnimals(getLoad(record))}`;
+  return `${formatVillageWithTownship(record)} · ${formatAnimals(getLoad(record))}`;
 }
 
 export function formatCaseNo(record: Pick<Case, 'caseNo'>): string {

@@ -57,6 +57,8 @@ function refersTo(item: OutboxItem, earlier: OutboxItem): boolean {
     earlier.write.type === 'createCase' ||
     earlierTargetId === getTargetId(item) ||
     ('photoId' in item.write.body && item.write.body.photoId === earlierTargetId) ||
+    // The server refuses to void a photo until the edit that replaces it has arrived.
+    (item.write.type === 'voidPhoto' && earlier.write.type === 'editDisinfection') ||
     // The voided tag may have the number that is being entered again.
     (item.write.type === 'createEarTag' && earlier.write.type === 'voidEarTag')
   );

@@ -2,6 +2,7 @@ import { defineSection } from '../defineSection';
 
 export const disinfection = defineSection({
   en: {
+    retaken: 'Taken again',
     usualAgents: 'Usual disinfectants',
     title: 'Disinfection',
     save: 'Save disinfection',
@@ -13,6 +14,7 @@ export const disinfection = defineSection({
     },
   },
   zh: {
+    retaken: '已重拍',
     usualAgents: '常用消毒剂',
     title: '消毒',
     save: '保存消毒记录',

@@ -2,6 +2,7 @@ import { defineSection } from '../defineSection';
 
 export const validation = defineSection({
   en: {
+    beforeCollection: 'This is before the load was collected',
     required: 'Fill this in',
     choiceRequired: 'Choose one',
     reasonRequired: 'Give a reason',
@@ -23,6 +24,7 @@ export const validation = defineSection({
     wrongPassword: 'Wrong password',
   },
   zh: {
+    beforeCollection: '不能早于收集时间',
     required: '请填写此项',
     choiceRequired: '请选择一项',
     reasonRequired: '请填写原因',

@@ -11,6 +11,7 @@ import { ErrorHint, Hint } from '@/components/Hint';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { getLanguage, LANGUAGE_NAMES } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
 
@@ -26,6 +27,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
   const { control, failureText, submit } = useSignInForm(expiredUsername ?? '');
   const { height } = useWindowDimensions();
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isNarrow = useIsNarrow();
   const isShortOfRoom = isTyping || height < SMALL_PHONE_HEIGHT || expiredUsername !== undefined;
 
   return (
@@ -38,12 +40,14 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
         </>
       }
     >
-      <Image
-        alt=""
-        source={require('../../../assets/art/sign-in.svg')}
-        style={{ height: isShortOfRoom ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_SHARE, borderRadius: 24 }}
-        contentPosition={{ top: '80%' }}
-      />
+      {!isNarrow && (
+        <Image
+          alt=""
+          source={require('../../../assets/art/sign-in.svg')}
+          style={{ height: isShortOfRoom ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_SHARE, borderRadius: 24 }}
+          contentPosition={{ top: '80%' }}
+        />
+      )}
       <View className="gap-1 pb-2 pt-4">
         <Text role="heading" variant="display">
           {t('signIn.title')}

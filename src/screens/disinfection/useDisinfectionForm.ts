@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { showToast } from '@/components/Toast';
+import { listValidPhotos } from '@/domain/caseFacts';
 import { pickChangedFields } from '@/domain/changedFields';
+import { listMissingRequirements } from '@/domain/collectRequirements';
 import { buildChoiceSchema, measurementSchema, shortTextSchema, timeSchema } from '@/domain/fieldSchemas';
 import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferences';
-import type { Case, Disinfection, DisinfectionPlace, User } from '@/types/api';
+import type { Case, Disinfection, DisinfectionPlace, Photo, User } from '@/types/api';
 
 export const PLACES = ['site', 'vehicle', 'plant'] as const;
 export const METHODS = ['spray', 'lime', 'other'] as const;
@@ -32,7 +34,18 @@ export type DisinfectionOutput = z.output<typeof schema>;
 
 function getLikelyPlace(user: User, record: Case): DisinfectionPlace {
   if (user.role === 'plant') return 'plant';
-  return record.disinfections.some(({ place }) => place === 'site') ? 'vehicle' : 'site';
+  return listMissingRequirements(record).includes('site_disinfection') ? 'site' : 'vehicle';
+}
+
+/** The user's disinfection photos that no record uses once this one is saved: those that were taken again. */
+function listReplacedPhotos(user: User, record: Case, photoId: string, edited?: Disinfection): Photo[] {
+  const usedIds = [
+    photoId,
+    ...record.disinfections.filter(({ id }) => id !== edited?.id).map((other) => other.photoId),
+  ];
+  return listValidPhotos(record).filter(
+    ({ id, kind, by }) => kind === 'disinfection' && by.id === user.id && !usedIds.includes(id),
+  );
 }
 
 export function useDisinfectionForm(
@@ -65,6 +78,10 @@ export function useDisinfectionForm(
             body: { ...values, id: newId, caseId: record.id, at: values.at || clock.getTimestamp() },
           },
     );
+    for (const { id, version: photoVersion } of listReplacedPhotos(user, record, values.photoId, edited)) {
+      const body = { version: photoVersion, voidReason: t('disinfection.retaken') };
+      await outbox.add(record.id, { type: 'voidPhoto', recordId: id, body });
+    }
     preferences.update({ lastDisinfection: { method: values.method, agent: values.agent, areaM2: values.areaM2 } });
     showToast({ title: t('disinfection.saved') });
     navigation.goBack();

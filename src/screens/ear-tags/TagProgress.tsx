@@ -17,7 +17,7 @@ export function TagProgress({ count, required }: { count: number; required?: num
         {required === undefined ? count : t('earTags.progress', { count, required })}
         <Text color="secondary">{` ${t('earTags.progressUnit')}`}</Text>
       </Text>
-      <View className="w-24 flex-row gap-1">
+      <View className="w-1/5 flex-row gap-1">
         {Array.from({ length: segmentCount }, (_, index) => (
           <View
             key={index}

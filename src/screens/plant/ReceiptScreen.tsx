@@ -22,10 +22,10 @@ import { useCase } from '@/screens/shared/useCase';
 import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
-import { ReceivedLoadFields } from './ReceivedLoadFields';
 import { PlantEvidence } from './PlantEvidence';
 import { ReceiptConfirmation } from './ReceiptConfirmation';
 import { isReceivable } from './receiptDraft';
+import { ReceivedLoadFields } from './ReceivedLoadFields';
 import { RescannedTagsField } from './RescannedTagsField';
 import { DISPOSAL_METHODS, type ReceiptOutput, useReceiptForm } from './useReceiptForm';
 
@@ -120,7 +120,7 @@ function ExpectedLoad({ record }: { record: Case }): ReactNode {
       title={t('receipt.expected')}
       accessory={
         inspection && (
-          <Text variant="caption" color="secondary" className="shrink">
+          <Text variant="caption" color="secondary" className="flex-1 text-right">
             {t('receipt.inspectedBy', { time: formatTime(inspection.at, now), name: inspection.by.name })}
           </Text>
         )

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { showToast } from '@/components/Toast';
-import { getLoad } from '@/domain/caseFacts';
+import { findEvent, getLoad } from '@/domain/caseFacts';
 import { buildChoiceSchema, headSchema, measurementSchema, timeSchema } from '@/domain/fieldSchemas';
 import type { CaseWrite } from '@/domain/outbox/item';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
@@ -25,7 +25,20 @@ const schema = z.object({
   tagNos: z.array(z.string()),
   disposalMethod: buildChoiceSchema(DISPOSAL_METHODS),
   disposedAt: timeSchema,
+  /** When the operator began the receipt. The load had arrived by then. */
+  startedAt: z.string(),
 });
+
+function buildSchema(record: Case | undefined): typeof schema {
+  const collectedAt = record && findEvent(record, 'collected')?.at;
+  return schema.refine(
+    ({ disposedAt }) => !disposedAt || !collectedAt || Date.parse(disposedAt) >= Date.parse(collectedAt),
+    {
+      path: ['disposedAt'],
+      message: 'beforeCollection',
+    },
+  );
+}
 
 export type ReceiptInput = z.input<typeof schema>;
 export type ReceiptOutput = z.output<typeof schema>;
@@ -38,7 +51,7 @@ export function useReceiptForm(caseId: string, record: Case | undefined): DraftF
   const { outbox, preferences } = useUserServices();
   const { lastDisposalMethod } = useAppSelector(selectPreferences);
 
-  async function saveReceipt(values: ReceiptOutput): Promise<void> {
+  async function saveReceipt({ startedAt, ...values }: ReceiptOutput): Promise<void> {
     if (!isReceivable(record)) throw new Error(`case ${caseId} cannot be received in status ${record?.status}`);
     const { version } = record;
     const disposedAt = values.disposedAt || clock.getTimestamp();
@@ -46,7 +59,8 @@ export function useReceiptForm(caseId: string, record: Case | undefined): DraftF
       type: 'createReceipt',
       body: { ...values, id: device.system.createId(), caseId, version, disposedAt },
     };
-    const arrival: CaseWrite = { type: 'transitionCase', body: { version, toStatus: 'delivered', at: disposedAt } };
+    const arrivedAt = Date.parse(startedAt) < Date.parse(disposedAt) ? startedAt : disposedAt;
+    const arrival: CaseWrite = { type: 'transitionCase', body: { version, toStatus: 'delivered', at: arrivedAt } };
     await outbox.add(caseId, ...(record.status === 'collected' ? [arrival, receipt] : [receipt]));
     preferences.update({ lastDisposalMethod: values.disposalMethod });
     showToast({ title: t('receipt.saved') });
@@ -55,13 +69,15 @@ export function useReceiptForm(caseId: string, record: Case | undefined): DraftF
 
   return useDraftForm({
     draftKey: getReceiptDraftKey(caseId, record),
-    schema,
+    schema: buildSchema(record),
     defaultValues: {
-      receivedHead: record ? String(getLoad(record).head) : '',
+      // Before the inspection has synced, the only count is the farmer's.
+      receivedHead: isReceivable(record) ? String(getLoad(record).head) : '',
       receivedWeightKg: '',
       tagNos: [],
       disposalMethod: lastDisposalMethod ?? '',
       disposedAt: '',
+      startedAt: clock.getTimestamp(),
     },
     onSave: saveReceipt,
   });

@@ -9,11 +9,18 @@ import { formatAnomalyDetail, formatAnomalyTitle, formatResolution } from '@/for
 import { formatRegion } from '@/format/caseText';
 import { formatDayAndTime } from '@/format/timeText';
 import { getAnomalyStyle } from '@/screens/shared/AnomalyNotice';
+import { selectCase } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
 import type { ListedAnomaly } from '@/types/api';
 
-export function AnomalyRow({ anomaly }: { anomaly: ListedAnomaly }): ReactNode {
+export function AnomalyRow({ anomaly: listed }: { anomaly: ListedAnomaly }): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
+  // The phone's copy of the case shows a resolution that was made after this page was fetched.
+  const cached = useAppSelector((state) =>
+    selectCase(state, listed.caseId)?.anomalies.find(({ id }) => id === listed.id),
+  );
+  const anomaly = cached?.resolved ? { ...listed, ...cached } : listed;
   const { icon, tone } = getAnomalyStyle(anomaly);
   return (
     <Row

@@ -8,6 +8,7 @@ import { RowCard } from '@/components/Card';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
+import { isArrivalNote } from '@/format/anomalyText';
 import { formatFailure } from '@/format/failureText';
 import { useLoad } from '@/screens/shared/useLoad';
 import type { DatedReport } from '@/services/reports';
@@ -40,9 +41,12 @@ export function OpenAnomalies({ datedReport: { query, report } }: { datedReport:
       <ErrorHint text={failure && formatFailure(failure)} />
       {result && (
         <RowCard>
-          {result.items.slice(0, PREVIEW_COUNT).map((anomaly) => (
-            <AnomalyRow key={anomaly.id} anomaly={anomaly} />
-          ))}
+          {result.items
+            .filter((anomaly) => !isArrivalNote(anomaly))
+            .slice(0, PREVIEW_COUNT)
+            .map((anomaly) => (
+              <AnomalyRow key={anomaly.id} anomaly={anomaly} />
+            ))}
         </RowCard>
       )}
       <Button

@@ -69,7 +69,7 @@ function ExportAction({ datedReport: { query, report } }: { datedReport: DatedRe
   if (report.totals.caseCount > report.exportRowLimit)
     return <Hint text={t('reports.overLimit', { limit: formatNumber(report.exportRowLimit) })} />;
 
-  const fileName = t('reports.fileName', { region: report.scope.code, from: query.from, to: query.to });
+  const fileName = t('reports.fileName', { region: formatRegion(report.scope), from: query.from, to: query.to });
   return (
     <>
       <ErrorHint text={failureText} />

@@ -15,6 +15,8 @@ export function getQuantities(figures: ReportFigures, basis: Basis): Quantities 
   return { caseCount: figures.caseCount, head: figures[`${basis}Head`], weightKg: figures[`${basis}WeightKg`] };
 }
 
+/** One decimal, or three for a weight that would round to nothing. */
 export function formatTonnes(weightKg: number): string {
-  return new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 }).format(weightKg / 1000);
+  const maximumFractionDigits = weightKg < 100 ? 3 : 1;
+  return new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits }).format(weightKg / 1000);
 }

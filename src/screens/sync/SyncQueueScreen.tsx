@@ -12,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { getWorstState, type OutboxItem } from '@/domain/outbox/item';
-import { formatCaseNo, formatVillage } from '@/format/caseText';
+import { formatCaseNo, formatVillageWithTownship } from '@/format/caseText';
 import { formatClockTime } from '@/format/timeText';
 import { SYNC_STATES, syncStyles } from '@/screens/shared/syncStyles';
 import { useAttempt } from '@/screens/shared/useAttempt';
@@ -73,7 +73,7 @@ function CaseGroup({ caseId, items }: { caseId: string; items: OutboxItem[] }): 
     <RowCard className="mt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-mist px-3 py-2">
         <Text role="heading" variant="labelStrong">
-          {record ? formatVillage(record.village) : t('caseDetail.title')}
+          {record ? formatVillageWithTownship(record) : t('caseDetail.title')}
         </Text>
         <Text variant="caption" color="secondary">
           {record && formatCaseNo(record)}

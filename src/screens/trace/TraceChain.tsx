@@ -16,7 +16,7 @@ import { Text } from '@/components/Text';
 import { TimelineEntry } from '@/components/Timeline';
 import { getLoad } from '@/domain/caseFacts';
 import { isArrivalNote } from '@/format/anomalyText';
-import { formatAnimals, formatCaseNo, formatVillage } from '@/format/caseText';
+import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
 import { formatTime } from '@/format/timeText';
 import { CaseNotices } from '@/screens/cases/detail/CaseNotices';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
@@ -74,7 +74,7 @@ function CaseHeading({ record }: { record: Case }): ReactNode {
         className="gap-2 py-3 pr-1"
         leading={<IconCircle name={speciesIcons[load.species]} size={48} />}
         title={formatVillage(record.village)}
-        subtitle={formatAnimals(load)}
+        subtitle={[formatAnimals(load), record.township && formatRegion(record.township)].filter(Boolean).join(' · ')}
         subtitleColor="ink"
         trailing={
           <View className="items-end gap-1">

@@ -76,6 +76,7 @@ function describeSteps({ case: record, track }: Trace, now: number): Record<Step
   const assignments = record.events.filter(({ collectorId }) => collectorId !== undefined);
   const inspections = [...(inspection ? [inspection] : []), ...record.lateInspections];
   const inspectionPosition = getPosition(inspection) ?? getPosition(arrival);
+  const collectionPosition = getPosition(collection);
   const tagCount = listValidTags(record).length;
   const gapSummary = track?.gaps.length ? t('trace.gaps', { count: track.gaps.length }) : t('trace.noGaps');
   const trackSummary = track?.points.length
@@ -84,9 +85,9 @@ function describeSteps({ case: record, track }: Trace, now: number): Record<Step
 
   return {
     call: {
-      at: record.sourceCallAt,
+      at: (inspection ?? record).sourceCallAt,
       details: [
-        joinParts(record.reporterName, formatPhone(record.sourceCallPhone)),
+        joinParts(record.reporterName, formatPhone((inspection ?? record).sourceCallPhone)),
         joinParts(formatVillageWithTownship(record), t('trace.loggedBy', { name: creation?.by.name })),
       ],
     },
@@ -102,6 +103,7 @@ function describeSteps({ case: record, track }: Trace, now: number): Record<Step
             formatAnimals(entry),
             formatWeight(entry.weightKg),
             formatCause(entry.cause),
+            entry.by.name,
             entry.isLate && t('terms.late'),
           ),
         ),
@@ -115,6 +117,7 @@ function describeSteps({ case: record, track }: Trace, now: number): Record<Step
       at: collection?.at,
       details: [
         collection && joinParts(collection.by.name, record.vehiclePlate),
+        collectionPosition && formatCoordinates(collectionPosition),
         ...record.earTags.map((tag) =>
           joinParts(
             formatEarTag(tag.tagNo),

@@ -11,6 +11,7 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { createPlayback, sumGapDurationMs } from '@/domain/playback';
 import { formatVillage } from '@/format/caseText';
 import { formatNumber } from '@/format/numberText';
@@ -23,19 +24,19 @@ import { buildTrackLines, buildTrackMarkers, type CaseStop, listCaseStops } from
 import { SPEEDS, usePlayer } from './usePlayer';
 
 const HOUR_MS = 3_600_000;
-const SHEET_OVERLAP = 24;
 
 /** Plays a track that has at least one point. */
 export function TrackPlayer({ track }: { track: Track }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  // On a small phone the controls come first, so that they are in view with the map.
+  const isNarrow = useIsNarrow();
   const playback = useMemo(() => createPlayback(track), [track]);
   const stops = useMemo(() => listCaseStops(track), [track]);
   const layers = useMemo(() => {
     const viewpoint = {
       positions: track.points.map(({ lat, lng }) => ({ lat, lng })),
-      paddingPixels: { top: 0, bottom: SHEET_OVERLAP },
     };
     return { viewpoint, lines: buildTrackLines(track), markers: buildTrackMarkers(track) };
   }, [track]);
@@ -57,19 +58,16 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
     else if (onlyCase) openCase(onlyCase.id);
   }
 
+  const totals = <TrackTotals track={track} durationMs={Date.parse(endTime) - Date.parse(startTime)} />;
+
   return (
-    <>
-      <View className="min-h-40 flex-1" style={{ marginBottom: -SHEET_OVERLAP }}>
-        <TiledMap
-          {...layers}
-          cursor={cursor}
-          noteOffset={SHEET_OVERLAP}
-          onPressMarker={(id) => openStop(stops[Number(id) - 1])}
-        />
+    <View className="flex-1 bg-panel">
+      <View className="min-h-40 flex-1">
+        <TiledMap {...layers} cursor={cursor} onPressMarker={(id) => openStop(stops[Number(id) - 1])} />
       </View>
       <View className="shrink overflow-hidden rounded-t-3xl bg-white">
         <ScrollView contentContainerClassName="gap-2 px-4 pb-3 pt-4">
-          <TrackTotals track={track} durationMs={Date.parse(endTime) - Date.parse(startTime)} />
+          {!isNarrow && totals}
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="heading">
               {formatClockTime(timestamp)}
@@ -123,6 +121,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
               />
             ))}
           </View>
+          {isNarrow && totals}
         </ScrollView>
       </View>
       {sharedStop && (
@@ -134,7 +133,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
           </RowCard>
         </Dialog>
       )}
-    </>
+    </View>
   );
 }
 

@@ -18,21 +18,31 @@ import { selectTracking } from '@/store/tracking';
 /** Tells a collector that their position is shared, or that it should be and is not. */
 export function TrackingBanner(): ReactNode {
   const { t } = useTranslation();
+  const { status, interruption } = useAppSelector(selectTracking);
+  if (status === 'off') return null;
+  return (
+    <View className="mx-4 mb-2">
+      {status === 'sharing' && !interruption ? (
+        <View className="items-center rounded-full bg-info-tint px-3 py-1">
+          <InlineStatus icon="map-marker-path" tone="info" label={t('tracking.sharing')} />
+        </View>
+      ) : (
+        <TrackingWarning />
+      )}
+    </View>
+  );
+}
+
+/** Shows only while tracking needs the collector's help, and leads to the fix. */
+export function TrackingWarning(): ReactNode {
+  const { t } = useTranslation();
   const now = useNow();
   const { links } = useDevice();
   const { tracking } = useUserServices();
   const { status, interruption } = useAppSelector(selectTracking);
   const { status: permission, ensurePermission, permissionModal } = usePermission('backgroundLocation');
   const [isExplaining, setIsExplaining] = useState(false);
-  if (status === 'off') return null;
-
-  if (status === 'sharing' && !interruption) {
-    return (
-      <View className="mx-4 mb-2 items-center rounded-full bg-info-tint px-3 py-1">
-        <InlineStatus icon="map-marker-path" tone="info" label={t('tracking.sharing')} />
-      </View>
-    );
-  }
+  if (status === 'off' || (status === 'sharing' && !interruption)) return null;
 
   async function offerFix(): Promise<void> {
     if (permission === 'granted') setIsExplaining(true);
@@ -49,7 +59,7 @@ export function TrackingBanner(): ReactNode {
   return (
     <>
       <Row
-        className="mx-4 mb-2 rounded-3xl bg-warning-tint"
+        className="rounded-3xl bg-warning-tint"
         leading={<IconCircle isOutlined name="map-marker-off-outline" tone="warning" />}
         title={t(times ? 'tracking.interrupted' : 'tracking.unavailable')}
         subtitle={times ? t('tracking.interruptedDetail', times) : t('tracking.unavailableDetail')}

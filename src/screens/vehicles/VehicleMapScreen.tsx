@@ -21,9 +21,6 @@ import { VehicleList } from './VehicleList';
 import { VehicleSheet } from './VehicleSheet';
 import { vehicleStyles } from './vehicleText';
 
-/** How far the sheet's rounded corners reach over the map. */
-const SHEET_OVERLAP = 24;
-
 export function VehicleMapScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -46,14 +43,9 @@ export function VehicleMapScreen(): ReactNode {
   }
 
   return (
-    <View className="flex-1">
-      <View className="flex-1" style={{ marginBottom: hasSheet ? -SHEET_OVERLAP : 0 }}>
-        <TiledMap
-          {...mapState}
-          noteOffset={hasSheet ? SHEET_OVERLAP : 0}
-          onPressMarker={openMarker}
-          onPickPosition={() => selectVehicle()}
-        />
+    <View className="flex-1 bg-panel">
+      <View className="flex-1">
+        <TiledMap {...mapState} onPressMarker={openMarker} onPickPosition={() => selectVehicle()} />
         <View
           pointerEvents="box-none"
           className={`absolute inset-0 gap-2 ${isListShown ? 'bg-white' : 'bg-transparent'}`}
@@ -98,11 +90,7 @@ export function VehicleMapScreen(): ReactNode {
           )}
           {isListShown && <VehicleList vehicles={vehicles} onSelect={showOnMap} />}
         </View>
-        <View
-          pointerEvents="box-none"
-          className="absolute inset-x-4 flex-row justify-between"
-          style={{ bottom: 24 + (hasSheet ? SHEET_OVERLAP : 0) }}
-        >
+        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-7 flex-row justify-between">
           <Button
             isCompact
             variant="floating"

@@ -62,7 +62,9 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
                 key={entry.id}
                 leading={<Icon name={speciesIcons[entry.species]} size={24} />}
                 title={formatRegion(entry.village)}
-                subtitle={formatAnimals(entry)}
+                subtitle={[formatAnimals(entry), entry.township && formatRegion(entry.township)]
+                  .filter(Boolean)
+                  .join(' · ')}
                 trailing={<StatusBadge status={entry.status} />}
                 onPress={() => navigation.navigate('CaseDetail', { caseId: entry.id })}
               />

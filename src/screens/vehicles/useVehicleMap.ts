@@ -78,7 +78,7 @@ export function useVehicleMap(): VehicleMap {
   const markers: MapMarker[] = [
     ...plants.map(({ lat, lng }): MapMarker => ({ kind: 'plant', lat, lng })),
     ...(selectedVehicle?.currentCases ?? [])
-      .filter((entry) => entry.status !== 'collected')
+      .filter((entry) => entry.status === 'assigned')
       .map(({ id, lat, lng, village }): MapMarker => ({ kind: 'pin', id, lat, lng, label: formatRegion(village) })),
   ];
 

@@ -24,6 +24,7 @@ import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
+import { TrackingWarning } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
@@ -113,6 +114,7 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
     >
       {record.status !== 'cancelled' && <ProgressSteps status={record.status} />}
       <CaseNotices record={record} />
+      {record.collectorId === user.id && <TrackingWarning />}
       <TotalsCard totals={[...buildLoadTotals(record), buildDurationTotal(record, now)]} />
       <ReporterCard record={record} />
       {record.collectorId !== undefined && record.collectorId !== user.id && <CollectorCard record={record} />}

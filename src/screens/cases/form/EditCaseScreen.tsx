@@ -27,10 +27,18 @@ export function EditCaseScreen({ route }: ScreenProps<'EditCase'>): ReactNode {
 }
 
 /** Returns only what the user changed, so that applying it over a conflict keeps the other user's fields. */
-function buildCaseEdit({ pin, ...values }: CaseFormOutput, initialValues: CaseFormInput): CaseEdit {
+function buildCaseEdit(record: Case, { pin, ...values }: CaseFormOutput, initialValues: CaseFormInput): CaseEdit {
   const { pin: initialPin, ...initial } = caseFormSchema.parse(initialValues);
+  const changedFields = pickChangedFields(initial, values);
   const hasPinMoved = pin.lat !== initialPin.lat || pin.lng !== initialPin.lng;
-  return { ...pickChangedFields(initial, values), ...(hasPinMoved && pin), version: values.version };
+  // The form has one number for the reporter and their call, so a correction applies to both.
+  const isCallCorrected = changedFields.reporterPhone !== undefined && record.sourceCallPhone === initial.reporterPhone;
+  return {
+    ...changedFields,
+    ...(hasPinMoved && pin),
+    ...(isCallCorrected && { sourceCallPhone: values.reporterPhone }),
+    version: values.version,
+  };
 }
 
 function EditCaseForm({ record }: { record: Case }): ReactNode {
@@ -40,7 +48,7 @@ function EditCaseForm({ record }: { record: Case }): ReactNode {
   const getVillageNames = useVillageNames();
 
   async function saveEdit(values: CaseFormOutput, initialValues: CaseFormInput): Promise<void> {
-    const body = buildCaseEdit(values, initialValues);
+    const body = buildCaseEdit(record, values, initialValues);
     await outbox.add(record.id, {
       type: 'editCase',
       body,

@@ -19,6 +19,8 @@ import { NextPageFooter } from '@/screens/shared/NextPageFooter';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
 import { TrackingBanner } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
 
 import { CaseRow } from './CaseRow';
 import { StatusChips } from './StatusChips';
@@ -33,12 +35,16 @@ export function CaseListScreen(): ReactNode {
   const user = useUser();
   const { caseSync } = useUserServices();
   const { filter, setFilter, entries, statusCounts, pages, isLoading } = useCaseList();
+  const isOffline = useAppSelector(selectIsOffline);
   const refreshControl = usePullToRefresh(() => Promise.allSettled([pages.reload(), caseSync.syncChanges()]));
 
   function renderEmptyList(): ReactNode {
     if (isLoading) return <Skeleton />;
-    if (pages.failure) return <ErrorState failure={pages.failure} onRetry={pages.reload} />;
-    if (filter.status || filter.searchText) {
+    const isFiltered = filter.status !== undefined || filter.searchText !== '';
+    // Offline, a filter has searched the cases on the phone, and the banner says why there are no others.
+    if (pages.failure && !(isFiltered && isOffline))
+      return <ErrorState failure={pages.failure} onRetry={pages.reload} />;
+    if (isFiltered) {
       const showAll = (
         <Button variant="outline" label={t('caseList.showAll')} onPress={() => setFilter({ searchText: '' })} />
       );
@@ -67,7 +73,7 @@ export function CaseListScreen(): ReactNode {
       </View>
       <StatusChips
         selectedStatus={filter.status}
-        counts={statusCounts}
+        counts={entries.length === 0 && !filter.status && (isLoading || pages.failure) ? undefined : statusCounts}
         onSelect={(status) => setFilter({ ...filter, status })}
       />
       {entries.length === 0 ? (

@@ -10,6 +10,7 @@ import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { getLoad } from '@/domain/caseFacts';
 import { getWorstState } from '@/domain/outbox/item';
 import { isWithCollector } from '@/domain/transitions';
@@ -35,9 +36,19 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
   const now = useNow();
   const syncState = useAppSelector((state) => getWorstState(selectCaseItems(state, record.id)));
   const isUnread = useAppSelector((state) => selectIsUnread(state, record.id));
+  const isNarrow = useIsNarrow();
   const load = getLoad(record);
   const isUnaccepted = user.role === 'dispatcher' && isWithCollector(record.status) && !record.acceptedAt;
   const isWithColleague = user.role === 'collector' && isWithCollector(record.status) && record.collectorId !== user.id;
+
+  const statusAndAge = (
+    <View className={isNarrow ? 'flex-row flex-wrap items-center gap-x-2 pt-1' : 'items-end gap-2'}>
+      <StatusBadge status={record.status} />
+      <Text variant={isUnread ? 'captionStrong' : 'caption'} color={isUnread ? 'brand' : 'secondary'} className="pr-1">
+        {formatAge(record.createdAt, now)}
+      </Text>
+    </View>
+  );
 
   return (
     <Pressable
@@ -72,17 +83,9 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
         )}
         {isUnaccepted && <InlineStatus icon="timer-sand" tone="warning" label={t('caseList.notAccepted')} />}
         {isWithColleague && <InlineStatus icon="account-outline" tone="neutral" label={record.collectorName ?? ''} />}
+        {isNarrow && statusAndAge}
       </View>
-      <View className="items-end gap-2">
-        <StatusBadge status={record.status} />
-        <Text
-          variant={isUnread ? 'captionStrong' : 'caption'}
-          color={isUnread ? 'brand' : 'secondary'}
-          className="pr-1"
-        >
-          {formatAge(record.createdAt, now)}
-        </Text>
-      </View>
+      {!isNarrow && statusAndAge}
     </Pressable>
   );
 });

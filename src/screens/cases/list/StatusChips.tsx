@@ -11,18 +11,19 @@ import type { StatusCounts } from './useStatusCounts';
 
 interface StatusChipsProps {
   selectedStatus?: CaseStatus;
-  counts: StatusCounts;
+  /** Undefined while they are not known. */
+  counts?: StatusCounts;
   onSelect: (status?: CaseStatus) => void;
 }
 
 export function StatusChips({ selectedStatus, counts, onSelect }: StatusChipsProps): ReactNode {
   const { t } = useTranslation();
-  const totalCount = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const totalCount = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
   return (
     <ChipBar label={t('caseList.statusFilter')}>
       <Chip
         label={t('caseList.all')}
-        count={formatNumber(totalCount)}
+        count={counts && formatNumber(totalCount)}
         isSelected={!selectedStatus}
         onPress={() => onSelect()}
       />
@@ -30,7 +31,7 @@ export function StatusChips({ selectedStatus, counts, onSelect }: StatusChipsPro
         <Chip
           key={status}
           label={t(`terms.status.${status}`)}
-          count={formatNumber(Math.max(0, counts[status] ?? 0))}
+          count={counts && formatNumber(Math.max(0, counts[status] ?? 0))}
           isSelected={status === selectedStatus}
           onPress={() => onSelect(status)}
         />

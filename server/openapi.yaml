@@ -141,6 +141,18 @@ paths:
           in: query
           description: The inspected species, or the reported one until there is an inspection. Reports use the same.
           schema: { $ref: '#/components/schemas/Species' }
+        - name: isEpidemicSuspected
+          in: query
+          description: Whether the report or the inspection suspects an epidemic.
+          schema: { type: boolean }
+        - name: verification
+          in: query
+          description: Selects disposed cases only.
+          schema: { $ref: '#/components/schemas/Verification' }
+        - name: plantId
+          in: query
+          description: The plant that the case is bound for, or that received it.
+          schema: { $ref: '#/components/schemas/Key' }
         - name: since
           in: query
           description: An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
@@ -560,17 +572,32 @@ components:
       type: boolean
       description: The record arrived after its case was cancelled, disposed or reassigned. It is history and counts in no rule.
       x-go-type-skip-optional-pointer: true
+    IsEpidemicSuspected:
+      type: boolean
+      description: False when absent. A case is suspected when its own value or that of its `inspection` is true.
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: false
     Role: { type: string, enum: [collector, dispatcher, plant, supervisor] }
     RegionLevel: { type: string, enum: [province, city, county, township, village] }
     Species: { type: string, enum: [pig, cattle, sheep, poultry, other] }
     CaseStatus: { type: string, enum: [new, assigned, on_site, collected, delivered, disposed, cancelled] }
     TagMethod: { type: string, enum: [scan, manual] }
-    PhotoKind: { type: string, enum: [carcass, site, tag, disinfection, receipt] }
+    PhotoKind: { type: string, enum: [carcass, site, tag, disinfection, receipt, signature] }
     PhotoSize: { type: string, enum: [original, thumbnail] }
     DisinfectionPlace: { type: string, enum: [site, vehicle, plant] }
     DisinfectionMethod: { type: string, enum: [spray, lime, other] }
     DisposalMethod: { type: string, enum: [rendering, incineration, burial] }
-    AnomalyType: { type: string, enum: [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag] }
+    AnomalyType:
+      type: string
+      enum:
+        [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag, tag_mismatch, edited_after_collection,
+         cancelled_after_inspection, photo_reuse, mock_location, implausible_weight]
+    EditedField: { type: string, enum: [species, head, weightKg, earTags] }
+    MockedStep: { type: string, enum: [arrival, trip] }
+    Verification:
+      type: string
+      description: A disposed case needs review while it has an open anomaly other than an arrival note.
+      enum: [verified, review]
     AnomalyState: { type: string, enum: [open, resolved] }
     VehicleStatus:
       type: string
@@ -728,7 +755,9 @@ components:
           items: { $ref: '#/components/schemas/VehicleCase' }
     VehicleCase:
       type: object
-      description: Species and head are the inspected ones, or the reported ones until there is an inspection.
+      description: |
+        Species and head are the inspected ones, or the reported ones until there is an inspection.
+        `isEpidemicSuspected` is true when the report's or the inspection's is.
       required: [id, caseNo, status, village, species, head, lat, lng]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -738,6 +767,7 @@ components:
         township: { $ref: '#/components/schemas/RegionName' }
         species: { $ref: '#/components/schemas/Species' }
         head: { type: integer }
+        isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
     VehicleList:
@@ -828,6 +858,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         reportedHead: { type: integer }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         status: { $ref: '#/components/schemas/CaseStatus' }
         collectorId: { type: string }
         collectorName: { type: string }
@@ -883,6 +914,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         reportedHead: { $ref: '#/components/schemas/HeadCount' }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         createdAt: { $ref: '#/components/schemas/Time' }
         originalCaseId: { $ref: '#/components/schemas/Id' }
     Acceptance:
@@ -907,6 +939,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         reportedHead: { $ref: '#/components/schemas/HeadCount' }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
+        isEpidemicSuspected: { type: boolean }
     Transition:
       type: object
       description: |
@@ -962,7 +995,7 @@ components:
         caseId: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/AnomalyType' }
         figures: { $ref: '#/components/schemas/AnomalyFigures' }
-        otherCaseNo: { type: string, description: The case that held a duplicate tag. Absent outside the user's scope. }
+        otherCaseNo: { type: string, description: The case that held a duplicate tag or a reused photo. Absent outside the user's scope. }
         createdAt: { $ref: '#/components/schemas/Time' }
         note: { type: string, description: The note of a manual_flag. }
         flaggedBy: { $ref: '#/components/schemas/Person' }
@@ -992,6 +1025,17 @@ components:
         vehiclePlate: { type: string, description: The vehicle that carried the load during the gap. }
         arrivalDistanceM: { type: integer, description: Absent when the phone had no position. }
         arrivalReason: { type: string, description: Marks a route_gap as the note on a distant arrival. }
+        missingTagNos: { type: array, description: Collected and not re-scanned at the plant., items: { type: string } }
+        extraTagNos: { type: array, description: Re-scanned at the plant and not collected., items: { type: string } }
+        editedField: { $ref: '#/components/schemas/EditedField' }
+        previousValue: { type: string, description: 'The value before the edit, or the voided tag. Absent for an added tag.' }
+        newValue: { type: string, description: 'The value after the edit, or the added tag. Absent for a voided tag.' }
+        photoId: { $ref: '#/components/schemas/Id' }
+        mockedStep: { $ref: '#/components/schemas/MockedStep' }
+        mockedPointCount: { type: integer, description: 'The mocked points of the trip, or 1 for an arrival.' }
+        species: { $ref: '#/components/schemas/Species' }
+        minKgPerHead: { type: number, format: double }
+        maxKgPerHead: { type: number, format: double }
 
     # Evidence
     Inspection:
@@ -1005,6 +1049,7 @@ components:
         weightKg: { $ref: '#/components/schemas/WeightKg' }
         cause: { type: string }
         notes: { type: string }
+        isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         sourceCallPhone: { type: string }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
         at: { $ref: '#/components/schemas/Time' }
@@ -1025,6 +1070,7 @@ components:
         weightKg: { $ref: '#/components/schemas/WeightKg' }
         cause: { $ref: '#/components/schemas/ShortText' }
         notes: { $ref: '#/components/schemas/Notes' }
+        isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         sourceCallPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
         at: { $ref: '#/components/schemas/Time' }
@@ -1041,6 +1087,7 @@ components:
         weightKg: { $ref: '#/components/schemas/WeightKg' }
         cause: { $ref: '#/components/schemas/ShortText' }
         notes: { $ref: '#/components/schemas/Notes' }
+        isEpidemicSuspected: { type: boolean }
         sourceCallPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
     EarTag:
@@ -1285,12 +1332,18 @@ components:
     # Reports
     Report:
       type: object
-      required: [scope, totals, byStatus, bySpecies, byRegion, trendBucket, trend, openAnomalyCount, exportRowLimit]
+      required:
+        [scope, totals, byStatus, bySpecies, byRegion, byPlant, trendBucket, trend, openAnomalyCount, epidemicCaseCount,
+         exportRowLimit]
       properties:
         scope: { $ref: '#/components/schemas/Region' }
         totals: { $ref: '#/components/schemas/ReportFigures' }
         byStatus: { type: array, description: Every status in lifecycle order., items: { $ref: '#/components/schemas/StatusRow' } }
         bySpecies: { type: array, description: Every species., items: { $ref: '#/components/schemas/SpeciesRow' } }
+        byPlant:
+          type: array
+          description: The disposed cases of each plant that has one, ordered by name.
+          items: { $ref: '#/components/schemas/PlantRow' }
         byRegion:
           type: array
           description: Every direct child of the scope, ordered by code. Empty for a village.
@@ -1299,11 +1352,16 @@ components:
         trend: { type: array, description: Every bucket of the range in order., items: { $ref: '#/components/schemas/TrendRow' } }
         averageCollectionMinutes: { type: integer, description: From the call to Collect. Absent when no case was collected. }
         openAnomalyCount: { type: integer, description: 'What `GET /anomalies?state=open` lists for the same scope and range, less the arrival notes.' }
+        epidemicCaseCount: { type: integer, description: What `GET /cases?isEpidemicSuspected=true` lists for the same scope and range. }
         exportRowLimit: { type: integer, description: The highest `totals.caseCount` that can be exported. }
     ReportFigures:
       type: object
-      description: A cancelled case adds to `caseCount` and to no quantity.
-      required: [caseCount, reportedHead, reportedWeightKg, inspectedHead, inspectedWeightKg, receivedHead, receivedWeightKg]
+      description: |
+        A cancelled case adds to `caseCount` and to no quantity. The verified and review quantities split the received
+        ones by each case's `Verification`.
+      required:
+        [caseCount, reportedHead, reportedWeightKg, inspectedHead, inspectedWeightKg, receivedHead, receivedWeightKg,
+         verifiedHead, verifiedWeightKg, reviewHead, reviewWeightKg]
       properties:
         caseCount: { type: integer }
         reportedHead: { type: integer }
@@ -1312,6 +1370,10 @@ components:
         inspectedWeightKg: { type: number, format: double }
         receivedHead: { type: integer }
         receivedWeightKg: { type: number, format: double }
+        verifiedHead: { type: integer }
+        verifiedWeightKg: { type: number, format: double }
+        reviewHead: { type: integer }
+        reviewWeightKg: { type: number, format: double }
     StatusRow:
       allOf:
         - { $ref: '#/components/schemas/ReportFigures' }
@@ -1324,6 +1386,16 @@ components:
       allOf:
         - { $ref: '#/components/schemas/ReportFigures' }
         - { type: object, required: [region], properties: { region: { $ref: '#/components/schemas/Region' } } }
+    PlantName:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string }
+        name: { type: string }
+    PlantRow:
+      allOf:
+        - { $ref: '#/components/schemas/ReportFigures' }
+        - { type: object, required: [plant], properties: { plant: { $ref: '#/components/schemas/PlantName' } } }
     TrendRow:
       description: The bucket's first and last business day, cut to the report's range.
       allOf:

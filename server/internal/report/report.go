@@ -81,7 +81,7 @@ func readSnapshot(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, par
 }
 
 func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report, error) {
-	result := api.Report{Scope: selected.scope.Region, ByRegion: []api.RegionRow{}, ExportRowLimit: MaxExportRowCount}
+	result := api.Report{Scope: selected.scope.Region, ByRegion: []api.RegionRow{}, ByPlant: []api.PlantRow{}, ExportRowLimit: MaxExportRowCount}
 	result.TrendBucket, result.Trend = buildEmptyTrend(selected.firstDay, selected.lastDay)
 	groups, err := sumSummaries(ctx, tx, selected, result.Trend)
 	if err != nil {

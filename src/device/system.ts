@@ -12,7 +12,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export const system: System = {
   createId: randomUUID,
   getLanguageCode: () => getLocales()[0].languageCode,
-  isInForeground: () => AppState.currentState === 'active',
+  // iOS reports `inactive` at launch and under a system prompt, while the app is still on screen.
+  isInForeground: () => AppState.currentState !== 'background',
 
   addListener(listener) {
     const appStateSubscription = AppState.addEventListener('change', (state) => {

@@ -11,10 +11,11 @@ const TASK_NAME = 'vehicle-track';
 const KMH_PER_METRE_PER_SECOND = 3.6;
 
 function toTrackFix(position: Position): TrackFix {
+  // An unknown measurement is null on iOS, and absent from Android's task data despite the type.
   const { speed, heading, horizontalAccuracy } = position;
   return {
     ...toFix(position),
-    speedKmh: speed === null ? undefined : speed * KMH_PER_METRE_PER_SECOND,
+    speedKmh: typeof speed === 'number' ? speed * KMH_PER_METRE_PER_SECOND : undefined,
     headingDegrees: heading ?? undefined,
     accuracyM: horizontalAccuracy ?? undefined,
   };
@@ -32,10 +33,13 @@ export const backgroundLocation: BackgroundLocation = {
   async start({ title, body }) {
     // The other profiles have a distance filter, under which a parked truck would go silent.
     const updates = new LocationUpdatesHandle(TASK_NAME).withProfile(LocationProfile.AUTOMOTIVE_NAVIGATION);
-    if (!(await updates.hasStarted())) await updates.start();
+    // hasStarted() only tells that the task is registered. On Android, start() also repeats a request that failed.
+    await updates.start();
     if (Platform.OS === 'android') {
       await ExpoLocation.ensureBackgroundSessionStarted({ notificationTitle: title, notificationBody: body });
     }
+    // Android accepts the request while location is switched off, and delivers once it is switched on.
+    if (!ExpoLocation.hasLocationServicesEnabled()) throw new Error('location services are disabled');
   },
 
   async stop() {

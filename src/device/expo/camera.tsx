@@ -9,10 +9,12 @@ const BARCODE_TYPES: BarcodeType[] = ['qr', 'datamatrix', 'pdf417', 'code128', '
 
 function Preview({ ref, isTorchOn, onCodeScanned }: CameraPreviewProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
+  const isReadyRef = useRef(false);
 
   useImperativeHandle(ref, () => ({
     async takePicture() {
-      const picture = await cameraRef.current?.takePictureAsync();
+      // On Android, the promise of a capture before onCameraReady never settles.
+      const picture = isReadyRef.current ? await cameraRef.current?.takePictureAsync() : undefined;
       if (!picture) throw new Error('the camera is not ready');
       return picture.uri;
     },
@@ -23,6 +25,9 @@ function Preview({ ref, isTorchOn, onCodeScanned }: CameraPreviewProps): ReactNo
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
+      onCameraReady={() => {
+        isReadyRef.current = true;
+      }}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
       onBarcodeScanned={onCodeScanned && (({ data }) => onCodeScanned(data))}
     />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import type { Tone } from '@/theme';
 
 import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
+import { NativeModal } from './NativeModal';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -30,7 +31,7 @@ export function Dialog(props: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <NativeModal isTransparent title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 justify-center bg-scrim px-4"
@@ -65,6 +66,6 @@ export function Dialog(props: DialogProps): ReactNode {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </NativeModal>
   );
 }

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+
+import { NativeModal } from './NativeModal';
 
 interface FullScreenModalProps {
   title: string;
@@ -12,9 +13,9 @@ interface FullScreenModalProps {
 /** Covers the screen while it is rendered, and leaves the form under it untouched. */
 export function FullScreenModal({ title, onClose, children }: FullScreenModalProps): ReactNode {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <NativeModal title={title} onClose={onClose}>
       {/* The modal also covers the tab bar, so a Screen inside it must keep clear of the home bar itself. */}
       <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
-    </Modal>
+    </NativeModal>
   );
 }

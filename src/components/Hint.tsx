@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
@@ -21,6 +21,11 @@ export function Hint({
   color = 'secondary',
   isCentered = false,
 }: HintProps): ReactNode {
+  // Neither VoiceOver nor TalkBack reads a view out because of its alert role.
+  useEffect(() => {
+    if (color === 'danger') AccessibilityInfo.announceForAccessibility(text);
+  }, [color, text]);
+
   return (
     <View
       role={color === 'danger' ? 'alert' : undefined}

@@ -2,6 +2,7 @@ import './theme/global.css';
 
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { NowContext } from './components/NowContext';
 import { ToastHost } from './components/Toast';
 import { DeviceContext } from './device/DeviceContext';
 import { Routes } from './routes/Routes';
+import { CrashScreen } from './screens/shared/CrashScreen';
 import type { Services } from './services';
 import type { Clock } from './services/clock';
 import { ServicesContext } from './services/ServicesContext';
@@ -27,7 +29,10 @@ export function App({ services }: { services: Services }): ReactNode {
               <DeviceContext value={services.device}>
                 <NowProvider clock={services.clock}>
                   <StatusBar style="dark" />
-                  <Routes />
+                  {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
+                  <ErrorBoundary FallbackComponent={CrashScreen}>
+                    <Routes />
+                  </ErrorBoundary>
                   <ToastHost />
                 </NowProvider>
               </DeviceContext>

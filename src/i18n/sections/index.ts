@@ -8,6 +8,7 @@ export { caseForm } from './caseForm';
 export { caseList } from './caseList';
 export { common } from './common';
 export { conflict } from './conflict';
+export { crash } from './crash';
 export { deliver } from './deliver';
 export { disinfection } from './disinfection';
 export { earTags } from './earTags';

@@ -10,7 +10,7 @@ import { WebViewPageHost } from './WebViewPageHost';
 jest.mock('react-native-webview', () => {
   const { Component } = jest.requireActual('react');
   return {
-    WebView: class extends Component {
+    WebView: class WebView extends Component {
       injectJavaScript = jest.fn();
       render = () => null;
     },

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import type { MapViewProps } from '@/device/map/types';
+
+/** A map without a web view or tiles: one button for each marker and vehicle. */
+export function PlainMarkerMapView(props: MapViewProps): ReactNode {
+  const { accessibilityLabel, markers = [], vehicles = [], onPressMarker } = props;
+  return (
+    <View aria-label={accessibilityLabel}>
+      {[...markers, ...vehicles].map(({ id, label }, index) => (
+        <Pressable key={id ?? index} role="button" onPress={() => id !== undefined && onPressMarker?.(id)}>
+          <Text>{label}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Case, ListedAnomaly, Report, Track } from '@/types/api';
+
+import { COUNTY_ID, listRegions, TOWNSHIP, VILLAGE } from '../../stand-ins/api/organisation';
+import type { TestPhone } from '../phone';
+import { PIN } from '../writes';
+
+export const DATE_RANGE = { from: '2026-03-01', to: '2026-03-07' };
+const [START, END] = ['2026-03-01T01:00:00Z', '2026-03-01T01:20:00Z'];
+
+/** Answers the routes that the API stand-in lacks. The zeros would crash a screen that renders `count && …`. */
+export function stubReadRoutes(phone: TestPhone, record: Case): void {
+  const county = listRegions(COUNTY_ID)[0]!;
+  const figures = {
+    caseCount: 1,
+    reportedHead: 1,
+    reportedWeightKg: 90,
+    inspectedHead: 0,
+    inspectedWeightKg: 0,
+    receivedHead: 0,
+    receivedWeightKg: 0,
+  };
+  const report: Report = {
+    scope: county,
+    totals: figures,
+    byStatus: [{ ...figures, status: record.status }],
+    bySpecies: [{ ...figures, species: record.species }],
+    byRegion: [{ ...figures, region: TOWNSHIP }],
+    trendBucket: 'day',
+    trend: [{ ...figures, ...DATE_RANGE }],
+    averageCollectionMinutes: 0,
+    openAnomalyCount: 1,
+    exportRowLimit: 1000,
+  };
+  const track: Track = {
+    points: [START, END].map((ts) => ({ ts, ...PIN, speedKmh: 0 })),
+    stops: [{ startedAt: START, endedAt: END, ...PIN, kind: 'other', cases: [] }],
+    gaps: [],
+    distanceM: 0,
+    omittedPointCount: 0,
+  };
+  const anomaly: ListedAnomaly = {
+    id: 'anomaly-a',
+    caseId: record.id,
+    caseNo: 'case-no',
+    type: 'head_gap',
+    figures: { inspectedHead: 1, receivedHead: 0 },
+    createdAt: END,
+    resolved: false,
+    village: VILLAGE,
+    county,
+  };
+
+  const { api } = phone.userServices;
+  jest.spyOn(api, 'getReport').mockResolvedValue(report);
+  jest.spyOn(api, 'getTrack').mockResolvedValue(track);
+  jest.spyOn(api, 'listAnomalies').mockResolvedValue({ items: [anomaly] });
+  jest.spyOn(api, 'traceCases').mockResolvedValue({ items: [{ case: record }], hasMore: false });
+}

@@ -16,3 +16,12 @@ func TestWeightGapsAreThoseOfTheSharedExamples(t *testing.T) {
 		assert.Equal(t, example.Expected, actual, "%v kg inspected, %v kg received", example.InspectedKg, example.ReceivedKg)
 	}
 }
+
+func TestWeightsPerHeadAreJudgedAsInTheSharedExamples(t *testing.T) {
+	t.Parallel()
+	for _, example := range ruleexamples.Load(t).WeightsPerHead {
+		actual := isWeightPlausible(example.Species, example.Head, example.WeightKg)
+
+		assert.Equal(t, example.Expected, actual, "%d head of %s, %v kg", example.Head, example.Species, example.WeightKg)
+	}
+}

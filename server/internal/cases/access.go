@@ -23,7 +23,7 @@ func (w Writer) requireCollectorOrOperator(lockedCase api.Case) error {
 	if w.Actor.Role != api.RolePlant {
 		return w.requireAssignedCollector(lockedCase)
 	}
-	if findEvent(lockedCase, api.CaseStatusCollected) == nil {
+	if !wasCollected(lockedCase) {
 		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", lockedCase.CaseNo)
 	}
 	return nil
@@ -62,6 +62,10 @@ func (w Writer) admitEvidence(lockedCase api.Case) (isLate bool, err error) {
 
 func isClosed(c api.Case) bool {
 	return c.Status == api.CaseStatusDisposed || c.Status == api.CaseStatusCancelled
+}
+
+func wasCollected(c api.Case) bool {
+	return findEvent(c, api.CaseStatusCollected) != nil
 }
 
 func requireOpen(lockedCase api.Case) error {

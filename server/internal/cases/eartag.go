@@ -34,6 +34,11 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	if holderCaseID != input.CaseID {
 		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holderCaseID)
 	}
+	if !isLate && findValidEarTag(lockedCase, input.TagNo) == nil {
+		if err := w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewAddedTag(input.ID, input.TagNo)); err != nil {
+			return nil, err
+		}
+	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
 	if isLate {
 		return findEarTag(updatedCase, input.ID), err
@@ -96,6 +101,11 @@ func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding)
 		`UPDATE ear_tags SET void_reason = $2, is_reserved = false, version = version + 1 WHERE id = $1`,
 		id, input.VoidReason); err != nil {
 		return nil, fmt.Errorf("void ear tag %s: %w", id, err)
+	}
+	if isValidEarTag(*before) {
+		if err := w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewVoidedTag(id, before.TagNo)); err != nil {
+			return nil, err
+		}
 	}
 	after := *before
 	after.VoidReason, after.Version = &input.VoidReason, before.Version+1

@@ -44,6 +44,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			source_call_at = coalesce(@source_call_at, source_call_at),
 			species = coalesce(@species, species), reported_head = coalesce(@reported_head, reported_head),
 			estimated_weight_kg = coalesce(@estimated_weight_kg, estimated_weight_kg),
+			is_epidemic_suspected = coalesce(@is_epidemic_suspected, is_epidemic_suspected),
 			version = version + 1, updated_at = @now
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
@@ -51,7 +52,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			"reporter_name": edit.ReporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
 			"species": edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
-			"now": w.Now,
+			"is_epidemic_suspected": edit.IsEpidemicSuspected, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("update case %s: %w", caseID, err)
 	}

@@ -36,9 +36,9 @@ func (w Writer) copyEvidence(ctx context.Context, original api.Case, followUpID 
 	if _, err := w.Tx.Exec(ctx, `
 		WITH copied_inspection AS (
 			INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-			                         at, sent_at, received_at, lat, lng, by_user_id)
+			                         is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id)
 			SELECT md5(@follow_up_id::uuid::text || id)::uuid, @follow_up_id, species, head, weight_kg, cause, notes,
-			       source_call_phone, source_call_at, at, sent_at, received_at, lat, lng, by_user_id
+			       source_call_phone, source_call_at, is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id
 			FROM inspections WHERE case_id = @original_id AND (NOT is_late OR by_user_id = @user_id)
 			ORDER BY received_at DESC LIMIT 1
 		), copied_photos AS (

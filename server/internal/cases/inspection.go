@@ -33,12 +33,12 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-		                         at, sent_at, received_at, lat, lng, by_user_id, is_late)
+		                         is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late)
 		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
-		        @source_call_at, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)`,
+		        @source_call_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
-			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes,
+			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes, "is_epidemic_suspected": input.IsEpidemicSuspected,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
 			"at": w.resolveTime(input.At), "sent_at": input.At, "now": w.Now,
 			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
@@ -46,7 +46,11 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 		return nil, fmt.Errorf("insert inspection: %w", err)
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
-	return findInspection(updatedCase, input.ID), err
+	if err != nil {
+		return nil, err
+	}
+	inspection := findInspection(updatedCase, input.ID)
+	return inspection, w.checkInspection(ctx, updatedCase, *inspection)
 }
 
 // EditInspection changes an inspection and keeps its earlier values.
@@ -71,11 +75,13 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 			species = coalesce(@species, species), head = coalesce(@head, head),
 			weight_kg = coalesce(@weight_kg, weight_kg), cause = coalesce(trim(@cause), cause),
 			notes = coalesce(@notes, notes), source_call_phone = coalesce(@source_call_phone, source_call_phone),
-			source_call_at = coalesce(@source_call_at, source_call_at), version = version + 1
+			source_call_at = coalesce(@source_call_at, source_call_at),
+			is_epidemic_suspected = coalesce(@is_epidemic_suspected, is_epidemic_suspected), version = version + 1
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
 			"id": id, "species": edit.Species, "head": edit.Head, "weight_kg": edit.WeightKg, "cause": edit.Cause,
 			"notes": edit.Notes, "source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
+			"is_epidemic_suspected": edit.IsEpidemicSuspected,
 		}); err != nil {
 		return nil, fmt.Errorf("update inspection %s: %w", id, err)
 	}
@@ -84,5 +90,8 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 		return nil, err
 	}
 	after := findInspection(updatedCase, id)
+	if err := w.checkInspectionEdit(ctx, updatedCase, *before, *after); err != nil {
+		return nil, err
+	}
 	return after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after})
 }

@@ -20,14 +20,19 @@ const pageSize = 30
 // listSource is a table that a list can be selected from. Its alias is c.
 type listSource struct {
 	table string
-	// speciesCondition compares the species that reports count: the inspected one if there is an inspection.
-	speciesCondition string
+	// summaryConditionFormat wraps a condition on the case's summary, which holds the values that reports count.
+	summaryConditionFormat string
 }
 
 var (
-	caseSource    = listSource{"cases", "EXISTS (SELECT FROM case_summaries WHERE case_id = c.id AND species = @species)"}
-	summarySource = listSource{"(SELECT case_id AS id, * FROM case_summaries)", "c.species = @species"}
+	caseSource    = listSource{"cases", "EXISTS (SELECT FROM case_summaries WHERE case_id = c.id AND %s)"}
+	summarySource = listSource{"(SELECT case_id AS id, * FROM case_summaries)", "%s"}
 )
+
+// buildSummaryCondition returns condition, whose unqualified columns are those of case_summaries, as a condition on c.
+func (s listSource) buildSummaryCondition(condition string) string {
+	return fmt.Sprintf(s.summaryConditionFormat, condition)
+}
 
 // chooseSource reads a range of days from the narrow summaries, unless a condition needs a column that they lack.
 func chooseSource(actor auth.Actor, params api.ListCasesParams) listSource {
@@ -108,7 +113,18 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, sou
 		caseFilter.AddCondition("c.write_transaction_id >= @since::text::xid8", pgx.NamedArgs{"since": *params.Since})
 	}
 	if params.Species != nil {
-		caseFilter.AddCondition(source.speciesCondition, pgx.NamedArgs{"species": *params.Species})
+		caseFilter.AddCondition(source.buildSummaryCondition("species = @species"), pgx.NamedArgs{"species": *params.Species})
+	}
+	if params.IsEpidemicSuspected != nil {
+		caseFilter.AddCondition(source.buildSummaryCondition("is_epidemic_suspected = @is_epidemic_suspected"),
+			pgx.NamedArgs{"is_epidemic_suspected": *params.IsEpidemicSuspected})
+	}
+	if params.Verification != nil {
+		caseFilter.AddCondition(source.buildSummaryCondition("status = 'disposed' AND needs_review = @needs_review"),
+			pgx.NamedArgs{"needs_review": *params.Verification == api.VerificationReview})
+	}
+	if params.PlantID != nil {
+		caseFilter.AddCondition("c.plant_id = @plant_id", pgx.NamedArgs{"plant_id": *params.PlantID})
 	}
 	return caseFilter, nil
 }

@@ -34,7 +34,15 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, image photo
 		return nil, err
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
-	return findPhoto(updatedCase, input.ID), err
+	if err != nil {
+		return nil, err
+	}
+	// Without this lock, two cases that upload one file at the same time would not see each other's row.
+	if _, err := w.Tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, image.Key); err != nil {
+		return nil, fmt.Errorf("lock photo key %s: %w", image.Key, err)
+	}
+	created := findPhoto(updatedCase, input.ID)
+	return created, w.checkPhotoReuse(ctx, *created)
 }
 
 // VoidPhoto marks a wrong photo. Its files stay.

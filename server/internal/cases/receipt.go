@@ -37,6 +37,7 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 		return nil, fmt.Errorf("insert receipt: %w", err)
 	}
 	findings := anomaly.CheckReceipt(*lockedCase.Inspection, input.ReceivedHead, input.ReceivedWeightKg)
+	findings = append(findings, anomaly.CheckReceiptTags(listValidTagNos(lockedCase), tagNos)...)
 	if err := anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, findings...); err != nil {
 		return nil, err
 	}

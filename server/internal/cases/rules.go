@@ -42,7 +42,7 @@ func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	if !hasValidPhoto(c, api.PhotoKindSite) {
 		missing = append(missing, api.CollectRequirementSitePhoto)
 	}
-	if (species == api.SpeciesPig || species == api.SpeciesCattle) && countValidEarTags(c) != head {
+	if (species == api.SpeciesPig || species == api.SpeciesCattle) && len(listValidTagNos(c)) != head {
 		missing = append(missing, api.CollectRequirementEarTags)
 	}
 	if !hasSiteDisinfection(c) {
@@ -67,12 +67,12 @@ func isValidEarTag(tag api.EarTag) bool {
 	return tag.VoidReason == nil && !tag.IsLate
 }
 
-func countValidEarTags(c api.Case) int {
-	tagCount := 0
+func listValidTagNos(c api.Case) []string {
+	var tagNos []string
 	for _, tag := range c.EarTags {
 		if isValidEarTag(tag) {
-			tagCount++
+			tagNos = append(tagNos, tag.TagNo)
 		}
 	}
-	return tagCount
+	return tagNos
 }

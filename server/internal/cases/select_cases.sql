@@ -5,7 +5,7 @@ inspection_documents AS NOT MATERIALIZED (
     SELECT case_id, is_late, at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
         'notes', notes, 'sourceCallPhone', source_call_phone, 'sourceCallAt', source_call_at, 'at', at,
-        'lat', lat, 'lng', lng, 'isLate', is_late, 'version', version,
+        'isEpidemicSuspected', is_epidemic_suspected, 'lat', lat, 'lng', lng, 'isLate', is_late, 'version', version,
         'by', (SELECT person FROM people WHERE id = by_user_id)) AS document
     FROM inspections)
 SELECT json_build_object(
@@ -16,6 +16,7 @@ SELECT json_build_object(
     'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,
     'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
     'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,
+    'isEpidemicSuspected', c.is_epidemic_suspected,
     'status', c.status, 'acceptedAt', c.accepted_at, 'cancelReason', c.cancel_reason,
     'originalCase', (SELECT json_build_object('id', id, 'caseNo', case_no) FROM visible_cases WHERE id = c.original_case_id),
     'followUpCase', (SELECT json_build_object('id', id, 'caseNo', case_no) FROM visible_cases WHERE original_case_id = c.id),

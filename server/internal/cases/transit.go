@@ -26,6 +26,9 @@ func (w Writer) checkTransit(ctx context.Context, lockedCase api.Case, delivered
 	if _, err := anomaly.ApplyCheck(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckDelivery(collectedAt, deliveredAt)); err != nil {
 		return err
 	}
+	if _, err := checkMockedTrip(ctx, w.Tx, lockedCase.ID, w.Now); err != nil {
+		return err
+	}
 	_, err := checkRoute(ctx, w.Tx, lockedCase.ID, w.Now)
 	return err
 }

@@ -57,6 +57,11 @@ func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, e event) 
 	if err := w.requireAssignedCollector(lockedCase); err != nil {
 		return err
 	}
+	if e.isMocked != nil && *e.isMocked {
+		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewMockedLocation(api.MockedStepArrival, 1)); err != nil {
+			return err
+		}
+	}
 	if e.lat != nil {
 		e.distanceM = new(measureDistanceM(*e.lat, *e.lng, lockedCase.Lat, lockedCase.Lng))
 	}
@@ -116,7 +121,10 @@ func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) er
 	if _, err := w.Tx.Exec(ctx, `UPDATE ear_tags SET is_reserved = false WHERE case_id = $1`, lockedCase.ID); err != nil {
 		return fmt.Errorf("release ear tags: %w", err)
 	}
-	return w.applyEvent(ctx, lockedCase.ID, e)
+	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
+		return err
+	}
+	return w.checkCancellation(ctx, lockedCase)
 }
 
 func newInvalidTransition(lockedCase api.Case, toStatus api.CaseStatus) error {

@@ -29,6 +29,7 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 			       json_agg(json_build_object(
 			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
 			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
+			           'isEpidemicSuspected', c.is_epidemic_suspected OR i.is_epidemic_suspected IS TRUE,
 			           'township', (SELECT json_build_object('id', t.id, 'name', t.name, 'pinyinName', t.pinyin_name)
 			                        FROM regions v JOIN regions t ON t.id = v.parent_id
 			                        WHERE v.id = c.region_id AND t.level = 'township'),

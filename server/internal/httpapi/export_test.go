@@ -58,7 +58,7 @@ func TestLedgerRowHoldsTheWholeCase(t *testing.T) {
 		"Reporter": "Wang Jianguo", "Caller phone": "13800000000", "Call time": "2027-01-10 10:00",
 		"Species": "Pig", "Tag count": "1", "Ear tags": c.EarTags[0].TagNo,
 		"Reported head": "1", "Reported weight (kg)": "500.00", "Inspected head": "1", "Inspected weight (kg)": "500.00",
-		"Received head": "2", "Received weight (kg)": "420.50",
+		"Received head": "2", "Received weight (kg)": "420.50", "Verification": "Needs review",
 		"Collector": "collector", "Plate": "鄂J00001", "Plant": "Main plant", "Disposal method": "Rendering",
 		"Created at": "2027-01-10 10:00", "Assigned at": "2027-01-10 10:00", "Arrived at": "2027-01-10 10:00",
 		"Collected at": "2027-01-10 10:00", "Delivered at": "2027-01-10 10:30", "Disposed at": "2027-01-10 11:30",
@@ -108,8 +108,30 @@ func TestSummarySheetHoldsTheReportsTotalsAndTheRowLimit(t *testing.T) {
 
 	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
 
-	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00"})
+	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00", "1", "500.00", "0", "0.00"})
 	assert.Contains(t, actual, []string{"Most cases in one export", "100,000"})
+}
+
+func TestSummarySheetSplitsEachPlantsQuantities(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusDisposed)
+	server.CreateCase(api.CaseStatusDisposed)
+	flagCase(server, server.CreateCase(api.CaseStatusDisposed))
+
+	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
+
+	assert.Contains(t, actual, []string{"Main plant", "3", "3", "1,500.00", "3", "1,500.00", "3", "1,500.00", "2", "1,000.00", "1", "500.00"})
+}
+
+func TestLedgerMarksASuspectedEpidemic(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createCaseWith(server, apitest.Fields{"isEpidemicSuspected": true})
+
+	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))
+
+	assert.Equal(t, "Yes", actual[0]["Suspected epidemic"])
 }
 
 func TestChineseWorkbookHasAChineseHeadingOnEveryColumn(t *testing.T) {

@@ -42,10 +42,24 @@ func (w *randomWriter) writeOnce() {
 		w.writeInspection(c)
 	case roll == 5:
 		w.getDispatcher(c).Send(w.server.BuildTransition(c, api.CaseStatusCancelled))
+	case roll == 6 || (c.Receipt != nil && roll < 16):
+		w.superviseCase(c)
 	case c.CountyID == "county":
 		w.advanceCase(c)
 	}
 	w.cases[index] = w.server.ReloadCase(c)
+}
+
+// superviseCase resolves the case's open anomalies, or flags it if it has none.
+func (w *randomWriter) superviseCase(c api.Case) {
+	if !needsReview(c) {
+		w.server.ProvinceSupervisor.MustSend(buildFlag(c))
+	}
+	for _, anomaly := range c.Anomalies {
+		if !anomaly.Resolved {
+			w.server.ProvinceSupervisor.MustSend(buildResolution(anomaly))
+		}
+	}
 }
 
 func (w *randomWriter) getDispatcher(c api.Case) *apitest.Client {
@@ -74,6 +88,7 @@ func (w *randomWriter) editCase(c api.Case) {
 		apitest.Fields{"species": pickRandom(w, allSpecies...)},
 		apitest.Fields{"reportedHead": 1 + w.random.IntN(50)},
 		apitest.Fields{"estimatedWeightKg": w.generateWeightKg()},
+		apitest.Fields{"isEpidemicSuspected": !c.IsEpidemicSuspected},
 		apitest.Fields{"sourceCallAt": c.SourceCallAt.Add(-time.Hour)},
 	)
 	w.getDispatcher(c).Send(apitest.Patch("/cases", c.ID, apitest.Fields{"version": c.Version}).With(change))
@@ -81,7 +96,10 @@ func (w *randomWriter) editCase(c api.Case) {
 
 // writeInspection edits the inspection of an open case. Otherwise it adds one, which is late on a closed case.
 func (w *randomWriter) writeInspection(c api.Case) {
-	fields := apitest.Fields{"species": pickRandom(w, allSpecies...), "head": 1 + w.random.IntN(2), "weightKg": w.generateWeightKg()}
+	fields := apitest.Fields{
+		"species": pickRandom(w, allSpecies...), "head": 1 + w.random.IntN(2), "weightKg": w.generateWeightKg(),
+		"isEpidemicSuspected": w.random.IntN(4) == 0,
+	}
 	request := w.server.BuildInspection(c)
 	if c.Inspection != nil && c.Receipt == nil && c.CancelReason == nil {
 		request = apitest.Patch("/inspections", c.Inspection.ID, apitest.Fields{"version": c.Inspection.Version})

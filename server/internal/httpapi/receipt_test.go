@@ -122,3 +122,29 @@ func TestStaleReceiptReturnsTheServerCopy(t *testing.T) {
 
 	assert.Equal(t, &expected, actual.ServerCopy)
 }
+
+func TestRescannedTagsThatDifferAreAMismatch(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for name, rescannedTagNos := range map[string][]string{"another tag": {"SWAPPED1"}, "no tag": {}} {
+		c := server.CreateCase(api.CaseStatusDelivered)
+		expected := figuresByType{api.AnomalyTypeTagMismatch: {MissingTagNos: &[]string{c.EarTags[0].TagNo}, ExtraTagNos: &rescannedTagNos}}
+
+		server.Operator.MustSend(server.BuildReceipt(c).With(apitest.Fields{"tagNos": rescannedTagNos}))
+
+		assert.Equal(t, expected, getAnomalyFigures(server.ReloadCase(c)), name)
+	}
+}
+
+func TestTagVoidedBeforeCollectIsNotMissingAtThePlant(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.AddEvidence(server.CreateCase(api.CaseStatusOnSite))
+	server.Collector.MustSend(server.BuildVoiding("/eartags", addTag(server, c, "MISTYPED1").ID))
+	delivered := server.MoveCase(server.MoveCase(c, api.CaseStatusCollected), api.CaseStatusDelivered)
+
+	server.Operator.MustSend(server.BuildReceipt(delivered).With(apitest.Fields{"tagNos": []string{c.EarTags[0].TagNo}}))
+
+	assert.Empty(t, server.ReloadCase(c).Anomalies)
+}

@@ -54,6 +54,14 @@ func filterBySpecies(cases []api.Case, species api.Species) []api.Case {
 	})
 }
 
+func needsReview(c api.Case) bool {
+	return slices.ContainsFunc(c.Anomalies, func(anomaly api.Anomaly) bool { return !anomaly.Resolved && anomaly.Figures.ArrivalReason == nil })
+}
+
+func isEpidemicSuspected(c api.Case) bool {
+	return c.IsEpidemicSuspected || (c.Inspection != nil && c.Inspection.IsEpidemicSuspected)
+}
+
 func addFigures(a, b api.ReportFigures) api.ReportFigures {
 	addKg := func(a, b float64) float64 { return math.Round((a+b)*100) / 100 }
 	return api.ReportFigures{
@@ -61,6 +69,8 @@ func addFigures(a, b api.ReportFigures) api.ReportFigures {
 		ReportedHead: a.ReportedHead + b.ReportedHead, ReportedWeightKg: addKg(a.ReportedWeightKg, b.ReportedWeightKg),
 		InspectedHead: a.InspectedHead + b.InspectedHead, InspectedWeightKg: addKg(a.InspectedWeightKg, b.InspectedWeightKg),
 		ReceivedHead: a.ReceivedHead + b.ReceivedHead, ReceivedWeightKg: addKg(a.ReceivedWeightKg, b.ReceivedWeightKg),
+		VerifiedHead: a.VerifiedHead + b.VerifiedHead, VerifiedWeightKg: addKg(a.VerifiedWeightKg, b.VerifiedWeightKg),
+		ReviewHead: a.ReviewHead + b.ReviewHead, ReviewWeightKg: addKg(a.ReviewWeightKg, b.ReviewWeightKg),
 	}
 }
 
@@ -73,12 +83,33 @@ func sumCases(cases []api.Case) (sum api.ReportFigures) {
 		if c.Receipt != nil {
 			figures.ReceivedHead, figures.ReceivedWeightKg = c.Receipt.ReceivedHead, c.Receipt.ReceivedWeightKg
 		}
+		if needsReview(c) {
+			figures.ReviewHead, figures.ReviewWeightKg = figures.ReceivedHead, figures.ReceivedWeightKg
+		} else {
+			figures.VerifiedHead, figures.VerifiedWeightKg = figures.ReceivedHead, figures.ReceivedWeightKg
+		}
 		if c.Status == api.CaseStatusCancelled {
 			figures = api.ReportFigures{CaseCount: 1}
 		}
 		sum = addFigures(sum, figures)
 	}
 	return sum
+}
+
+func sumCasesByPlant(cases []api.Case) map[string]api.ReportFigures {
+	sums := map[string]api.ReportFigures{}
+	for _, c := range filterByStatus(cases, api.CaseStatusDisposed) {
+		sums[c.Receipt.PlantID] = addFigures(sums[c.Receipt.PlantID], sumCases([]api.Case{c}))
+	}
+	return sums
+}
+
+func getFiguresByPlant(report api.Report) map[string]api.ReportFigures {
+	figures := map[string]api.ReportFigures{}
+	for _, row := range report.ByPlant {
+		figures[row.Plant.ID] = row.ReportFigures
+	}
+	return figures
 }
 
 func computeAverageCollectionMinutes(cases []api.Case) *int {
@@ -103,6 +134,8 @@ type reportCheck func(t *testing.T, server *apitest.Server, query string, actual
 func checkPlainSums(t *testing.T, _ *apitest.Server, query string, actual api.Report, cases []api.Case) {
 	assert.Equal(t, sumCases(cases), actual.Totals, query)
 	assert.Equal(t, computeAverageCollectionMinutes(cases), actual.AverageCollectionMinutes, query)
+	assert.Len(t, filterCases(cases, isEpidemicSuspected), actual.EpidemicCaseCount, query)
+	assert.Equal(t, sumCasesByPlant(cases), getFiguresByPlant(actual), query)
 	for _, row := range actual.ByStatus {
 		assert.Equal(t, sumCases(filterByStatus(cases, row.Status)), row.ReportFigures, "%s: %s", query, row.Status)
 	}
@@ -141,6 +174,19 @@ func checkCasesBehindFigures(t *testing.T, server *apitest.Server, query string,
 	}
 }
 
+func checkFilteredLists(t *testing.T, server *apitest.Server, query string, _ api.Report, cases []api.Case) {
+	disposedCases := filterByStatus(cases, api.CaseStatusDisposed)
+	for filter, expected := range map[string][]api.Case{
+		"isEpidemicSuspected=true": filterCases(cases, isEpidemicSuspected),
+		"verification=review":      filterCases(disposedCases, needsReview),
+		"verification=verified":    filterCases(disposedCases, func(c api.Case) bool { return !needsReview(c) }),
+	} {
+		actual := listIDs(server.ProvinceSupervisor, "/cases?"+query+"&"+filter)
+
+		assert.ElementsMatch(t, getCaseIDs(expected...), actual, "%s: %s", query, filter)
+	}
+}
+
 func checkEveryReport(writer *randomWriter, name string, check reportCheck) {
 	writer.server.RunSubtest(name, func(t *testing.T, server *apitest.Server) {
 		for _, scope := range allScopes {
@@ -172,6 +218,7 @@ func TestReportsAfterRandomWrites(t *testing.T) {
 			require.NotEmpty(t, filterByStatus(writer.cases, api.CaseStatusCancelled), "the writes include a cancellation")
 			checkEveryReport(writer, "have units that add up to their parent", checkUnitsAddUp)
 			checkEveryReport(writer, "agree with the case list", checkCasesBehindFigures)
+			checkEveryReport(writer, "agree with the epidemic and verification filters", checkFilteredLists)
 		})
 	}
 }

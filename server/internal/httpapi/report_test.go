@@ -25,6 +25,7 @@ func TestReportKeepsTheThreeQuantitiesApart(t *testing.T) {
 	server.Operator.MustSend(server.BuildReceipt(c).With(apitest.Fields{"receivedHead": 3, "receivedWeightKg": 420}))
 	expected := api.ReportFigures{
 		CaseCount: 1, ReportedHead: 1, ReportedWeightKg: 500, InspectedHead: 2, InspectedWeightKg: 480.25, ReceivedHead: 3, ReceivedWeightKg: 420,
+		ReviewHead: 3, ReviewWeightKg: 420,
 	}
 
 	actual := getReport(server.CountySupervisor, todayQuery)

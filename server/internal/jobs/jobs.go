@@ -34,6 +34,7 @@ type runFunc func(ctx context.Context, connection *pgx.Conn, now time.Time) (cha
 var (
 	CreateTrackPartitions = Job{"create track partitions", time.Hour, createTrackPartitions}
 	RecheckRouteGaps      = Job{"recheck route gaps", 20 * time.Second, checkEachCase(cases.ListCasesWithLatePoints, cases.RecheckRoute)}
+	RecheckMockedTrips    = Job{"recheck mocked trips", time.Minute, checkEachCase(cases.ListCasesWithMockedPoints, cases.RecheckMockedTrip)}
 	RaiseLateDeliveries   = Job{"raise late deliveries", time.Minute, checkEachCase(cases.ListOverdueCases, cases.RaiseLateDelivery)}
 )
 
@@ -52,7 +53,7 @@ func (r Runner) Start(ctx context.Context) (stop func(), err error) {
 		return nil, err
 	}
 	scheduler := cron.New(cron.WithChain(cron.Recover(cron.DefaultLogger)))
-	for _, job := range []Job{CreateTrackPartitions, RecheckRouteGaps, RaiseLateDeliveries} {
+	for _, job := range []Job{CreateTrackPartitions, RecheckRouteGaps, RecheckMockedTrips, RaiseLateDeliveries} {
 		scheduler.Schedule(cron.Every(job.interval), cron.FuncJob(func() {
 			if err := r.RunJob(ctx, job); err != nil && ctx.Err() == nil {
 				r.Logger.ErrorContext(ctx, "job failed", "job", job.name, "error", err)

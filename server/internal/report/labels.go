@@ -18,6 +18,7 @@ var labels = map[string]label{
 	"exported_at":                {"Exported (UTC+8)", "导出时间（北京时间）"},
 	"average_collection_minutes": {"Average minutes from call to collection", "来电至收集平均用时（分钟）"},
 	"open_anomaly_count":         {"Open anomalies raised in the period", "期间内待核处异常"},
+	"epidemic_case_count":        {"Suspected epidemic cases", "疑似疫情工单数"},
 	"row_limit":                  {"Most cases in one export", "单次导出上限（件）"},
 
 	"case_count":          {"Cases", "工单数"},
@@ -27,6 +28,10 @@ var labels = map[string]label{
 	"inspected_weight_kg": {"Inspected weight (kg)", "查勘重量（公斤）"},
 	"received_head":       {"Received head", "接收数量"},
 	"received_weight_kg":  {"Received weight (kg)", "接收重量（公斤）"},
+	"verified_head":       {"Verified head", "已核实数量"},
+	"verified_weight_kg":  {"Verified weight (kg)", "已核实重量（公斤）"},
+	"review_head":         {"Needs review: head", "待核处数量"},
+	"review_weight_kg":    {"Needs review: weight (kg)", "待核处重量（公斤）"},
 
 	"case_no":            {"Case number", "工单编号"},
 	"status":             {"Status", "状态"},
@@ -37,6 +42,8 @@ var labels = map[string]label{
 	"source_call_phone":  {"Caller phone", "来电号码"},
 	"source_call_at":     {"Call time", "来电时间"},
 	"species":            {"Species", "畜禽种类"},
+	"epidemic_suspected": {"Suspected epidemic", "疑似疫情"},
+	"verification":       {"Verification", "核实情况"},
 	"tag_count":          {"Tag count", "耳标数量"},
 	"tag_nos":            {"Ear tags", "耳标号"},
 	"collector":          {"Collector", "收集员"},
@@ -52,6 +59,10 @@ var labels = map[string]label{
 	"open_anomalies":     {"Open anomalies", "待核处异常"},
 	"resolved_anomalies": {"Resolved anomalies", "已核处异常"},
 	"cancel_reason":      {"Cancellation reason", "取消原因"},
+
+	"yes":      {"Yes", "是"},
+	"verified": {"Verified", "已核实"},
+	"review":   {"Needs review", "待核处"},
 
 	"new":       {"New", "新上报"},
 	"assigned":  {"Assigned", "已派单"},
@@ -78,6 +89,13 @@ var labels = map[string]label{
 	"distant_arrival": {"Arrival note", "到场说明"},
 	"late_delivery":   {"Late delivery", "送达超时"},
 	"manual_flag":     {"Flagged by a supervisor", "人工标记"},
+
+	"tag_mismatch":               {"Tag mismatch", "耳标不符"},
+	"edited_after_collection":    {"Edited after collection", "收集后修改"},
+	"cancelled_after_inspection": {"Cancelled after inspection", "查勘后取消"},
+	"photo_reuse":                {"Reused photo", "照片重复"},
+	"mock_location":              {"Mock location", "虚拟定位"},
+	"implausible_weight":         {"Implausible weight", "重量异常"},
 }
 
 func (b *workbook) translate(key string) string {

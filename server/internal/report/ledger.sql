@@ -4,10 +4,12 @@ SELECT c.case_no, s.status::text AS status, county.name::text AS county, townshi
        village.name::text AS village, c.reporter_name::text,
        coalesce(i.source_call_phone, c.source_call_phone)::text AS source_call_phone,
        coalesce(i.source_call_at, c.source_call_at) AS source_call_at,
-       s.species::text AS species, tags.tag_count, tags.tag_nos,
+       s.species::text AS species, CASE WHEN s.is_epidemic_suspected THEN 'yes' END AS epidemic_suspected,
+       tags.tag_count, tags.tag_nos,
        s.reported_head, s.reported_weight / 100::float8 AS reported_weight_kg,
        s.inspected_head, s.inspected_weight / 100::float8 AS inspected_weight_kg,
        s.received_head, s.received_weight / 100::float8 AS received_weight_kg,
+       CASE WHEN s.needs_review THEN 'review' WHEN s.status = 'disposed' THEN 'verified' END AS verification,
        collector.name::text AS collector, vehicle.plate::text, plant.name::text AS plant, r.disposal_method,
        c.created_at, times.assigned_at, times.arrived_at, times.collected_at, times.delivered_at, r.disposed_at,
        found.open_anomalies, found.resolved_anomalies, c.cancel_reason::text

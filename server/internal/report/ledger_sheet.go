@@ -21,7 +21,7 @@ const defaultLedgerColumnWidth = 17
 var (
 	ledgerColumnWidths = map[string]float64{"case_no": 22, "tag_nos": 36, "plant": 28, "open_anomalies": 28, "resolved_anomalies": 28}
 	// These columns hold label keys, separated by spaces.
-	translatedColumns = []string{"status", "species", "disposal_method", "open_anomalies", "resolved_anomalies"}
+	translatedColumns = []string{"status", "species", "epidemic_suspected", "verification", "disposal_method", "open_anomalies", "resolved_anomalies"}
 )
 
 // writeLedger passes each row from the database to the sheet's temporary file, so memory holds one row at a time.

@@ -81,7 +81,7 @@ func readSnapshot(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, par
 }
 
 func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report, error) {
-	result := api.Report{Scope: selected.scope.Region, ByRegion: []api.RegionRow{}, ByPlant: []api.PlantRow{}, ExportRowLimit: MaxExportRowCount}
+	result := api.Report{Scope: selected.scope.Region, ByRegion: []api.RegionRow{}, ExportRowLimit: MaxExportRowCount}
 	result.TrendBucket, result.Trend = buildEmptyTrend(selected.firstDay, selected.lastDay)
 	groups, err := sumSummaries(ctx, tx, selected, result.Trend)
 	if err != nil {
@@ -94,6 +94,7 @@ func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report
 
 	totals := groups[groupKey{}]
 	result.Totals, result.AverageCollectionMinutes = totals.ReportFigures, totals.AverageCollectionMinutes
+	result.EpidemicCaseCount = totals.EpidemicCaseCount
 	for _, status := range statuses {
 		result.ByStatus = append(result.ByStatus, api.StatusRow{Status: status, ReportFigures: groups[groupKey{Status: status}].ReportFigures})
 	}
@@ -106,8 +107,26 @@ func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report
 	for index := range result.Trend {
 		result.Trend[index].ReportFigures = groups[groupKey{BucketNumber: index + 1}].ReportFigures
 	}
+	if result.ByPlant, err = buildPlantRows(ctx, tx, groups); err != nil {
+		return api.Report{}, err
+	}
 	result.OpenAnomalyCount, err = countOpenAnomalies(ctx, tx, selected)
 	return result, err
+}
+
+// buildPlantRows returns a row for each plant that has a group, ordered by name.
+func buildPlantRows(ctx context.Context, tx pgx.Tx, groups map[groupKey]group) ([]api.PlantRow, error) {
+	plants, err := database.SelectRows[api.PlantName](ctx, tx, `SELECT id, name FROM plants ORDER BY name, id`)
+	if err != nil {
+		return nil, fmt.Errorf("list plants: %w", err)
+	}
+	rows := []api.PlantRow{}
+	for _, plant := range plants {
+		if sums, hasCases := groups[groupKey{PlantID: plant.ID}]; hasCases {
+			rows = append(rows, api.PlantRow{Plant: plant, ReportFigures: sums.ReportFigures})
+		}
+	}
+	return rows, nil
 }
 
 // countOpenAnomalies leaves out the notes on distant arrivals, which are no alarm.

@@ -13,6 +13,7 @@ const (
 
 var figureKeys = []string{
 	"case_count", "reported_head", "reported_weight_kg", "inspected_head", "inspected_weight_kg", "received_head", "received_weight_kg",
+	"verified_head", "verified_weight_kg", "review_head", "review_weight_kg",
 }
 
 func (b *workbook) writeSummary(summary api.Report, selected selection, now time.Time) error {
@@ -44,6 +45,7 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 		{b.newHeading("period"), formatPeriod(selected.firstDay, selected.lastDay)},
 		{b.newHeading("exported_at"), now},
 		{b.newHeading("average_collection_minutes"), averageMinutes},
+		{b.newHeading("epidemic_case_count"), summary.EpidemicCaseCount},
 		{b.newHeading("open_anomaly_count"), summary.OpenAnomalyCount},
 		{b.newHeading("row_limit"), summary.ExportRowLimit},
 	}
@@ -57,6 +59,7 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 	addFigures := func(label string, f api.ReportFigures) {
 		rows = append(rows, []any{
 			label, f.CaseCount, f.ReportedHead, f.ReportedWeightKg, f.InspectedHead, f.InspectedWeightKg, f.ReceivedHead, f.ReceivedWeightKg,
+			f.VerifiedHead, f.VerifiedWeightKg, f.ReviewHead, f.ReviewWeightKg,
 		})
 	}
 
@@ -65,6 +68,10 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 		addFigures(row.Region.Name, row.ReportFigures)
 	}
 	addFigures(b.translate("total"), summary.Totals)
+	startTable("plant")
+	for _, row := range summary.ByPlant {
+		addFigures(row.Plant.Name, row.ReportFigures)
+	}
 	startTable("status")
 	for _, row := range summary.ByStatus {
 		addFigures(b.translate(string(row.Status)), row.ReportFigures)

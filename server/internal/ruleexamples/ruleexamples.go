@@ -34,6 +34,12 @@ type Examples struct {
 		InspectedKg, ReceivedKg float64
 		Expected                bool
 	}
+	WeightsPerHead []struct {
+		Species  api.Species
+		Head     int
+		WeightKg float64
+		Expected bool
+	}
 	BusinessDates []struct {
 		Instant  time.Time
 		Expected string

@@ -112,6 +112,20 @@ func (t *Trip) FindLongestGap(ctx context.Context, db database.Querier) (Gap, er
 	return longest, err
 }
 
+// CountMockedPoints returns the number of the trip's points that the phone reported as mocked.
+func (t *Trip) CountMockedPoints(ctx context.Context, db database.Querier) (int, error) {
+	totalCount := 0
+	for _, l := range t.legs {
+		pointCount, err := database.SelectValue[int](ctx, db,
+			`SELECT count(*) FROM track_points WHERE is_mocked AND vehicle_id = $1 AND ts BETWEEN $2 AND $3`, l.vehicleID, l.from, l.to)
+		if err != nil {
+			return 0, fmt.Errorf("count mocked points of vehicle %s: %w", l.vehicleID, err)
+		}
+		totalCount += pointCount
+	}
+	return totalCount, nil
+}
+
 func pickLater(a, b time.Time) time.Time {
 	if a.After(b) {
 		return a

@@ -67,10 +67,12 @@ func (s *Server) BuildEarTag(c api.Case) Request {
 	return Post("/eartags", Fields{"id": uuid.New(), "caseId": c.ID, "tagNo": tagNo, "method": "scan", "scannedAt": s.Clock.Now()})
 }
 
-// BuildPhoto returns POST /photos with a small JPEG.
+// BuildPhoto returns POST /photos with a small JPEG that no other request has.
 func (s *Server) BuildPhoto(c api.Case, kind api.PhotoKind) Request {
 	var file bytes.Buffer
 	require.NoError(s.t, jpeg.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
+	// Bytes after the end of the image change its SHA-256, and decoders ignore them.
+	file.WriteString(uuid.NewString())
 	request := Post("/photos", Fields{"id": uuid.New(), "caseId": c.ID, "kind": kind, "takenAt": s.Clock.Now(), "file": file.Bytes()})
 	request.isMultipart = true
 	return request

@@ -26,6 +26,7 @@ ALTER TABLE cases DISABLE TRIGGER summarize_insert;
 ALTER TABLE case_events DISABLE TRIGGER summarize_insert;
 ALTER TABLE inspections DISABLE TRIGGER summarize_insert;
 ALTER TABLE receipts DISABLE TRIGGER summarize_insert;
+ALTER TABLE anomalies DISABLE TRIGGER summarize_insert;
 
 INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone, source_call_phone, source_call_at,
                    species, reported_head, estimated_weight_kg, status, collector_id, vehicle_id, plant_id, cancel_reason,
@@ -51,5 +52,5 @@ SELECT id, id, 'plant', head, weight_kg, '{}', 0, 'rendering', at + interval '5 
 INSERT INTO anomalies (case_id, type, figures, created_at)
 SELECT id, 'weight_gap', '{"inspectedWeightKg": 500, "receivedWeightKg": 420}', at FROM drafts WHERE n % 40 = 0;
 
-ANALYZE cases, case_events, inspections, receipts;
+ANALYZE cases, case_events, inspections, receipts, anomalies;
 INSERT INTO case_summaries SELECT * FROM computed_case_summaries ORDER BY created_at;

@@ -1,0 +1,128 @@
+package cases
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/internal/anomaly"
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
+)
+
+// Each check here runs after its write is stored, under the case's lock.
+
+// checkInspection runs on a new inspection. c is the case with it.
+func (w Writer) checkInspection(ctx context.Context, c api.Case, inspection api.Inspection) error {
+	if inspection.IsLate {
+		return w.checkLateInspection(ctx, c)
+	}
+	return w.checkWeightPerHead(ctx, c)
+}
+
+// checkInspectionEdit runs on an edited inspection. c is the case with the edit.
+func (w Writer) checkInspectionEdit(ctx context.Context, c api.Case, before, after api.Inspection) error {
+	edits := anomaly.ListInspectionEdits(before, after)
+	if len(edits) == 0 {
+		return nil
+	}
+	if !after.IsLate {
+		if err := w.storeEditsAfterCollection(ctx, c, edits...); err != nil {
+			return err
+		}
+	}
+	return w.checkInspection(ctx, c, after)
+}
+
+func (w Writer) storeEditsAfterCollection(ctx context.Context, c api.Case, edits ...anomaly.Finding) error {
+	if !wasCollected(c) {
+		return nil
+	}
+	return anomaly.Store(ctx, w.Tx, c.ID, w.Now, edits...)
+}
+
+// checkWeightPerHead lets only a correction before Collect resolve the anomaly, while the animals can be weighed again.
+func (w Writer) checkWeightPerHead(ctx context.Context, c api.Case) error {
+	resolvedCount := 0
+	for _, stored := range c.Anomalies {
+		if stored.Type == api.AnomalyTypeImplausibleWeight && stored.Resolved {
+			resolvedCount++
+		}
+	}
+	result := anomaly.CheckWeightPerHead(*c.Inspection, resolvedCount)
+	if !result.IsViolated && wasCollected(c) {
+		return nil
+	}
+	_, err := anomaly.ApplyCheck(ctx, w.Tx, c.ID, w.Now, result)
+	return err
+}
+
+func (w Writer) checkLateInspection(ctx context.Context, c api.Case) error {
+	if c.Status != api.CaseStatusCancelled {
+		return nil
+	}
+	return w.checkCancellation(ctx, c)
+}
+
+// checkCancellation raises or resolves cancelled_after_inspection on a cancelled case.
+func (w Writer) checkCancellation(ctx context.Context, c api.Case) error {
+	inspection := c.Inspection
+	if inspection == nil && len(c.LateInspections) > 0 {
+		inspection = &c.LateInspections[len(c.LateInspections)-1]
+	}
+	if inspection == nil {
+		return nil
+	}
+	isCarriedByFollowUp, err := database.SelectValue[bool](ctx, w.Tx, `
+		SELECT EXISTS (SELECT FROM cases c JOIN inspections i ON i.case_id = c.id AND NOT i.is_late WHERE c.original_case_id = $1)`, c.ID)
+	if err != nil {
+		return fmt.Errorf("read follow-up of case %s: %w", c.ID, err)
+	}
+	_, err = anomaly.ApplyCheck(ctx, w.Tx, c.ID, w.Now, anomaly.CheckCancellation(*inspection, isCarriedByFollowUp))
+	return err
+}
+
+// checkFollowUp checks the evidence that copyEvidence gave a case, since a late record has passed no check yet.
+func (w Writer) checkFollowUp(ctx context.Context, original api.Case, followUpID uuid.UUID) error {
+	followUp, err := w.getCase(ctx, followUpID)
+	if err != nil {
+		return err
+	}
+	for _, photo := range followUp.Photos {
+		if err := w.checkPhotoReuse(ctx, photo); err != nil {
+			return err
+		}
+	}
+	if followUp.Inspection == nil {
+		return nil
+	}
+	if err := w.checkWeightPerHead(ctx, followUp); err != nil {
+		return err
+	}
+	return w.checkCancellation(ctx, original)
+}
+
+// checkPhotoReuse looks for the file of a carcass photo on every case in the province, except those that its own case follows up.
+func (w Writer) checkPhotoReuse(ctx context.Context, photo api.Photo) error {
+	if photo.Kind != api.PhotoKindCarcass || photo.IsLate {
+		return nil
+	}
+	otherCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
+		WITH RECURSIVE lineage AS (
+			SELECT id, original_case_id FROM cases WHERE id = $1
+			UNION ALL
+			SELECT c.id, c.original_case_id FROM cases c JOIN lineage ON c.id = lineage.original_case_id)
+		SELECT case_id FROM photos
+		WHERE remote_key = $2 AND kind <> 'signature' AND case_id NOT IN (SELECT id FROM lineage)
+		ORDER BY received_at LIMIT 1`, photo.CaseID, photo.RemoteKey)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("find other uses of photo %s: %w", photo.ID, err)
+	}
+	return anomaly.Store(ctx, w.Tx, photo.CaseID, w.Now, anomaly.NewReusedPhoto(photo, otherCaseID))
+}

@@ -1,0 +1,45 @@
+package httpapi_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi/apitest"
+)
+
+func TestFlagPutsADisposedCaseUnderReview(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.CreateCase(api.CaseStatusDisposed)
+	server.CreateCase(api.CaseStatusDisposed)
+
+	flagCase(server, expected)
+
+	assert.Equal(t, getCaseIDs(expected), listIDs(server.CountySupervisor, "/cases?verification=review"))
+}
+
+func TestResolutionOfTheLastOpenAnomalyVerifiesTheQuantities(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	flag := flagCase(server, server.CreateCase(api.CaseStatusDisposed))
+
+	server.CountySupervisor.MustSend(buildResolution(flag))
+
+	actual := getReport(server.CountySupervisor, todayQuery).Totals
+	assert.Equal(t, 500.0, actual.VerifiedWeightKg)
+	assert.Zero(t, actual.ReviewWeightKg)
+}
+
+func TestPlantFilterListsOnlyThatPlantsCases(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.CreateCase(api.CaseStatusCollected)
+	server.Collector.MustSend(server.BuildTransition(expected, api.CaseStatusDelivered).With(apitest.Fields{"plantId": "second-plant"}))
+	server.CreateCase(api.CaseStatusDelivered)
+
+	for _, query := range []string{"plantId=second-plant", "plantId=second-plant&" + todayQuery} {
+		assert.Equal(t, getCaseIDs(expected), listIDs(server.CountySupervisor, "/cases?"+query), query)
+	}
+}

@@ -78,3 +78,8 @@ textarea:focus {
   background: #f4f4f4;
   font: inherit;
 }
+
+/* Tailwind's browser reset would replace the colour that the app gives its placeholders. */
+::placeholder {
+  color: var(--placeholderTextColor) !important;
+}

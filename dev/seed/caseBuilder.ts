@@ -146,7 +146,8 @@ function buildNewCase(plan: CasePlan, calledAt: string): NewCase {
   const { id = randomUUID(), regionId = '421182102205', lat = DEFAULT_PIN.lat, lng = DEFAULT_PIN.lng } = plan;
   const { reporterName = 'Wang Jianguo', reporterPhone = '13871932057' } = plan;
   const { species = 'pig', reportedHead = 3, estimatedWeightKg = 285 } = plan;
-  const call = { sourceCallPhone: reporterPhone, sourceCallAt: calledAt, createdAt: calledAt };
+  const { isEpidemicSuspected } = plan;
+  const call = { isEpidemicSuspected, sourceCallPhone: reporterPhone, sourceCallAt: calledAt, createdAt: calledAt };
   return { id, regionId, lat, lng, reporterName, reporterPhone, species, reportedHead, estimatedWeightKg, ...call };
 }
 

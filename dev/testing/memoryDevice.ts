@@ -99,6 +99,8 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
       setFixHandler: (handleFix) => void (state.handleFix = handleFix),
     },
     shareFile: async () => undefined,
+    printer: { printHtml: async () => undefined, sharePdf: async () => undefined },
+    SignaturePad: () => null,
     camera: { ...grantedPermission, Preview: () => null },
     links: { openUrl: async () => true, openSettings: async () => undefined },
     MapView: () => null,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { BUILD_DIRECTORY } from '../../dev/environment/paths';
 import { expect, test } from '../support/fixtures';
@@ -38,7 +38,9 @@ export async function inspectScreen(phone: Phone, name: string, text: string | R
   await phone.expectText(text);
   if (test.info().project.name !== 'screenshots') {
     const { violations } = await new AxeBuilder({ page }).withRules(CONTRAST_AND_LABEL_RULES).setLegacyMode().analyze();
-    const actual = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    const actual = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+    );
     expect.soft(actual, `accessibility violations on ${name}`).toEqual([]);
     return;
   }

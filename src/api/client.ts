@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+
 import type { UploadPart } from '@/device/types';
 import type { OutboxItem } from '@/domain/outbox/item';
 import type { Language } from '@/i18n';
@@ -69,6 +71,7 @@ export interface ApiClient {
   listAnomalies: (query: AnomalyQuery) => Promise<AnomalyList>;
   /** Returns rootId and its descendants down to maxLevel. */
   listUpperRegions: (rootId: string, maxLevel: RegionLevel) => Promise<Region[]>;
+  downloadThumbnail: (photoId: string) => Promise<Uint8Array>;
   getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
 }
 
@@ -85,6 +88,13 @@ export function createApiClient(options: TransportOptions): ApiClient {
 
   async function postJson<Body>(url: string, data?: object): Promise<Body> {
     return (await sendRequest<Body>({ method: 'POST', url, data })).data;
+  }
+
+  async function downloadFile(mimeType: string, config: AxiosRequestConfig): Promise<Uint8Array> {
+    const { data, headers } = await sendRequest<ArrayBuffer>({ ...config, responseType: 'arraybuffer' });
+    // Any other type is a Wi-Fi portal's page.
+    if (headers['content-type'] !== mimeType) throw new ApiError({ code: 'unreachable' });
+    return new Uint8Array(data);
   }
 
   return {
@@ -111,16 +121,15 @@ export function createApiClient(options: TransportOptions): ApiClient {
       if (!('acceptedCount' in result)) throw new ApiError({ code: 'unreachable' });
     },
 
-    async exportReport(query, language) {
-      const { data, headers } = await sendRequest<ArrayBuffer>({
+    exportReport: (query, language) =>
+      downloadFile(WORKBOOK_MIME_TYPE, {
         url: '/reports/export',
         params: { ...query, language },
-        responseType: 'arraybuffer',
         timeout: EXPORT_TIMEOUT_MS,
-      });
-      if (headers['content-type'] !== WORKBOOK_MIME_TYPE) throw new ApiError({ code: 'unreachable' });
-      return new Uint8Array(data);
-    },
+      }),
+
+    downloadThumbnail: (photoId) =>
+      downloadFile('image/jpeg', { url: `/photos/${photoId}`, params: { size: 'thumbnail' } }),
 
     async listRegions(rootId, etag) {
       const { status, data, headers } = await sendRequest<{ items: Region[] }>({

@@ -25,7 +25,7 @@ export function EmptyState({ title, message, icon, action }: EmptyStateProps): R
       {icon ? (
         <IconCircle name={icon} size={80} />
       ) : (
-        <Image alt="" source={require('../../assets/art/empty.svg')} style={{ width: 200, height: 160 }} />
+        <Image aria-hidden source={require('../../assets/art/empty.svg')} style={{ width: 200, height: 160 }} />
       )}
       <Text role="heading" variant="heading" className="pt-2 text-center">
         {title}

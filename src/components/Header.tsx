@@ -47,7 +47,7 @@ export function Header({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color={isOnDark ? 'white' : 'secondary'} className="text-center" numberOfLines={2}>
+          <Text variant="caption" color={isOnDark ? 'white' : 'secondary'} className="text-center" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

@@ -39,19 +39,22 @@ export function Row(props: RowProps): ReactNode {
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-          {titleSuffix !== undefined && <Text color="secondary">{` · ${titleSuffix}`}</Text>}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="label" color={subtitleColor}>
-            {subtitle}
+      {/* The trailing part moves under the text when both do not fit. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-[124px]">
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
+            {titleSuffix !== undefined && <Text color="secondary">{` · ${titleSuffix}`}</Text>}
           </Text>
-        )}
-        {children}
+          {subtitle !== undefined && (
+            <Text variant="label" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { colors } from '@/theme';
 
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 /** A shadow wide enough to dim all of the preview outside the frame. */
 const dimmedSurround = { boxShadow: `0 0 0 1000px ${colors.scrim}` };
@@ -17,6 +18,8 @@ const CORNER_CLASSES = [
 
 /** Corner brackets and a hint, drawn over a camera preview. The frame takes the height that is left for it. */
 export function ScanFrame({ hint }: { hint: string }): ReactNode {
+  // A small phone has room for the frame only.
+  const isNarrow = useIsNarrow();
   return (
     <View pointerEvents="none" className="flex-1 items-center justify-center gap-3 overflow-hidden px-4 pb-9 pt-1">
       <View className="max-h-60 w-60 flex-1 rounded-2xl" style={dimmedSurround}>
@@ -24,11 +27,13 @@ export function ScanFrame({ hint }: { hint: string }): ReactNode {
           <View key={cornerClass} className={`absolute size-9 border-white ${cornerClass}`} />
         ))}
       </View>
-      <View className="rounded-3xl bg-action px-4 py-2">
-        <Text variant="label" color="white" className="text-center">
-          {hint}
-        </Text>
-      </View>
+      {!isNarrow && (
+        <View className="rounded-3xl bg-action px-4 py-2">
+          <Text variant="label" color="white" className="text-center">
+            {hint}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -60,6 +60,16 @@ export interface SharedFile {
   content: Uint8Array;
 }
 
+export interface Printer {
+  printHtml: (html: string) => Promise<void>;
+  sharePdf: (html: string, fileName: string) => Promise<void>;
+}
+
+export interface SignaturePadProps {
+  /** Called after each stroke with the whole drawing, as the data URI of an opaque image. */
+  onChange: (dataUri: string) => void;
+}
+
 /** What FormData accepts as a file: React Native's descriptor, or a Blob. */
 export type UploadPart = { uri: string; name: string; type: string } | Blob;
 
@@ -120,6 +130,8 @@ export interface Device {
   backgroundLocation: BackgroundLocation;
   /** Opens the phone's share sheet. */
   shareFile: (file: SharedFile) => Promise<void>;
+  printer: Printer;
+  SignaturePad: ComponentType<SignaturePadProps>;
   photoFiles: PhotoFiles;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;

@@ -21,6 +21,10 @@ export function canCreateCase(user: User): boolean {
   return user.role === 'dispatcher' || user.role === 'collector';
 }
 
+export function canReadReports(user: User): boolean {
+  return user.role === 'dispatcher' || user.role === 'supervisor';
+}
+
 export function canEditCase(user: User, record: Case): boolean {
   return isOpen(record.status) && (user.role === 'dispatcher' || record.createdBy === user.id);
 }

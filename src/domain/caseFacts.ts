@@ -15,6 +15,10 @@ export function getLoad(record: Case): Load {
   );
 }
 
+export function isEpidemicSuspected(record: Pick<Case, 'isEpidemicSuspected' | 'inspection'>): boolean {
+  return record.isEpidemicSuspected === true || record.inspection?.isEpidemicSuspected === true;
+}
+
 export function sumLoads(cases: readonly Case[]): Omit<Load, 'species'> {
   const loads = cases.map(getLoad);
   return {

@@ -1,8 +1,12 @@
+import type { Load } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
+import { kgPerHeadRanges } from '@/domain/plausibleWeight';
 import { getWeightGapPercent } from '@/domain/receiptGaps';
 import { i18n } from '@/i18n';
 import type { Anomaly } from '@/types/api';
 
+import { formatAnimals } from './caseText';
+import { formatField } from './fieldText';
 import { formatArrivalDistance } from './historyText';
 import { formatNumber, formatPercent, formatWeight } from './numberText';
 import { formatDuration } from './timeText';
@@ -28,6 +32,41 @@ export function formatHeadGap(inspectedHead: number, receivedHead: number): stri
   return i18n.t('anomalies.head', { received: formatNumber(receivedHead), inspected: formatNumber(inspectedHead) });
 }
 
+export function formatWeightPerHead(load: Load): string {
+  const { min, max } = kgPerHeadRanges[load.species];
+  const [weight, each] = [load.weightKg, load.weightKg / load.head].map(formatWeight);
+  return i18n.t('anomalies.weightPerHead', {
+    animals: formatAnimals(load),
+    weight,
+    each,
+    min: formatNumber(min),
+    max: formatWeight(max),
+  });
+}
+
+function formatTagMismatch({ missingTagNos = [], extraTagNos = [] }: Anomaly['figures']): string {
+  const formatTags = (tagNos: string[]): string => tagNos.map(formatEarTag).join(i18n.t('common.listSeparator'));
+  return [
+    missingTagNos.length > 0 && i18n.t('anomalies.missingTags', { tags: formatTags(missingTagNos) }),
+    extraTagNos.length > 0 && i18n.t('anomalies.extraTags', { tags: formatTags(extraTagNos) }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: Anomaly['figures']): string {
+  if (editedField === 'earTags') {
+    return i18n.t(newValue ? 'anomalies.tagAdded' : 'anomalies.tagVoided', {
+      tagNo: formatEarTag(newValue ?? previousValue ?? ''),
+    });
+  }
+  // None of these fields is a time, so the present is not needed.
+  const [before, after] = [previousValue, newValue].map((value) =>
+    formatField(editedField, { [editedField]: value }, 0),
+  );
+  return i18n.t('history.change', { field: i18n.t(`terms.field.${editedField}`), before, after });
+}
+
 /** Words an anomaly with its figures. */
 export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedBy }: Anomaly): string {
   switch (type) {
@@ -50,6 +89,27 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
             duration: formatDuration((figures.gapMinutes ?? 0) * 60_000),
           })
         : `${figures.arrivalReason} · ${formatArrivalDistance(figures.arrivalDistanceM)}`;
+    case 'tag_mismatch':
+      return formatTagMismatch(figures);
+    case 'edited_after_collection':
+      return formatLateEdit(figures);
+    case 'cancelled_after_inspection':
+      return i18n.t('anomalies.cancelledLoad', {
+        head: figures.inspectedHead,
+        weight: formatWeight(figures.inspectedWeightKg ?? 0),
+      });
+    case 'photo_reuse':
+      return i18n.t(otherCaseNo ? 'anomalies.reusedPhotoOfCase' : 'anomalies.reusedPhoto', { caseNo: otherCaseNo });
+    case 'mock_location':
+      return figures.mockedStep === 'trip'
+        ? i18n.t('anomalies.mockedTrip', { count: figures.mockedPointCount ?? 0 })
+        : i18n.t('anomalies.mockedArrival');
+    case 'implausible_weight':
+      return formatWeightPerHead({
+        species: figures.species ?? 'other',
+        head: figures.inspectedHead ?? 1,
+        weightKg: figures.inspectedWeightKg ?? 0,
+      });
     case 'manual_flag':
       return `${note} · ${flaggedBy?.name}`;
   }

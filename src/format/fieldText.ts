@@ -48,6 +48,8 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
       return `${formatNumber(Number(value))} ${i18n.t('terms.squareMetres')}`;
     case 'tagNo':
       return formatEarTag(String(value));
+    case 'isEpidemicSuspected':
+      return i18n.t(value ? 'common.yes' : 'common.no');
     case 'cause':
       return formatCause(String(value));
     case 'species':

@@ -17,7 +17,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { Role } from '@/types/api';
 import type { TabParamList } from '@/types/navigation';
 
-import { AssignmentAlerts } from './AssignmentAlerts';
+import { CaseAlerts } from './CaseAlerts';
 
 type TabName = keyof TabParamList;
 
@@ -68,7 +68,7 @@ export function HomeTabs(): ReactNode {
           />
         ))}
       </Tab.Navigator>
-      {role === 'collector' && <AssignmentAlerts />}
+      {role !== 'plant' && <CaseAlerts />}
     </>
   );
 }

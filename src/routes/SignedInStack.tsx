@@ -2,7 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 
 import { ScreenBannerContext } from '@/components/Screen';
-import { canCreateCase } from '@/domain/caseAccess';
+import { canCreateCase, canReadReports } from '@/domain/caseAccess';
 import { AssignScreen } from '@/screens/cases/AssignScreen';
 import { CaseCodeScreen } from '@/screens/cases/CaseCodeScreen';
 import { DeliverScreen } from '@/screens/cases/DeliverScreen';
@@ -19,6 +19,7 @@ import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
 import { AnomaliesScreen } from '@/screens/reports/AnomaliesScreen';
 import { ReportCasesScreen } from '@/screens/reports/ReportCasesScreen';
 import { SyncBanner } from '@/screens/shared/SyncBanner';
+import { SlipScreen } from '@/screens/slip/SlipScreen';
 import { ConflictScreen } from '@/screens/sync/ConflictScreen';
 import { SyncQueueScreen } from '@/screens/sync/SyncQueueScreen';
 import { CaseTraceScreen } from '@/screens/trace/CaseTraceScreen';
@@ -44,9 +45,10 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
+        <Stack.Screen name="Slip" component={SlipScreen} />
         <Stack.Screen name="CaseTrace" component={CaseTraceScreen} />
         {user.role !== 'plant' && <Stack.Screen name="Playback" component={PlaybackScreen} />}
-        {(user.role === 'dispatcher' || user.role === 'supervisor') && (
+        {canReadReports(user) && (
           <>
             <Stack.Screen name="ReportCases" component={ReportCasesScreen} />
             <Stack.Screen name="Anomalies" component={AnomaliesScreen} />

@@ -1,26 +1,24 @@
 import { isWithCollector } from '@/domain/transitions';
-import { formatCaseSummary } from '@/format/caseText';
 import { i18n } from '@/i18n';
 import { type AnnouncedAssignment, assignmentsStored, selectAssignments } from '@/store/assignments';
 import { selectServerCopies } from '@/store/cases';
 import type { Case } from '@/types/api';
 
+import { type Announcer, createAnnouncer } from './announcer';
 import { runInBackground } from './background';
 import type { UserContext } from './userContext';
 
 /** Tells a collector of each new assignment once, however often its case is fetched. */
-export interface Assignments {
+export interface Assignments extends Pick<Announcer, 'addListener'> {
   load: () => Promise<void>;
   /** Compares the cached cases with the assignments announced so far. */
   announceNewAssignments: () => void;
   markRead: (caseId: string) => void;
-  /** Listeners hear of assignments while the app is in the foreground. Returns the function that unsubscribes. */
-  addListener: (listener: (record: Case) => void) => () => void;
 }
 
 export function createAssignments({ user, device, dispatch, getState, openCache }: UserContext): Assignments {
   const stored = openCache<AnnouncedAssignment[]>('assignments');
-  const listeners = new Set<(record: Case) => void>();
+  const { announceCase, addListener } = createAnnouncer(device);
 
   function storeAssignments(announced: AnnouncedAssignment[]): void {
     dispatch(assignmentsStored(announced));
@@ -29,19 +27,6 @@ export function createAssignments({ user, device, dispatch, getState, openCache 
 
   function isAwaitingAcceptance(record: Case): boolean {
     return record.collectorId === user.id && !record.acceptedAt && isWithCollector(record.status);
-  }
-
-  function announceCase(record: Case): void {
-    if (device.system.isInForeground()) {
-      listeners.forEach((listener) => listener(record));
-      return;
-    }
-    const notification = {
-      caseId: record.id,
-      title: i18n.t('caseList.newAssignment'),
-      body: formatCaseSummary(record),
-    };
-    runInBackground(device.notifications.show(notification));
   }
 
   return {
@@ -60,7 +45,7 @@ export function createAssignments({ user, device, dispatch, getState, openCache 
         });
       const added = current.filter(({ isNew }) => isNew);
       if (added.length > 0 || current.length !== earlier.length) storeAssignments(current.map(({ entry }) => entry));
-      added.forEach(({ record }) => announceCase(record));
+      added.forEach(({ record }) => announceCase(record, i18n.t('caseList.newAssignment')));
     },
 
     markRead(caseId) {
@@ -68,9 +53,6 @@ export function createAssignments({ user, device, dispatch, getState, openCache 
       storeAssignments(announced.map((entry) => (entry.caseId === caseId ? { ...entry, isRead: true } : entry)));
     },
 
-    addListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addListener,
   };
 }

@@ -10,6 +10,7 @@ import { runInBackground } from './background';
 import { type CaseCache, createCaseCache } from './caseCache';
 import { type CaseSync, createCaseSync } from './caseSync';
 import { createDrafts, type Drafts } from './drafts';
+import { createEpidemicAlerts, type EpidemicAlerts } from './epidemicAlerts';
 import { startLiveEvents } from './liveEvents';
 import { createOutbox, type Outbox } from './outbox';
 import { createPhotos, type Photos } from './photos';
@@ -17,6 +18,7 @@ import { createPositionReader, type PositionReader } from './position';
 import { createPreferences, type UserPreferences } from './preferences';
 import { createReferenceCache, type ReferenceCache } from './referenceCache';
 import { createReports, type Reports } from './reports';
+import { createSlipImages, type SlipImages } from './slipImages';
 import { createTracking, type Tracking } from './track/tracking';
 import type { UserContext } from './userContext';
 
@@ -27,12 +29,14 @@ export interface UserServices {
   caseCache: CaseCache;
   caseSync: CaseSync;
   drafts: Drafts;
+  epidemicAlerts: EpidemicAlerts;
   outbox: Outbox;
   photos: Photos;
   position: PositionReader;
   preferences: UserPreferences;
   referenceCache: ReferenceCache;
   reports: Reports;
+  slipImages: SlipImages;
   tracking: Tracking;
 }
 
@@ -46,6 +50,7 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
     outbox,
     assignments: createAssignments(context),
     drafts: createDrafts(context),
+    epidemicAlerts: createEpidemicAlerts(context),
     preferences: createPreferences(context),
     referenceCache: createReferenceCache(context),
   };
@@ -56,6 +61,7 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
     position,
     caseSync: createCaseSync(context, caseCache),
     reports: createReports(context),
+    slipImages: createSlipImages(context),
     tracking: createTracking(context),
     photos: createPhotos(context, outbox, position),
   };
@@ -73,7 +79,7 @@ export function startSyncing(
   services: UserServices,
   { apiUrl, token, store }: Connection,
 ): void {
-  const { assignments, caseCache, caseSync, outbox, referenceCache, tracking } = services;
+  const { assignments, caseCache, caseSync, epidemicAlerts, outbox, referenceCache, slipImages, tracking } = services;
   let hasRefreshFailed = false;
   const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
 
@@ -116,7 +122,10 @@ export function startSyncing(
   const unsubscribeFromStore = store.subscribe(() => {
     const [before, after] = [previousState, store.getState()];
     previousState = after;
-    if (selectServerCopies(after) !== selectServerCopies(before)) assignments.announceNewAssignments();
+    if (selectServerCopies(after) !== selectServerCopies(before)) {
+      assignments.announceNewAssignments();
+      epidemicAlerts.announceNewSuspicions();
+    }
     if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
     if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();
   });
@@ -126,7 +135,7 @@ export function startSyncing(
     removeSystemListener();
   });
 
-  runInBackground(caseCache.evictOldCases());
+  runInBackground(caseCache.evictOldCases().then(slipImages.evictSignatures));
   runInBackground(tracking.refresh());
   refreshReference();
   resumeSending();

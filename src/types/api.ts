@@ -72,6 +72,7 @@ export type Voiding = Schemas['Voiding'];
 
 /** The parts of a photo upload other than the file. */
 export type NewPhoto = Omit<Schemas['NewPhoto'], 'file'>;
+export type CameraPhotoKind = Exclude<PhotoKind, 'signature'>;
 export type CaseQuery = NonNullable<operations['listCases']['parameters']['query']>;
 export type TrackQuery = operations['getTrack']['parameters']['query'];
 export type TraceQuery = NonNullable<operations['traceCases']['parameters']['query']>;

@@ -24,6 +24,7 @@ export type RootStackParamList = {
   CaseDetail: CaseParams;
   CaseCode: CaseParams;
   Deliver: CaseParams;
+  Slip: CaseParams;
   PhotoViewer: CaseParams & { photoId: string };
   Inspection: CaseParams;
   EarTags: CaseParams;

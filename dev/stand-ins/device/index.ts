@@ -17,6 +17,7 @@ import type {
 import { CameraPreview } from './CameraPreview';
 import { logActivity, phoneControls, type PhoneState } from './controls';
 import { FramePageHost } from './FramePageHost';
+import { SignaturePad } from './SignaturePad';
 
 const TOKEN_KEY = 'dev/token';
 const FIX_INTERVAL_MS = 1_000;
@@ -100,10 +101,17 @@ async function downloadFile({ name, mimeType, content }: SharedFile): Promise<vo
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
+/** A new tab stands in for the printer and the PDF. */
+async function openPage(html: string): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+}
+
 export const previewDevice: Device = {
   photoFiles,
   backgroundLocation: createBackgroundLocation(),
   shareFile: downloadFile,
+  printer: { printHtml: openPage, sharePdf: openPage },
+  SignaturePad,
   storage: AsyncStorage,
   system: previewSystem,
   MapView: createLeafletMapView(FramePageHost),

@@ -1,12 +1,11 @@
 import { Children, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-const MIN_SIDE_BY_SIDE_WIDTH = 350;
+import { useIsNarrow } from '../useIsNarrow';
 
 /** Two fields side by side, or one above the other on a narrow phone or with large text. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = !useIsNarrow();
   return (
     <View className={isSideBySide ? 'flex-row gap-3' : 'gap-3'}>
       {Children.map(children, (field) => (

@@ -17,7 +17,7 @@ export function SpeciesField<Values extends FieldValues, Output>(props: FieldPro
   const { value, onChange, focusRef, errorText } = useField<string, Values, Output>(props);
   return (
     <FieldFrame label={props.label} errorText={errorText} focusRef={focusRef}>
-      <View role="radiogroup" aria-label={props.label} className="flex-row gap-2">
+      <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-2">
         {SPECIES.map((species) => {
           const isSelected = species === value;
           const color = isSelected ? 'white' : 'ink';
@@ -28,12 +28,12 @@ export function SpeciesField<Values extends FieldValues, Output>(props: FieldPro
               aria-checked={isSelected}
               onPress={() => onChange(species)}
               className={clsx(
-                'min-h-[58px] flex-1 items-center justify-center gap-0.5 rounded-2xl border py-1 active:opacity-70',
+                'min-h-[58px] min-w-[60px] grow items-center justify-center gap-0.5 rounded-2xl border p-1 active:opacity-70',
                 isSelected ? 'border-brand bg-brand' : 'border-input-border bg-white',
               )}
             >
               <Icon name={speciesIcons[species]} size={24} color={color} />
-              <Text variant="captionStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="captionStrong" color={color}>
                 {t(`terms.species.${species}`)}
               </Text>
             </Pressable>

@@ -9,14 +9,18 @@ import { links } from './links';
 import { location } from './location';
 import { notifications } from './notifications';
 import { photoFiles } from './photoFiles';
+import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { shareFile } from './shareFile';
+import { SignaturePad } from './SignaturePad';
 import { WebViewPageHost } from './WebViewPageHost';
 
 export const expoDevice: Device = {
   backgroundLocation,
   shareFile,
   camera,
+  printer,
+  SignaturePad,
   links,
   location,
   notifications,

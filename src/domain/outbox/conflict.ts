@@ -56,7 +56,15 @@ export function buildFollowUpWrites({ id, original, items, user, vehicle }: Foll
     {
       type: 'createCase',
       body: {
-        ...{ id, originalCaseId: original.id, createdAt: at, regionId, lat, lng },
+        ...{
+          id,
+          originalCaseId: original.id,
+          createdAt: at,
+          isEpidemicSuspected: original.isEpidemicSuspected,
+          regionId,
+          lat,
+          lng,
+        },
         ...{ reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead, estimatedWeightKg },
       },
       names: { village, township },

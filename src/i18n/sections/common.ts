@@ -2,6 +2,8 @@ import { defineSection } from '../defineSection';
 
 export const common = defineSection({
   en: {
+    yes: 'Yes',
+    no: 'No',
     add: 'Add',
     back: 'Back',
     call: 'Call',
@@ -44,6 +46,8 @@ export const common = defineSection({
     },
   },
   zh: {
+    yes: '是',
+    no: '否',
     add: '添加',
     back: '返回',
     call: '拨打',

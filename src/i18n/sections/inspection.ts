@@ -2,6 +2,9 @@ import { defineSection } from '../defineSection';
 
 export const inspection = defineSection({
   en: {
+    weightQuestion: 'Is this right?',
+    correctWeight: 'Correct it',
+    keepWeight: 'It is right',
     estimate: 'About {{weight}}',
     title: 'Inspection',
     save: 'Save inspection',
@@ -10,6 +13,9 @@ export const inspection = defineSection({
     notes: 'Notes (optional)',
   },
   zh: {
+    weightQuestion: '重量是否正确？',
+    correctWeight: '返回修改',
+    keepWeight: '确认无误',
     estimate: '约 {{weight}}',
     title: '查勘',
     save: '保存查勘记录',

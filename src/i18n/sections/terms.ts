@@ -55,6 +55,7 @@ export const terms = defineSection({
       tag: 'Ear tag',
       disinfection: 'Disinfection',
       receipt: 'Receipt',
+      signature: 'Signature',
     },
     place: {
       site: 'Site',
@@ -92,6 +93,7 @@ export const terms = defineSection({
       weightKg: 'Total weight',
       cause: 'Suspected cause',
       notes: 'Notes',
+      isEpidemicSuspected: 'Suspected epidemic',
       tagNo: 'Ear tag',
       place: 'Place',
       method: 'Method',
@@ -165,6 +167,7 @@ export const terms = defineSection({
       tag: '耳标',
       disinfection: '消毒',
       receipt: '接收',
+      signature: '签字',
     },
     place: {
       site: '现场',
@@ -202,6 +205,7 @@ export const terms = defineSection({
       weightKg: '总重量',
       cause: '疑似死因',
       notes: '备注',
+      isEpidemicSuspected: '疑似疫情',
       tagNo: '耳标',
       place: '消毒地点',
       method: '消毒方式',

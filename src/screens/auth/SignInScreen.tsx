@@ -42,7 +42,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
     >
       {!isNarrow && (
         <Image
-          alt=""
+          aria-hidden
           source={require('../../../assets/art/sign-in.svg')}
           style={{ height: isShortOfRoom ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_SHARE, borderRadius: 24 }}
           contentPosition={{ top: '80%' }}
@@ -89,7 +89,7 @@ function BrandRow(): ReactNode {
   const otherLanguage = getLanguage() === 'en' ? 'zh' : 'en';
   return (
     <View className="flex-row items-center gap-2 px-4 pb-4 pt-2">
-      <Image alt="" source={require('../../../assets/art/logo.svg')} style={{ width: 40, height: 40 }} />
+      <Image aria-hidden source={require('../../../assets/art/logo.svg')} style={{ width: 40, height: 40 }} />
       <Text variant="heading" className="flex-1">
         {t('signIn.appName')}
         <Text color="secondary">{`  ${t('signIn.otherAppName')}`}</Text>

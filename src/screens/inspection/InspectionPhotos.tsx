@@ -9,15 +9,15 @@ import { listValidPhotos } from '@/domain/caseFacts';
 import { countPhotos } from '@/domain/collectRequirements';
 import { MissingPhotoTile, PhotoTile, PhotoTileGrid } from '@/screens/photos/PhotoTiles';
 import { useCamera } from '@/screens/photos/useCamera';
-import type { Case, PhotoKind } from '@/types/api';
+import type { CameraPhotoKind, Case } from '@/types/api';
 
-const REQUIRED_KINDS: PhotoKind[] = ['carcass', 'site'];
-const KINDS: PhotoKind[] = [...REQUIRED_KINDS, 'tag'];
+const REQUIRED_KINDS: CameraPhotoKind[] = ['carcass', 'site'];
+const KINDS: CameraPhotoKind[] = [...REQUIRED_KINDS, 'tag'];
 
 export function InspectionPhotos({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
-  const photos = listValidPhotos(record).filter(({ kind }) => KINDS.includes(kind));
+  const photos = listValidPhotos(record).filter(({ kind }) => KINDS.some((shown) => shown === kind));
   const missingKinds = REQUIRED_KINDS.filter((kind) => countPhotos(record, kind) === 0);
   const { openCamera, isBlocked, cameraModal } = useCamera({
     caseId: record.id,

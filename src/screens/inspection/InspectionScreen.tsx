@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Dialog } from '@/components/Dialog';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldFrame } from '@/components/fields/FieldFrame';
@@ -9,9 +10,13 @@ import { FieldPair } from '@/components/fields/FieldPair';
 import { PickerButton } from '@/components/fields/PickerButton';
 import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { SpeciesField } from '@/components/fields/SpeciesField';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { useNow } from '@/components/NowContext';
 import { canRecordEvidence } from '@/domain/caseAccess';
+import type { Load } from '@/domain/caseFacts';
+import { isWeightPlausible } from '@/domain/plausibleWeight';
+import { formatWeightPerHead } from '@/format/anomalyText';
 import { CAUSES, formatCause, formatVillageWithTownship } from '@/format/caseText';
 import { formatNumber } from '@/format/numberText';
 import { formatDayAndTime } from '@/format/timeText';
@@ -35,14 +40,18 @@ export function InspectionScreen({ route }: ScreenProps<'Inspection'>): ReactNod
 function InspectionForm({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const draftForm = useInspectionForm(record);
-  const { control } = draftForm.form;
+  const { control, handleSubmit } = draftForm.form;
+  const [doubtfulLoad, setDoubtfulLoad] = useState<Load>();
+  // An implausible weight is usually a typing slip, so it is queried before it becomes an anomaly.
+  const submit = handleSubmit((values) => (isWeightPlausible(values) ? draftForm.submit() : setDoubtfulLoad(values)));
+  const closeQuestion = (): void => setDoubtfulLoad(undefined);
 
   return (
     <FormScreen
       title={t('inspection.title')}
       subtitle={formatVillageWithTownship(record)}
       saveLabel={t('inspection.save')}
-      draftForm={draftForm}
+      draftForm={{ ...draftForm, submit }}
     >
       <SpeciesField control={control} name="species" label={t('terms.field.species')} />
       <FieldPair>
@@ -62,7 +71,26 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
       />
       <SourceCallFields control={control} />
       <InspectionPhotos record={record} />
+      <SwitchField
+        control={control}
+        name="isEpidemicSuspected"
+        label={t('epidemic.title')}
+        hint={t('epidemic.switchHint')}
+        icon="biohazard"
+      />
+
       <TextField multiline control={control} name="notes" label={t('inspection.notes')} icon="note-text-outline" />
+      {doubtfulLoad && (
+        <Dialog
+          icon="weight-kilogram"
+          tone="warning"
+          title={t('inspection.weightQuestion')}
+          message={formatWeightPerHead(doubtfulLoad)}
+          closeLabel={t('inspection.correctWeight')}
+          confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submit().then(closeQuestion) }}
+          onClose={closeQuestion}
+        />
+      )}
     </FormScreen>
   );
 }

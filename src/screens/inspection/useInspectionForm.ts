@@ -1,5 +1,3 @@
-import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
-import { selectCase } from '@/store/cases';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -18,8 +16,10 @@ import {
 } from '@/domain/fieldSchemas';
 import type { CaseWrite } from '@/domain/outbox/item';
 import { formatPhone } from '@/domain/phone';
+import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
 import { useServices, useUserServices } from '@/services/ServicesContext';
+import { selectCase } from '@/store/cases';
 import type { Case } from '@/types/api';
 
 const schema = z.object({
@@ -30,6 +30,7 @@ const schema = z.object({
   sourceCallPhone: phoneSchema,
   sourceCallAt: timeSchema,
   notes: notesSchema,
+  isEpidemicSuspected: z.boolean(),
   /** The version that an edit started from. Null for a first inspection. */
   version: z.number().nullable(),
 });
@@ -49,6 +50,7 @@ function toInspectionInput(record: Case): InspectionInput {
     sourceCallPhone: formatPhone((inspection ?? record).sourceCallPhone),
     sourceCallAt: (inspection ?? record).sourceCallAt,
     notes: inspection?.notes ?? '',
+    isEpidemicSuspected: inspection?.isEpidemicSuspected ?? false,
     version: inspection?.version ?? null,
   };
 }

@@ -13,14 +13,14 @@ import { CameraFrame } from '@/screens/shared/CameraFrame';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { useUserServices } from '@/services/ServicesContext';
 import { colors } from '@/theme';
-import type { PhotoKind } from '@/types/api';
+import type { CameraPhotoKind } from '@/types/api';
 
 interface CameraModalProps {
   caseId: string;
-  kind: PhotoKind;
+  kind: CameraPhotoKind;
   /** The kinds that the user can switch between. */
-  kinds: PhotoKind[];
-  onKindChange: (kind: PhotoKind) => void;
+  kinds: CameraPhotoKind[];
+  onKindChange: (kind: CameraPhotoKind) => void;
   /** Called once the photo is stored on the phone and queued. */
   onPhotoAdded: (photoId: string) => void;
   onClose: () => void;

@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 
 import { usePermission } from '@/screens/shared/usePermission';
-import type { PhotoKind } from '@/types/api';
+import type { CameraPhotoKind } from '@/types/api';
 
 import { CameraModal } from './CameraModal';
 
 interface CameraOptions {
   caseId: string;
-  kinds: PhotoKind[];
+  kinds: CameraPhotoKind[];
   /** The camera stays open until each of these has been taken. */
-  missingKinds?: PhotoKind[];
+  missingKinds?: CameraPhotoKind[];
   onPhotoAdded?: (photoId: string) => void;
 }
 
 interface CameraControl {
-  openCamera: (kind: PhotoKind) => Promise<void>;
+  openCamera: (kind: CameraPhotoKind) => Promise<void>;
   isBlocked: boolean;
   /** Render this. It is the camera, or the explanation of its permission. */
   cameraModal: ReactNode;
@@ -22,9 +22,9 @@ interface CameraControl {
 
 export function useCamera({ caseId, kinds, missingKinds = [], onPhotoAdded }: CameraOptions): CameraControl {
   const { status, ensurePermission, permissionModal } = usePermission('camera');
-  const [kind, setKind] = useState<PhotoKind>();
+  const [kind, setKind] = useState<CameraPhotoKind>();
 
-  async function openCamera(firstKind: PhotoKind): Promise<void> {
+  async function openCamera(firstKind: CameraPhotoKind): Promise<void> {
     if (await ensurePermission()) setKind(firstKind);
   }
 

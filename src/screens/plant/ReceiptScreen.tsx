@@ -15,6 +15,7 @@ import { TotalsCard } from '@/components/TotalsCard';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { formatTime } from '@/format/timeText';
+import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
 import { useAttempt } from '@/screens/shared/useAttempt';
@@ -126,6 +127,7 @@ function ExpectedLoad({ record }: { record: Case }): ReactNode {
         )
       }
     >
+      <EpidemicMark record={record} />
       <TotalsCard
         totals={[
           ...buildLoadTotals(record),

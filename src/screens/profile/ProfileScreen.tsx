@@ -28,9 +28,9 @@ import { SyncQueuePill } from './SyncQueuePill';
 
 const permissionsByRole: Record<Role, PermissionName[]> = {
   collector: ['location', 'backgroundLocation', 'camera', 'notifications'],
-  dispatcher: ['location'],
+  dispatcher: ['location', 'notifications'],
   plant: ['camera'],
-  supervisor: [],
+  supervisor: ['notifications'],
 };
 
 export function ProfileScreen(): ReactNode {
@@ -68,7 +68,7 @@ export function ProfileScreen(): ReactNode {
         <SignOutRow />
       </View>
       <View className="flex-row items-center justify-center gap-1">
-        <Image alt="" source={require('../../../assets/art/logo.svg')} style={{ width: 18, height: 18 }} />
+        <Image aria-hidden source={require('../../../assets/art/logo.svg')} style={{ width: 18, height: 18 }} />
         <Text variant="caption" color="secondary">
           {t('profile.version', { version: Constants.expoConfig?.version })}
         </Text>

@@ -21,6 +21,7 @@ import { BASES, type Basis, formatTonnes, getQuantities } from './figures';
 import { OpenAnomalies } from './OpenAnomalies';
 import { TrendChart } from './TrendChart';
 import { UnitTable } from './UnitTable';
+import { VerificationSection } from './VerificationSection';
 
 const KILOGRAMS_PER_TONNE = 1000;
 
@@ -50,6 +51,15 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
     <>
       {isCached && (
         <Hint icon="history" color="warning" text={t('reports.cachedAt', { time: formatTime(fetchedAt, now) })} />
+      )}
+      {report.epidemicCaseCount > 0 && (
+        <Row
+          className="rounded-2xl bg-danger-tint"
+          leading={<IconCircle isFilled name="biohazard" tone="danger" />}
+          title={t('epidemic.reportCount', { count: report.epidemicCaseCount })}
+          titleColor="danger"
+          onPress={() => openCases(t('epidemic.title'), { isEpidemicSuspected: true })}
+        />
       )}
       <View className="overflow-hidden rounded-2xl bg-slate">
         <Pressable role="button" onPress={openAllCases} className="active:opacity-70">
@@ -105,6 +115,7 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
         }
         onOpenTotal={openAllCases}
       />
+      <VerificationSection report={report} onOpenCases={openCases} />
       <OpenAnomalies datedReport={datedReport} />
     </>
   );

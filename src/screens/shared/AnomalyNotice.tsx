@@ -13,6 +13,12 @@ export const anomalyIcons: Record<AnomalyType, IconName> = {
   tag_duplicate: 'tag-multiple-outline',
   route_gap: 'signal-off',
   late_delivery: 'clock-alert-outline',
+  tag_mismatch: 'tag-remove-outline',
+  edited_after_collection: 'pencil-lock-outline',
+  cancelled_after_inspection: 'clipboard-remove-outline',
+  photo_reuse: 'image-multiple-outline',
+  mock_location: 'map-marker-question-outline',
+  implausible_weight: 'weight-kilogram',
   manual_flag: 'flag-outline',
 };
 

@@ -40,7 +40,7 @@ export function FormScreen({ title, subtitle, saveLabel, draftForm, children }: 
       header={
         <Header
           title={title}
-          subtitle={subtitle ?? (hasDraft ? t('common.draftSaved') : undefined)}
+          subtitle={[subtitle, hasDraft && t('common.draftSaved')].filter(Boolean).join('\n') || undefined}
           action={hasDraft && discardButton}
         />
       }

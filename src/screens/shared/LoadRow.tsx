@@ -9,6 +9,8 @@ import { formatAnimals, formatCaseNo, formatRegion } from '@/format/caseText';
 import { formatWeight } from '@/format/numberText';
 import type { Case } from '@/types/api';
 
+import { EpidemicMark } from './EpidemicMark';
+
 /** A case as a part of a vehicle's load. */
 export function LoadRow({
   record,
@@ -30,8 +32,9 @@ export function LoadRow({
       onPress={onPress}
     >
       <Text variant="caption" color="secondary">
-        {formatCaseNo(record)}
+        {[formatCaseNo(record), record.township && formatRegion(record.township)].filter(Boolean).join(' · ')}
       </Text>
+      <EpidemicMark record={record} />
       {children}
     </Row>
   );

@@ -8,13 +8,10 @@ import type { MapViewProps } from '@/device/map/types';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 
-type TiledMapProps = Omit<MapViewProps, 'tiles' | 'accessibilityLabel' | 'onTileAvailabilityChange'> & {
-  /** How much of the map's bottom edge is covered. */
-  noteOffset?: number;
-};
+type TiledMapProps = Omit<MapViewProps, 'tiles' | 'accessibilityLabel' | 'onTileAvailabilityChange'>;
 
 /** The map with the server's tile settings, and a note while the tiles do not load. */
-export function TiledMap({ noteOffset = 0, ...props }: TiledMapProps): ReactNode {
+export function TiledMap(props: TiledMapProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const tiles = useAppSelector((state) => selectReference(state).settings);
@@ -24,11 +21,7 @@ export function TiledMap({ noteOffset = 0, ...props }: TiledMapProps): ReactNode
     <View className="flex-1">
       <MapView {...props} tiles={tiles} accessibilityLabel={t('map.title')} onTileAvailabilityChange={setHasTiles} />
       {!hasTiles && (
-        <View
-          pointerEvents="none"
-          className="absolute inset-x-0 bg-warning-tint px-3 py-0.5"
-          style={{ bottom: noteOffset }}
-        >
+        <View pointerEvents="none" className="absolute inset-x-0 bottom-0 bg-warning-tint px-3 py-0.5">
           <Text variant="caption" color="warning" className="text-center">
             {t('map.noTiles')}
           </Text>

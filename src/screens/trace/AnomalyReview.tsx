@@ -2,19 +2,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
 import { AnomalyNotice } from '@/screens/shared/AnomalyNotice';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
-import type { Anomaly } from '@/types/api';
+import type { Anomaly, Photo } from '@/types/api';
 
-/** An anomaly, which a supervisor can resolve. */
-export function ReviewedAnomaly({ anomaly }: { anomaly: Anomaly }): ReactNode {
+/** An anomaly, with the photo that it is about, which a supervisor can resolve. */
+export function ReviewedAnomaly({ anomaly, photo }: { anomaly: Anomaly; photo?: Photo }): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
   const { outbox } = useUserServices();
   const [isResolving, setIsResolving] = useState(false);
   return (
     <AnomalyNotice anomaly={anomaly}>
+      {photo && <PhotoThumbnail photo={photo} className="size-14" />}
       {role === 'supervisor' && !anomaly.resolved && (
         <Button
           isCompact

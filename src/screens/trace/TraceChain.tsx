@@ -131,7 +131,7 @@ function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): Rea
       {children}
       {anomalies.map((anomaly) => (
         <View key={anomaly.id} className="pt-1">
-          <ReviewedAnomaly anomaly={anomaly} />
+          <ReviewedAnomaly anomaly={anomaly} photo={photos.find(({ id }) => id === anomaly.figures.photoId)} />
         </View>
       ))}
     </TimelineEntry>

@@ -8,7 +8,7 @@ import { formatDisinfection, formatEventDetail, listRevisionChanges } from '@/fo
 import { formatCoordinates, formatDistance, formatWeight } from '@/format/numberText';
 import { formatTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import type { Anomaly, Case, DisinfectionPlace, Photo, Revision, Trace } from '@/types/api';
+import type { Anomaly, AnomalyType, Case, DisinfectionPlace, Photo, Revision, Trace } from '@/types/api';
 
 export type StepName = 'call' | 'assignment' | 'inspection' | 'collection' | 'track' | 'receipt' | 'disposal';
 
@@ -43,18 +43,31 @@ const stepsOfRecords: Record<Revision['recordType'], StepName> = {
   disinfection: 'collection',
 };
 
+const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
+  implausible_weight: 'inspection',
+  photo_reuse: 'inspection',
+  cancelled_after_inspection: 'inspection',
+  tag_duplicate: 'collection',
+  edited_after_collection: 'collection',
+  route_gap: 'track',
+  late_delivery: 'track',
+  mock_location: 'track',
+  weight_gap: 'receipt',
+  head_gap: 'receipt',
+  tag_mismatch: 'receipt',
+  // A supervisor's flag is about the whole case.
+  manual_flag: undefined,
+};
+
 function getStepOfPhoto({ disinfections }: Case, { id, kind }: Photo): StepName {
   if (kind === 'receipt' || disinfections.some(({ photoId, place }) => photoId === id && place === 'plant'))
     return 'receipt';
   return kind === 'carcass' || kind === 'site' ? 'inspection' : 'collection';
 }
 
-/** A supervisor's flag is about the whole case, and belongs to no step. */
 function getStepOfAnomaly({ type, figures }: Anomaly): StepName | undefined {
-  if (type === 'manual_flag') return undefined;
-  if (type === 'tag_duplicate') return 'collection';
-  if (type === 'weight_gap' || type === 'head_gap') return 'receipt';
-  return figures.arrivalReason === undefined ? 'track' : 'inspection';
+  const isAboutArrival = figures.arrivalReason !== undefined || figures.mockedStep === 'arrival';
+  return isAboutArrival ? 'inspection' : stepsOfAnomalies[type];
 }
 
 function joinParts(...parts: (string | false | undefined)[]): string {

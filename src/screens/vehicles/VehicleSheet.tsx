@@ -15,6 +15,7 @@ import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { formatAnimals, formatRegion } from '@/format/caseText';
+import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { useDialer } from '@/screens/shared/useDialer';
 import type { Vehicle } from '@/types/api';
 
@@ -67,7 +68,9 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
                   .join(' · ')}
                 trailing={<StatusBadge status={entry.status} />}
                 onPress={() => navigation.navigate('CaseDetail', { caseId: entry.id })}
-              />
+              >
+                <EpidemicMark record={entry} />
+              </Row>
             ))}
           </RowCard>
         )}

@@ -3,11 +3,14 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Hint';
+import { IconCircle } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
@@ -125,6 +128,16 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
         .map((anomaly) => (
           <AnomalyNotice key={anomaly.id} anomaly={anomaly} />
         ))}
+      {record.inspection && record.status !== 'cancelled' && (
+        <Card>
+          <Row
+            leading={<IconCircle name="file-sign" tone="brand" />}
+            title={t('slip.title')}
+            subtitle={t('slip.rowDetail')}
+            onPress={() => navigation.navigate('Slip', { caseId: record.id })}
+          />
+        </Card>
+      )}
       <CaseMap record={record} />
       {(step === 'arrive' || (step === 'collect' && !record.inspection)) && (
         <View className="pt-1">

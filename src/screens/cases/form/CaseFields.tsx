@@ -7,7 +7,10 @@ import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { SpeciesField } from '@/components/fields/SpeciesField';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
+import { IconButton } from '@/components/IconButton';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { normalizePhone } from '@/domain/phone';
 import { useDialer } from '@/screens/shared/useDialer';
 import { useServices } from '@/services/ServicesContext';
@@ -26,6 +29,7 @@ export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { dial, dialerDialog } = useDialer();
+  const isNarrow = useIsNarrow();
   const { control } = form;
 
   async function callReporter(): Promise<void> {
@@ -45,7 +49,13 @@ export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
         label={t('terms.field.reporterPhone')}
         icon="phone-incoming-outline"
         inputMode="tel"
-        action={<Button variant="outline" icon="phone" label={t('common.call')} onPress={callReporter} />}
+        action={
+          isNarrow ? (
+            <IconButton icon="phone" accessibilityLabel={t('common.call')} onPress={callReporter} />
+          ) : (
+            <Button variant="outline" icon="phone" label={t('common.call')} onPress={callReporter} />
+          )
+        }
       />
       {phoneNotice}
       <FieldPair>
@@ -65,6 +75,13 @@ export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
         <HeadField hasNextInput control={control} name="reportedHead" label={t('terms.field.reportedHead')} />
         <WeightField control={control} name="estimatedWeightKg" label={t('terms.field.estimatedWeightKg')} />
       </FieldPair>
+      <SwitchField
+        control={control}
+        name="isEpidemicSuspected"
+        label={t('epidemic.title')}
+        hint={t('epidemic.switchHint')}
+        icon="biohazard"
+      />
       {dialerDialog}
     </>
   );

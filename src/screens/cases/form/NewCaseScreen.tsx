@@ -45,6 +45,7 @@ export function NewCaseScreen({ navigation }: ScreenProps<'NewCase'>): ReactNode
       species: 'pig',
       reportedHead: '1',
       estimatedWeightKg: '',
+      isEpidemicSuspected: false,
       version: UNSYNCED_VERSION,
     },
     onSave: saveCase,

@@ -22,6 +22,7 @@ export const caseFormSchema = z.object({
   species: speciesSchema,
   reportedHead: headSchema,
   estimatedWeightKg: measurementSchema,
+  isEpidemicSuspected: z.boolean(),
   /** The version that an edit started from. */
   version: z.number(),
 });
@@ -40,6 +41,7 @@ export function toCaseFormInput(record: Case): CaseFormInput {
     species: record.species,
     reportedHead: String(record.reportedHead),
     estimatedWeightKg: String(record.estimatedWeightKg),
+    isEpidemicSuspected: record.isEpidemicSuspected ?? false,
     version: record.version,
   };
 }

@@ -17,6 +17,7 @@ import { isWithCollector } from '@/domain/transitions';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
+import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { useUser } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
@@ -81,6 +82,7 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
             {formatCaseNo(record)}
           </Text>
         )}
+        <EpidemicMark record={record} />
         {isUnaccepted && <InlineStatus icon="timer-sand" tone="warning" label={t('caseList.notAccepted')} />}
         {isWithColleague && <InlineStatus icon="account-outline" tone="neutral" label={record.collectorName ?? ''} />}
         {isNarrow && statusAndAge}

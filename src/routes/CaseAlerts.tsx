@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { IconName } from '@/components/Icon';
 import { showToast } from '@/components/Toast';
 import { useDevice } from '@/device/DeviceContext';
 import { formatCaseSummary } from '@/format/caseText';
@@ -9,32 +10,33 @@ import { usePermission } from '@/screens/shared/usePermission';
 import { useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferences';
+import type { Case } from '@/types/api';
 
-/** Shows a collector's new assignments as toasts, opens pressed notifications, and asks once to notify. */
-export function AssignmentAlerts(): ReactNode {
+/** Shows new assignments and suspected epidemics as toasts, opens pressed notifications, and asks once to notify. */
+export function CaseAlerts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notifications } = useDevice();
-  const { assignments, preferences } = useUserServices();
+  const { assignments, epidemicAlerts, preferences } = useUserServices();
   const { hasSeenNotificationPrompt } = useAppSelector(selectPreferences);
   const { status, ensurePermission, permissionModal } = usePermission('notifications');
 
   useEffect(() => {
     const openCase = (caseId: string): void => navigation.dispatch(StackActions.push('CaseDetail', { caseId }));
-    const removePressListener = notifications.addPressListener(openCase);
-    const removeAssignmentListener = assignments.addListener((record) =>
+    const showAlert = (record: Case, title: string, icon: IconName): void =>
       showToast({
-        icon: 'bell-ring',
-        title: t('caseList.newAssignment'),
+        icon,
+        title,
         message: formatCaseSummary(record),
         action: { label: t('common.open'), onPress: () => openCase(record.id) },
-      }),
-    );
-    return () => {
-      removePressListener();
-      removeAssignmentListener();
-    };
-  }, [assignments, navigation, notifications, t]);
+      });
+    const removeListeners = [
+      notifications.addPressListener(openCase),
+      assignments.addListener((record) => showAlert(record, t('caseList.newAssignment'), 'bell-ring')),
+      epidemicAlerts.addListener((record) => showAlert(record, t('epidemic.title'), 'biohazard')),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [assignments, epidemicAlerts, navigation, notifications, t]);
 
   useEffect(() => {
     if (status !== 'askable' || hasSeenNotificationPrompt) return;

@@ -1,0 +1,123 @@
+import { expect, test } from '../support/fixtures';
+import { openSlipPage, signSlip } from '../support/slip';
+import { confirmReceipt, fillNewCase, openCase, readCase, TAG_NOS } from '../support/steps';
+
+/** Young enough that a trip without a track is no route gap. */
+const RECENT = { ageMinutes: 10 };
+
+test('an implausible weight is queried before it is saved', async ({ openPhone, api }) => {
+  const { id } = await api.buildCase({ status: 'on_site' });
+  const phone = await openPhone('collector');
+  await openCase(phone);
+  await phone.press(/^Inspect:/);
+  await phone.fill('Total weight', '2850');
+  await phone.choose('Disease');
+
+  await phone.press('Save inspection');
+  await phone.expectText('Pig × 3 at 2,850 kg is 950 kg each');
+  await phone.press('It is right');
+
+  await expect.poll(() => readCase(api, id)).toMatchObject({ anomalies: [{ type: 'implausible_weight' }] });
+});
+
+test('a swapped tag at the plant is named in the trace', async ({ openPhone, api }) => {
+  const { caseNo } = await api.buildCase({ status: 'delivered', tagNos: TAG_NOS, ...RECENT });
+  const phone = await openPhone('plant');
+  await phone.press(/Yangxigang/);
+  await phone.press('Scan');
+  for (const tagNo of [TAG_NOS[0], TAG_NOS[1], '142118200099999']) await phone.scanCode(tagNo);
+  await phone.press('Done');
+  await confirmReceipt(phone, '285');
+
+  await phone.openTab('Trace');
+  await phone.search(caseNo);
+
+  await phone.expectText('Missing at the plant: 1 421182 00012347');
+  await phone.expectText('Not collected: 1 421182 00099999');
+});
+
+test('a weight lowered after Collect is shown with its earlier value', async ({ openPhone, api }) => {
+  const { inspection } = await api.buildCase({ status: 'collected' });
+  await api.collector.request('PATCH', `/inspections/${inspection!.id}`, {
+    version: inspection!.version,
+    weightKg: 200,
+  });
+
+  const phone = await openPhone('county');
+
+  await expect(phone.getButton(/^Edited after collection Total weight: 285 kg → 200 kg/)).toBeVisible();
+});
+
+test("a suspected epidemic alerts the county's supervisor live and heads the report", async ({ openPhone }) => {
+  const supervisor = await openPhone('county');
+  await supervisor.openTab('Profile');
+  const collector = await openPhone('collector');
+  await fillNewCase(collector);
+
+  await collector.page.getByRole('switch', { name: 'Suspected epidemic' }).click();
+  await collector.press('Save case');
+
+  await supervisor.expectText('Yangxigang village · Huaqiao · Pig × 3', 10_000);
+  await supervisor.openTab('Reports');
+  await supervisor.press('1 case with a suspected epidemic');
+  await expect(supervisor.getButton(/^Yangxigang village.*Suspected epidemic/)).toBeVisible();
+});
+
+test('disposed quantities are split into verified and needing review', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'disposed', ...RECENT });
+  await api.buildCase({
+    status: 'disposed',
+    reportedHead: 4,
+    estimatedWeightKg: 500,
+    receivedWeightKg: 420,
+    ...RECENT,
+  });
+
+  const phone = await openPhone('county');
+
+  await expect(phone.getButton('Wuxue Disposal Plant · Verified: 3 head, 285 kg')).toBeVisible();
+  await expect(phone.getButton('Wuxue Disposal Plant · Needs review: 4 head, 420 kg')).toBeVisible();
+});
+
+test('a slip that was signed and uploaded still prints its signature offline', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'collected' });
+  const phone = await openPhone('collector');
+  await openCase(phone);
+  await phone.press(/^Handover slip/);
+  await signSlip(phone);
+  await phone.press('Save signature');
+  await expect(phone.getButton('Sign again')).toBeVisible();
+  await phone.waitUntilSynced();
+  await phone.goOffline();
+
+  const slip = await openSlipPage(phone, 'Print');
+
+  await expect(slip.locator('.signature img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('the slip of a disposed case with 70 tags is one page, with the plant, method and photo captions', async ({
+  openPhone,
+  api,
+}) => {
+  const { caseNo } = await api.buildCase({ status: 'disposed', reportedHead: 70, estimatedWeightKg: 700 });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press(/^Handover slip/);
+
+  const slip = await openSlipPage(phone, 'Share PDF');
+
+  await expect(slip.locator('body')).toContainText(/Wuxue Disposal Plant.*Rendering/s);
+  await expect(slip.locator('figure figcaption').first()).toHaveText(new RegExp(`\\d\\d:\\d\\d.*° N.*${caseNo}`));
+  expect((await slip.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test("markup in a reporter's name stays text on the slip", async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'collected', reporterName: '</script><b>=1+1' });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press(/^Handover slip/);
+
+  const slip = await openSlipPage(phone, 'Print');
+
+  await expect(slip.getByRole('cell', { name: '</script><b>=1+1' })).toBeVisible();
+});

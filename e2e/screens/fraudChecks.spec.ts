@@ -1,0 +1,50 @@
+import path from 'node:path';
+
+import { BUILD_DIRECTORY } from '../../dev/environment/paths';
+import { test } from '../support/fixtures';
+import { openSlipPage, signSlip } from '../support/slip';
+import { openCase } from '../support/steps';
+import { inspectScreen, scrollDown } from './inspectScreen';
+
+test('a doubtful weight and the slip', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
+  const phone = await openPhone('collector');
+  await openCase(phone);
+  await inspectScreen(phone, 'case-detail-epidemic', 'Wear full protection');
+  await phone.press(/^Pig × 3 · 285 kg/);
+  await phone.fill('Total weight', '2850');
+  await phone.press('Save inspection');
+  await inspectScreen(phone, 'inspection-weight-question', 'Is this right?');
+  await phone.press('Correct it');
+  await phone.press('Back');
+  await phone.press(/^Handover slip/);
+  await signSlip(phone);
+  await inspectScreen(phone, 'signature', 'Sign below');
+  await phone.press('Save signature');
+  await inspectScreen(phone, 'slip', 'Sign again');
+
+  for (const [language, buttonName] of [
+    ['en', 'Print'],
+    ['zh', '打印'],
+  ] as const) {
+    await phone.page.evaluate((chosen) => window.phone!.changeLanguage(chosen), language);
+    const slip = await openSlipPage(phone, buttonName);
+    await slip.pdf({ path: path.join(BUILD_DIRECTORY, `screenshots/slip-${language}.pdf`), preferCSSPageSize: true });
+  }
+});
+
+test('an epidemic and verified quantities in Reports', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'disposed', ageMinutes: 10 });
+  const { inspection } = await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
+  await api.collector.request('PATCH', `/inspections/${inspection!.id}`, {
+    version: inspection!.version,
+    weightKg: 200,
+  });
+  await api.buildCase({ status: 'disposed', ageMinutes: 10, receivedWeightKg: 220 });
+  const phone = await openPhone('county');
+  await inspectScreen(phone, 'reports-epidemic', '1 case with a suspected epidemic');
+  await scrollDown(phone, 1150);
+  await inspectScreen(phone, 'reports-verified', 'Needs review');
+  await phone.press(/^Edited after collection/);
+  await inspectScreen(phone, 'trace-edited', 'Assignment');
+});

@@ -1,0 +1,19 @@
+import type { Species } from '@/types/api';
+
+import type { Load } from './caseFacts';
+
+/** Generous, from a stillborn animal to the heaviest breeding stock. Both ends are within the range. */
+export const kgPerHeadRanges: Record<Species, { min: number; max: number }> = {
+  pig: { min: 0.2, max: 500 },
+  cattle: { min: 8, max: 1500 },
+  sheep: { min: 0.5, max: 200 },
+  poultry: { min: 0.02, max: 25 },
+  other: { min: 0.01, max: 2000 },
+};
+
+/** Compares whole hundredths of a kilogram, because binary fractions misjudge a weight exactly at a limit. */
+export function isWeightPlausible({ species, head, weightKg }: Load): boolean {
+  const { min, max } = kgPerHeadRanges[species];
+  const weight = Math.round(weightKg * 100);
+  return weight >= Math.round(min * 100) * head && weight <= max * 100 * head;
+}

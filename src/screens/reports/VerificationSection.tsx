@@ -1,0 +1,121 @@
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { InlineStatus } from '@/components/Badge';
+import { RowCard } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Hint } from '@/components/Hint';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { formatRegion } from '@/format/caseText';
+import { formatNumber, formatWeight } from '@/format/numberText';
+import type { CaseQuery, Report, ReportFigures } from '@/types/api';
+
+import type { OpenCases } from './BreakdownCards';
+
+const verifications = [
+  { name: 'verified', icon: 'check-decagram', tone: 'success' },
+  { name: 'review', icon: 'alert', tone: 'danger' },
+] as const;
+
+interface SplitRow {
+  name: string;
+  figures: ReportFigures;
+  filter: CaseQuery;
+}
+
+/** The disposed quantities that a subsidy claim can rest on, beside those that wait for a supervisor. */
+export function VerificationSection({ report, onOpenCases }: { report: Report; onOpenCases: OpenCases }): ReactNode {
+  const { t } = useTranslation();
+  const [grouping, setGrouping] = useState<'byPlant' | 'byUnit'>('byPlant');
+  const groups: SplitRow[] =
+    grouping === 'byPlant'
+      ? report.byPlant.map((figures) => ({ name: figures.plant.name, figures, filter: { plantId: figures.plant.id } }))
+      : report.byRegion.map((figures) => ({
+          name: formatRegion(figures.region),
+          figures,
+          filter: { scope: figures.region.id },
+        }));
+  const rows = [
+    { name: t('reports.total'), figures: report.totals, filter: {} },
+    ...groups.filter(({ figures }) => figures.receivedHead > 0),
+  ];
+
+  return (
+    <Section title={t('verification.title')} subtitle={t('verification.rule')}>
+      {report.totals.receivedHead === 0 ? (
+        <Hint text={t('verification.nothingDisposed')} />
+      ) : (
+        <>
+          <View role="radiogroup" aria-label={t('verification.title')} className="flex-row gap-2">
+            {(['byPlant', 'byUnit'] as const).map((choice) => (
+              <Chip
+                key={choice}
+                hasCheckMark
+                label={t(`verification.${choice}`)}
+                isSelected={choice === grouping}
+                onPress={() => setGrouping(choice)}
+                className="flex-1"
+              />
+            ))}
+          </View>
+          <RowCard>
+            <View className="flex-row bg-mist px-3 py-2">
+              <View className="flex-1" />
+              {verifications.map(({ name, ...style }) => (
+                <View key={name} className="flex-1 items-end">
+                  <InlineStatus {...style} label={t(`verification.${name}`)} />
+                </View>
+              ))}
+            </View>
+            {rows.map((row, index) => (
+              <SplitCells key={row.name} row={row} isTotal={index === 0} onOpenCases={onOpenCases} />
+            ))}
+          </RowCard>
+        </>
+      )}
+    </Section>
+  );
+}
+
+function SplitCells({
+  row,
+  isTotal,
+  onOpenCases,
+}: {
+  row: SplitRow;
+  isTotal: boolean;
+  onOpenCases: OpenCases;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className={clsx('flex-row items-center px-3', isTotal ? 'bg-panel' : 'bg-white')}>
+      <Text variant={isTotal ? 'labelStrong' : 'label'} className="flex-1 py-1">
+        {row.name}
+      </Text>
+      {verifications.map(({ name }) => {
+        const head = `${formatNumber(row.figures[`${name}Head`])} ${t('terms.mixedHeadUnit')}`;
+        const weight = formatWeight(row.figures[`${name}WeightKg`]);
+        const title = `${row.name} · ${t(`verification.${name}`)}`;
+        return (
+          <Pressable
+            key={name}
+            role="button"
+            aria-label={`${title}: ${head}, ${weight}`}
+            onPress={() => onOpenCases(title, { ...row.filter, verification: name })}
+            className="min-h-touch flex-1 items-end justify-center active:opacity-70"
+          >
+            <Text variant="labelStrong" color={name === 'review' && row.figures.reviewHead > 0 ? 'danger' : 'ink'}>
+              {head}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {weight}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

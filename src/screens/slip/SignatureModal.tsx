@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FullScreenModal } from '@/components/FullScreenModal';
+import { Header } from '@/components/Header';
+import { ErrorHint } from '@/components/Hint';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useDevice } from '@/device/DeviceContext';
+import { getLoad } from '@/domain/caseFacts';
+import { formatAnimals } from '@/format/caseText';
+import { formatWeight } from '@/format/numberText';
+import { useAttempt } from '@/screens/shared/useAttempt';
+import type { Case } from '@/types/api';
+
+interface SignatureModalProps {
+  record: Case;
+  onSave: (dataUri: string) => Promise<void>;
+  onClose: () => void;
+}
+
+export function SignatureModal({ record, onSave, onClose }: SignatureModalProps): ReactNode {
+  const { t } = useTranslation();
+  const { SignaturePad } = useDevice();
+  const { attempt, failureText } = useAttempt();
+  const [dataUri, setDataUri] = useState<string>();
+  const [clearCount, setClearCount] = useState(0);
+  const [isMissing, setIsMissing] = useState(false);
+  const load = getLoad(record);
+
+  function clearSignature(): void {
+    setDataUri(undefined);
+    setClearCount(clearCount + 1);
+  }
+
+  const saveSignature = (): unknown => (dataUri ? attempt(() => onSave(dataUri).then(onClose)) : setIsMissing(true));
+
+  return (
+    <FullScreenModal title={t('slip.signature')} onClose={onClose}>
+      <Screen
+        header={<Header title={t('slip.signature')} subtitle={record.reporterName} onBack={onClose} />}
+        isScrollable={false}
+        hasBanner={false}
+        footer={
+          <>
+            <ErrorHint text={failureText ?? (isMissing && !dataUri ? t('slip.signFirst') : undefined)} />
+            <View className="flex-row gap-2">
+              <Button variant="outline" label={t('common.clear')} onPress={clearSignature} className="flex-1" />
+              <Button label={t('slip.saveSignature')} onPress={saveSignature} className="flex-[2]" />
+            </View>
+          </>
+        }
+      >
+        <View className="flex-1 gap-3 px-4 pb-4 pt-1">
+          <Notice
+            tone="neutral"
+            icon="draw"
+            title={`${formatAnimals(load)} · ${formatWeight(load.weightKg)}`}
+            message={t('slip.declaration')}
+          />
+          <View className="max-h-64 flex-1 overflow-hidden rounded-2xl border border-dashed border-secondary">
+            <SignaturePad key={clearCount} onChange={setDataUri} />
+          </View>
+        </View>
+      </Screen>
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,50 @@
+import { toString as renderQrCode } from 'qrcode';
+import { useTranslation } from 'react-i18next';
+
+import { useDevice } from '@/device/DeviceContext';
+import { readThumbnailDataUri, shrinkPhoto } from '@/device/shrinkPhoto';
+import { UNSYNCED_VERSION } from '@/domain/outbox/item';
+import { formatCaseNo } from '@/format/caseText';
+import { buildSlipHtml, findSignature, listSlipPhotos } from '@/format/slip';
+import { useUserServices } from '@/services/ServicesContext';
+import type { Case, Photo } from '@/types/api';
+
+interface Slip {
+  saveSignature: (dataUri: string) => Promise<void>;
+  printSlip: () => Promise<void>;
+  shareSlip: () => Promise<void>;
+}
+
+export function useSlip(record: Case): Slip {
+  const { t } = useTranslation();
+  const { photoFiles, printer } = useDevice();
+  const { photos, slipImages } = useUserServices();
+
+  function loadImage({ id, version }: Photo): Promise<string | undefined> {
+    if (version !== UNSYNCED_VERSION) return slipImages.loadImage(id);
+    // The upload can finish, and remove the file, at any moment.
+    return photoFiles
+      .getUri(id)
+      .then(readThumbnailDataUri)
+      .catch(() => slipImages.loadImage(id));
+  }
+
+  async function buildHtml(): Promise<string> {
+    const pictures = [...listSlipPhotos(record), findSignature(record)].filter((photo) => photo !== undefined);
+    const images = Object.fromEntries(
+      await Promise.all(pictures.map(async (photo) => [photo.id, await loadImage(photo)])),
+    );
+    return buildSlipHtml(record, { images, caseCodeSvg: await renderQrCode(record.id, { type: 'svg', margin: 0 }) });
+  }
+
+  return {
+    printSlip: async () => printer.printHtml(await buildHtml()),
+    shareSlip: async () => printer.sharePdf(await buildHtml(), t('slip.fileName', { caseNo: formatCaseNo(record) })),
+
+    async saveSignature(drawnUri) {
+      const dataUri = await readThumbnailDataUri(drawnUri);
+      const photoId = await photos.addPhoto(record.id, 'signature', await shrinkPhoto(drawnUri));
+      await slipImages.keepSignature({ caseId: record.id, photoId, dataUri });
+    },
+  };
+}

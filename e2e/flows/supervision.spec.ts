@@ -24,6 +24,7 @@ test(
     }
     await expect(phone.getText('Not yet')).toBeHidden();
     for (const kind of ['Carcass', 'Site', 'Disinfection', 'Receipt']) {
+      await phone.getButton(`${kind} photo`).scrollIntoViewIfNeeded();
       await expect(phone.getButton(`${kind} photo`).locator('img')).toHaveJSProperty('naturalWidth', 360);
     }
     await expect(phone.getMap().locator('.track-line').first()).toBeAttached();

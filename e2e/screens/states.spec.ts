@@ -129,3 +129,18 @@ test('reassigning, and a session that ends', async ({ openPhone, api }) => {
   });
   await inspectScreen(phone, 'sign-in-expired', 'Your session has ended');
 });
+
+test('an error in rendering', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'new' });
+  const phone = await openPhone();
+  // React logs the error that the boundary catches.
+  phone.page.removeAllListeners('console');
+  await phone.page.route(/\/cases\?|\/cases$/, async (route) => {
+    const response = await route.fetch();
+    const malformedBody = (await response.text()).replace(/"reporterName":"[^"]*"/, '"reporterName":{"isText":false}');
+    await route.fulfill({ response, body: malformedBody });
+  });
+  await phone.signIn('dispatcher');
+  await openCase(phone);
+  await inspectScreen(phone, 'crash', 'This screen stopped working');
+});

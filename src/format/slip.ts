@@ -15,6 +15,8 @@ import { formatPattern } from './timeText';
 /** What fits on the page. */
 const MAX_PHOTO_COUNT = 4;
 const MAX_TAG_COUNT = 60;
+/** A longer value, such as a list of tags, is set in small type. */
+const MAX_FULL_SIZE_LENGTH = 200;
 
 export interface SlipSection {
   title: string;
@@ -88,16 +90,21 @@ export function listSlipPhotos(record: Case): Photo[] {
 
 const STYLE = `
   @page { size: A4; margin: 14mm }
-  body { margin: 0; color: ${colors.ink}; font: 10.5pt/1.35 -apple-system, Roboto, 'Noto Sans CJK SC', sans-serif; -webkit-print-color-adjust: exact }
+  body { margin: 0; color: ${colors.ink}; font: 10pt/1.35 -apple-system, Roboto, 'Noto Sans CJK SC', sans-serif; -webkit-print-color-adjust: exact }
   header { display: flex; justify-content: space-between; align-items: center; padding-bottom: 3mm; border-bottom: 1mm solid ${colors.brand} }
   header svg { width: 26mm; height: 26mm }
   h1 { margin: 0; font-size: 19pt }
   h2 { margin: 4mm 0 1mm; color: ${colors.brand}; font-size: 11.5pt }
   .number { font-size: 14pt; font-weight: 700 }
   .brand, th, figcaption, .blank { color: ${colors.secondary} }
+  main { display: flex; flex-wrap: wrap; column-gap: 6mm }
+  section { flex: 1 1 100% }
+  /* Collection and disposal share a row. */
+  section:nth-child(n + 3) { flex-basis: 40% }
   table { width: 100%; border-collapse: collapse }
-  th, td { padding: 0.9mm 0; border-top: 0.2mm solid ${colors['input-border']}; text-align: left; vertical-align: top; overflow-wrap: anywhere }
-  th { width: 36mm; font-weight: 400 }
+  th, td { padding: 0.7mm 0; border-top: 0.2mm solid ${colors['input-border']}; text-align: left; vertical-align: top; overflow-wrap: anywhere }
+  th { width: 32mm; font-weight: 400 }
+  .small { font-size: 7.5pt }
   .photos { display: flex }
   figure { width: 23.5%; margin: 0 2% 0 0 }
   figure img, .blank { display: flex; align-items: center; justify-content: center; width: 100%; height: 27mm; object-fit: cover; border-radius: 2mm; background: ${colors.mist}; font-size: 8pt }
@@ -120,8 +127,11 @@ export function buildSlipHtml(record: Case, { caseCodeSvg, images }: SlipPicture
     images[photo.id] && `<img alt="" src="${escapeHtml(images[photo.id])}">`;
 
   const tables = listSlipSections(record).map(({ title, facts }) => {
-    const rows = facts.map(({ label, value }) => `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`);
-    return `<h2>${escapeHtml(title)}</h2><table>${rows.join('')}</table>`;
+    const rows = facts.map(({ label, value }) => {
+      const className = value.length > MAX_FULL_SIZE_LENGTH ? 'small' : '';
+      return `<tr><th>${escapeHtml(label)}</th><td class="${className}">${escapeHtml(value)}</td></tr>`;
+    });
+    return `<section><h2>${escapeHtml(title)}</h2><table>${rows.join('')}</table></section>`;
   });
   const figures = listSlipPhotos(record).map((photo) => {
     const position = getPosition(photo);
@@ -136,7 +146,7 @@ export function buildSlipHtml(record: Case, { caseCodeSvg, images }: SlipPicture
 
   return `<!doctype html><html lang="${getLanguage()}"><head><meta charset="utf-8"><title>${escapeHtml(caseNo)}</title><style>${STYLE}</style></head><body>
     <header><div><div class="brand">ClearHerd 清牧</div><h1>${t('slip.pageTitle')}</h1><div class="number">${escapeHtml(caseNo)}</div></div>${caseCodeSvg}</header>
-    ${tables.join('')}
+    <main>${tables.join('')}</main>
     ${figures.length > 0 ? `<h2>${t('photos.title')}</h2><div class="photos">${figures.join('')}</div>` : ''}
     <h2>${t('slip.signature')}</h2><div class="signature">${(signature && buildImage(signature)) ?? ''}</div>
     <figcaption>${signature ? t('slip.signedAt', { time: formatFullTime(signature.takenAt) }) : ''}</figcaption>

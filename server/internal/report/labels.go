@@ -93,8 +93,8 @@ var labels = map[string]label{
 	"tag_mismatch":               {"Tag mismatch", "耳标不符"},
 	"edited_after_collection":    {"Edited after collection", "收集后修改"},
 	"cancelled_after_inspection": {"Cancelled after inspection", "查勘后取消"},
-	"photo_reuse":                {"Reused photo", "照片重复"},
-	"mock_location":              {"Mock location", "虚拟定位"},
+	"photo_reuse":                {"Photo used twice", "照片重复"},
+	"mock_location":              {"Faked position", "虚拟定位"},
 	"implausible_weight":         {"Implausible weight", "重量异常"},
 }
 

@@ -79,7 +79,7 @@ export const anomalies = defineSection({
       tag_mismatch: '耳标不符',
       edited_after_collection: '收集后修改',
       cancelled_after_inspection: '查勘后取消',
-      photo_reuse: '照片重复使用',
+      photo_reuse: '照片重复',
       mock_location: '虚拟定位',
       implausible_weight: '重量异常',
     },

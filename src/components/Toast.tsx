@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { floatingShadow } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 const NOTICE_DURATION_MS = 2_500;
 const ACTION_DURATION_MS = 8_000;
@@ -27,6 +29,8 @@ export function showToast(toast: Toast): void {
 }
 
 function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode {
+  const isNarrow = useIsNarrow();
+
   function handlePress(): void {
     ToastMessage.hide();
     action?.onPress();
@@ -40,10 +44,12 @@ function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode
       style={floatingShadow}
       className="ml-4 mr-[84px] min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
     >
-      <View className="size-10 items-center justify-center rounded-full bg-highlight">
-        <Icon name={icon} size={22} color="action" />
-      </View>
-      <View className="flex-1">
+      {!isNarrow && (
+        <View className="size-10 items-center justify-center rounded-full bg-highlight">
+          <Icon name={icon} size={22} color="action" />
+        </View>
+      )}
+      <View className={clsx('flex-1', isNarrow && 'pl-2')}>
         <Text variant="labelStrong" color="white">
           {title}
         </Text>

@@ -56,7 +56,7 @@ export const anomalies = defineSection({
     reusedPhotoOfCase: '尸体照片与工单 {{caseNo}} 相同',
     mockedArrival: '手机报告到场位置为模拟定位',
     mockedTrip_other: '手机报告运输途中有 {{count}} 个位置为模拟定位',
-    weightPerHead: '{{animals}} 共 {{weight}}，平均 {{each}}，合理范围为 {{min}} 至 {{max}}',
+    weightPerHead: '{{animals}}，共 {{weight}}，平均 {{each}}，合理范围为 {{min}} 至 {{max}}',
     transit: '运输用时 {{duration}}，限时 24 小时',
     routeGap: '{{plate}} 无信号 {{duration}}',
     undelivered: '收集后 {{duration}} 仍未送达，限时 24 小时',

@@ -14,7 +14,7 @@ export const caseCode = defineSection({
   zh: {
     title: '工单码',
     instruction: '请向处理厂出示此码',
-    instructionDetail: '操作员扫码即可登记接收，无信号时也可出示。',
+    instructionDetail: '操作员扫码登记接收，无需联网。',
     scanTitle: '扫描工单码',
     scanHint: '将收集员的工单码对准框内',
     notACaseCode: '这不是工单码。',

@@ -11,7 +11,7 @@ export const epidemic = defineSection({
   zh: {
     title: '疑似疫情',
     switchHint: '将立即提醒本县调度员和监管员。',
-    caseNotice: '请做好全面防护，前往下一养殖场前须消毒车辆。',
+    caseNotice: '请做好防护，前往下一户前须消毒车辆。',
     reportCount_other: '{{count}} 个工单疑似疫情',
   },
 });

@@ -1,5 +1,3 @@
-import { getDayStart, toBusinessDate } from '@/domain/dateRange';
-import { formatDate } from '@/format/timeText';
 import type { Vehicle } from '@/types/api';
 
 import { withConnection } from '../../dev/environment/database';
@@ -7,6 +5,7 @@ import type { CaseBuilder } from '../../dev/seed/caseBuilder';
 import { seedYesterday } from '../../dev/seed/workingDays';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
+import { pressDay } from '../support/steps';
 
 const PLATE = '鄂J·5K218';
 
@@ -22,14 +21,6 @@ async function openPlayback(phone: Phone, plate: string) {
   await phone.search(plate.slice(3).toLowerCase());
   await phone.press(new RegExp(plate));
   await phone.press('Playback');
-}
-
-/** Taps a day in the calendar, after turning back to its month. */
-async function pressDay(phone: Phone, daysAgo: number) {
-  const name = formatDate(getDayStart(toBusinessDate(Date.now() - daysAgo * 86_400_000)), Date.now());
-  await expect(phone.getButton('Decrease Month')).toBeVisible();
-  if (!(await phone.getButton(name).isVisible())) await phone.press('Decrease Month');
-  await phone.press(name);
 }
 
 async function playYesterday(phone: Phone) {

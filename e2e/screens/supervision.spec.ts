@@ -3,6 +3,7 @@ import { seedHistory } from '../../dev/seed';
 import { createSimulatedVehicles } from '../../dev/seed/simulatedVehicles';
 import { seedToday, seedYesterday } from '../../dev/seed/workingDays';
 import { test } from '../support/fixtures';
+import { pressDay } from '../support/steps';
 import { inspectScreen, scrollDown } from './inspectScreen';
 
 test('the map and playback', async ({ openPhone, api, server }) => {
@@ -19,11 +20,7 @@ test('the map and playback', async ({ openPhone, api, server }) => {
   await phone.press(/5K218/);
   await phone.press('Playback');
   await phone.press(/^Dates:/);
-  await phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^\d+ \w+/, disabled: false })
-    .nth(-2)
-    .click();
+  await pressDay(phone, 1);
   await inspectScreen(phone, 'date-range', 'Tap the first day');
   await phone.press('Confirm');
   await phone.expectText('Next: stop 1');

@@ -1,3 +1,5 @@
+import { getDayStart, toBusinessDate } from '@/domain/dateRange';
+import { formatDate } from '@/format/timeText';
 import type { Case, CaseList } from '@/types/api';
 
 import type { CaseBuilder } from '../../dev/seed/caseBuilder';
@@ -102,4 +104,12 @@ export async function confirmReceipt(phone: Phone, weightKg: string) {
   await phone.press('Confirm');
   await phone.expectText('Disposed today');
   await phone.waitUntilSynced();
+}
+
+/** Taps a day in the calendar, after turning back to its month. */
+export async function pressDay(phone: Phone, daysAgo: number) {
+  const name = formatDate(getDayStart(toBusinessDate(Date.now() - daysAgo * 86_400_000)), Date.now());
+  await expect(phone.getButton('Decrease Month')).toBeVisible();
+  if (!(await phone.getButton(name).isVisible())) await phone.press('Decrease Month');
+  await phone.press(name);
 }

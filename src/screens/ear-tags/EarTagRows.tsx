@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { InlineStatus } from '@/components/Badge';
 import { IconCircle } from '@/components/Icon';

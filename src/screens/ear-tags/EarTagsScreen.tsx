@@ -1,4 +1,3 @@
-import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { canRecordEvidence } from '@/domain/caseAccess';
 import { listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
 import { formatCaseSummary } from '@/format/caseText';
+import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
 import type { Case } from '@/types/api';

@@ -1,11 +1,10 @@
-import { FieldPair } from '@/components/fields/FieldPair';
-import { HeadField, WeightField } from '@/components/fields/QuantityFields';
-
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FieldPair } from '@/components/fields/FieldPair';
+import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Load } from '@/domain/caseFacts';

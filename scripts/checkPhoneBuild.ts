@@ -26,6 +26,14 @@ interface NativeConfig {
   ios: { infoPlist: Record<string, unknown> };
 }
 
+/** Metro writes an index map, with one section for each module. */
+function listSources(sourceMapPath: string): string[] {
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
+    sections: { map: { sources: string[] } }[];
+  };
+  return sections.flatMap(({ map }) => map.sources);
+}
+
 async function checkBundles(): Promise<void> {
   const outputDirectory = path.join(BUILD_DIRECTORY, 'phone');
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -38,9 +46,7 @@ async function checkBundles(): Promise<void> {
     const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
     const sources = readdirSync(bundleDirectory)
       .filter((name) => name.endsWith('.map'))
-      .flatMap(
-        (name) => (JSON.parse(readFileSync(path.join(bundleDirectory, name), 'utf8')) as { sources: string[] }).sources,
-      );
+      .flatMap((name) => listSources(path.join(bundleDirectory, name)));
     assert(sources.includes('/src/App.tsx'), `the ${platform} source map does not list /src/App.tsx`);
     const devSources = sources.filter((source) => source.startsWith('/dev/'));
     assert.deepEqual(devSources, [], `the ${platform} bundle holds files from dev/`);

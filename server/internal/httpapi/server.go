@@ -51,7 +51,7 @@ type server struct {
 	exportSemaphore chan struct{}
 }
 
-// NewHandler returns the whole API. Every route but sign-in requires a session.
+// NewHandler returns the whole API. Every route but sign-in and the health checks requires a session.
 func NewHandler(options Options) (http.Handler, error) {
 	spec, err := loadSpec()
 	if err != nil {
@@ -80,6 +80,8 @@ func NewHandler(options Options) (http.Handler, error) {
 	})
 
 	root := http.NewServeMux()
+	root.HandleFunc("GET /healthz", serveLiveness)
+	root.HandleFunc("GET /readyz", s.serveReadiness)
 	root.Handle("POST /auth/login", routes)
 	// The socket authenticates in its first message, because a WebSocket client cannot always set headers.
 	root.Handle("GET /events", routes)

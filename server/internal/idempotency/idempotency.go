@@ -5,12 +5,17 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
+
+// keyRetention outlasts any time that a phone stays offline between a write and its replay.
+const keyRetention = 180 * 24 * time.Hour
 
 // Request identifies one write of one user.
 type Request struct {
@@ -57,4 +62,12 @@ func runAndStore(ctx context.Context, tx pgx.Tx, request Request, write func() (
 		return nil, fmt.Errorf("store idempotency key: %w", err)
 	}
 	return responseBody, nil
+}
+
+// DeleteExpired deletes the keys that are older than keyRetention at now.
+func DeleteExpired(ctx context.Context, db database.Querier, now time.Time) error {
+	if _, err := db.Exec(ctx, `DELETE FROM idempotency_keys WHERE created_at < $1`, now.Add(-keyRetention)); err != nil {
+		return fmt.Errorf("delete expired idempotency keys: %w", err)
+	}
+	return nil
 }

@@ -14,9 +14,11 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/robfig/cron/v3"
 
+	"clearherd/server/internal/auth"
 	"clearherd/server/internal/cases"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/events"
+	"clearherd/server/internal/idempotency"
 	"clearherd/server/internal/tracking"
 )
 
@@ -33,6 +35,7 @@ type runFunc func(ctx context.Context, connection *pgx.Conn, now time.Time) (cha
 // The jobs.
 var (
 	CreateTrackPartitions = Job{"create track partitions", time.Hour, createTrackPartitions}
+	DeleteExpiredRows     = Job{"delete expired rows", time.Hour, deleteExpiredRows}
 	RecheckRouteGaps      = Job{"recheck route gaps", 20 * time.Second, checkEachCase(cases.ListCasesWithLatePoints, cases.RecheckRoute)}
 	RecheckMockedTrips    = Job{"recheck mocked trips", time.Minute, checkEachCase(cases.ListCasesWithMockedPoints, cases.RecheckMockedTrip)}
 	RaiseLateDeliveries   = Job{"raise late deliveries", time.Minute, checkEachCase(cases.ListOverdueCases, cases.RaiseLateDelivery)}
@@ -53,7 +56,7 @@ func (r Runner) Start(ctx context.Context) (stop func(), err error) {
 		return nil, err
 	}
 	scheduler := cron.New(cron.WithChain(cron.Recover(cron.DefaultLogger)))
-	for _, job := range []Job{CreateTrackPartitions, RecheckRouteGaps, RecheckMockedTrips, RaiseLateDeliveries} {
+	for _, job := range []Job{CreateTrackPartitions, DeleteExpiredRows, RecheckRouteGaps, RecheckMockedTrips, RaiseLateDeliveries} {
 		scheduler.Schedule(cron.Every(job.interval), cron.FuncJob(func() {
 			if err := r.RunJob(ctx, job); err != nil && ctx.Err() == nil {
 				r.Logger.ErrorContext(ctx, "job failed", "job", job.name, "error", err)
@@ -87,6 +90,10 @@ func (r Runner) RunJob(ctx context.Context, job Job) error {
 
 func createTrackPartitions(ctx context.Context, connection *pgx.Conn, now time.Time) ([]uuid.UUID, error) {
 	return nil, tracking.CreatePartitions(ctx, connection, now)
+}
+
+func deleteExpiredRows(ctx context.Context, connection *pgx.Conn, now time.Time) ([]uuid.UUID, error) {
+	return nil, errors.Join(auth.DeleteExpired(ctx, connection, now), idempotency.DeleteExpired(ctx, connection, now))
 }
 
 // checkEachCase returns a job that checks each listed case in a transaction of its own, so that it holds

@@ -83,6 +83,7 @@ describe('screens', () => {
     ['Disinfection', 'collector', 'on_site'],
     ['PhotoViewer', 'collector', 'collected'],
     ['CaseCode', 'collector', 'collected'],
+    ['Slip', 'collector', 'collected'],
     ['Deliver', 'collector', 'collected'],
     ['SyncQueue', 'collector', 'assigned'],
     ['ScanCaseCode', 'plant', 'collected'],

@@ -18,6 +18,10 @@ export function stubReadRoutes(phone: TestPhone, record: Case): void {
     inspectedWeightKg: 0,
     receivedHead: 0,
     receivedWeightKg: 0,
+    verifiedHead: 0,
+    verifiedWeightKg: 0,
+    reviewHead: 0,
+    reviewWeightKg: 0,
   };
   const report: Report = {
     scope: county,
@@ -25,10 +29,12 @@ export function stubReadRoutes(phone: TestPhone, record: Case): void {
     byStatus: [{ ...figures, status: record.status }],
     bySpecies: [{ ...figures, species: record.species }],
     byRegion: [{ ...figures, region: TOWNSHIP }],
+    byPlant: [{ ...figures, plant: { id: 'plant-a', name: 'Plant' } }],
     trendBucket: 'day',
     trend: [{ ...figures, ...DATE_RANGE }],
     averageCollectionMinutes: 0,
     openAnomalyCount: 1,
+    epidemicCaseCount: 0,
     exportRowLimit: 1000,
   };
   const track: Track = {

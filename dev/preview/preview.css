@@ -80,6 +80,7 @@ textarea:focus {
 }
 
 /* Tailwind's browser reset would replace the colour that the app gives its placeholders. */
+:placeholder-shown,
 ::placeholder {
   color: var(--placeholderTextColor) !important;
 }

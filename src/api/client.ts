@@ -43,7 +43,7 @@ export interface WrittenRecord {
   version?: number;
 }
 
-export interface ImageSource {
+interface ImageSource {
   uri: string;
   headers: Record<string, string>;
 }

@@ -11,7 +11,7 @@ export function toBusinessDate(instant: string | number): string {
   return format(toBusinessClock(instant), DATE_PATTERN);
 }
 
-export function addDaysToDate(date: string, dayCount: number): string {
+function addDaysToDate(date: string, dayCount: number): string {
   return format(addDays(new UTCDate(date), dayCount), DATE_PATTERN);
 }
 

@@ -7,7 +7,7 @@ import { normalizePhone } from './phone';
 // The limits are those of openapi.yaml.
 
 export const MAX_QUANTITY = 100_000;
-export const MAX_SHORT_TEXT_LENGTH = 60;
+const MAX_SHORT_TEXT_LENGTH = 60;
 export const MAX_LONG_TEXT_LENGTH = 500;
 const MIN_MEASUREMENT = 0.1;
 

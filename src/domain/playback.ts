@@ -11,7 +11,7 @@ interface Keyframe {
   offset: number;
 }
 
-export interface PlaybackFrame extends Position {
+interface PlaybackFrame extends Position {
   time: number;
   /** Undefined within a gap. */
   speedKmh?: number;

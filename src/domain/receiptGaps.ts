@@ -1,4 +1,4 @@
-export const MAX_WEIGHT_GAP_PERCENT = 10;
+const MAX_WEIGHT_GAP_PERCENT = 10;
 
 /** Compares whole hundredths of a kilogram, because binary fractions misjudge a gap of exactly 10%. */
 export function hasWeightGap(inspectedKg: number, receivedKg: number): boolean {

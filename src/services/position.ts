@@ -2,7 +2,7 @@ import type { Fix } from '@/device/types';
 
 import type { UserContext } from './userContext';
 
-export const FIX_TIMEOUT_MS = 10_000;
+const FIX_TIMEOUT_MS = 10_000;
 /** Covers a provider that ignores its own timeout. */
 const PROVIDER_GRACE_MS = 2_000;
 const MAX_CURRENT_FIX_AGE_MS = 60_000;

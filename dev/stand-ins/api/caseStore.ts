@@ -16,7 +16,7 @@ import { checkWrite } from './writeRules';
 
 const PAGE_SIZE = 30;
 
-export interface CommittedWrite {
+interface CommittedWrite {
   userId: string;
   caseId: string;
   write: CaseWrite;

@@ -2,9 +2,9 @@ import { buildProblemReply, ProblemError, type Reply } from './reply';
 import { isWriteRoute } from './writeRoutes';
 
 /** Only `lostResponse` lets the request take effect. */
-export type Fault = 'lostRequest' | 'lostResponse' | 'serverError' | 'throttling' | 'portalPage' | 'refusal';
+type Fault = 'lostRequest' | 'lostResponse' | 'serverError' | 'throttling' | 'portalPage' | 'refusal';
 
-export interface FaultOptions {
+interface FaultOptions {
   /** Such as `POST /cases/{id}/transition`. The default is every write. */
   route?: string;
   /** How many matching requests fail. The default is 1. */

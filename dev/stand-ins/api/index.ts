@@ -14,7 +14,7 @@ import { readRequest } from './request';
 import { createRouter } from './routes';
 import { createSessions, type Sessions } from './sessions';
 
-export interface LoggedRequest {
+interface LoggedRequest {
   route: string;
   /** Undefined if the connection was reset. */
   status?: number;

@@ -3,7 +3,7 @@ import type { Plant, Region, Role, User, Vehicle } from '@/types/api';
 // A small part of the dev seed, with the same ids, so that one test can run against both servers.
 
 export const COUNTY_ID = '421182';
-export const OTHER_COUNTY_ID = '420683';
+const OTHER_COUNTY_ID = '420683';
 
 function buildRegion(id: string, level: Region['level'], name: string, pinyinName: string, parentId?: string): Region {
   return { id, code: id, level, name, pinyinName, parentId };

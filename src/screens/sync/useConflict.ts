@@ -11,7 +11,7 @@ import type { Case } from '@/types/api';
 import type { RootStackParamList } from '@/types/navigation';
 
 /** The two "loaded" situations are those of a collector who has the animals of a case that is no longer theirs. */
-export type Situation = 'choose' | 'cannotApply' | 'loadedAndCancelled' | 'loadedAndReassigned';
+type Situation = 'choose' | 'cannotApply' | 'loadedAndCancelled' | 'loadedAndReassigned';
 
 interface Conflict {
   situation: Situation;

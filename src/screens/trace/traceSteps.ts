@@ -10,7 +10,7 @@ import { formatTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
 import type { Anomaly, AnomalyType, Case, DisinfectionPlace, Photo, Revision, Trace } from '@/types/api';
 
-export type StepName = 'call' | 'assignment' | 'inspection' | 'collection' | 'track' | 'receipt' | 'disposal';
+type StepName = 'call' | 'assignment' | 'inspection' | 'collection' | 'track' | 'receipt' | 'disposal';
 
 export interface TraceStep {
   name: StepName;

@@ -7,7 +7,7 @@ import type { CaseCache } from '../caseCache';
 import type { UserContext } from '../userContext';
 import type { ItemStore } from './itemStore';
 
-export const MAX_PHOTO_RETRY_COUNT = 3;
+const MAX_PHOTO_RETRY_COUNT = 3;
 
 /** `settled`: the item is gone, failed or in conflict. The other two leave it pending, to be sent again. */
 export type SendOutcome = 'settled' | 'offline' | 'temporaryError';

@@ -4,7 +4,7 @@ import type { NewTrackPoint, TrackBatch } from '@/types/api';
 import { createCollection } from '../collection';
 
 const HOUR_MS = 3_600_000;
-export const MAX_POINT_AGE_MS = 7 * 24 * HOUR_MS;
+const MAX_POINT_AGE_MS = 7 * 24 * HOUR_MS;
 
 /** One user's unsent points, in chunks of one vehicle and one hour. A chunk is also one upload. */
 export interface TrackBuffer {

@@ -15,7 +15,7 @@ export const POINT_INTERVAL_MS = 15_000;
 export const INTERRUPTION_MS = 5 * 60_000;
 
 /** What is being recorded. It is on the storage, because the system can relaunch the app just to deliver a fix. */
-export interface Recording {
+interface Recording {
   userId: string;
   vehicleId: string;
   /** The time of the last point, or of the start, in epoch milliseconds. */

@@ -5,6 +5,7 @@ info:
   description: |
     Times are RFC 3339 and coordinates are WGS-84. Every error is a `Problem`.
     A record outside the user's scope is 404, a stale version is 409 and a broken rule is 422.
+    A client over the request rate limit gets 429 `too_many_requests` with `Retry-After`.
 security:
   - session: []
 
@@ -155,8 +156,10 @@ paths:
           schema: { $ref: '#/components/schemas/Key' }
         - name: since
           in: query
-          description: An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
-          schema: { type: string, pattern: '^[0-9]{1,18}$' }
+          description: |
+            An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
+            After the database has been restarted or restored, it selects every case.
+          schema: { type: string, pattern: '^[0-9]{1,18}(_[0-9]{1,18})?$' }
         - name: cursor
           in: query
           description: The previous page's `nextCursor`.
@@ -620,6 +623,7 @@ components:
         - wrong_password
         - account_not_enabled
         - too_many_attempts
+        - too_many_requests
         - forbidden
         - not_found
         - stale_version

@@ -27,6 +27,7 @@ export async function startServer(settings: Record<string, string>): Promise<Run
       ...process.env,
       HOST: '127.0.0.1',
       PORT: '0',
+      REQUEST_LOG_LEVEL: 'warn',
       TOKEN_SIGNING_KEY: 'development-only-token-signing-key',
       ...settings,
     },

@@ -2,6 +2,7 @@ package main
 
 import (
 	"fmt"
+	"log/slog"
 	"net/url"
 
 	"github.com/caarlos0/env/v11"
@@ -12,15 +13,16 @@ import (
 const minSigningKeyBytes = 32
 
 type config struct {
-	DatabaseURL     string   `env:"DATABASE_URL,notEmpty"`
-	Host            string   `env:"HOST"`
-	Port            string   `env:"PORT" envDefault:"8080"`
-	PhotoDirectory  string   `env:"PHOTO_DIRECTORY,notEmpty"`
-	TokenSigningKey string   `env:"TOKEN_SIGNING_KEY,notEmpty"`
-	CORSOrigins     []string `env:"CORS_ORIGINS"`
-	MapTileKey      string   `env:"MAP_TILE_KEY"`
-	MapTileURLs     []string `env:"MAP_TILE_URLS" envSeparator:" "`
-	MapAttribution  string   `env:"MAP_ATTRIBUTION" envDefault:"© 天地图"`
+	DatabaseURL     string     `env:"DATABASE_URL,notEmpty"`
+	Host            string     `env:"HOST"`
+	Port            string     `env:"PORT" envDefault:"8080"`
+	PhotoDirectory  string     `env:"PHOTO_DIRECTORY,notEmpty"`
+	TokenSigningKey string     `env:"TOKEN_SIGNING_KEY,notEmpty"`
+	CORSOrigins     []string   `env:"CORS_ORIGINS"`
+	MapTileKey      string     `env:"MAP_TILE_KEY"`
+	MapTileURLs     []string   `env:"MAP_TILE_URLS" envSeparator:" "`
+	MapAttribution  string     `env:"MAP_ATTRIBUTION" envDefault:"© 天地图"`
+	RequestLogLevel slog.Level `env:"REQUEST_LOG_LEVEL" envDefault:"info"`
 }
 
 func loadConfig() (config, error) {

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -24,9 +25,16 @@ const (
 	requestTimeout  = 5 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	shutdownTimeout = 20 * time.Second
+
+	// The live heap is a few megabytes, which Go's default would collect many times a second. Near the limit,
+	// as while large photos are decoded, the collector runs as often as it must.
+	gcPercent            = 400
+	softMemoryLimitBytes = 200 << 20
 )
 
 func main() {
+	debug.SetGCPercent(gcPercent)
+	debug.SetMemoryLimit(softMemoryLimitBytes)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)
@@ -63,7 +71,7 @@ func runServer(logger *slog.Logger) error {
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Pool:            pool,
 		Events:          hub,
-		Logger:          logger,
+		Logger:          slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.RequestLogLevel})),
 		Now:             time.Now,
 		TokenSigningKey: []byte(settings.TokenSigningKey),
 		PhotoDirectory:  settings.PhotoDirectory,

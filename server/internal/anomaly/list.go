@@ -36,10 +36,10 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", filter.Args)+`),
 		`+DocumentsSQL+`
 		SELECT a.document || jsonb_build_object(
-			'caseNo', c.case_no,
-			'village', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name) FROM regions WHERE id = c.region_id),
-			'county', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name) FROM regions WHERE id = c.county_id))
-		FROM anomaly_documents a JOIN visible_cases c ON c.id = a.case_id
+			'caseNo', a.case_no,
+			'village', (SELECT region_name FROM region_names WHERE id = a.region_id),
+			'county', (SELECT region_name FROM region_names WHERE id = a.county_id))
+		FROM (SELECT d.*, c.case_no, c.region_id FROM anomaly_documents d JOIN cases c ON c.id = d.case_id) a
 		WHERE `+filter.BuildSQL()+` ORDER BY a.created_at DESC, a.id DESC LIMIT @row_limit`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return api.AnomalyList{}, fmt.Errorf("select anomalies: %w", err)
@@ -57,12 +57,13 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 
 func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListAnomaliesParams) (*database.Filter, error) {
 	filter := database.NewFilter()
+	filter.AddCondition(actor.BuildCaseScope("a", filter.Args), nil)
 	if params.Scope != nil {
 		scope, err := region.GetScope(ctx, db, actor.RegionID, *params.Scope)
 		if err != nil {
 			return nil, err
 		}
-		filter.AddCondition(scope.BuildCondition("c"))
+		filter.AddCondition(scope.BuildCondition("a"))
 	}
 	if params.From != nil {
 		filter.AddCondition("a.created_at >= @from", pgx.NamedArgs{"from": businessday.GetStart(params.From.Time)})

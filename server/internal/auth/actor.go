@@ -13,12 +13,18 @@ import (
 // Actor is the authenticated user of a request.
 type Actor struct {
 	UserID    string
+	Name      string
 	SessionID uuid.UUID
 	Role      api.Role
 	RegionID  string
 	PlantID   *string
 	// CountyIDs are the counties in the user's region, or those that an operator's plant serves.
 	CountyIDs []string
+}
+
+// GetPerson returns the actor as the author of a record.
+func (a Actor) GetPerson() api.Person {
+	return api.Person{ID: a.UserID, Name: a.Name}
 }
 
 // RequireRole refuses an actor who has none of roles.
@@ -37,8 +43,8 @@ func (a Actor) CanSeeCase(countyID, plantID string) bool {
 	return slices.Contains(a.CountyIDs, countyID)
 }
 
-// BuildCaseScope returns the SQL condition for the rows of the cases table, named tableAlias, that the
-// actor may see, and adds its argument to args. Every query on cases includes it.
+// BuildCaseScope returns the SQL condition for the rows of tableAlias whose case the actor may see, and adds its
+// argument to args. That table has a case's county_id and plant_id. Every query on cases includes the condition.
 func (a Actor) BuildCaseScope(tableAlias string, args pgx.NamedArgs) string {
 	switch {
 	case a.Role == api.RolePlant:

@@ -44,10 +44,11 @@ func (w Writer) AcceptCase(ctx context.Context, caseID uuid.UUID, input api.Acce
 	if isLate || lockedCase.AcceptedAt != nil {
 		return lockedCase, nil
 	}
-	if _, err := w.Tx.Exec(ctx, `UPDATE cases SET accepted_at = $2 WHERE id = $1`, caseID, w.resolveTime(input.At)); err != nil {
+	lockedCase.AcceptedAt = new(w.resolveTime(input.At))
+	if _, err := w.Tx.Exec(ctx, `UPDATE cases SET accepted_at = $2 WHERE id = $1`, caseID, lockedCase.AcceptedAt); err != nil {
 		return api.Case{}, fmt.Errorf("accept case %s: %w", caseID, err)
 	}
-	return w.getCase(ctx, caseID)
+	return lockedCase, nil
 }
 
 func (w Writer) isReassignment(lockedCase api.Case, input api.Transition) bool {

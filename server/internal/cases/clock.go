@@ -1,23 +1,16 @@
 package cases
 
-import (
-	"time"
-
-	"clearherd/server/internal/businessday"
-)
+import "time"
 
 const maxSentTimeAge = 30 * 24 * time.Hour
 
-func formatBusinessDate(instant time.Time) string {
-	return instant.In(businessday.Zone).Format("20060102")
-}
-
-// resolveTime returns sentAt, or the receipt time if sentAt can only come from a wrong clock.
+// resolveTime returns sentAt, or the receipt time if sentAt can only come from a wrong clock. Either is as PostgreSQL stores it.
 func (w Writer) resolveTime(sentAt time.Time) time.Time {
+	resolved := sentAt
 	if sentAt.After(w.Now) || w.Now.Sub(sentAt) > maxSentTimeAge {
-		return w.Now
+		resolved = w.Now
 	}
-	return sentAt
+	return resolved.UTC().Truncate(time.Microsecond)
 }
 
 // resolveOptionalTime is resolveTime for a field that an edit may leave out.

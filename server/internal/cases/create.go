@@ -3,7 +3,6 @@ package cases
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 
@@ -78,19 +77,4 @@ func (w Writer) getCountyOfVillage(ctx context.Context, regionID string) (string
 		return "", problem.NewInvalidField("regionId", "%s is a %s, not a village", regionID, placement.Level)
 	}
 	return *placement.CountyID, nil
-}
-
-// allocateCaseNo uses a counter row and not a sequence, so that a rolled-back creation leaves no gap.
-func (w Writer) allocateCaseNo(ctx context.Context, countyID string, createdAt time.Time) (string, error) {
-	businessDate := formatBusinessDate(createdAt)
-	var countyCode string
-	var sequence int
-	if err := w.Tx.QueryRow(ctx, `
-		INSERT INTO case_number_counters AS counter (county_id, business_date, last_sequence) VALUES ($1, $2::text::date, 1)
-		ON CONFLICT (county_id, business_date) DO UPDATE SET last_sequence = counter.last_sequence + 1
-		RETURNING (SELECT code FROM regions WHERE id = counter.county_id), last_sequence`,
-		countyID, businessDate).Scan(&countyCode, &sequence); err != nil {
-		return "", fmt.Errorf("allocate case number: %w", err)
-	}
-	return fmt.Sprintf("%s-%s-%03d", countyCode, businessDate, sequence), nil
 }

@@ -26,6 +26,9 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return nil, err
 	}
+	if existing := findValidEarTag(lockedCase, input.TagNo); existing != nil && !isLate {
+		return existing, nil
+	}
 
 	holderCaseID, err := w.insertEarTag(ctx, input, isLate)
 	if err != nil {
@@ -34,16 +37,14 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	if holderCaseID != input.CaseID {
 		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holderCaseID)
 	}
-	if !isLate && findValidEarTag(lockedCase, input.TagNo) == nil {
-		if err := w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewAddedTag(input.ID, input.TagNo)); err != nil {
-			return nil, err
-		}
+	created := &api.EarTag{
+		ID: input.ID, CaseID: input.CaseID, TagNo: input.TagNo, Method: input.Method, IsSpare: input.IsSpare,
+		ScannedAt: w.resolveTime(input.ScannedAt), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
 	}
-	updatedCase, err := w.getCase(ctx, input.CaseID)
 	if isLate {
-		return findEarTag(updatedCase, input.ID), err
+		return created, nil
 	}
-	return findValidEarTag(updatedCase, input.TagNo), err
+	return created, w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewAddedTag(input.ID, input.TagNo))
 }
 
 // insertEarTag stores a normalized tag unless its number is reserved, and returns the case that holds the number.

@@ -110,6 +110,10 @@ func (w Writer) checkPhotoReuse(ctx context.Context, photo api.Photo) error {
 	if photo.Kind != api.PhotoKindCarcass || photo.IsLate {
 		return nil
 	}
+	// Without this lock, two cases that upload one file at the same time would not see each other's row.
+	if _, err := w.Tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, photo.RemoteKey); err != nil {
+		return fmt.Errorf("lock photo key %s: %w", photo.RemoteKey, err)
+	}
 	otherCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
 		WITH RECURSIVE lineage AS (
 			SELECT id, original_case_id FROM cases WHERE id = $1

@@ -23,26 +23,21 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, image photo
 		return nil, err
 	}
 
+	created := api.Photo{
+		ID: input.ID, CaseID: input.CaseID, Kind: input.Kind, RemoteKey: image.Key, TakenAt: w.resolveTime(input.TakenAt),
+		Lat: input.Lat, Lng: input.Lng, By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
+	}
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id, is_late)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-		input.ID, input.CaseID, input.Kind, image.Key, w.resolveTime(input.TakenAt), input.TakenAt, w.Now,
-		input.Lat, input.Lng, w.Actor.UserID, isLate); err != nil {
+		created.ID, created.CaseID, created.Kind, created.RemoteKey, created.TakenAt, input.TakenAt, w.Now,
+		created.Lat, created.Lng, created.By.ID, created.IsLate); err != nil {
 		return nil, fmt.Errorf("insert photo: %w", err)
 	}
 	if err := store.Save(image); err != nil {
 		return nil, err
 	}
-	updatedCase, err := w.getCase(ctx, input.CaseID)
-	if err != nil {
-		return nil, err
-	}
-	// Without this lock, two cases that upload one file at the same time would not see each other's row.
-	if _, err := w.Tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, image.Key); err != nil {
-		return nil, fmt.Errorf("lock photo key %s: %w", image.Key, err)
-	}
-	created := findPhoto(updatedCase, input.ID)
-	return created, w.checkPhotoReuse(ctx, *created)
+	return &created, w.checkPhotoReuse(ctx, created)
 }
 
 // VoidPhoto marks a wrong photo. Its files stay.

@@ -3,7 +3,6 @@ package cases
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
@@ -46,20 +45,6 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
 	return updatedCase.Receipt, err
-}
-
-// normalizeEarTags returns the distinct tag numbers of texts, sorted.
-func normalizeEarTags(field string, texts []string) ([]string, error) {
-	tagNos := make([]string, len(texts))
-	for index, text := range texts {
-		tagNo, err := normalizeEarTag(fmt.Sprintf("%s.%d", field, index), text)
-		if err != nil {
-			return nil, err
-		}
-		tagNos[index] = tagNo
-	}
-	slices.Sort(tagNos)
-	return slices.Compact(tagNos), nil
 }
 
 func countMatchingTags(c api.Case, tagNos []string) int {

@@ -10,9 +10,8 @@ inspection_documents AS NOT MATERIALIZED (
     FROM inspections)
 SELECT json_build_object(
     'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id,
-    'village', json_build_object('id', village.id, 'name', village.name, 'pinyinName', village.pinyin_name),
-    'township', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
-                 FROM regions WHERE id = village.parent_id AND level = 'township'),
+    'village', village.region_name,
+    'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
     'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,
     'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
     'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,
@@ -75,5 +74,5 @@ SELECT json_build_object(
             'newValues', new_values, 'at', at, 'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM revisions r WHERE case_id = c.id ORDER BY r.id)
 )
-FROM page c JOIN regions village ON village.id = c.region_id
+FROM page c JOIN region_names village ON village.id = c.region_id
 ORDER BY c.created_at DESC, c.id DESC

@@ -30,12 +30,10 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
 			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
 			           'isEpidemicSuspected', c.is_epidemic_suspected OR i.is_epidemic_suspected IS TRUE,
-			           'township', (SELECT json_build_object('id', t.id, 'name', t.name, 'pinyinName', t.pinyin_name)
-			                        FROM regions v JOIN regions t ON t.id = v.parent_id
-			                        WHERE v.id = c.region_id AND t.level = 'township'),
-			           'village', (SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
-			                       FROM regions WHERE id = c.region_id)) ORDER BY c.created_at DESC, c.id) AS cases
-			FROM cases c LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
+			           'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
+			           'village', village.region_name) ORDER BY c.created_at DESC, c.id) AS cases
+			FROM cases c JOIN region_names village ON village.id = c.region_id
+			LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
 			WHERE c.status IN ('assigned', 'on_site', 'collected') AND `+actor.BuildCaseScope("c", args)+`
 			GROUP BY c.vehicle_id
 		)

@@ -55,7 +55,7 @@ var accessTable = map[string]struct {
 	expected statuses
 	build    requestBuilder
 }{
-	"login":           {anyoneSignsIn, useRequest(apitest.Post("/auth/login", api.Credentials{Username: "collector", Password: apitest.Password}))},
+	"login":           {anyoneSignsIn, useRequest(apitest.Post("/auth/login", apitest.Fields{"username": "collector", "password": apitest.Password}))},
 	"getCurrentUser":  {everyUser, useRequest(apitest.Get("/auth/me"))},
 	"logout":          {everyUserNoContent, useRequest(apitest.Post("/auth/logout", nil))},
 	"changePassword":  {everyUserNoContent, useRequest(buildPasswordChange(apitest.Password, "new-password"))},

@@ -90,7 +90,7 @@ func TestManualSetsUpACollectorWhoCanTakeACase(t *testing.T) {
 	assert.Equal(t, new("wuxue-plant"), actual.PlantID)
 }
 
-func TestManualsPasswordResetReplacesThePasswordAndEndsTheSessions(t *testing.T) {
+func TestManualsPasswordResetEndsTheSessions(t *testing.T) {
 	t.Parallel()
 	server := setUpFromManual(t)
 	session := apitest.Decode[api.Session](server.SignIn(manualUsername, manualPassword))
@@ -98,6 +98,14 @@ func TestManualsPasswordResetReplacesThePasswordAndEndsTheSessions(t *testing.T)
 	runManualSections(t, server, "Reset a password")
 
 	server.NewClientWithToken(session.Token).Get("/auth/me").RequireProblem(http.StatusUnauthorized, api.ProblemCodeUnauthenticated)
+}
+
+func TestManualsPasswordResetReplacesThePassword(t *testing.T) {
+	t.Parallel()
+	server := setUpFromManual(t)
+
+	runManualSections(t, server, "Reset a password")
+
 	server.SignIn(manualUsername, "second-password").RequireSuccess()
 }
 

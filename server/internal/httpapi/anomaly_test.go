@@ -63,7 +63,7 @@ func TestFlagWithAUsedIDIsRefused(t *testing.T) {
 	server.CountySupervisor.Send(flag).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeIDAlreadyUsed)
 }
 
-func TestFlagNeedsANoteAndNoOtherType(t *testing.T) {
+func TestInvalidFlagFieldIsNamed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 

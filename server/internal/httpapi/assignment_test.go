@@ -72,12 +72,19 @@ func TestReassignmentRequiresAReason(t *testing.T) {
 	server.Dispatcher.Send(server.BuildReassignment(c).With(apitest.Fields{"reason": nil})).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeReasonRequired)
 }
 
-func TestOnlyTheVehicleChangesAfterCollect(t *testing.T) {
+func TestCollectorCannotChangeAfterCollect(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	reassignment := server.BuildReassignment(server.CreateCase(api.CaseStatusCollected))
 
 	server.Dispatcher.Send(reassignment).RequireInvalidField("collectorId")
+}
+
+func TestVehicleCanChangeAfterCollect(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	reassignment := server.BuildReassignment(server.CreateCase(api.CaseStatusCollected))
+
 	actual := apitest.Decode[api.Case](server.Dispatcher.Send(reassignment.With(apitest.Fields{"collectorId": nil})))
 
 	assert.Equal(t, new("second-vehicle"), actual.VehicleID)

@@ -21,7 +21,7 @@ func failSignIn(server *apitest.Server, attemptCount int) {
 }
 
 func buildPasswordChange(currentPassword, newPassword string) apitest.Request {
-	return apitest.Post("/auth/password", api.PasswordChange{CurrentPassword: currentPassword, NewPassword: newPassword})
+	return apitest.Post("/auth/password", apitest.Fields{"currentPassword": currentPassword, "newPassword": newPassword})
 }
 
 func TestSignInReturnsTheProfileWithItsRegionPath(t *testing.T) {
@@ -53,13 +53,21 @@ func TestSignInRefusesUnknownAndDisabledAccountsAlike(t *testing.T) {
 	server.SignIn("nobody", apitest.Password).RequireProblem(http.StatusForbidden, api.ProblemCodeAccountNotEnabled)
 }
 
-func TestTenWrongPasswordsLockOnlyThatAccount(t *testing.T) {
+func TestTenWrongPasswordsLockTheAccount(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
 	failSignIn(server, 10)
 
 	server.SignIn("collector", apitest.Password).RequireProblem(http.StatusTooManyRequests, api.ProblemCodeTooManyAttempts)
+}
+
+func TestWrongPasswordsLockNoColleagueAtTheSameAddress(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	failSignIn(server, 10)
+
 	server.SignIn("dispatcher", apitest.Password).RequireSuccess()
 }
 

@@ -99,14 +99,28 @@ func TestSocketAnnouncesAWriteOnAnotherInstance(t *testing.T) {
 	assert.Equal(t, c.ID, socket.ReadChangedCaseID())
 }
 
-func TestSocketsCloseWhenTheListenerIsLostAndWorkAfterItReconnects(t *testing.T) {
+func cutListenerConnection(server *apitest.Server) {
+	server.ExecSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %'`)
+}
+
+func TestSocketsCloseWhenTheListenerIsLost(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	socket := server.Collector.Subscribe()
 
-	server.ExecSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN %'`)
+	cutListenerConnection(server)
 
 	assert.Equal(t, websocket.CloseTryAgainLater, socket.ReadCloseCode())
-	reopenedSocket := server.Collector.Subscribe()
-	assert.Equal(t, server.CreateCase(api.CaseStatusNew).ID, reopenedSocket.ReadChangedCaseID())
+}
+
+func TestEventsResumeAfterTheListenerReconnects(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	firstSocket := server.Collector.Subscribe()
+	cutListenerConnection(server)
+	firstSocket.ReadCloseCode()
+
+	socket := server.Collector.Subscribe()
+
+	assert.Equal(t, server.CreateCase(api.CaseStatusNew).ID, socket.ReadChangedCaseID())
 }

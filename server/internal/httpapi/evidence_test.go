@@ -1,11 +1,13 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/httpapi/apitest"
@@ -20,6 +22,46 @@ func TestEvidenceRaisesTheWriteCountAndNotTheVersion(t *testing.T) {
 
 	assert.Equal(t, before.Version, after.Version)
 	assert.Greater(t, after.WriteCount, before.WriteCount)
+}
+
+// preciseTime has a zone, and more digits than PostgreSQL stores.
+const preciseTime = "2027-01-10T09:30:00.123456789+08:00"
+
+func assertSameJSON(t *testing.T, expected any, actual apitest.Response) {
+	t.Helper()
+	expectedJSON, err := json.Marshal(expected)
+	require.NoError(t, err)
+	assert.JSONEq(t, string(expectedJSON), string(actual.Body))
+}
+
+func TestCreatedEarTagIsReturnedAsItIsStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"scannedAt": preciseTime, "tagNo": "ab-1234", "isSpare": true}))
+
+	assertSameJSON(t, server.ReloadCase(c).EarTags[0], actual)
+}
+
+func TestCreatedPhotoIsReturnedAsItIsStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := server.Collector.Send(server.BuildPhoto(c, api.PhotoKindSite).With(apitest.Fields{"takenAt": preciseTime, "lat": 29.85, "lng": 115.56}))
+
+	assertSameJSON(t, server.ReloadCase(c).Photos[0], actual)
+}
+
+func TestAcceptedCaseIsReturnedAsItIsStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusAssigned)
+
+	actual := server.Collector.Send(server.BuildAcceptance(c).With(apitest.Fields{"at": preciseTime}))
+
+	assertSameJSON(t, server.ReloadCase(c), actual)
 }
 
 func TestConcurrentEvidenceOnOneCaseIsAllStored(t *testing.T) {

@@ -100,7 +100,7 @@ func TestWorkbookKeepsFormulasMarkupChineseAndLongTagsAsText(t *testing.T) {
 	}
 }
 
-func TestSummarySheetHoldsTheReportsTotalsAndTheRowLimit(t *testing.T) {
+func TestSummarySheetHoldsTheReportsTotals(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	server.CreateCase(api.CaseStatusDisposed)
@@ -109,6 +109,14 @@ func TestSummarySheetHoldsTheReportsTotalsAndTheRowLimit(t *testing.T) {
 	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
 
 	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00", "1", "500.00", "0", "0.00"})
+}
+
+func TestSummarySheetStatesTheRowLimit(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
+
 	assert.Contains(t, actual, []string{"Most cases in one export", "100,000"})
 }
 

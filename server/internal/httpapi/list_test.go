@@ -58,6 +58,13 @@ func TestListFiltersSelectTheMatchingCases(t *testing.T) {
 		"to=2027-01-09":             {first},
 		"from=2027-01-10":           {second},
 		search("桂芳"):                {first},
+		search("李桂芳"):               {first},
+		search("芳"):                 {first},
+		search("李芳"):                {},
+		search("石牛村"):               {first},
+		search("0109-001"):          {first},
+		search("_"):                 {},
+		search(`\`):                 {},
 		search("wang JIAN"):         {second},
 		search("石牛"):                {first},
 		search("shiniu"):            {first},
@@ -103,6 +110,37 @@ func TestStatusCountsFollowEveryFilterButStatus(t *testing.T) {
 	assert.Equal(t, &map[string]int{"new": 1, "assigned": 1}, actual)
 }
 
+func getStatusCounts(client *apitest.Client) map[string]int {
+	return *apitest.Decode[api.CaseList](client.Get("/cases")).StatusCounts
+}
+
+func TestStatusCountsCoverTheOpenAndClosedCasesOfTheUsersScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	for _, status := range []api.CaseStatus{api.CaseStatusDelivered, api.CaseStatusDisposed, api.CaseStatusDisposed, api.CaseStatusCancelled} {
+		server.CreateCase(status)
+	}
+	server.CreateOtherCase()
+
+	for _, client := range []*apitest.Client{server.Dispatcher, server.Operator, server.CitySupervisor} {
+		assert.Equal(t, map[string]int{"delivered": 1, "disposed": 2, "cancelled": 1}, getStatusCounts(client), client.Username)
+	}
+	for _, client := range []*apitest.Client{server.OtherDispatcher, server.OtherOperator} {
+		assert.Equal(t, map[string]int{"new": 1}, getStatusCounts(client), client.Username)
+	}
+}
+
+func TestStatusCountsFollowAnAdministratorsChangeToAClosedCase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusDisposed)
+
+	server.ExecSQL(`UPDATE cases SET plant_id = 'other-plant'`)
+
+	assert.Empty(t, getStatusCounts(server.Operator))
+	assert.Equal(t, map[string]int{"disposed": 1}, getStatusCounts(server.OtherOperator))
+}
+
 func TestPagesCoverCasesOfOneInstantOnceWhileNewOnesArrive(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -119,41 +157,4 @@ func TestPagesCoverCasesOfOneInstantOnceWhileNewOnesArrive(t *testing.T) {
 	assert.Len(t, firstPage.Items, 30)
 	assert.Nil(t, secondPage.NextCursor)
 	assert.ElementsMatch(t, getCaseIDs(expected...), getCaseIDs(slices.Concat(firstPage.Items, secondPage.Items)...))
-}
-
-// waitForEmptySync returns a cursor that repeats no case. An older transaction in any database delays one.
-func waitForEmptySync(server *apitest.Server) (cursor string) {
-	server.WaitUntil("a poll returns no case", func() bool {
-		cursor = apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
-		return len(listIDs(server.Dispatcher, "/cases?since="+cursor)) == 0
-	})
-	return cursor
-}
-
-func TestSinceReturnsOnlyTheCaseWhoseRecordWasWritten(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	written := server.CreateCase(api.CaseStatusOnSite)
-	server.CreateCase(api.CaseStatusOnSite)
-	cursor := waitForEmptySync(server)
-
-	server.Collector.MustSend(server.BuildEarTag(written))
-
-	assert.Equal(t, getCaseIDs(written), listIDs(server.Dispatcher, "/cases?since="+cursor))
-}
-
-func TestSinceReturnsAWriteThatStartedBeforeAPollAndCommittedAfterIt(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	slowCase := server.CreateCase(api.CaseStatusOnSite)
-	release := server.LockTable("ear_tags")
-	slowWrite := server.Collector.StartSending(server.BuildEarTag(slowCase))
-	server.WaitForBlockedTransactions(1)
-	server.CreateCase(api.CaseStatusNew)
-	cursor := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
-
-	release()
-	(<-slowWrite).RequireSuccess()
-
-	assert.Contains(t, listIDs(server.Dispatcher, "/cases?since="+cursor), slowCase.ID.String())
 }

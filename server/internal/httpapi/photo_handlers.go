@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"cmp"
+	"io"
 	"net/http"
 	"time"
 
@@ -11,19 +12,21 @@ import (
 )
 
 func (s *server) CreatePhoto(w http.ResponseWriter, r *http.Request, params api.CreatePhotoParams) {
-	input, file, err := decodeNewPhoto(r)
+	defer removeFormFiles(r)
+	form, err := readPhotoForm(r)
 	if err != nil {
 		s.writeError(w, r, err)
 		return
 	}
+	defer form.file.Close()
 	// Decoding an image is slow, so it happens before the transaction takes a connection and the case's lock.
-	image, err := photo.NewImage(file)
+	image, err := photo.NewImage(r.Context(), io.NewSectionReader(form.file, 0, form.fileByteCount))
 	if err != nil {
 		s.writeError(w, r, err)
 		return
 	}
 	s.serveWrite(w, r, params.IdempotencyKey, http.StatusCreated, func(writer cases.Writer) (any, error) {
-		return writer.CreatePhoto(r.Context(), input, image, s.photos)
+		return writer.CreatePhoto(r.Context(), form.input, image, s.photos)
 	})
 }
 

@@ -45,6 +45,10 @@ func encodePNG(t *testing.T, width, height int) []byte {
 	return encoded.Bytes()
 }
 
+func hashFile(file []byte) string {
+	return fmt.Sprintf("%x", sha256.Sum256(file))
+}
+
 func uploadFile(server *apitest.Server, file []byte) apitest.Response {
 	return server.Collector.Send(server.BuildPhoto(server.CreateCase(api.CaseStatusOnSite), api.PhotoKindSite).With(apitest.Fields{"file": file}))
 }
@@ -60,7 +64,7 @@ func TestOriginalPhotoIsServedAsUploaded(t *testing.T) {
 		actual := server.Dispatcher.Get("/photos/" + photo.ID.String())
 		assert.Equal(t, expected, actual.Body)
 		assert.Equal(t, contentType, actual.Header.Get("Content-Type"))
-		assert.Equal(t, fmt.Sprintf("%x", sha256.Sum256(expected)), photo.RemoteKey)
+		assert.Equal(t, hashFile(expected), photo.RemoteKey)
 	}
 }
 

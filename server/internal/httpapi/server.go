@@ -8,9 +8,12 @@ import (
 	"sync"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/rs/cors"
+	"golang.org/x/time/rate"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
@@ -49,6 +52,7 @@ type server struct {
 	settings api.Settings
 
 	exportSemaphore chan struct{}
+	rateLimiters    *rateLimiters
 }
 
 // NewHandler returns the whole API. Every route but sign-in and the health checks requires a session.
@@ -56,6 +60,10 @@ func NewHandler(options Options) (http.Handler, error) {
 	spec, err := loadSpec()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
+	}
+	limiters, err := lru.New[string, *rate.Limiter](maxLimitedClientCount)
+	if err != nil {
+		return nil, err
 	}
 	s := &server{
 		pool:     options.Pool,
@@ -67,8 +75,12 @@ func NewHandler(options Options) (http.Handler, error) {
 		settings: options.Settings,
 
 		exportSemaphore: make(chan struct{}, maxConcurrentExports),
+		rateLimiters:    limiters,
 	}
+	return allowOrigins(options.CORSOrigins, s.buildRouter(spec)), nil
+}
 
+func (s *server) buildRouter(spec *openapi3.T) http.Handler {
 	routes := http.NewServeMux()
 	routes.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		s.writeError(w, r, problem.NewNotFound("route", r.Method+" "+r.URL.Path))
@@ -79,24 +91,29 @@ func NewHandler(options Options) (http.Handler, error) {
 		ErrorHandlerFunc: s.writeParameterError,
 	})
 
+	publicRoutes := s.logRequests(routes, s.limitRate(getAddressKey, routes))
+	sessionRoutes := s.logRequests(routes, gzhttp.GzipHandler(s.requireSession(s.limitRate(getUserKey, routes))))
+
 	root := http.NewServeMux()
 	root.HandleFunc("GET /healthz", serveLiveness)
 	root.HandleFunc("GET /readyz", s.serveReadiness)
-	root.Handle("POST /auth/login", routes)
+	root.Handle("POST /auth/login", publicRoutes)
 	// The socket authenticates in its first message, because a WebSocket client cannot always set headers.
-	root.Handle("GET /events", routes)
-	root.Handle("/", gzhttp.GzipHandler(s.requireSession(routes)))
+	root.Handle("GET /events", publicRoutes)
+	root.Handle("/", sessionRoutes)
+	return root
+}
 
-	var handler http.Handler = root
+func allowOrigins(origins []string, handler http.Handler) http.Handler {
 	// The cors package allows every origin when its list is empty.
-	if len(options.CORSOrigins) > 0 {
-		handler = cors.New(cors.Options{
-			AllowedOrigins: options.CORSOrigins,
-			AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPatch},
-			AllowedHeaders: []string{"Authorization", "Content-Type", "Idempotency-Key", "If-None-Match"},
-			ExposedHeaders: []string{"Date", "ETag"},
-			MaxAge:         int(corsPreflightMaxAge.Seconds()),
-		}).Handler(handler)
+	if len(origins) == 0 {
+		return handler
 	}
-	return handler, nil
+	return cors.New(cors.Options{
+		AllowedOrigins: origins,
+		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPatch},
+		AllowedHeaders: []string{"Authorization", "Content-Type", "Idempotency-Key", "If-None-Match"},
+		ExposedHeaders: []string{"Date", "ETag", "Retry-After"},
+		MaxAge:         int(corsPreflightMaxAge.Seconds()),
+	}).Handler(handler)
 }

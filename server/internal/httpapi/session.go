@@ -17,6 +17,7 @@ func (s *server) requireSession(next http.Handler) http.Handler {
 			s.writeError(w, r, err)
 			return
 		}
+		setLoggedUser(r, actor.UserID)
 		next.ServeHTTP(w, r.WithContext(context.WithValue(r.Context(), actorContextKey{}, actor)))
 	})
 }

@@ -128,12 +128,19 @@ func TestCollectRequiresATagForEachInspectedPig(t *testing.T) {
 	assert.Equal(t, []api.CollectRequirement{"ear_tags"}, actual.MissingRequirements)
 }
 
-func TestCollectorDeliversOnlyToAPlantThatServesTheCounty(t *testing.T) {
+func TestDeliveryToAPlantThatDoesNotServeTheCountyIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	delivery := server.BuildTransition(server.CreateCase(api.CaseStatusCollected), api.CaseStatusDelivered)
 
 	server.Collector.Send(delivery.With(apitest.Fields{"plantId": "other-plant"})).RequireInvalidField("plantId")
+}
+
+func TestCollectorDeliversToAnotherPlantOfTheCounty(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	delivery := server.BuildTransition(server.CreateCase(api.CaseStatusCollected), api.CaseStatusDelivered)
+
 	actual := apitest.Decode[api.Case](server.Collector.Send(delivery.With(apitest.Fields{"plantId": "second-plant"})))
 
 	assert.Equal(t, new("second-plant"), actual.PlantID)

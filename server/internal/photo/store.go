@@ -1,11 +1,14 @@
 package photo
 
 import (
+	"bytes"
 	"fmt"
+	"io"
 	"os"
 	"path/filepath"
+	"runtime"
 
-	"github.com/google/renameio/v2/maybe"
+	"github.com/natefinch/atomic"
 
 	"clearherd/server/internal/api"
 )
@@ -15,17 +18,13 @@ type Store struct {
 	Directory string
 }
 
-// Save writes both files of image. Each appears whole or not at all.
+// Save writes both files of image. Each appears whole or not at all, and outlasts a power failure.
 func (s Store) Save(image Image) error {
-	files := map[api.PhotoSize][]byte{api.PhotoSizeOriginal: image.original, api.PhotoSizeThumbnail: image.thumbnail}
-	for size, content := range files {
-		path := s.getPath(image.Key, size)
-		if err := os.MkdirAll(filepath.Dir(path), 0o750); err != nil {
-			return fmt.Errorf("create photo directory: %w", err)
-		}
-		if err := maybe.WriteFile(path, content, 0o640); err != nil {
-			return fmt.Errorf("write %s photo: %w", size, err)
-		}
+	if err := writeFile(s.getPath(image.Key, api.PhotoSizeThumbnail), bytes.NewReader(image.thumbnail)); err != nil {
+		return fmt.Errorf("write thumbnail: %w", err)
+	}
+	if err := writeFile(s.getPath(image.Key, api.PhotoSizeOriginal), readFromStart(image.original)); err != nil {
+		return fmt.Errorf("write original photo: %w", err)
 	}
 	return nil
 }
@@ -37,4 +36,32 @@ func (s Store) Open(key string, size api.PhotoSize) (*os.File, error) {
 
 func (s Store) getPath(key string, size api.PhotoSize) string {
 	return filepath.Join(s.Directory, string(size), key[:2], key[2:4], key)
+}
+
+func writeFile(path string, content io.Reader) error {
+	directory := filepath.Dir(path)
+	if err := os.MkdirAll(directory, 0o750); err != nil {
+		return err
+	}
+	if err := atomic.WriteFile(path, content); err != nil {
+		return err
+	}
+	if err := os.Chmod(path, 0o640); err != nil {
+		return err
+	}
+	return syncDirectory(directory)
+}
+
+// syncDirectory makes a rename durable. atomic.WriteFile syncs only the file's content.
+func syncDirectory(path string) error {
+	// Windows cannot sync a directory.
+	if runtime.GOOS == "windows" {
+		return nil
+	}
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	defer directory.Close()
+	return directory.Sync()
 }

@@ -60,7 +60,7 @@ func getStatus(code api.ProblemCode) int {
 		return http.StatusConflict
 	case api.ProblemCodeRequestTooLarge:
 		return http.StatusRequestEntityTooLarge
-	case api.ProblemCodeTooManyAttempts:
+	case api.ProblemCodeTooManyAttempts, api.ProblemCodeTooManyRequests:
 		return http.StatusTooManyRequests
 	case api.ProblemCodeInternalError:
 		return http.StatusInternalServerError

@@ -11,6 +11,8 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/xuri/excelize/v2"
+
+	"clearherd/server/internal/database"
 )
 
 //go:embed ledger.sql
@@ -27,7 +29,7 @@ var (
 // writeLedger passes each row from the database to the sheet's temporary file, so memory holds one row at a time.
 func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, selected selection) error {
 	filter := selected.buildFilter("s", "s")
-	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, filter.Args)
+	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return fmt.Errorf("select ledger: %w", err)
 	}

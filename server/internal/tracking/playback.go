@@ -101,9 +101,7 @@ func selectVisits(ctx context.Context, db database.Querier, actor auth.Actor, le
 		legVisits, err := database.SelectRows[visit](ctx, db, `
 			SELECT CASE e.to_status WHEN 'on_site' THEN 'case' ELSE 'plant' END AS kind, e.at AS started_at, visit.ended_at,
 			       coalesce(e.lat, plant.lat, c.lat) AS lat, coalesce(e.lng, plant.lng, c.lng) AS lng,
-			       json_build_object('id', c.id, 'caseNo', c.case_no, 'village', (
-			           SELECT json_build_object('id', id, 'name', name, 'pinyinName', pinyin_name)
-			           FROM regions WHERE id = c.region_id)) AS stop_case
+			       json_build_object('id', c.id, 'caseNo', c.case_no, 'village', (SELECT region_name FROM region_names WHERE id = c.region_id)) AS stop_case
 			FROM cases c
 			JOIN case_events e ON e.case_id = c.id AND e.to_status IN ('on_site', 'delivered') AND e.from_status <> e.to_status
 			LEFT JOIN plants plant ON plant.id = c.plant_id AND e.to_status = 'delivered',

@@ -5,18 +5,23 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
+	"errors"
 	"fmt"
+	"io/fs"
 	"log"
 	"net/url"
 	"os"
 	"strings"
 	"testing"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/database"
+	"clearherd/server/migrations"
 )
 
 // These keep a package's tests near 30 connections on any number of cores. PostgreSQL allows 100 by default.
@@ -30,7 +35,7 @@ var (
 	templateName      string
 )
 
-// RunTests is the body of TestMain in a package that calls Open. It migrates one template database,
+// RunTests is the body of TestMain in a package that calls Create. It migrates one template database,
 // because copying that is several times faster than migrating for each test.
 func RunTests(m *testing.M) {
 	templateName = generateName()
@@ -42,7 +47,7 @@ func RunTests(m *testing.M) {
 			log.Fatal(err)
 		}
 	}()
-	pool, err := openPool(context.Background(), templateName)
+	pool, err := openPool(context.Background(), *buildURL(templateName))
 	if err != nil {
 		// Unlike log.Fatal, a panic lets the template be dropped.
 		log.Panic(err)
@@ -51,18 +56,61 @@ func RunTests(m *testing.M) {
 	m.Run()
 }
 
-// Open creates a database and drops it when the test ends.
+// Create returns the URL of a new database, and drops it when the test ends.
 // Subtests that share the database must not call t.Parallel: they could wait for tests that wait here.
-func Open(t testing.TB) *pgxpool.Pool {
+func Create(t testing.TB) *url.URL {
 	t.Helper()
 	require.NotEmpty(t, templateName, "the package's TestMain must call databasetest.RunTests")
+	return createFromTemplate(t, templateName)
+}
+
+// CreateAtVersion is Create for a database that has only the migrations up to version, as an earlier release left it.
+// It then runs dataSQL.
+func CreateAtVersion(t testing.TB, version int, dataSQL string) *url.URL {
+	t.Helper()
+	address := createFromTemplate(t, "template0")
+	connection, err := pgx.Connect(t.Context(), address.String())
+	require.NoError(t, err)
+	defer connection.Close(t.Context())
+	fileNames, err := fs.Glob(migrations.Files, "*.sql")
+	require.NoError(t, err)
+
+	script := fmt.Sprintf("CREATE TABLE schema_migrations AS SELECT %d::bigint AS version, false AS dirty;\n", version)
+	for _, fileName := range fileNames[:version] {
+		migration, err := migrations.Files.ReadFile(fileName)
+		require.NoError(t, err)
+		script += string(migration)
+	}
+	_, err = connection.Exec(t.Context(), script+dataSQL)
+	require.NoError(t, err)
+	return address
+}
+
+func createFromTemplate(t testing.TB, template string) *url.URL {
+	t.Helper()
 	databaseSemaphore <- struct{}{}
 	t.Cleanup(func() { <-databaseSemaphore })
 
 	name := generateName()
-	require.NoError(t, createDatabase(name, templateName))
+	require.NoError(t, createDatabase(name, template))
 	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
-	pool, err := openPool(t.Context(), name)
+	return buildURL(name)
+}
+
+// CreateIfMissing returns the URL of the database with name, which outlasts the test.
+func CreateIfMissing(t testing.TB, name string) *url.URL {
+	t.Helper()
+	err := createDatabase(name, templateName)
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); !ok || pgError.Code != pgerrcode.DuplicateDatabase {
+		require.NoError(t, err)
+	}
+	return buildURL(name)
+}
+
+// Open returns a small pool whose commits do not wait for the disk, and closes it when the test ends.
+func Open(t testing.TB, address *url.URL) *pgxpool.Pool {
+	t.Helper()
+	pool, err := openPool(t.Context(), *address)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
@@ -81,13 +129,9 @@ func dropDatabase(name string) error {
 }
 
 func runMaintenanceStatement(sql string) error {
-	address, err := buildURL("postgres")
-	if err != nil {
-		return err
-	}
 	// t.Context is already cancelled when a cleanup function runs.
 	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, address.String())
+	connection, err := pgx.Connect(ctx, buildURL("postgres").String())
 	if err != nil {
 		return fmt.Errorf("start PostgreSQL or set DATABASE_URL: %w", err)
 	}
@@ -96,11 +140,7 @@ func runMaintenanceStatement(sql string) error {
 	return err
 }
 
-func openPool(ctx context.Context, name string) (*pgxpool.Pool, error) {
-	address, err := buildURL(name)
-	if err != nil {
-		return nil, err
-	}
+func openPool(ctx context.Context, address url.URL) (*pgxpool.Pool, error) {
 	query := address.Query()
 	query.Set("pool_max_conns", maxPoolConnections)
 	query.Set("synchronous_commit", "off")
@@ -108,11 +148,11 @@ func openPool(ctx context.Context, name string) (*pgxpool.Pool, error) {
 	return database.Open(ctx, address.String())
 }
 
-func buildURL(databaseName string) (*url.URL, error) {
+func buildURL(databaseName string) *url.URL {
 	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+		log.Fatalf("parse DATABASE_URL: %v", err)
 	}
 	address.Path = databaseName
-	return address, nil
+	return address
 }

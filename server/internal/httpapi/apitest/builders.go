@@ -7,6 +7,7 @@ import (
 	"image/jpeg"
 	"slices"
 	"sync/atomic"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -20,6 +21,11 @@ import (
 const pinLat, pinLng = 30.0, 115.0
 
 var lastTagSerial atomic.Int64
+
+// A benchmark database that is kept holds the tags of earlier runs.
+func init() {
+	lastTagSerial.Store(time.Now().UnixMilli())
+}
 
 // BuildCase returns POST /cases.
 func (s *Server) BuildCase() Request {
@@ -63,7 +69,7 @@ func (s *Server) BuildInspection(c api.Case) Request {
 
 // BuildEarTag returns POST /eartags with a number that no other request has.
 func (s *Server) BuildEarTag(c api.Case) Request {
-	tagNo := fmt.Sprintf("14211829%07d", lastTagSerial.Add(1))
+	tagNo := fmt.Sprintf("14%013d", lastTagSerial.Add(1))
 	return Post("/eartags", Fields{"id": uuid.New(), "caseId": c.ID, "tagNo": tagNo, "method": "scan", "scannedAt": s.Clock.Now()})
 }
 
@@ -82,9 +88,13 @@ func (s *Server) BuildPhoto(c api.Case, kind api.PhotoKind) Request {
 func (s *Server) BuildDisinfection(c api.Case) Request {
 	s.t.Helper()
 	photo := Decode[api.Photo](s.Collector.Send(s.BuildPhoto(c, api.PhotoKindDisinfection)))
+	return s.buildDisinfectionWithPhoto(c, photo.ID)
+}
+
+func (s *Server) buildDisinfectionWithPhoto(c api.Case, photoID uuid.UUID) Request {
 	return Post("/disinfections", Fields{
 		"id": uuid.New(), "caseId": c.ID, "place": "site", "method": "spray", "agent": "Glutaraldehyde",
-		"areaM2": 40, "photoId": photo.ID, "at": s.Clock.Now(),
+		"areaM2": 40, "photoId": photoID, "at": s.Clock.Now(),
 	})
 }
 

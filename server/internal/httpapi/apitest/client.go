@@ -13,6 +13,9 @@ import (
 	"clearherd/server/internal/api"
 )
 
+// Unlike http.DefaultClient, httpClient keeps a connection for each concurrent request.
+var httpClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 1000}}
+
 // Client sends requests in one session.
 type Client struct {
 	// Username is also the user's id. It is empty for a client that was given its token.
@@ -69,6 +72,21 @@ func (c *Client) MustSend(request Request) Response {
 	return response
 }
 
+// SendUntilAnswered sends request as a phone's outbox does: with an Idempotency-Key, and again after a network
+// error or a 5xx.
+func (c *Client) SendUntilAnswered(request Request) Response {
+	c.t.Helper()
+	request = request.WithNewIdempotencyKey()
+	var response Response
+	waitUntil(c.t, request.Path+" is answered", func() bool {
+		var err error
+		response, err = c.exchange(request)
+		return err == nil && response.Status < http.StatusInternalServerError
+	})
+	response.t = c.t
+	return response
+}
+
 // StartSending sends request in the background. The channel receives its response.
 func (c *Client) StartSending(request Request) <-chan Response {
 	pending := make(chan Response, 1)
@@ -104,7 +122,7 @@ func (c *Client) exchange(request Request) (Response, error) {
 		httpRequest.Header.Set(name, value)
 	}
 
-	httpResponse, err := http.DefaultClient.Do(httpRequest)
+	httpResponse, err := httpClient.Do(httpRequest)
 	if err != nil {
 		return Response{}, err
 	}

@@ -8,6 +8,8 @@ import (
 	"mime/multipart"
 	"net/http"
 	"time"
+
+	"github.com/google/uuid"
 )
 
 // Fields are the members of a request body.
@@ -56,6 +58,11 @@ func (r Request) WithHeader(name, value string) Request {
 	headers[name] = value
 	r.headers = headers
 	return r
+}
+
+// WithNewIdempotencyKey returns a copy with a key that no other request has.
+func (r Request) WithNewIdempotencyKey() Request {
+	return r.WithHeader("Idempotency-Key", uuid.NewString())
 }
 
 // WithoutResponseValidation returns a copy for a benchmark, or for a response that stays compressed.

@@ -7,6 +7,7 @@ import (
 	_ "embed"
 	"log/slog"
 	"net/http/httptest"
+	"net/url"
 	"sync"
 	"testing"
 	"time"
@@ -26,8 +27,9 @@ import (
 const Password = "test-password"
 
 const (
-	waitTimeout  = 20 * time.Second
-	pollInterval = 10 * time.Millisecond
+	tokenSigningKey = "a signing key that only tests use"
+	waitTimeout     = 20 * time.Second
+	pollInterval    = 10 * time.Millisecond
 )
 
 //go:embed organisation.sql
@@ -62,12 +64,23 @@ func NewServer(t testing.TB, configure ...func(*httpapi.Options)) *Server {
 // NewEmptyServer is NewServer without any region or user.
 func NewEmptyServer(t testing.TB, configure ...func(*httpapi.Options)) *Server {
 	t.Helper()
-	server := &Server{Clock: &Clock{now: StartTime}, Pool: databasetest.Open(t), t: t}
+	return startServer(t, databasetest.Create(t), configure...)
+}
+
+// NewUpgradedServer is NewServer on a database that had the schema of version, and the rows of dataSQL, before it started.
+func NewUpgradedServer(t testing.TB, version int, dataSQL string) *Server {
+	t.Helper()
+	return startServer(t, databasetest.CreateAtVersion(t, version, organisationSQL+dataSQL))
+}
+
+func startServer(t testing.TB, databaseURL *url.URL, configure ...func(*httpapi.Options)) *Server {
+	t.Helper()
+	server := &Server{Clock: &Clock{now: StartTime}, Pool: databasetest.Open(t, databaseURL), t: t}
 	server.options = httpapi.Options{
 		Pool:            server.Pool,
-		Logger:          slog.New(slog.NewTextHandler(t.Output(), nil)),
+		Logger:          slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Now:             server.Clock.Now,
-		TokenSigningKey: []byte("a signing key that only tests use"),
+		TokenSigningKey: []byte(tokenSigningKey),
 		PhotoDirectory:  t.TempDir(),
 	}
 	server.options.Settings.TileURLTemplates = []string{}
@@ -156,12 +169,17 @@ func (s *Server) WaitForBlockedTransactions(expectedCount int) {
 // WaitUntil polls isMet in the test's goroutine, and fails the test with description after a timeout.
 func (s *Server) WaitUntil(description string, isMet func() bool) {
 	s.t.Helper()
+	waitUntil(s.t, description, isMet)
+}
+
+func waitUntil(t testing.TB, description string, isMet func() bool) {
+	t.Helper()
 	timeout, ticks := time.After(waitTimeout), time.Tick(pollInterval)
 	for !isMet() {
 		select {
 		case <-ticks:
 		case <-timeout:
-			s.t.Fatalf("timed out after %s waiting until %s", waitTimeout, description)
+			t.Fatalf("timed out after %s waiting until %s", waitTimeout, description)
 		}
 	}
 }

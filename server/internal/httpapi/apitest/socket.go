@@ -13,6 +13,9 @@ import (
 	"clearherd/server/internal/api"
 )
 
+// socketLifetime fails a test that waits for an event that never comes. Heartbeats would reset a timeout per read.
+const socketLifetime = time.Minute
+
 // Socket is a connection to /events.
 type Socket struct {
 	t          testing.TB
@@ -26,7 +29,7 @@ func (c *Client) OpenSocket() *Socket {
 	require.NoError(c.t, err)
 	require.NoError(c.t, response.Body.Close())
 	c.t.Cleanup(func() { _ = connection.Close() })
-	require.NoError(c.t, connection.SetReadDeadline(time.Now().Add(waitTimeout)))
+	require.NoError(c.t, connection.SetReadDeadline(time.Now().Add(socketLifetime)))
 	require.NoError(c.t, connection.WriteJSON(Fields{"token": c.GetToken()}))
 	return &Socket{t: c.t, connection: connection}
 }

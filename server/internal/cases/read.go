@@ -46,11 +46,14 @@ func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, pho
 
 // selectCases returns the visible cases that match a condition on c, newest first.
 func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, condition string, args pgx.NamedArgs) ([]api.Case, error) {
-	rows, err := db.Query(ctx, `
+	// pgx looks for named arguments in the whole text of each query, and the long part has none.
+	pageSQL, positionalArgs, err := args.RewriteQuery(ctx, nil, `
 		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
-		     page AS (SELECT * FROM visible_cases c WHERE `+condition+`),
-		`+anomaly.DocumentsSQL+`,
-		`+selectCasesSQL, args)
+		     page AS (SELECT * FROM visible_cases c WHERE `+condition+`),`, nil)
+	if err != nil {
+		return nil, err
+	}
+	rows, err := db.Query(ctx, pageSQL+anomaly.DocumentsSQL+","+selectCasesSQL, positionalArgs...)
 	if err != nil {
 		return nil, fmt.Errorf("select cases: %w", err)
 	}

@@ -3,7 +3,6 @@ package idempotency
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -28,21 +27,26 @@ type Request struct {
 // RunOnce returns the stored response of request, or calls write and stores its response in tx.
 // A refusal is not stored, so a corrected write can be sent with the same key.
 func RunOnce(ctx context.Context, tx pgx.Tx, request Request, write func() ([]byte, error)) ([]byte, error) {
-	// A retry can overtake the first attempt. The lock makes it wait for that attempt's commit.
-	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))`,
-		request.UserID, request.Key); err != nil {
-		return nil, fmt.Errorf("lock idempotency key: %w", err)
-	}
-
 	var storedLine string
 	var responseBody []byte
-	err := tx.QueryRow(ctx, `SELECT request_line, response_body FROM idempotency_keys WHERE user_id = $1 AND key = $2`,
-		request.UserID, request.Key).Scan(&storedLine, &responseBody)
-	switch {
-	case errors.Is(err, pgx.ErrNoRows):
-		return runAndStore(ctx, tx, request, write)
-	case err != nil:
+	var batch pgx.Batch
+	// A retry can overtake the first attempt. The lock makes it wait for that attempt's commit.
+	batch.Queue(`SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))`, request.UserID, request.Key)
+	// After any error from a batch, even pgx.ErrNoRows, pgx prepares its statements again.
+	batch.Queue(`SELECT request_line, response_body FROM idempotency_keys WHERE user_id = $1 AND key = $2`, request.UserID, request.Key).
+		Query(func(rows pgx.Rows) error {
+			if !rows.Next() {
+				return rows.Err()
+			}
+			return rows.Scan(&storedLine, &responseBody)
+		})
+	if err := tx.SendBatch(ctx, &batch).Close(); err != nil {
 		return nil, fmt.Errorf("read idempotency key: %w", err)
+	}
+
+	switch {
+	case storedLine == "":
+		return runAndStore(ctx, tx, request, write)
 	case storedLine != request.Line:
 		return nil, problem.New(api.ProblemCodeIdempotencyKeyReused,
 			"Idempotency-Key %q was used for %s", request.Key, storedLine)

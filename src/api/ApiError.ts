@@ -3,10 +3,13 @@ import { isAxiosError } from 'axios';
 import type { Failure } from '@/domain/outbox/item';
 import type { Case, Problem } from '@/types/api';
 
+/** A misconfigured proxy must not stop the sync for hours. */
+const MAX_RETRY_AFTER_MS = 60_000;
+
 export class ApiError extends Error {
   constructor(
     readonly failure: Failure,
-    readonly serverCopy?: Case,
+    readonly details: { serverCopy?: Case; retryAfterMs?: number } = {},
   ) {
     super(`API request failed with ${failure.code}`);
   }
@@ -16,9 +19,9 @@ export class ApiError extends Error {
     return this.failure.code === 'unreachable' || this.failure.code === 'timeout';
   }
 
-  /** The server answered, and the same request may succeed later. */
-  get isTemporary(): boolean {
-    return this.failure.code === 'internal_error' || this.failure.code === 'too_many_attempts';
+  /** The server, or a proxy, takes no request of any kind for a while. */
+  get isThrottled(): boolean {
+    return this.failure.code === 'too_many_requests';
   }
 }
 
@@ -30,12 +33,14 @@ export function toApiError(error: unknown): ApiError {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return new ApiError({ code: isTimeout ? 'timeout' : 'unreachable' });
   }
+  // A proxy may give a date instead of seconds. The caller's own backoff then applies.
+  const retryAfterMs = Math.min(Number(response.headers['retry-after']) * 1000, MAX_RETRY_AFTER_MS) || undefined;
   if (String(response.headers['content-type']).startsWith('application/problem+json')) {
     const { code, field, otherCaseNo, missingRequirements, serverCopy } = decodeProblem(response.data);
-    return new ApiError({ code, field, otherCaseNo, missingRequirements }, serverCopy);
+    return new ApiError({ code, field, otherCaseNo, missingRequirements }, { serverCopy, retryAfterMs });
   }
   if (response.status === 413) return new ApiError({ code: 'request_too_large' });
-  if (response.status === 429) return new ApiError({ code: 'too_many_attempts' });
+  if (response.status === 429) return new ApiError({ code: 'too_many_requests' }, { retryAfterMs });
   // 511 is a portal's request to sign in to the network.
   return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
 }
@@ -48,4 +53,9 @@ function decodeProblem(data: Problem | ArrayBuffer): Problem {
 /** Returns what to tell the user about an error from a service. All but an ApiError come from the phone's storage. */
 export function getFailure(error: unknown): Failure {
   return error instanceof ApiError ? error.failure : { code: 'storage_failed' };
+}
+
+/** Handles the rejection of a request for a case that may have left the user's scope. */
+export function ignoreNotFound(error: unknown): void {
+  if (getFailure(error).code !== 'not_found') throw error;
 }

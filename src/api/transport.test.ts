@@ -42,13 +42,23 @@ test.each([
   [403, 'unreachable'],
   [408, 'unreachable'],
   [413, 'request_too_large'],
-  [429, 'too_many_attempts'],
+  [429, 'too_many_requests'],
   [502, 'internal_error'],
   [511, 'unreachable'],
 ])("a proxy's page with status %i is %s", async (status, expected) => {
   const actual = await sendWrite(respondWith(status));
 
   expect(actual.failure.code).toBe(expected);
+});
+
+test.each([
+  ['7', 7_000],
+  ['86400', 60_000],
+  ['Sun, 10 Jan 2027 02:00:00 GMT', undefined],
+])('a Retry-After of %s is a delay of %s ms', async (retryAfter, expected) => {
+  const actual = await sendWrite((_, response) => response.writeHead(429, { 'Retry-After': retryAfter }).end());
+
+  expect(actual.details.retryAfterMs).toBe(expected);
 });
 
 test("a portal's JSON is not the response to a write", async () => {

@@ -64,6 +64,34 @@ test('Retry gives a failed photo all its retries again', async () => {
   expect(getServerCase(caseId).photos).toMatchObject([{ id: photoId }]);
 });
 
+test('a photo arrives whole after the server has had a full disk through several Retries and restarts', async () => {
+  const { api, phone } = scenario;
+  const retryPhoto = () => phone.userServices.outbox.retry(phone.listItems()[0]?.id ?? '');
+  api.addFault('serverError', { route: UPLOAD_ROUTE, count: Infinity });
+  const photoId = await phone.takePhoto(caseId, 'site');
+  for (let round = 0; round < 5; round++) {
+    await retryPhoto();
+    await phone.drainOutbox();
+    await phone.restart();
+  }
+
+  api.clearFaults();
+  await retryPhoto();
+  await phone.drainOutbox();
+
+  expect(readFileSync(path.join(api.photoDirectory, photoId), 'utf8')).toBe(PHOTO_CONTENT);
+});
+
+test("a 429 uses none of a photo's retries", async () => {
+  const { api, phone, getServerCase } = scenario;
+  api.addFault('throttling', { route: UPLOAD_ROUTE, count: 10 });
+
+  const photoId = await phone.takePhoto(caseId, 'site');
+  await phone.drainOutbox();
+
+  expect(getServerCase(caseId).photos).toMatchObject([{ id: photoId }]);
+});
+
 test('photos outlast a cleared system cache and an hour offline with all retries unused', async () => {
   const { api, phone, listStatuses, getServerCase } = scenario;
   // At the longest backoff delay, an hour holds about 80 attempts for each photo.

@@ -24,7 +24,7 @@ export interface Faults {
 
 const faultReplies: Partial<Record<Fault, Reply>> = {
   serverError: buildProblemReply(new ProblemError('internal_error')),
-  throttling: buildProblemReply(new ProblemError('too_many_attempts')),
+  throttling: buildProblemReply(new ProblemError('too_many_requests')),
   refusal: buildProblemReply(new ProblemError('invalid_field')),
   portalPage: { status: 200, headers: { 'Content-Type': 'text/html' }, body: '<html>Sign in to Wi-Fi</html>' },
 };

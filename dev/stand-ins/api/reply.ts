@@ -19,7 +19,7 @@ const statusByCode: Partial<Record<ProblemCode, number>> = {
   forbidden: 403,
   not_found: 404,
   stale_version: 409,
-  too_many_attempts: 429,
+  too_many_requests: 429,
   internal_error: 500,
 };
 
@@ -35,5 +35,6 @@ export class ProblemError extends Error {
 export function buildProblemReply({ code, details, message }: ProblemError): Reply {
   const status = statusByCode[code] ?? 422;
   const body: Problem = { title: STATUS_CODES[status] ?? '', status, code, detail: message, ...details };
-  return { status, headers: { 'Content-Type': 'application/problem+json' }, body };
+  const retryHeaders = status === 429 && { 'Retry-After': '1' };
+  return { status, headers: { 'Content-Type': 'application/problem+json', ...retryHeaders }, body };
 }

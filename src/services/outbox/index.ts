@@ -33,7 +33,7 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
 
   async function changeItems(change: () => Promise<void>): Promise<void> {
     await items.runExclusively(change);
-    worker.sendReadyItems();
+    worker.skipBackoff('offline');
   }
 
   /** Returns the items that writes add or correct. */

@@ -1,4 +1,4 @@
-import { ApiError, getFailure } from '@/api/ApiError';
+import { ApiError, getFailure, ignoreNotFound } from '@/api/ApiError';
 import type { WrittenRecord } from '@/api/client';
 import type { CaseWrite, Failure, OutboxItem } from '@/domain/outbox/item';
 import type { Case, Transition } from '@/types/api';
@@ -9,21 +9,28 @@ import type { ItemStore } from './itemStore';
 
 const MAX_PHOTO_RETRY_COUNT = 3;
 
-/** `settled`: the item is gone, failed or in conflict. The other two leave it pending, to be sent again. */
-export type SendOutcome = 'settled' | 'offline' | 'temporaryError';
+/** Why an item stays pending, to be sent again. Only an `error` can be the item's own. */
+export interface Postponement {
+  cause: 'offline' | 'throttling' | 'error';
+  minDelayMs?: number;
+}
 
-/** Returns the function that sends one item and stores its outcome. Sending an item twice is harmless. */
+/**
+ * Returns the function that sends one item and stores its outcome. It resolves to undefined once the item is gone,
+ * failed or in conflict. Sending an item twice is harmless.
+ */
 export function createSender(
   { api, device, clock, trackRecorder }: UserContext,
   items: ItemStore,
   cache: CaseCache,
-): (item: OutboxItem) => Promise<SendOutcome> {
-  async function sendItem(item: OutboxItem): Promise<SendOutcome> {
+): (item: OutboxItem) => Promise<Postponement | undefined> {
+  /** Rejects if the item stays pending. */
+  async function sendItem(item: OutboxItem): Promise<void> {
     const { write } = item;
     let record: WrittenRecord;
     try {
       // The server checks the trip's track at Deliver, so the buffered points go first.
-      if (isDelivery(write)) await trackRecorder.uploadPoints().catch(rethrowIfOffline);
+      if (isDelivery(write)) await trackRecorder.uploadPoints().catch(ignoreRefusedPoints);
       const file = write.type === 'createPhoto' ? await device.photoFiles.getUploadPart(write.body.id) : undefined;
       record = await api.sendItem(item, file);
     } catch (error) {
@@ -37,17 +44,27 @@ export function createSender(
     return completeItem(item, write.type === 'acceptCase' ? undefined : record.version);
   }
 
-  async function handleApiError(item: OutboxItem, error: ApiError): Promise<SendOutcome> {
+  async function handleApiError(item: OutboxItem, error: ApiError): Promise<void> {
     const { write } = item;
+    const { failure, details } = error;
     // A 401 has ended the session, and the item waits for the user's next sign-in.
-    if (error.isOffline || error.failure.code === 'unauthenticated') return 'offline';
-    if (error.isTemporary) return countAttempt(item);
-    if (error.serverCopy) return handleConflict(item, error.serverCopy, error.failure);
+    if (error.isOffline || error.isThrottled || failure.code === 'unauthenticated') throw error;
+    if (failure.code === 'internal_error') return handleServerError(item, error);
+    if (details.serverCopy) return handleConflict(item, details.serverCopy, failure);
     if (write.type === 'createEarTag' && write.isRefusedByPhone) return completeItem(item);
-    return markItem(item, 'failed', error.failure);
+    return markItem(item, 'failed', failure);
   }
 
-  async function handleConflict(item: OutboxItem, serverCopy: Case, failure: Failure): Promise<SendOutcome> {
+  async function handleServerError(item: OutboxItem, error: ApiError): Promise<void> {
+    const attempts = item.attempts + 1;
+    if (item.write.type === 'createPhoto' && attempts > MAX_PHOTO_RETRY_COUNT) {
+      return markItem({ ...item, attempts }, 'failed', { code: 'upload_failed' });
+    }
+    await items.runExclusively(() => items.updateItem(item.id, { attempts }));
+    throw error;
+  }
+
+  async function handleConflict(item: OutboxItem, serverCopy: Case, failure: Failure): Promise<void> {
     await cache.storeCases([serverCopy]);
     const { write } = item;
     if (isDelivery(write) && (serverCopy.status === 'delivered' || serverCopy.status === 'disposed')) {
@@ -57,45 +74,32 @@ export function createSender(
     return markItem(item, 'conflict', failure);
   }
 
-  async function countAttempt(item: OutboxItem): Promise<SendOutcome> {
-    const counted = { ...item, attempts: item.attempts + 1 };
-    if (item.write.type === 'createPhoto' && counted.attempts > MAX_PHOTO_RETRY_COUNT) {
-      return markItem(counted, 'failed', { code: 'upload_failed' });
-    }
-    await items.runExclusively(() => items.updateItem(item.id, { attempts: counted.attempts }));
-    return 'temporaryError';
-  }
-
-  async function markItem(item: OutboxItem, state: 'failed' | 'conflict', failure: Failure): Promise<SendOutcome> {
+  function markItem(item: OutboxItem, state: 'failed' | 'conflict', failure: Failure): Promise<void> {
     const lastError = { ...failure, at: clock.getTimestamp() };
-    await items.runExclusively(() => items.updateItem(item.id, { state, attempts: item.attempts, lastError }));
-    return 'settled';
+    return items.runExclusively(() => items.updateItem(item.id, { state, attempts: item.attempts, lastError }));
   }
 
-  async function completeItem(item: OutboxItem, responseVersion?: number): Promise<SendOutcome> {
-    await items.runExclusively(async () => {
+  function completeItem(item: OutboxItem, responseVersion?: number): Promise<void> {
+    return items.runExclusively(async () => {
       if (responseVersion !== undefined) await items.passVersion(item, responseVersion);
       await items.removeItems([item]);
     });
-    return 'settled';
   }
 
-  return (item) =>
-    sendItem(item).catch((error: unknown) =>
-      error instanceof ApiError && error.isOffline ? 'offline' : 'temporaryError',
-    );
+  return (item) => sendItem(item).then(() => undefined, toPostponement);
+}
+
+function toPostponement(error: unknown): Postponement {
+  if (!(error instanceof ApiError)) return { cause: 'error' };
+  if (error.isThrottled) return { cause: 'throttling', minDelayMs: error.details.retryAfterMs };
+  return { cause: error.isOffline ? 'offline' : 'error' };
 }
 
 /** Points that the server could not take do not hold a delivery. They close its route gap when they arrive. */
-function rethrowIfOffline(error: unknown): void {
-  if (error instanceof ApiError && error.isOffline) throw error;
+function ignoreRefusedPoints(error: unknown): void {
+  if (error instanceof ApiError && (error.isOffline || error.isThrottled)) throw error;
 }
 
 function isDelivery(write: CaseWrite): write is CaseWrite & { body: Transition & { toStatus: 'delivered' } } {
   return write.type === 'transitionCase' && write.body.toStatus === 'delivered';
-}
-
-/** A case can leave the user's scope after the server has accepted a write to it. */
-function ignoreNotFound(error: unknown): void {
-  if (getFailure(error).code !== 'not_found') throw error;
 }

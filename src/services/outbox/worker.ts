@@ -3,84 +3,100 @@ import { selectSchedule } from '@/store/outbox';
 
 import { getBackoffDelayMs } from '../backoff';
 import type { UserContext } from '../userContext';
-import type { SendOutcome } from './sender';
-
-/** Photos have a lane of their own, so that an ear tag never waits behind an upload. */
-const LANE_CAPACITIES = { photos: 1, records: 4 };
+import type { Postponement } from './sender';
 
 interface Backoff {
+  /** The failures since the last success. */
   failureCount: number;
-  outcome: SendOutcome;
   /** Undefined once the delay has passed. */
-  timer?: ReturnType<typeof setTimeout>;
+  delay?: { cause: Postponement['cause']; timer: ReturnType<typeof setTimeout> };
+}
+
+/** Its backoff follows a failure that any item would have met, so that a full outbox waits as cheaply as one item. */
+interface Lane extends Backoff {
+  capacity: number;
+  sendingCaseIds: Set<string>;
 }
 
 /** Decides when each item is sent. */
 export interface OutboxWorker {
-  sendReadyItems: () => void;
-  /** Ends the delay of the items that last had outcome, or of all items. */
-  skipBackoff: (outcome?: SendOutcome) => void;
+  /** Ends the delays that have cause, or all delays, and sends the items that are ready. */
+  skipBackoff: (cause?: Postponement['cause']) => void;
 }
 
 export function createOutboxWorker(
   { getState, signal }: Pick<UserContext, 'getState' | 'signal'>,
-  sendItem: (item: OutboxItem) => Promise<SendOutcome>,
+  sendItem: (item: OutboxItem) => Promise<Postponement | undefined>,
 ): OutboxWorker {
-  const sendingItems = new Set<OutboxItem>();
-  const backoffs = new Map<string, Backoff>();
+  // Photos have a lane of their own, so that an ear tag never waits behind an upload.
+  const photoLane: Lane = { capacity: 1, sendingCaseIds: new Set(), failureCount: 0 };
+  const recordLane: Lane = { capacity: 4, sendingCaseIds: new Set(), failureCount: 0 };
+  const itemBackoffs = new Map<string, Backoff>();
+
+  const getLane = ({ write }: OutboxItem): Lane => (write.type === 'createPhoto' ? photoLane : recordLane);
+  const countFailures = ({ id }: OutboxItem): number => itemBackoffs.get(id)?.failureCount ?? 0;
+  const listBackoffs = (): Backoff[] => [photoLane, recordLane, ...itemBackoffs.values()];
 
   function canSend(item: OutboxItem): boolean {
-    const lane = getLane(item);
-    const laneItems = [...sendingItems].filter((other) => getLane(other) === lane);
-    return (
-      backoffs.get(item.id)?.timer === undefined &&
-      laneItems.length < LANE_CAPACITIES[lane] &&
-      laneItems.every((other) => other.caseId !== item.caseId)
-    );
+    const { capacity, delay, failureCount, sendingCaseIds } = getLane(item);
+    const isDelayed = delay !== undefined || itemBackoffs.get(item.id)?.delay !== undefined;
+    // One request is enough to find out whether a failing lane works again.
+    const hasRoom = sendingCaseIds.size < (failureCount > 0 ? 1 : capacity);
+    return !isDelayed && hasRoom && !sendingCaseIds.has(item.caseId);
   }
 
   function sendReadyItems(): void {
     if (signal.aborted) return;
-    for (const item of selectSchedule(getState()).readyItems) {
+    // The items take turns, so that one whose request never gets through cannot hold its lane.
+    const { readyItems } = selectSchedule(getState());
+    for (const item of [...readyItems].sort((first, second) => countFailures(first) - countFailures(second))) {
       if (canSend(item)) void processItem(item);
     }
   }
 
   async function processItem(item: OutboxItem): Promise<void> {
-    sendingItems.add(item);
-    const outcome = await sendItem(item);
-    sendingItems.delete(item);
-    if (outcome === 'settled' || signal.aborted) backoffs.delete(item.id);
-    else startBackoff(item.id, outcome);
+    const lane = getLane(item);
+    lane.sendingCaseIds.add(item.caseId);
+    const postponement = await sendItem(item);
+    lane.sendingCaseIds.delete(item.caseId);
+    if (signal.aborted) return;
+
+    if (postponement) {
+      const itemBackoff = itemBackoffs.get(item.id) ?? { failureCount: 0 };
+      itemBackoffs.set(item.id, itemBackoff);
+      startDelay(itemBackoff, postponement);
+    } else {
+      itemBackoffs.delete(item.id);
+    }
+    if (postponement && postponement.cause !== 'error') startDelay(lane, postponement);
+    else lane.failureCount = 0;
     sendReadyItems();
   }
 
-  function startBackoff(itemId: string, outcome: SendOutcome): void {
-    const backoff: Backoff = { failureCount: (backoffs.get(itemId)?.failureCount ?? 0) + 1, outcome };
-    backoff.timer = setTimeout(() => {
+  function startDelay(backoff: Backoff, { cause, minDelayMs = 0 }: Postponement): void {
+    // Requests that were in flight together fail together, and count once.
+    if (backoff.delay) return;
+    const delayMs = Math.max(minDelayMs, getBackoffDelayMs(++backoff.failureCount));
+    const timer = setTimeout(() => {
       endDelay(backoff);
       sendReadyItems();
-    }, getBackoffDelayMs(backoff.failureCount));
-    backoffs.set(itemId, backoff);
+    }, delayMs);
+    backoff.delay = { cause, timer };
   }
 
-  signal.addEventListener('abort', () => backoffs.forEach(endDelay));
+  signal.addEventListener('abort', () => listBackoffs().forEach(endDelay));
 
   return {
-    sendReadyItems,
-
-    skipBackoff(outcome) {
-      [...backoffs.values()].filter((backoff) => !outcome || backoff.outcome === outcome).forEach(endDelay);
+    skipBackoff(cause) {
+      listBackoffs()
+        .filter(({ delay }) => !cause || delay?.cause === cause)
+        .forEach(endDelay);
       sendReadyItems();
     },
   };
 }
 
-function getLane(item: OutboxItem): keyof typeof LANE_CAPACITIES {
-  return item.write.type === 'createPhoto' ? 'photos' : 'records';
-}
-
 function endDelay(backoff: Backoff): void {
-  clearTimeout(backoff.timer);
-  backoff.timer = undefined;
+  clearTimeout(backoff.delay?.timer);
+  backoff.delay = undefined;
 }

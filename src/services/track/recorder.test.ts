@@ -121,6 +121,27 @@ test("a Wi-Fi portal's answer does not make the phone drop a point", async () =>
   expect(listUploadedOffsets()).toEqual([0, POINT_INTERVAL_MS]);
 });
 
+test('a point that gets a 429 is uploaded with the next one', async () => {
+  await startTrip();
+  scenario.api.addFault('throttling', { route: 'POST /tracks', count: 1 });
+  await deliverFix(0);
+
+  await deliverFix(POINT_INTERVAL_MS);
+
+  expect(listUploadedOffsets()).toEqual([0, POINT_INTERVAL_MS]);
+});
+
+test('Deliver waits for points that get a 429', async () => {
+  const { id, version } = await startTrip('collected');
+  scenario.api.addFault('throttling', { route: 'POST /tracks', count: 3 });
+  await deliverFix(0);
+
+  await scenario.phone.addWrites(id, buildTransition(version, 'delivered'));
+  await scenario.phone.drainOutbox();
+
+  expect(listUploadedOffsets()).toEqual([0]);
+});
+
 test('a point is buffered and the user stays signed in when secure storage throws in the location task', async () => {
   const { phone } = scenario;
   await startTrip();

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectCases } from '@/store/cases';
+import { selectUser } from '@/store/session';
+import type { Case } from '@/types/api';
 
 import { buildCase } from '../../dev/testing/records';
 import { type Scenario, startScenario } from '../../dev/testing/scenario';
-import { buildCaseCreation, buildCaseEdit, buildEarTag } from '../../dev/testing/writes';
+import { buildCaseEdit, buildEarTag } from '../../dev/testing/writes';
 import { MAX_RECENT_CASE_COUNT } from './caseCache';
 
 let scenario: Scenario;
@@ -79,22 +81,44 @@ test('a case that the storage refused is stored by the next sync', async () => {
   expect(phone.select(selectCases)).toHaveLength(1);
 });
 
-test('a sync fetches every page of changes', async () => {
-  const { phone, writeAs } = scenario;
-  const caseIds = Array.from({ length: 65 }, () => randomUUID());
-  for (const caseId of caseIds) writeAs('dispatcher', caseId, buildCaseCreation(caseId));
+describe('a launch with 100 cached cases', () => {
+  beforeEach(async () => {
+    const { caseCache } = scenario.phone.userServices;
+    scenario.api.setReachable(false);
+    await caseCache.storeCases(Array.from({ length: 100 }, () => buildCase({ id: randomUUID() })));
+    await caseCache.evictOldCases();
+  });
 
-  await phone.userServices.caseSync.syncChanges();
+  /** Restarts the app, and calls onOpen as soon as the screens could show. */
+  async function launchApp(onOpen: () => void) {
+    const { phone } = scenario;
+    const launch = phone.restart();
+    const unsubscribe = phone.services.store.subscribe(() => {
+      if (!phone.select(selectUser)) return;
+      unsubscribe();
+      onOpen();
+    });
+    await launch;
+  }
 
-  expect(phone.select(selectCases)).toHaveLength(caseIds.length);
-});
+  test('opens with the newest 30', async () => {
+    const { phone } = scenario;
+    const expected = phone.select(selectCases).slice(0, 30);
+    let actual: Case[] = [];
 
-test('a sync of the open cases drops one that the server no longer lists', async () => {
-  const { phone, seedCase } = scenario;
-  const expected = await seedCase('new');
-  await phone.userServices.caseCache.storeCases([buildCase({ id: 'out-of-scope' })]);
+    await launchApp(() => (actual = phone.select(selectCases)));
 
-  await phone.userServices.caseSync.syncOpenCases();
+    expect(actual).toEqual(expected);
+  });
 
-  expect(phone.select(selectCases)).toEqual([expected]);
+  test('keeps a copy that arrives before the stored one has loaded', async () => {
+    const { phone } = scenario;
+    const expected = { ...phone.select(selectCases).at(-1)!, writeCount: 2 };
+    let storing: Promise<void> | undefined;
+
+    await launchApp(() => (storing = phone.userServices.caseCache.storeCases([expected])));
+    await storing;
+
+    expect(phone.findCase(expected.id)).toEqual(expected);
+  });
 });

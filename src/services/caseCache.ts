@@ -1,7 +1,6 @@
 import { ApiError } from '@/api/ApiError';
-import { compareNewestFirst } from '@/domain/caseFacts';
 import { isOpen } from '@/domain/transitions';
-import { casesRemoved, casesStored, selectServerCopies } from '@/store/cases';
+import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
 import { selectItemsByCaseId } from '@/store/outbox';
 import type { Case, CaseList, CaseQuery } from '@/types/api';
 
@@ -9,24 +8,43 @@ import { keyById } from './collection';
 import type { UserContext } from './userContext';
 
 export const MAX_RECENT_CASE_COUNT = 500;
+/** More than the case list draws before it is scrolled. */
+const FIRST_SCREEN_CASE_COUNT = 30;
 
 /** The phone's copies of the server's cases. Every fetch goes through it, so whatever was seen is there offline. */
 export interface CaseCache {
+  /** Loads only the newest cases, so that the app opens as quickly with a full cache as with an empty one. */
   load: () => Promise<void>;
+  /** Loads the other cases, once. Every method that fetches or changes cases waits for it. */
+  loadRemainingCases: () => Promise<void>;
   fetchCases: (query: CaseQuery) => Promise<CaseList>;
   fetchCase: (caseId: string) => Promise<Case>;
   storeCases: (cases: Case[]) => Promise<void>;
   /** Removes the matching cases, except those with unsent work. */
   removeCases: (isMatch: (record: Case) => boolean) => Promise<void>;
+  /** Also notes which cases the next launch loads first. */
   evictOldCases: () => Promise<void>;
 }
 
 export function createCaseCache({ user, api, dispatch, getState, signal, openCache }: UserContext): CaseCache {
   const stored = openCache<Case>('cases');
+  const storedIndex = openCache<string[]>('caseIndex');
   /** Copies that the store has and the storage does not have yet. Each save includes them. */
   const unsavedCases = new Map<string, Case>();
+  let remainingLoad: Promise<void> | undefined;
+
+  async function loadCases(caseIds: string[]): Promise<void> {
+    const serverCopies = selectServerCopies(getState());
+    dispatch(casesStored(await stored.loadMany(caseIds.filter((caseId) => !serverCopies[caseId]))));
+  }
+
+  function loadRemainingCases(): Promise<void> {
+    remainingLoad ??= stored.listKeys().then(loadCases);
+    return remainingLoad;
+  }
 
   async function storeCases(cases: Case[]): Promise<void> {
+    await loadRemainingCases();
     // Responses can arrive out of order, and a replayed write returns its first response.
     const serverCopies = selectServerCopies(getState());
     const newerCases = cases.filter((record) => record.writeCount > (serverCopies[record.id]?.writeCount ?? 0));
@@ -42,10 +60,12 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
   }
 
   async function removeCases(isMatch: (record: Case) => boolean): Promise<void> {
+    await loadRemainingCases();
     const itemsByCaseId = selectItemsByCaseId(getState());
-    const caseIds = Object.values(selectServerCopies(getState()))
+    const caseIds = selectSortedServerCopies(getState())
       .filter((record) => isMatch(record) && !itemsByCaseId.has(record.id))
       .map((record) => record.id);
+    if (caseIds.length === 0) return;
     caseIds.forEach((caseId) => unsavedCases.delete(caseId));
     dispatch(casesRemoved(caseIds));
     await stored.remove(caseIds);
@@ -54,18 +74,18 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
   return {
     storeCases,
     removeCases,
-
-    async load() {
-      dispatch(casesStored(await stored.loadAll()));
-    },
+    loadRemainingCases,
+    load: async () => loadCases((await storedIndex.load('newest')) ?? []),
 
     async fetchCases(query) {
+      await loadRemainingCases();
       const list = await api.listCases(query);
       await storeCases(list.items);
       return list;
     },
 
     async fetchCase(caseId) {
+      await loadRemainingCases();
       try {
         const record = await api.getCase(caseId);
         await storeCases([record]);
@@ -77,11 +97,12 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
       }
     },
 
-    evictOldCases() {
-      const newestFirst = Object.values(selectServerCopies(getState())).sort(compareNewestFirst);
+    async evictOldCases() {
+      const newestFirst = selectSortedServerCopies(getState());
       const oldCases = new Set(newestFirst.slice(MAX_RECENT_CASE_COUNT));
       // A supervisor works on no case, and a province has thousands that are open.
-      return removeCases((record) => oldCases.has(record) && (user.role === 'supervisor' || !isOpen(record.status)));
+      await removeCases((record) => oldCases.has(record) && (user.role === 'supervisor' || !isOpen(record.status)));
+      await storedIndex.save({ newest: newestFirst.slice(0, FIRST_SCREEN_CASE_COUNT).map(({ id }) => id) });
     },
   };
 }

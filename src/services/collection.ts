@@ -1,8 +1,13 @@
 import type { KeyValueStorage } from '@/device/types';
 
+/** AsyncStorage's multiGet compares each key with all the others, so its time is quadratic in their number. */
+const READ_BATCH_SIZE = 500;
+
 /** JSON values under one key prefix, one storage key each, because Android cannot read a value over about 2 MB. */
 export interface Collection<Value> {
   load: (key: string) => Promise<Value | undefined>;
+  /** Leaves out the keys that have no value. */
+  loadMany: (keys: readonly string[]) => Promise<Value[]>;
   loadAll: () => Promise<Value[]>;
   listKeys: () => Promise<string[]>;
   /** Stores all entries or none. */
@@ -11,19 +16,26 @@ export interface Collection<Value> {
 }
 
 export function createCollection<Value>(storage: KeyValueStorage, prefix: string): Collection<Value> {
-  async function loadValues(storageKeys: readonly string[]): Promise<Value[]> {
-    const entries = storageKeys.length > 0 ? await storage.multiGet(storageKeys) : [];
-    return entries.flatMap(([, json]) => (json === null ? [] : [JSON.parse(json) as Value]));
+  async function loadMany(keys: readonly string[]): Promise<Value[]> {
+    const values: Value[] = [];
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      const storageKeys = keys.slice(index, index + READ_BATCH_SIZE).map((key) => prefix + key);
+      for (const [, json] of await storage.multiGet(storageKeys)) {
+        if (json !== null) values.push(JSON.parse(json) as Value);
+      }
+    }
+    return values;
   }
 
-  async function listStorageKeys(): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  async function listKeys(): Promise<string[]> {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
   }
 
   return {
-    load: async (key) => (await loadValues([prefix + key]))[0],
-    loadAll: async () => loadValues(await listStorageKeys()),
-    listKeys: async () => (await listStorageKeys()).map((key) => key.slice(prefix.length)),
+    loadMany,
+    listKeys,
+    load: async (key) => (await loadMany([key]))[0],
+    loadAll: async () => loadMany(await listKeys()),
 
     async save(entries) {
       const pairs = Object.entries(entries).map(([key, value]): [string, string] => [

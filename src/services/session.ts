@@ -74,15 +74,19 @@ export function createSessionService({
     controller?.abort();
     controller = new AbortController();
     const context = createContext(session, controller.signal);
-    const loadedServices = await loadUserServices(context).catch((error: unknown) => {
+    try {
+      const loadedServices = await loadUserServices(context);
+      if (context.signal.aborted) return;
+      userServices = loadedServices;
+      context.dispatch(userLoaded(session.user));
+      await loadedServices.caseCache.loadRemainingCases();
+      if (context.signal.aborted) return;
+      startSyncing(context, loadedServices, { apiUrl, token: session.token, store });
+    } catch (error) {
       // What did load must not stay in the store for the next user.
       if (!context.signal.aborted) clearSession();
       throw error;
-    });
-    if (context.signal.aborted) return;
-    userServices = loadedServices;
-    context.dispatch(userLoaded(session.user));
-    startSyncing(context, userServices, { apiUrl, token: session.token, store });
+    }
     runInBackground(refreshProfile(context, session.token));
   }
 

@@ -1,8 +1,9 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, original, type PayloadAction, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { applyItems } from '@/domain/outbox/applyWrites';
-import type { Case } from '@/types/api';
+import type { OutboxItem } from '@/domain/outbox/item';
+import type { Case, User } from '@/types/api';
 
 import { selectItemsByCaseId } from './outbox';
 import { selectUser } from './session';
@@ -13,12 +14,17 @@ type CasesById = Record<string, Case>;
 export const casesSlice = createSlice({
   name: 'cases',
   initialState: {} as CasesById,
+  // Immer walks every record of every case unless the reducer returns a state that is already frozen.
   reducers: {
     casesStored(state, { payload: cases }: PayloadAction<Case[]>) {
-      for (const record of cases) state[record.id] = record;
+      const casesById = { ...original(state) };
+      for (const record of cases) casesById[record.id] = record;
+      return freeze(casesById);
     },
     casesRemoved(state, { payload: caseIds }: PayloadAction<string[]>) {
-      for (const caseId of caseIds) delete state[caseId];
+      const casesById = { ...original(state) };
+      for (const caseId of caseIds) delete casesById[caseId];
+      return freeze(casesById);
     },
   },
 });
@@ -26,23 +32,46 @@ export const casesSlice = createSlice({
 export const { casesStored, casesRemoved } = casesSlice.actions;
 export const selectServerCopies = (state: { cases: CasesById }): CasesById => state.cases;
 
-const selectCasesById = createSelector(
+/** Newest first. */
+export const selectSortedServerCopies = createSelector([selectServerCopies], (serverCopies) =>
+  sortNewestFirst(Object.values(serverCopies)),
+);
+
+/** Returns the same object until the case or one of its own items changes, so that its row does not render again. */
+const applyItemsOnce = weakMapMemoize((user: User, serverCopy: Case | undefined, ...items: OutboxItem[]) =>
+  applyItems(serverCopy, items, user),
+);
+
+const selectCasesWithItems = createSelector(
   [selectServerCopies, selectItemsByCaseId, selectUser],
   (serverCopies, itemsByCaseId, user) => {
-    const casesById = { ...serverCopies };
+    const casesById = new Map<string, Case>();
     for (const [caseId, items] of itemsByCaseId) {
-      const record = user && applyItems(serverCopies[caseId], items, user);
-      if (record) casesById[caseId] = record;
+      const record = user && applyItemsOnce(user, serverCopies[caseId], ...items);
+      if (record) casesById.set(caseId, record);
     }
     return casesById;
   },
 );
 
 /** Every case on the phone, newest first. */
-export const selectCases = createSelector([selectCasesById], (casesById) =>
-  Object.values(casesById).sort(compareNewestFirst),
+export const selectCases = createSelector(
+  [selectServerCopies, selectSortedServerCopies, selectCasesWithItems],
+  (serverCopies, sortedCopies, casesWithItems) => {
+    const sentCases = sortedCopies.map((record) => casesWithItems.get(record.id) ?? record);
+    const unsentCases = [...casesWithItems.values()].filter(({ id }) => !serverCopies[id]);
+    return unsentCases.length === 0 ? sentCases : sortNewestFirst([...unsentCases, ...sentCases]);
+  },
 );
 
-export function selectCase(state: Parameters<typeof selectCasesById>[0], caseId: string): Case | undefined {
-  return selectCasesById(state)[caseId];
+export function selectCase(state: Parameters<typeof selectCasesWithItems>[0], caseId: string): Case | undefined {
+  return selectCasesWithItems(state).get(caseId) ?? selectServerCopies(state)[caseId];
+}
+
+/** Parses each time once. compareNewestFirst alone would parse two in every comparison. */
+function sortNewestFirst(cases: Case[]): Case[] {
+  return cases
+    .map((record) => ({ record, time: Date.parse(record.createdAt) }))
+    .sort((first, second) => second.time - first.time || compareNewestFirst(first.record, second.record))
+    .map(({ record }) => record);
 }

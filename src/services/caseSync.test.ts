@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { selectCases } from '@/store/cases';
+
+import { buildCase } from '../../dev/testing/records';
+import { type Scenario, startScenario } from '../../dev/testing/scenario';
+import { buildCaseCreation } from '../../dev/testing/writes';
+
+let scenario: Scenario;
+afterEach(() => scenario.stop());
+
+function createServerCases(count: number) {
+  const caseIds = Array.from({ length: count }, () => randomUUID());
+  for (const caseId of caseIds) scenario.writeAs('dispatcher', caseId, buildCaseCreation(caseId));
+}
+
+describe('for a collector', () => {
+  beforeEach(async () => {
+    scenario = await startScenario('collector');
+  });
+
+  test('a sync fetches every page of changes', async () => {
+    const { phone } = scenario;
+    createServerCases(65);
+
+    await phone.userServices.caseSync.syncChanges();
+
+    expect(phone.select(selectCases)).toHaveLength(65);
+  });
+
+  test('a sync that gets a 429 tries again and misses no change', async () => {
+    const { api, phone } = scenario;
+    api.addFault('throttling', { route: 'GET /cases', count: 2 });
+    createServerCases(65);
+
+    await phone.userServices.caseSync.syncChanges();
+
+    expect(phone.select(selectCases)).toHaveLength(65);
+  });
+
+  test('a sync of the open cases drops one that the server no longer lists', async () => {
+    const { phone, seedCase } = scenario;
+    const expected = await seedCase('new');
+    await phone.userServices.caseCache.storeCases([buildCase({ id: 'out-of-scope' })]);
+
+    await phone.userServices.caseSync.syncOpenCases();
+
+    expect(phone.select(selectCases)).toEqual([expected]);
+  });
+});
+
+test("an operator's sync drops a load that was delivered to another plant", async () => {
+  scenario = await startScenario('plant');
+  const { phone } = scenario;
+  await phone.userServices.caseCache.storeCases([buildCase({ id: randomUUID(), status: 'collected' })]);
+
+  await phone.userServices.caseSync.syncChanges();
+
+  expect(phone.select(selectCases)).toEqual([]);
+});

@@ -1,0 +1,72 @@
+// Phones keep their storage through app updates. These keys and values are those of the first release.
+import { randomUUID } from 'node:crypto';
+
+import { selectCases } from '@/store/cases';
+import { selectDrafts } from '@/store/drafts';
+
+import { buildCase } from '../../dev/testing/records';
+import { type Scenario, startScenario } from '../../dev/testing/scenario';
+import { waitUntil } from '../../dev/testing/waitUntil';
+
+let scenario: Scenario;
+beforeEach(async () => {
+  scenario = await startScenario();
+});
+afterEach(() => scenario.stop());
+
+test('an item that was stored in format version 1 is loaded and sent', async () => {
+  const { phone, getServerCase } = scenario;
+  phone.state.storage.set(
+    'users/collector/outbox/0b0c6d0e-3f0a-4a57-9d53-1c6f2f0f7a11',
+    `{"formatVersion": 1, "id": "0b0c6d0e-3f0a-4a57-9d53-1c6f2f0f7a11", "sequence": 1,
+      "caseId": "7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60", "createdAt": "2027-01-10T02:00:00.000Z",
+      "state": "pending", "attempts": 0,
+      "write": {"type": "createCase", "names": {"village": {"id": "421182102205", "name": "洋西港村"}},
+        "body": {"id": "7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60", "regionId": "421182102205",
+          "lat": 30.0126, "lng": 115.6893, "reporterName": "Li Xiuying", "reporterPhone": "13545560931",
+          "sourceCallPhone": "13545560931", "sourceCallAt": "2027-01-10T01:55:00.000Z", "species": "pig",
+          "reportedHead": 3, "estimatedWeightKg": 285, "createdAt": "2027-01-10T02:00:00.000Z"}}}`,
+  );
+
+  await phone.restart();
+  await phone.drainOutbox();
+
+  expect(getServerCase('7d1f6c52-8a44-4c0b-b1de-5e9a3d2c4f60').reporterName).toBe('Li Xiuying');
+});
+
+test('1,200 cached cases without an index are all loaded', async () => {
+  const { api, phone } = scenario;
+  const cases = Array.from({ length: 1200 }, () => buildCase({ id: randomUUID() }));
+  for (const record of cases) {
+    phone.state.storage.set(`users/collector/cache/collector:421182:/cases/${record.id}`, JSON.stringify(record));
+  }
+  phone.state.storage.delete('users/collector/cache/collector:421182:/caseIndex/newest');
+  api.setReachable(false);
+
+  await phone.restart();
+
+  expect(phone.select(selectCases)).toHaveLength(cases.length);
+});
+
+test('a stored draft is loaded', async () => {
+  const { phone } = scenario;
+  phone.state.storage.set(
+    'users/collector/drafts/newCase',
+    '{"key": "newCase", "values": {"values": {"reporterName": "Wang"}, "initialValues": {"reporterName": ""}}}',
+  );
+
+  await phone.restart();
+
+  expect(phone.select(selectDrafts).newCase?.values).toMatchObject({ values: { reporterName: 'Wang' } });
+});
+
+test('a stored track chunk is uploaded', async () => {
+  const { api, phone } = scenario;
+  const chunk = '{"vehicleId": "vehicle-collector", "points": [{"ts": "2027-01-10T02:00:00Z", "lat": 30, "lng": 115}]}';
+  phone.state.storage.set('users/collector/track/2027-01-10T02/vehicle-collector', chunk);
+
+  await phone.restart();
+  await waitUntil(() => api.trackBatches.length > 0);
+
+  expect(api.trackBatches).toEqual([JSON.parse(chunk)]);
+});

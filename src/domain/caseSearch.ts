@@ -11,13 +11,21 @@ export interface CaseFilter {
 export function filterCases(cases: readonly Case[], filter: CaseFilter): Case[] {
   const text = normalizeSearchText(filter.searchText);
   return cases.filter(
-    (record) => (!filter.status || record.status === filter.status) && (text === '' || containsText(record, text)),
+    (record) =>
+      (!filter.status || record.status === filter.status) && (text === '' || getSearchedText(record).includes(text)),
   );
 }
 
-function containsText(record: Case, text: string): boolean {
-  const { caseNo, reporterPhone, reporterName, village } = record;
-  return [caseNo, reporterPhone, reporterName, village.name, village.pinyinName ?? ''].some((field) =>
-    normalizeSearchText(field).includes(text),
-  );
+/** Normalizing thousands of cases is too slow to repeat on every keystroke. */
+const searchedTexts = new WeakMap<Case, string>();
+
+function getSearchedText(record: Case): string {
+  let text = searchedTexts.get(record);
+  if (text === undefined) {
+    const { caseNo, reporterPhone, reporterName, village } = record;
+    // Nobody can type NUL, so no match spans two fields.
+    text = normalizeSearchText([caseNo, reporterPhone, reporterName, village.name, village.pinyinName].join('\0'));
+    searchedTexts.set(record, text);
+  }
+  return text;
 }

@@ -1,6 +1,6 @@
 import type { Case, Species } from '@/types/api';
 
-import { listValidTags } from './caseFacts';
+import { isValidRecord } from './caseFacts';
 import { compactText } from './text';
 
 const NATIONAL_TAG = /^\d{15}$/;
@@ -44,6 +44,6 @@ export function getTagPrefix(tagNo: string): string | undefined {
 /** Returns the case among cases that has reserved tagNo. */
 export function findTagHolder(cases: readonly Case[], tagNo: string): Case | undefined {
   return cases.find(
-    (candidate) => candidate.status !== 'cancelled' && listValidTags(candidate).some((tag) => tag.tagNo === tagNo),
+    ({ status, earTags }) => status !== 'cancelled' && earTags.some((tag) => tag.tagNo === tagNo && isValidRecord(tag)),
   );
 }

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,7 +38,7 @@ const fixScreens: Partial<
   editDisinfection: 'Disinfection',
 };
 
-export function SyncItemRow({ item }: { item: OutboxItem }): ReactNode {
+export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -94,7 +94,7 @@ export function SyncItemRow({ item }: { item: OutboxItem }): ReactNode {
       {state === 'failed' && <FailedItemActions item={item} />}
     </View>
   );
-}
+});
 
 function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -82,7 +82,12 @@ function hasLateEvidence({ lateInspections, earTags, photos, disinfections }: Ca
   return [...lateInspections, ...earTags, ...photos, ...disinfections].some(({ isLate }) => isLate);
 }
 
-function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<void> }): ReactNode {
+interface CaseDetailProps {
+  record: Case;
+  reload: () => Promise<void>;
+}
+
+const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -153,4 +158,4 @@ function CaseDetail({ record, reload }: { record: Case; reload: () => Promise<vo
       <CaseTimeline record={record} />
     </Screen>
   );
-}
+});

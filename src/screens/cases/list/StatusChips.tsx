@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
@@ -7,17 +7,21 @@ import { CASE_STATUSES } from '@/domain/transitions';
 import { formatNumber } from '@/format/numberText';
 import type { CaseStatus } from '@/types/api';
 
-import type { StatusCounts } from './useStatusCounts';
+import { useStatusCounts } from './useStatusCounts';
 
 interface StatusChipsProps {
   selectedStatus?: CaseStatus;
-  /** Undefined while they are not known. */
-  counts?: StatusCounts;
+  searchText: string;
   onSelect: (status?: CaseStatus) => void;
 }
 
-export function StatusChips({ selectedStatus, counts, onSelect }: StatusChipsProps): ReactNode {
+export const StatusChips = memo(function StatusChips({
+  selectedStatus,
+  searchText,
+  onSelect,
+}: StatusChipsProps): ReactNode {
   const { t } = useTranslation();
+  const counts = useStatusCounts(searchText);
   const totalCount = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
   return (
     <ChipBar label={t('caseList.statusFilter')}>
@@ -38,4 +42,4 @@ export function StatusChips({ selectedStatus, counts, onSelect }: StatusChipsPro
       ))}
     </ChipBar>
   );
-}
+});

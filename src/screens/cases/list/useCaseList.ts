@@ -1,10 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useCallback, useMemo } from 'react';
 
-import { useNow } from '@/components/NowContext';
-import { countBusinessDaysAgo } from '@/domain/businessTime';
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { type CaseFilter, filterCases } from '@/domain/caseSearch';
+import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
 import { type Pages, usePages } from '@/screens/shared/usePages';
 import { useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
@@ -12,31 +10,21 @@ import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import type { Case } from '@/types/api';
 
-import { type StatusCounts, useStatusCounts } from './useStatusCounts';
-
-const SEARCH_DELAY_MS = 300;
-
-export interface CaseListEntry {
-  record: Case;
-  isFirstOfDay: boolean;
+export interface CaseListFilter extends CaseFilter {
+  /** Follows searchText once the typing pauses. */
+  serverSearchText: string;
 }
 
 interface CaseListState {
-  filter: CaseFilter;
-  setFilter: (filter: CaseFilter) => void;
-  entries: CaseListEntry[];
-  statusCounts: StatusCounts;
+  listedCases: Case[];
   pages: Pages<Case>;
   /** True until the server has answered for the filter as it is now typed. */
   isLoading: boolean;
 }
 
 /** The cache answers a filter at once, and the server's pages fill it in. */
-export function useCaseList(): CaseListState {
-  const [filter, setFilter] = useState<CaseFilter>({ searchText: '' });
-  const [serverSearchText] = useDebounce(filter.searchText, SEARCH_DELAY_MS);
+export function useCaseList({ status, searchText, serverSearchText }: CaseListFilter): CaseListState {
   const { caseCache } = useUserServices();
-  const { status } = filter;
   const pages = usePages(
     useCallback(
       (cursor) =>
@@ -44,21 +32,20 @@ export function useCaseList(): CaseListState {
       [caseCache, status, serverSearchText],
     ),
   );
-  const statusCounts = useStatusCounts(serverSearchText);
-  const cases = useAppSelector(selectCases);
+  const cases = useFocusedSelector(selectCases);
   const isOffline = useAppSelector(selectIsOffline);
-  const now = useNow();
-  const isLoading = pages.isLoading || serverSearchText !== filter.searchText;
+  const isLoading = pages.isLoading || serverSearchText !== searchText;
   // The cache may have gaps after the oldest case fetched so far.
   const boundaryCase = pages.hasNextPage && !isOffline && !isLoading ? pages.items.at(-1) : undefined;
 
-  const entries = useMemo(() => {
-    const listedCases = filterCases(cases, filter).filter(
-      (record) => !boundaryCase || record.id === boundaryCase.id || compareNewestFirst(record, boundaryCase) < 0,
+  const listedCases = useMemo(() => {
+    const matches = filterCases(cases, { status, searchText });
+    if (!boundaryCase) return matches;
+    const endIndex = matches.findIndex(
+      (record) => record.id !== boundaryCase.id && compareNewestFirst(record, boundaryCase) > 0,
     );
-    const days = listedCases.map((record) => countBusinessDaysAgo(record.createdAt, now));
-    return listedCases.map((record, index) => ({ record, isFirstOfDay: days[index] !== days[index - 1] }));
-  }, [cases, filter, boundaryCase, now]);
+    return endIndex === -1 ? matches : matches.slice(0, endIndex);
+  }, [cases, status, searchText, boundaryCase]);
 
-  return { filter, setFilter, entries, statusCounts, pages, isLoading };
+  return { listedCases, pages, isLoading };
 }

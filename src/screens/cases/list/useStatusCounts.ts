@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { filterCases } from '@/domain/caseSearch';
+import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
 import { runInBackground } from '@/services/background';
 import { useUserServices } from '@/services/ServicesContext';
 import { selectCases, selectServerCopies } from '@/store/cases';
@@ -11,13 +12,16 @@ import type { CaseStatus } from '@/types/api';
 
 const REFRESH_DELAY_MS = 300;
 
-export type StatusCounts = Partial<Record<CaseStatus, number>>;
+type StatusCounts = Partial<Record<CaseStatus, number>>;
 
-/** The cases per status: the server's counts with the unsent writes applied, or the phone's own while offline. */
-export function useStatusCounts(searchText: string): StatusCounts {
+/**
+ * The cases per status: the server's counts with the unsent writes applied, or the phone's own while offline.
+ * Returns undefined while the server has not answered and the phone has no matching case.
+ */
+export function useStatusCounts(searchText: string): StatusCounts | undefined {
   const { api } = useUserServices();
-  const cases = useAppSelector(selectCases);
-  const serverCopies = useAppSelector(selectServerCopies);
+  const cases = useFocusedSelector(selectCases);
+  const serverCopies = useFocusedSelector(selectServerCopies);
   const isOffline = useAppSelector(selectIsOffline);
   const isFocused = useIsFocused();
   const [fetched, setFetched] = useState<{ searchText: string; counts?: StatusCounts }>();
@@ -40,8 +44,10 @@ export function useStatusCounts(searchText: string): StatusCounts {
 
   const serverCounts = fetched?.searchText === searchText && !isOffline ? fetched.counts : undefined;
   return useMemo(() => {
+    const matches = filterCases(cases, { searchText });
+    if (!serverCounts && matches.length === 0) return undefined;
     const counts = { ...serverCounts };
-    for (const { id, status } of filterCases(cases, { searchText })) {
+    for (const { id, status } of matches) {
       const countedStatus = serverCounts && serverCopies[id]?.status;
       if (countedStatus) counts[countedStatus] = (counts[countedStatus] ?? 0) - 1;
       counts[status] = (counts[status] ?? 0) + 1;

@@ -9,6 +9,12 @@ textarea:focus {
   overflow: clip;
 }
 
+/* A phone keeps the layout of a screen that is not in front. Without it, a list measures its rows as empty and draws all. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .workbench {
   display: flex;
   flex: 1;

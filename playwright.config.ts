@@ -23,5 +23,6 @@ export default defineConfig({
     // These two walk through the same screens and states.
     { name: 'accessibility', testDir: './e2e/screens' },
     { name: 'screenshots', testDir: './e2e/screens', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'benchmark', testDir: './e2e/benchmark', timeout: 300_000, fullyParallel: false },
   ],
 });

@@ -12,15 +12,18 @@ import { Workbench } from './preview/Workbench';
 import { previewDevice } from './stand-ins/device';
 import { installAirplaneMode } from './stand-ins/device/airplaneMode';
 import { phoneControls } from './stand-ins/device/controls';
+import { indexedDbStorage } from './stand-ins/device/indexedDbStorage';
 
 const MIN_WORKBENCH_WIDTH = 800;
 
 function startPhone(): void {
+  const query = new URLSearchParams(location.search);
   // Each Playwright test has a server of its own, and names it in the address.
-  const apiUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
+  const apiUrl = query.get('api') ?? process.env.EXPO_PUBLIC_API_URL ?? '';
+  const storage = query.get('storage') === 'indexedDb' ? indexedDbStorage : previewDevice.storage;
   installAirplaneMode(apiUrl);
-  const services = createServices({ apiUrl, device: previewDevice });
-  window.phone = { controls: phoneControls, store: services.store, changeLanguage: services.changeLanguage };
+  const services = createServices({ apiUrl, device: { ...previewDevice, storage } });
+  window.phone = { controls: phoneControls, services, store: services.store, changeLanguage: services.changeLanguage };
   runInBackground(services.start());
   registerRootComponent(() => <App services={services} />);
 }

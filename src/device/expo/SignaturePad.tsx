@@ -11,12 +11,19 @@ const WEB_STYLE = `
   .m-signature-pad, .m-signature-pad--body { border: 0; box-shadow: none }
   .m-signature-pad--footer { display: none }`;
 
+/**
+ * The signature becomes a JPEG, in which a transparent background is black. The library erases its backgroundColor
+ * when it first sizes the canvas, but then stretches dataURL over it.
+ */
+const WHITE_PIXEL_URI =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4//8/AAX+Av4N70a4AAAAAElFTkSuQmCC';
+
 export function SignaturePad({ onChange }: SignaturePadProps): ReactNode {
   const canvasRef = useRef<SignatureViewRef>(null);
   return (
     <SignatureCanvas
       ref={canvasRef}
-      // The picture becomes a JPEG, in which a transparent ground would be black.
+      dataURL={WHITE_PIXEL_URI}
       backgroundColor={colors.white}
       penColor={colors.ink}
       webStyle={WEB_STYLE}

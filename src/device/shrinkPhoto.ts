@@ -15,14 +15,11 @@ export async function readThumbnailDataUri(uri: string): Promise<string> {
 }
 
 async function saveResized(uri: string, maxEdgePixels: number, options?: SaveOptions): Promise<ImageResult> {
-  // The size comes from the rendered image, which is upright. The camera can report it before rotation.
-  const loadContext = ImageManipulator.manipulate(uri);
-  const original = await loadContext.renderAsync();
-  const scale = Math.min(1, maxEdgePixels / Math.max(original.width, original.height));
-  const resizeContext = ImageManipulator.manipulate(original);
-  const resized = await resizeContext.resize({ width: Math.round(original.width * scale) }).renderAsync();
-  const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, ...options });
-  // A context also holds its bitmap, about 48 MB for a 12-megapixel photo, until it is released.
-  [loadContext, original, resizeContext, resized].forEach((nativeObject) => nativeObject.release());
-  return saved;
+  // Unlike resize(), these bounds apply while decoding. Android's camera takes its largest size, and a bitmap
+  // of 50 megapixels needs 200 MB.
+  const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdgePixels, maxHeight: maxEdgePixels });
+  const image = await context.renderAsync().finally(() => context.release());
+  return image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, ...options })
+    .finally(() => image.release());
 }

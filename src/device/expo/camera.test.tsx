@@ -41,3 +41,11 @@ test('a scanned code is reported as its text', () => {
 
   expect(onCodeScanned).toHaveBeenCalledWith(expected);
 });
+
+test("a photo takes the phone's orientation, not the locked screen's", () => {
+  renderPreview();
+
+  const actual = screen.UNSAFE_getByType(CameraView).props.responsiveOrientationWhenOrientationLocked;
+
+  expect(actual).toBe(true);
+});

@@ -25,6 +25,8 @@ function Preview({ ref, isTorchOn, onCodeScanned }: CameraPreviewProps): ReactNo
       ref={cameraRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
+      // The app is locked to portrait, so iOS would otherwise save a landscape photo on its side.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={() => {
         isReadyRef.current = true;
       }}

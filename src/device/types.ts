@@ -45,10 +45,15 @@ export interface TrackFix extends Fix {
   accuracyM?: number;
 }
 
+export interface TrackingNotice {
+  title: string;
+  body: string;
+}
+
 /** Positions that keep coming while the app is in the background or has been killed. */
 export interface BackgroundLocation extends Permission {
   /** Android shows notice for as long as the updates run. Starting again is harmless. Rejects while location is off. */
-  start: (notice: { title: string; body: string }) => Promise<void>;
+  start: (notice: TrackingNotice) => Promise<void>;
   stop: () => Promise<void>;
   /** Call it once while the entry module loads: the system may launch the app only to deliver a fix. */
   setFixHandler: (handleFix: (fix: TrackFix) => Promise<void>) => void;

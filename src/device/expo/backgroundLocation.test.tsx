@@ -1,21 +1,25 @@
+import { startLocationUpdatesAsync } from 'expo-location';
 import { Location, LocationUpdatesHandle } from 'expo-location/next';
-import { defineTask } from 'expo-task-manager';
+import { defineTask, isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
+import appConfig from '../../../app.json';
 import { backgroundLocation } from './backgroundLocation';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-task-manager', () => ({
+  defineTask: jest.fn(),
+  isTaskRegisteredAsync: jest.fn(async () => true),
+  unregisterTaskAsync: jest.fn(),
+}));
+jest.mock('expo-location', () => ({ Accuracy: {}, ActivityType: {}, startLocationUpdatesAsync: jest.fn() }));
 jest.mock('expo-location/next', () => {
-  const handle = {
-    withProfile: jest.fn().mockReturnThis(),
-    start: jest.fn(),
-    stop: jest.fn(),
-    hasStarted: async () => true,
-  };
+  const handle = { withProfile: jest.fn().mockReturnThis(), start: jest.fn(), hasStarted: async () => true };
   return {
+    LocationAccuracy: { REDUCED: 'reduced' },
     LocationProfile: {},
     LocationUpdatesHandle: jest.fn(() => handle),
     Location: {
+      getBackgroundPermissions: jest.fn(),
       requestForegroundPermissions: jest.fn(),
       requestBackgroundPermissions: jest.fn(),
       ensureBackgroundSessionStarted: jest.fn(),
@@ -51,10 +55,36 @@ test('a fix has its speed in km/h', async () => {
 });
 
 test.each([
-  ['Android omits', {}],
-  ['iOS sets to null', { speed: null, heading: null, horizontalAccuracy: null }],
+  ['are absent', {}],
+  ['are null', { speed: null, heading: null, horizontalAccuracy: null }],
 ])('a fix leaves out the measurements that %s', async (_, measurements) => {
   const actual = await runTask({ ...POSITION, ...measurements });
+
+  expect(actual).toEqual([FIX]);
+});
+
+test("each location of iOS's batch is a fix", async () => {
+  const coords = { ...POSITION.coordinates, speed: 10, heading: 0, accuracy: 5 };
+  const measurements = { speedKmh: 36, headingDegrees: 0, accuracyM: 5 };
+  const expected = [
+    { ...FIX, ...measurements },
+    { ...FIX, ...measurements, timestamp: 2_000, isMocked: true },
+  ];
+
+  const actual = await runTask({
+    locations: [
+      { coords, timestamp: 1_000, mocked: false },
+      { coords, timestamp: 2_000, mocked: true },
+    ],
+  });
+
+  expect(actual).toEqual(expected);
+});
+
+test('a fix leaves out the measurements that iOS reports as negative', async () => {
+  const coords = { ...POSITION.coordinates, speed: -1, heading: -1, accuracy: -1 };
+
+  const actual = await runTask({ locations: [{ coords, timestamp: 1_000, mocked: false }] });
 
   expect(actual).toEqual([FIX]);
 });
@@ -87,6 +117,15 @@ test('start asks for no foreground service on iOS', async () => {
   expect(Location.ensureBackgroundSessionStarted).not.toHaveBeenCalled();
 });
 
+test('start tells iOS not to pause the updates of a parked vehicle', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const expected = expect.objectContaining({ pausesUpdatesAutomatically: false });
+
+  await backgroundLocation.start(NOTICE);
+
+  expect(startLocationUpdatesAsync).toHaveBeenCalledWith('vehicle-track', expected);
+});
+
 test('start rejects while location services are disabled', async () => {
   jest.mocked(Location.hasLocationServicesEnabled).mockReturnValueOnce(false);
 
@@ -96,8 +135,24 @@ test('start rejects while location services are disabled', async () => {
 test('stop ends the updates and the foreground service', async () => {
   await backgroundLocation.stop();
 
-  expect(new LocationUpdatesHandle().stop).toHaveBeenCalled();
+  expect(unregisterTaskAsync).toHaveBeenCalledWith('vehicle-track');
   expect(Location.stopBackgroundSession).toHaveBeenCalled();
+});
+
+test('stop leaves a task that is not registered alone', async () => {
+  jest.mocked(isTaskRegisteredAsync).mockResolvedValueOnce(false);
+
+  await backgroundLocation.stop();
+
+  expect(unregisterTaskAsync).not.toHaveBeenCalled();
+});
+
+test('a permission for approximate positions only is blocked', async () => {
+  (Location.getBackgroundPermissions as jest.Mock).mockResolvedValue({ granted: true, accuracy: 'reduced' });
+
+  const actual = await backgroundLocation.getPermission();
+
+  expect(actual).toBe('blocked');
 });
 
 test('background permission is not requested after foreground permission is refused', async () => {
@@ -107,4 +162,10 @@ test('background permission is not requested after foreground permission is refu
 
   expect(actual).toBe('blocked');
   expect(Location.requestBackgroundPermissions).not.toHaveBeenCalled();
+});
+
+test('a release build for Android keeps the constructors of task consumers', () => {
+  const extraProguardRules = expect.stringContaining('TaskConsumer { <init>(...); }');
+
+  expect(appConfig.expo.plugins).toContainEqual(['expo-build-properties', { android: { extraProguardRules } }]);
 });

@@ -3,6 +3,7 @@ import { Location } from 'expo-location/next';
 import { location } from './location';
 
 jest.mock('expo-location/next', () => ({
+  LocationAccuracy: { REDUCED: 'reduced' },
   LocationProfile: {},
   Location: { getPosition: jest.fn(async () => null), getForegroundPermissions: jest.fn() },
 }));
@@ -33,6 +34,7 @@ test.each([
   [{ granted: true, canAskAgain: false }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'askable'],
   [{ granted: false, canAskAgain: false }, 'blocked'],
+  [{ granted: true, canAskAgain: true, accuracy: 'reduced' }, 'blocked'],
 ])('the permission response %j is %s', async (response, expected) => {
   (Location.getForegroundPermissions as jest.Mock).mockResolvedValue(response);
 

@@ -1,16 +1,27 @@
 // Unlike the classic API, expo-location/next works on phones without Google Play services.
-import { Location as ExpoLocation, LocationProfile, type Position } from 'expo-location/next';
+import {
+  Location as ExpoLocation,
+  LocationAccuracy,
+  type LocationPermissionResponse,
+  LocationProfile,
+  type Position,
+} from 'expo-location/next';
 
-import type { Fix, Location } from '../types';
+import type { Fix, Location, PermissionStatus } from '../types';
 import { toPermissionStatus } from './permission';
 
-export function toFix({ coordinates, timestamp, mocked }: Position): Fix {
+export function toFix({ coordinates, timestamp, mocked }: Pick<Position, 'coordinates' | 'timestamp' | 'mocked'>): Fix {
   return { lat: coordinates.latitude, lng: coordinates.longitude, timestamp, isMocked: mocked };
 }
 
+/** An approximate position is kilometres off, which is of no use for the arrival check or for a track. */
+export function toLocationPermissionStatus(response: LocationPermissionResponse): PermissionStatus {
+  return response.accuracy === LocationAccuracy.REDUCED ? 'blocked' : toPermissionStatus(response);
+}
+
 export const location: Location = {
-  getPermission: async () => toPermissionStatus(await ExpoLocation.getForegroundPermissions()),
-  requestPermission: async () => toPermissionStatus(await ExpoLocation.requestForegroundPermissions()),
+  getPermission: async () => toLocationPermissionStatus(await ExpoLocation.getForegroundPermissions()),
+  requestPermission: async () => toLocationPermissionStatus(await ExpoLocation.requestForegroundPermissions()),
 
   async getFix(timeoutMs) {
     const position = await ExpoLocation.getPosition({

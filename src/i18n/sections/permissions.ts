@@ -16,12 +16,12 @@ export const permissions = defineSection({
     },
     location: {
       title: 'Allow your location',
-      blockedTitle: 'Location is off',
+      blockedTitle: 'Precise location is off',
       firstReasonTitle: 'Confirm your arrival',
       firstReason: 'Within 500 m of the pin, Arrive needs no explanation.',
       secondReasonTitle: 'Mark farms and photos',
       secondReason: 'The record shows where each piece of evidence was taken.',
-      consequence: 'Without your location, every arrival needs a written reason.',
+      consequence: 'Without your precise location, every arrival needs a written reason.',
     },
     backgroundLocation: {
       title: 'Share the vehicle’s position',
@@ -30,7 +30,7 @@ export const permissions = defineSection({
       firstReason: 'The track shows that a load went straight from the farm to the plant.',
       secondReasonTitle: 'Only while you have a case',
       secondReason:
-        'It stops by itself at Deliver. Choose “Allow all the time”, so that it goes on with the screen off.',
+        'It stops by itself at Deliver. Choose “Precise”, and “Allow all the time” so that it goes on with the screen off.',
       consequence: 'Without it your vehicle shows as offline, and each trip is reported as a route gap.',
     },
     notifications: {
@@ -59,12 +59,12 @@ export const permissions = defineSection({
     },
     location: {
       title: '允许使用位置',
-      blockedTitle: '位置权限已关闭',
+      blockedTitle: '精确位置已关闭',
       firstReasonTitle: '确认到场',
       firstReason: '距标记位置 500 米以内，到场无需说明。',
       secondReasonTitle: '标记养殖场和照片位置',
       secondReason: '记录中会显示每项证据的取证地点。',
-      consequence: '不开启位置，每次到场都需要填写原因。',
+      consequence: '不开启精确位置，每次到场都需要填写原因。',
     },
     backgroundLocation: {
       title: '共享车辆位置',
@@ -72,7 +72,7 @@ export const permissions = defineSection({
       firstReasonTitle: '证明运输路线',
       firstReason: '轨迹可以证明病死畜禽从养殖场直接运到了处理厂。',
       secondReasonTitle: '仅在有工单时记录',
-      secondReason: '送达后自动停止。请选择“始终允许”，以便熄屏后继续记录。',
+      secondReason: '送达后自动停止。请开启“精确位置”并选择“始终允许”，以便熄屏后继续记录。',
       consequence: '不开启，您的车辆会显示为离线，每次运输都会被记为轨迹中断。',
     },
     notifications: {

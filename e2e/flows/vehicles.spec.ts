@@ -8,6 +8,7 @@ import type { Phone } from '../support/phone';
 import { pressDay } from '../support/steps';
 
 const PLATE = '鄂J·5K218';
+const TILE_URL = /\/\d+\/\d+\/\d+\.svg$/;
 
 function postPoint(api: CaseBuilder, ageMinutes: number, lat = 30) {
   const ts = new Date(Date.now() - ageMinutes * 60_000).toISOString();
@@ -88,12 +89,26 @@ test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone
 test('without tiles the markers still show, and a note says why', async ({ openPhone, api }) => {
   await postPoint(api, 0);
   const phone = await openPhone('dispatcher');
-  await phone.page.route(/\/\d+\/\d+\/\d+\.svg$/, (route) => route.abort());
+  await phone.page.route(TILE_URL, (route) => route.abort());
 
   await phone.openTab('Map');
 
   await phone.expectText('The map picture did not load');
   await expect(phone.getMap().getByRole('button', { name: PLATE })).toBeVisible();
+});
+
+test('tiles that failed load once the map service answers again', async ({ openPhone }) => {
+  const phone = await openPhone('dispatcher');
+  await phone.page.clock.install();
+  await phone.page.route(TILE_URL, (route) => route.abort());
+  await phone.openTab('Map');
+  await phone.expectText('The map picture did not load');
+
+  await phone.page.unroute(TILE_URL);
+  await phone.page.clock.fastForward(10_000);
+
+  await expect(phone.getMap().locator('.leaflet-tile-loaded').first()).toBeVisible();
+  await expect(phone.getMap().locator('.leaflet-tile:not(.leaflet-tile-loaded)')).toHaveCount(0);
 });
 
 test("a collector's open case shares the vehicle's position", async ({ openPhone, api }) => {

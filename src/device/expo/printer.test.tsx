@@ -31,3 +31,9 @@ test('the share sheet gets the PDF under the given name', async () => {
 
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/slip\.pdf$/), { mimeType: 'application/pdf' });
 });
+
+test("the page is printed without the system's font scale", async () => {
+  await printer.printHtml(HTML);
+
+  expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});

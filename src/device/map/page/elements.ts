@@ -15,7 +15,8 @@ export function createGlyph(path: string, rotationDegrees = 0): HTMLElement {
 
 /** A symbol with a label under it, centred in a touch target of 48 pixels. */
 export function createIcon(className: string, content: HTMLElement, label?: string): L.DivIcon {
-  const [root, symbol] = [createElement('marker'), createElement('symbol')];
+  const root = createElement('marker');
+  const symbol = createElement('symbol');
   symbol.append(content);
   root.append(symbol, ...(label ? [createElement('label', label)] : []));
   return L.divIcon({ className, html: root, iconSize: [48, 48] });

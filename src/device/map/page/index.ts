@@ -4,9 +4,9 @@ import './page.css';
 
 import * as L from 'leaflet';
 
-import type { MapState, MapViewpoint, PartMessage } from '../types';
+import type { MapViewpoint, PartMessage } from '../types';
 import { sendMessage } from './bridge';
-import { createElement } from './elements';
+import { renderTiles } from './tiles';
 import { createCursor, renderLines, renderMarkers, sendPickedPosition } from './markers';
 import { createVehicleLayer } from './vehicles';
 
@@ -22,11 +22,9 @@ const map = L.map('map', {
   maxZoom: 18,
 });
 L.control.attribution({ prefix: false }).addTo(map);
-const [tileLayer, lineLayer, markerLayer] = [
-  L.layerGroup().addTo(map),
-  L.layerGroup().addTo(map),
-  L.layerGroup().addTo(map),
-];
+const tileLayer = L.layerGroup().addTo(map);
+const lineLayer = L.layerGroup().addTo(map);
+const markerLayer = L.layerGroup().addTo(map);
 const renderVehicles = createVehicleLayer(map);
 const moveCursor = createCursor(map);
 
@@ -45,25 +43,12 @@ function moveView(viewpoint: MapViewpoint): void {
   }
 }
 
-function renderTiles(tiles: MapState['tiles']): void {
-  tileLayer.clearLayers();
-  const templates = tiles?.tileUrlTemplates ?? [];
-  const attribution = createElement('', tiles?.tileAttribution).innerHTML;
-  sendMessage({ type: 'tileAvailability', isAvailable: templates.length > 0 });
-  for (const template of templates) {
-    L.tileLayer(template, { subdomains: '01234567', attribution })
-      .on('tileload', () => sendMessage({ type: 'tileAvailability', isAvailable: true }))
-      .on('tileerror', () => sendMessage({ type: 'tileAvailability', isAvailable: false }))
-      .addTo(tileLayer);
-  }
-}
-
 function renderPart(part: PartMessage): void {
   switch (part.name) {
     case 'viewpoint':
       return moveView(part.value);
     case 'tiles':
-      return renderTiles(part.value);
+      return renderTiles(tileLayer, part.value);
     case 'lines':
       return renderLines(lineLayer, part.value ?? []);
     case 'markers':

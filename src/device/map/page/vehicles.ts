@@ -13,6 +13,7 @@ const statusGlyphs: Record<MapVehicle['status'], string> = {
 };
 /** Wide enough that the plates of two vehicles do not cover each other. */
 const CLUSTER_RADIUS_PIXELS = 64;
+const TILE_SIZE_PIXELS = 256;
 const MAX_CLUSTER_ZOOM = 16;
 const SELECTED_Z_INDEX = 500;
 
@@ -34,14 +35,22 @@ function createVehicleMarker({
     .on('click', () => sendMessage({ type: 'pressMarker', id }));
 }
 
+/** An index is immutable once loaded, so each list of vehicles needs its own. */
+function buildClusterIndex(vehicles: MapVehicle[]): Supercluster<MapVehicle> {
+  const options = { radius: CLUSTER_RADIUS_PIXELS, extent: TILE_SIZE_PIXELS, maxZoom: MAX_CLUSTER_ZOOM };
+  return new Supercluster<MapVehicle>(options).load(
+    vehicles.map((vehicle) => ({
+      type: 'Feature',
+      properties: vehicle,
+      geometry: { type: 'Point', coordinates: [vehicle.lng, vehicle.lat] },
+    })),
+  );
+}
+
 /** Returns the function that replaces the vehicles. Only those in view are drawn, clustered for the current zoom. */
 export function createVehicleLayer(map: L.Map): (vehicles: MapVehicle[]) => void {
   const layer = L.layerGroup().addTo(map);
-  const index = new Supercluster<MapVehicle>({
-    radius: CLUSTER_RADIUS_PIXELS,
-    extent: 256,
-    maxZoom: MAX_CLUSTER_ZOOM,
-  }).load([]);
+  let index = buildClusterIndex([]);
   let selectedVehicles: MapVehicle[] = [];
 
   function drawVehicles(): void {
@@ -67,15 +76,7 @@ export function createVehicleLayer(map: L.Map): (vehicles: MapVehicle[]) => void
   map.on('moveend', drawVehicles);
   return (vehicles) => {
     selectedVehicles = vehicles.filter(({ isSelected }) => isSelected);
-    index.load(
-      vehicles
-        .filter(({ isSelected }) => !isSelected)
-        .map((vehicle) => ({
-          type: 'Feature',
-          properties: vehicle,
-          geometry: { type: 'Point', coordinates: [vehicle.lng, vehicle.lat] },
-        })),
-    );
+    index = buildClusterIndex(vehicles.filter(({ isSelected }) => !isSelected));
     drawVehicles();
   };
 }

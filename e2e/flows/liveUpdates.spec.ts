@@ -1,4 +1,4 @@
-import { ACCEPTANCE, expect, test } from '../support/fixtures';
+import { ACCEPTANCE, expect, type OpenPhone, test } from '../support/fixtures';
 import { openCase, readCase } from '../support/steps';
 
 test(
@@ -44,10 +44,11 @@ test('the dispatcher sees when the collector has accepted', async ({ openPhone, 
 });
 
 test.describe('two phones edit one case', () => {
-  test.beforeEach(({ api }) => api.buildCase({ status: 'new', id: CASE_ID }));
   const CASE_ID = '7b0c8c0e-52b5-4d0f-9a53-3d1d3f6c1a11';
 
-  async function saveConflictingEdits(openPhone) {
+  test.beforeEach(({ api }) => api.buildCase({ status: 'new', id: CASE_ID }));
+
+  async function saveConflictingEdits(openPhone: OpenPhone) {
     const [first, second] = [await openPhone('dispatcher'), await openPhone('dispatcher')];
     for (const phone of [first, second]) {
       await openCase(phone);

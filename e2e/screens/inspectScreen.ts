@@ -54,7 +54,7 @@ export async function inspectScreen(phone: Phone, name: string, text: string | R
   const largeText = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
   await page.setViewportSize(SMALL_PHONE);
   await saveScreenshot(phone, `${name}-small`);
-  await largeText.evaluate((element) => element.remove());
+  await largeText.evaluate((element: Element) => element.remove());
   await page.setViewportSize(viewport);
 }
 

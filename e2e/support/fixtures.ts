@@ -9,16 +9,18 @@ import type { PhoneState } from '../../dev/stand-ins/device/controls';
 import { buildTileSettings } from '../../dev/stand-ins/tiles';
 import { Phone } from './phone';
 
+/** Opens the app in a browser context of its own, signed in as username if that is given. */
+export type OpenPhone = (username?: string, state?: Partial<PhoneState>) => Promise<Phone>;
+
 interface Fixtures {
   /** The real server, on a database of this test's own. */
   server: { url: string; databaseUrl: string };
   /** Sets cases up, and reads them back, through the API. */
   api: CaseBuilder;
-  /** Opens the app in a browser context of its own, signed in as username if that is given. */
-  openPhone: (username?: string, state?: Partial<PhoneState>) => Promise<Phone>;
+  openPhone: OpenPhone;
 }
 
-/** Chromium logs each refused or failed request itself. Those are the app's normal life. */
+/** Chromium logs each refused or failed request itself. Those are not errors of the app. */
 const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
 
 export const test = base.extend<Fixtures>({

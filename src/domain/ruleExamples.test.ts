@@ -4,10 +4,12 @@ import type { Case } from '@/types/api';
 
 import examples from '../../testdata/rule_examples.json';
 import { toBusinessClock } from './businessTime';
+import type { Load } from './caseFacts';
 import { listMissingRequirements } from './collectRequirements';
 import { isArrivalReasonRequired, measureDistanceM } from './distance';
 import { normalizeEarTag } from './earTag';
 import { normalizePhone } from './phone';
+import { isWeightPlausible } from './plausibleWeight';
 import { hasWeightGap } from './receiptGaps';
 import { canTransition, CASE_STATUSES } from './transitions';
 
@@ -40,6 +42,10 @@ test.each(examples.arrivals)('an arrival at $name needs a reason: $isReasonRequi
 
 test.each(examples.weightGaps)('$receivedKg kg of $inspectedKg kg is a weight gap: $expected', (example) => {
   expect(hasWeightGap(example.inspectedKg, example.receivedKg)).toBe(example.expected);
+});
+
+test.each(examples.weightsPerHead)('$head $species at $weightKg kg is plausible: $expected', (example) => {
+  expect(isWeightPlausible(example as Load)).toBe(example.expected);
 });
 
 test.each(examples.businessDates)('$instant is on the business day $expected', ({ instant, expected }) => {

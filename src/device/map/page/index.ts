@@ -6,8 +6,8 @@ import * as L from 'leaflet';
 
 import type { MapViewpoint, PartMessage } from '../types';
 import { sendMessage } from './bridge';
-import { renderTiles } from './tiles';
 import { createCursor, renderLines, renderMarkers, sendPickedPosition } from './markers';
+import { renderTiles } from './tiles';
 import { createVehicleLayer } from './vehicles';
 
 const MAX_FIT_ZOOM = 15;

@@ -9,7 +9,7 @@ import { buildCaseEdit } from '../../../../dev/testing/writes';
 
 // Each render of a row renders its mark once.
 jest.mock('@/screens/shared/EpidemicMark', () => ({ EpidemicMark: jest.fn(() => null) }));
-const listRenderedCaseIds = () => jest.mocked(EpidemicMark).mock.calls.map(([{ record }]) => record.id);
+const listRenderedCaseIds = () => jest.mocked(EpidemicMark).mock.calls.map(([{ record }]) => (record as Case).id);
 
 let scenario: Scenario;
 let changedCase: Case;

@@ -29,11 +29,12 @@ export function App({ services }: { services: Services }): ReactNode {
               <DeviceContext value={services.device}>
                 <NowProvider clock={services.clock}>
                   <StatusBar style="dark" />
-                  {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <Routes />
-                  </ErrorBoundary>
-                  <ToastHost />
+                  <ToastHost>
+                    {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                      <Routes />
+                    </ErrorBoundary>
+                  </ToastHost>
                 </NowProvider>
               </DeviceContext>
             </ServicesContext>

@@ -157,6 +157,19 @@ test('a cancelled case stays visible with its reason', async ({ openPhone, api }
   expect(await readCase(api, id)).toMatchObject({ status: 'cancelled', cancelReason: 'Reported twice' });
 });
 
+test('a typed reason survives closing its dialog when the user keeps editing', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'new' });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press('Cancel case');
+  await phone.fill('Reason', 'The farmer called again');
+
+  await phone.press('Keep it');
+  await phone.press('Keep editing');
+
+  await expect(phone.getField('Reason')).toHaveValue('The farmer called again');
+});
+
 test('an edit shows its earlier value in the timeline', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'new' });
   const phone = await openPhone('dispatcher');

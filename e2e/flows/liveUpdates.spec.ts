@@ -43,6 +43,31 @@ test('the dispatcher sees when the collector has accepted', async ({ openPhone, 
   await dispatcher.expectText(/^Accepted /);
 });
 
+test('a toast stays above both buttons of the conflict screen', async ({ openPhone, api }) => {
+  const { id, version, inspection } = await api.buildCase({ status: 'on_site', evidence: ['inspection'] });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press('Edit case');
+  await phone.fill('Estimated weight', '450');
+  await api.dispatcher.request('PATCH', `/cases/${id}`, { version, estimatedWeightKg: 420 });
+  await phone.press('Save changes');
+  await phone.press(/1 change was not sent/);
+  await phone.press('Review');
+  await phone.expectText('Your change was not saved');
+
+  await api.collector.request('PATCH', `/inspections/${inspection!.id}`, {
+    version: inspection!.version,
+    isEpidemicSuspected: true,
+  });
+
+  const toast = phone.page.getByRole('alert').filter({ hasText: 'Suspected epidemic' });
+  // Hovering waits until the toast has stopped sliding.
+  await toast.hover();
+  const toastBox = (await toast.boundingBox())!;
+  const upperButtonBox = (await phone.getButton('Keep server copy').boundingBox())!;
+  expect(toastBox.y + toastBox.height).toBeLessThan(upperButtonBox.y);
+});
+
 test.describe('two phones edit one case', () => {
   const CASE_ID = '7b0c8c0e-52b5-4d0f-9a53-3d1d3f6c1a11';
 

@@ -43,7 +43,10 @@ test('the dispatcher', async ({ openPhone, api }) => {
   await inspectScreen(phone, 'case-detail-dispatcher', 'Not accepted yet');
   await phone.press('Cancel case');
   await inspectScreen(phone, 'cancel-case', 'Cancel this case?');
+  await phone.fill('Reason', 'The farmer called again');
   await phone.press('Keep it');
+  await inspectScreen(phone, 'discard-reason', 'Discard what you typed?');
+  await phone.press('Discard');
   await phone.press('Back');
   await phone.search('luhe');
   await phone.press(/Luhe village/);

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { useToastAboveFooter } from './Toast';
 
 /** Room for a field's error message above the keyboard, and for its label below the header. */
 const FIELD_MARGIN = 48;
@@ -45,6 +46,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
+  useToastAboveFooter(footer ? footerHeight : 0, hasTabBar);
 
   function scrollToView(view: ViewInstance): void {
     if (!contentRef.current) return;

@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
@@ -12,8 +13,11 @@ import { useIsNarrow } from './useIsNarrow';
 
 const NOTICE_DURATION_MS = 2_500;
 const ACTION_DURATION_MS = 8_000;
-/** Clears the tab bar and a screen's main action. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar, or a footer with one button. */
+const MIN_BOTTOM_OFFSET = 84;
+const FOOTER_MARGIN = 7;
+
+const SetBottomOffsetContext = createContext<((offset: number) => void) | undefined>(undefined);
 
 interface Toast {
   title: string;
@@ -70,7 +74,29 @@ function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode
 
 const config: ToastConfig = { pill: ({ props, isVisible }) => isVisible && <ToastPill {...(props as Toast)} /> };
 
-export function ToastHost(): ReactNode {
+/** Shows toasts over children. */
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  return <ToastMessage config={config} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  const [bottomOffset, setBottomOffset] = useState(MIN_BOTTOM_OFFSET);
+  return (
+    <SetBottomOffsetContext value={setBottomOffset}>
+      {children}
+      <ToastMessage config={config} position="bottom" bottomOffset={insets.bottom + bottomOffset} />
+    </SetBottomOffsetContext>
+  );
+}
+
+/** Keeps toasts above a screen's footer while the screen is in focus. A toast can outlast the screen that showed it. */
+export function useToastAboveFooter(footerHeight: number, hasTabBar: boolean): void {
+  const setBottomOffset = use(SetBottomOffsetContext);
+  const navigation = use(NavigationContext);
+  const offset = hasTabBar
+    ? MIN_BOTTOM_OFFSET + footerHeight
+    : Math.max(MIN_BOTTOM_OFFSET, footerHeight + FOOTER_MARGIN);
+
+  useEffect(() => {
+    const applyOffset = (): void => setBottomOffset?.(offset);
+    if (!navigation || navigation.isFocused()) applyOffset();
+    return navigation?.addListener('focus', applyOffset);
+  }, [navigation, offset, setBottomOffset]);
 }

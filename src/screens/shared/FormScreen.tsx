@@ -2,11 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
 import { Header } from '@/components/Header';
 import { ErrorHint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormScreenProps {
   title: string;
@@ -52,15 +53,7 @@ export function FormScreen({ title, subtitle, saveLabel, draftForm, children }: 
       }
     >
       {children}
-      {isDiscarding && (
-        <Dialog
-          icon="trash-can-outline"
-          tone="danger"
-          title={t('common.discardDraftQuestion')}
-          confirmation={{ label: t('common.discard'), onPress: confirmDiscard }}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
+      {isDiscarding && <DiscardDialog onDiscard={confirmDiscard} onKeep={() => setIsDiscarding(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,6 +9,7 @@ import { ReasonField } from '@/components/fields/ReasonField';
 import { ErrorHint } from '@/components/Hint';
 import { reasonSchema } from '@/domain/fieldSchemas';
 
+import { DiscardDialog } from './DiscardDialog';
 import { useAttempt } from './useAttempt';
 
 const schema = z.object({ reason: reasonSchema });
@@ -29,11 +30,23 @@ export function ReasonDialog({
 }: ReasonDialogProps): ReactNode {
   const { t } = useTranslation();
   const { attempt, failureText } = useAttempt();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { reason: '' } });
-  const submit = handleSubmit(({ reason }) => attempt(() => onConfirm(reason).then(dialogProps.onClose)));
+  const { control, getValues, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { reason: '' },
+  });
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const submitReason = handleSubmit(({ reason }) => attempt(() => onConfirm(reason).then(dialogProps.onClose)));
 
+  function requestClose(): void {
+    const reason = getValues('reason').trim();
+    const hasTypedText = reason !== '' && !suggestions.includes(reason);
+    if (hasTypedText) setIsDiscarding(true);
+    else dialogProps.onClose();
+  }
+
+  if (isDiscarding) return <DiscardDialog onDiscard={dialogProps.onClose} onKeep={() => setIsDiscarding(false)} />;
   return (
-    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: submit }}>
+    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: submitReason }} onClose={requestClose}>
       <ReasonField control={control} name="reason" label={t('common.reason')} suggestions={suggestions} />
       {children}
       <ErrorHint text={failureText} />

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { countDays, getDayStart, toBusinessDate } from '@/domain/dateRange';
 import { formatDate, formatDateRange, formatPattern } from '@/format/timeText';
+import type { ColorName } from '@/theme';
 import type { DateRange } from '@/types/ranges';
 
 import { Dialog } from './Dialog';
@@ -45,10 +46,14 @@ export function DateRangeDialog({ value, maxDayCount, onConfirm, onClose }: Date
     setIsChoosingEnd(!isChoosingEnd);
   }
 
+  function confirmRange(): void {
+    if (!isTooLong) onConfirm(range);
+  }
+
   return (
     <Dialog
       title={formatDateRange(range, now)}
-      confirmation={{ label: t('common.confirm'), onPress: () => isTooLong || onConfirm(range) }}
+      confirmation={{ label: t('common.confirm'), onPress: confirmRange }}
       onClose={onClose}
     >
       <View className="flex-row items-center rounded-full bg-input">
@@ -69,32 +74,16 @@ export function DateRangeDialog({ value, maxDayCount, onConfirm, onClose }: Date
             {formatPattern(getDayStart(date), 'EEEEEE')}
           </Text>
         ))}
-        {dates.map((date) => {
-          const isEnd = date === range.from || date === range.to;
-          const isWithin = date >= range.from && date <= range.to;
-          return (
-            <Pressable
-              key={date}
-              role="button"
-              aria-label={formatDate(getDayStart(date), now)}
-              disabled={date > today}
-              onPress={() => chooseDate(date)}
-              className={clsx(
-                'h-touch w-[14.28%] items-center justify-center rounded-xl active:opacity-70',
-                isEnd ? 'bg-brand' : isWithin ? 'bg-brand-tint' : 'bg-white',
-              )}
-            >
-              <Text
-                variant={isWithin ? 'bodyStrong' : 'body'}
-                color={
-                  isEnd ? 'white' : date > today ? 'input-border' : date.startsWith(monthPrefix) ? 'ink' : 'secondary'
-                }
-              >
-                {Number(date.slice(-2))}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {dates.map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            range={range}
+            isInMonth={date.startsWith(monthPrefix)}
+            isDisabled={date > today}
+            onPress={() => chooseDate(date)}
+          />
+        ))}
       </View>
       {isTooLong ? (
         <ErrorHint text={t('time.rangeTooLong', { count: countDays(range), limit: maxDayCount })} />
@@ -102,5 +91,42 @@ export function DateRangeDialog({ value, maxDayCount, onConfirm, onClose }: Date
         <Hint text={t('time.rangeHint')} />
       )}
     </Dialog>
+  );
+}
+
+interface DayButtonProps {
+  date: string;
+  range: DateRange;
+  isInMonth: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function DayButton({ date, range, isInMonth, isDisabled, onPress }: DayButtonProps): ReactNode {
+  const now = useNow();
+  const isRangeEnd = date === range.from || date === range.to;
+  const isInRange = date >= range.from && date <= range.to;
+
+  function getTextColor(): ColorName {
+    if (isRangeEnd) return 'white';
+    if (isDisabled) return 'input-border';
+    return isInMonth ? 'ink' : 'secondary';
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={formatDate(getDayStart(date), now)}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={clsx(
+        'h-touch w-[14.28%] items-center justify-center rounded-xl active:opacity-70',
+        isRangeEnd ? 'bg-brand' : isInRange ? 'bg-brand-tint' : 'bg-white',
+      )}
+    >
+      <Text variant={isInRange ? 'bodyStrong' : 'body'} color={getTextColor()}>
+        {Number(date.slice(-2))}
+      </Text>
+    </Pressable>
   );
 }

@@ -1,10 +1,9 @@
-import { getHours, getMinutes } from 'date-fns';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { toBusinessClock } from '@/domain/businessTime';
-import { formatDay } from '@/format/timeText';
+import { formatDay, formatPattern } from '@/format/timeText';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -13,12 +12,13 @@ import { useNow } from './NowContext';
 import { StepButton } from './StepButton';
 import { Text } from './Text';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
-const MINUTE_STEP_MS = 5 * MINUTE_MS;
+const MINUTE_STEP_MS = 5 * millisecondsInMinute;
 /** The server takes a time that is over 30 days old for a wrong clock. */
-const MAX_AGE_MS = 29 * DAY_MS;
+const MAX_AGE_MS = 29 * millisecondsInDay;
+
+function floorToMinuteStep(time: number): number {
+  return time - (time % MINUTE_STEP_MS);
+}
 
 interface DateTimeDialogProps {
   title: string;
@@ -33,16 +33,24 @@ export function DateTimeDialog({ title, value, onConfirm, onClose }: DateTimeDia
   const now = useNow();
   const [time, setTime] = useState(Date.parse(value));
   const timestamp = new Date(time).toISOString();
-  const clockTime = toBusinessClock(time);
-  const padDigits = (number: number): string => String(number).padStart(2, '0');
   const steppers = [
-    { label: t('time.day'), text: formatDay(timestamp, now), earlier: time - DAY_MS, later: time + DAY_MS },
-    { label: t('time.hour'), text: padDigits(getHours(clockTime)), earlier: time - HOUR_MS, later: time + HOUR_MS },
+    {
+      label: t('time.day'),
+      text: formatDay(timestamp, now),
+      earlier: time - millisecondsInDay,
+      later: time + millisecondsInDay,
+    },
+    {
+      label: t('time.hour'),
+      text: formatPattern(time, 'HH'),
+      earlier: time - millisecondsInHour,
+      later: time + millisecondsInHour,
+    },
     {
       label: t('time.minute'),
-      text: padDigits(getMinutes(clockTime)),
-      earlier: (Math.ceil((Math.floor(time / MINUTE_MS) * MINUTE_MS) / MINUTE_STEP_MS) - 1) * MINUTE_STEP_MS,
-      later: (Math.floor(time / MINUTE_STEP_MS) + 1) * MINUTE_STEP_MS,
+      text: formatPattern(time, 'mm'),
+      earlier: floorToMinuteStep(time - millisecondsInMinute),
+      later: floorToMinuteStep(time) + MINUTE_STEP_MS,
     },
   ];
 

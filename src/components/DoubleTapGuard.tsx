@@ -10,18 +10,18 @@ const DOUBLE_TAP_MS = 400;
  */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
   const navigation = use(NavigationContext);
-  const [isArmed, setIsArmed] = useState(false);
+  const [isEnabled, setIsEnabled] = useState(false);
 
-  useEffect(() => navigation?.addListener('focus', () => setIsArmed(false)), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => setIsEnabled(false)), [navigation]);
 
   useEffect(() => {
-    if (isArmed) return undefined;
-    const timer = setTimeout(() => setIsArmed(true), DOUBLE_TAP_MS);
+    if (isEnabled) return undefined;
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [isArmed]);
+  }, [isEnabled]);
 
   return (
-    <View pointerEvents={isArmed ? 'auto' : 'none'} className="gap-2">
+    <View pointerEvents={isEnabled ? 'auto' : 'none'} className="gap-2">
       {children}
     </View>
   );

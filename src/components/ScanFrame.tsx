@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { useIsNarrow } from './useIsNarrow';
 
 /** A shadow wide enough to dim all of the preview outside the frame. */
-const dimmedSurround = { boxShadow: `0 0 0 1000px ${colors.scrim}` };
+const scrimShadow = { boxShadow: `0 0 0 1000px ${colors.scrim}` };
 
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-2xl border-l-4 border-t-4',
@@ -22,7 +22,7 @@ export function ScanFrame({ hint }: { hint: string }): ReactNode {
   const isNarrow = useIsNarrow();
   return (
     <View pointerEvents="none" className="flex-1 items-center justify-center gap-3 overflow-hidden px-4 pb-9 pt-1">
-      <View className="max-h-60 w-60 flex-1 rounded-2xl" style={dimmedSurround}>
+      <View className="max-h-60 w-60 flex-1 rounded-2xl" style={scrimShadow}>
         {CORNER_CLASSES.map((cornerClass) => (
           <View key={cornerClass} className={`absolute size-9 border-white ${cornerClass}`} />
         ))}

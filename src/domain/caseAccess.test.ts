@@ -1,7 +1,16 @@
+import type { Disinfection, Photo } from '@/types/api';
+
 import { users } from '../../dev/stand-ins/api/organisation';
 import { buildCase } from '../../dev/testing/records';
 import { buildArrival } from '../../dev/testing/writes';
-import { canCancel, canEditCase, canRecordDisinfection, canRecordEvidence, getNextStep } from './caseAccess';
+import {
+  canCancel,
+  canEditCase,
+  canRecordDisinfection,
+  canRecordEvidence,
+  canVoidPhoto,
+  getNextStep,
+} from './caseAccess';
 import { CASE_STATUSES } from './transitions';
 
 const assignedCase = buildCase({ status: 'assigned', collectorId: 'collector' });
@@ -56,4 +65,26 @@ test("a collector cannot record evidence on a colleague's case", () => {
 test('a plant operator can record a disinfection once the load is collected', () => {
   expect(canRecordDisinfection(users.plant, arrivedCase)).toBe(false);
   expect(canRecordDisinfection(users.plant, { ...arrivedCase, status: 'collected' })).toBe(true);
+});
+
+describe('voiding a photo', () => {
+  const photo = { id: 'photo', kind: 'disinfection', by: { id: 'collector', name: 'Chen Wei' } } as Photo;
+
+  test('a collector can void a photo of the collector whom they replaced', () => {
+    expect(canVoidPhoto(users.collector2, { ...arrivedCase, collectorId: 'collector2' }, photo)).toBe(true);
+  });
+
+  test("a collector cannot void the plant's photo", () => {
+    expect(canVoidPhoto(users.collector, arrivedCase, { ...photo, kind: 'receipt', by: users.plant })).toBe(false);
+  });
+
+  test('a photo that a disinfection uses cannot be voided', () => {
+    const disinfections = [{ photoId: photo.id } as Disinfection];
+
+    expect(canVoidPhoto(users.collector, { ...arrivedCase, disinfections }, photo)).toBe(false);
+  });
+
+  test('a voided photo cannot be voided again', () => {
+    expect(canVoidPhoto(users.collector, arrivedCase, { ...photo, voidReason: 'Blurred' })).toBe(false);
+  });
 });

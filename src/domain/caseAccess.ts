@@ -1,6 +1,6 @@
-import type { Case, Person, User } from '@/types/api';
+import type { Case, Person, Photo, User } from '@/types/api';
 
-import { findEvent } from './caseFacts';
+import { findEvent, isValidRecord } from './caseFacts';
 import { canTransition, isOpen, isWithCollector } from './transitions';
 
 /** The action that moves a case forward. */
@@ -48,4 +48,11 @@ export function canRecordDisinfection(user: User, record: Case): boolean {
 
 export function canEditOwnRecord(user: User, record: Case, author: Person): boolean {
   return isOpen(record.status) && author.id === user.id;
+}
+
+export function canVoidPhoto(user: User, record: Case, photo: Photo): boolean {
+  const isUsedByDisinfection = record.disinfections.some(({ photoId }) => photoId === photo.id);
+  const canChange =
+    canEditOwnRecord(user, record, photo.by) || (canRecordEvidence(user, record) && photo.kind !== 'receipt');
+  return canChange && isValidRecord(photo) && !isUsedByDisinfection;
 }

@@ -1,6 +1,7 @@
 import type { Species } from '@/types/api';
 
 import type { Load } from './caseFacts';
+import { toHundredths } from './weight';
 
 /** Generous, from a stillborn animal to the heaviest breeding stock. Both ends are within the range. */
 export const kgPerHeadRanges: Record<Species, { min: number; max: number }> = {
@@ -11,9 +12,8 @@ export const kgPerHeadRanges: Record<Species, { min: number; max: number }> = {
   other: { min: 0.01, max: 2000 },
 };
 
-/** Compares whole hundredths of a kilogram, because binary fractions misjudge a weight exactly at a limit. */
 export function isWeightPlausible({ species, head, weightKg }: Load): boolean {
   const { min, max } = kgPerHeadRanges[species];
-  const weight = Math.round(weightKg * 100);
-  return weight >= Math.round(min * 100) * head && weight <= max * 100 * head;
+  const weight = toHundredths(weightKg);
+  return weight >= toHundredths(min) * head && weight <= toHundredths(max) * head;
 }

@@ -25,7 +25,8 @@ export interface Playback {
 
 /** Returns the index of the last of sortedValues that is at most value, or 0. */
 function findFloorIndex(sortedValues: number[], value: number): number {
-  let [low, high] = [0, sortedValues.length - 1];
+  let low = 0;
+  let high = sortedValues.length - 1;
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
     if (sortedValues[middle]! <= value) low = middle;
@@ -37,19 +38,21 @@ function findFloorIndex(sortedValues: number[], value: number): number {
 /** Returns the piecewise linear function through the pairs of inputs and outputs, which both ascend. */
 function createMapping(inputs: number[], outputs: number[]): (input: number) => number {
   return (input) => {
-    const { index, share } = locate(inputs, input);
-    return interpolate(outputs[index]!, outputs[index + 1], share);
+    const { index, fraction } = findInterval(inputs, input);
+    return interpolate(outputs[index]!, outputs[index + 1], fraction);
   };
 }
 
-function locate(sortedValues: number[], value: number): { index: number; share: number } {
+/** Returns the interval of sortedValues that holds value: the index of its start, and value's fraction of its length. */
+function findInterval(sortedValues: number[], value: number): { index: number; fraction: number } {
   const index = findFloorIndex(sortedValues, value);
-  const [start, end] = [sortedValues[index]!, sortedValues[index + 1]];
-  return { index, share: end === undefined ? 0 : Math.max(0, (value - start) / (end - start)) };
+  const start = sortedValues[index]!;
+  const end = sortedValues[index + 1];
+  return { index, fraction: end === undefined ? 0 : Math.max(0, (value - start) / (end - start)) };
 }
 
-function interpolate(start: number, end: number | undefined, share: number): number {
-  return start + ((end ?? start) - start) * share;
+function interpolate(start: number, end: number | undefined, fraction: number): number {
+  return start + ((end ?? start) - start) * fraction;
 }
 
 function buildKeyframes({ stops, gaps }: Track, startTime: number, endTime: number): Keyframe[] {
@@ -79,7 +82,8 @@ export function createPlayback(track: Track): Playback {
   const pointTimes = points.map(({ ts }) => Date.parse(ts));
   const gapStartTimes = new Set(track.gaps.map(({ startedAt }) => Date.parse(startedAt)));
   const keyframes = buildKeyframes(track, pointTimes[0]!, pointTimes.at(-1)!);
-  const [times, offsets] = [keyframes.map(({ time }) => time), keyframes.map(({ offset }) => offset)];
+  const times = keyframes.map(({ time }) => time);
+  const offsets = keyframes.map(({ offset }) => offset);
   const getTime = createMapping(offsets, times);
 
   return {
@@ -88,15 +92,16 @@ export function createPlayback(track: Track): Playback {
 
     getFrame(offset) {
       const time = getTime(offset);
-      const { index, share } = locate(pointTimes, time);
-      const [point, next] = [points[index]!, points[index + 1]];
-      // Nobody knows where the vehicle was during a gap, so the marker waits at its start.
-      if (share > 0 && gapStartTimes.has(pointTimes[index]!)) return { time, lat: point.lat, lng: point.lng };
+      const { index, fraction } = findInterval(pointTimes, time);
+      const point = points[index]!;
+      const next = points[index + 1];
+      // The position during a gap is unknown, so the marker stays at the gap's start.
+      if (fraction > 0 && gapStartTimes.has(pointTimes[index]!)) return { time, lat: point.lat, lng: point.lng };
       return {
         time,
-        lat: interpolate(point.lat, next?.lat, share),
-        lng: interpolate(point.lng, next?.lng, share),
-        speedKmh: Math.round(interpolate(point.speedKmh, next?.speedKmh, share)),
+        lat: interpolate(point.lat, next?.lat, fraction),
+        lng: interpolate(point.lng, next?.lng, fraction),
+        speedKmh: Math.round(interpolate(point.speedKmh, next?.speedKmh, fraction)),
       };
     },
   };

@@ -1,9 +1,10 @@
+import { toHundredths } from './weight';
+
 const MAX_WEIGHT_GAP_PERCENT = 10;
 
-/** Compares whole hundredths of a kilogram, because binary fractions misjudge a gap of exactly 10%. */
 export function hasWeightGap(inspectedKg: number, receivedKg: number): boolean {
-  const inspected = Math.round(inspectedKg * 100);
-  const received = Math.round(receivedKg * 100);
+  const inspected = toHundredths(inspectedKg);
+  const received = toHundredths(receivedKg);
   return Math.abs(received - inspected) * 100 > inspected * MAX_WEIGHT_GAP_PERCENT;
 }
 

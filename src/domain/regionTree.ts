@@ -94,6 +94,8 @@ function listSearchTerms({ name, pinyinName = '' }: Region): string[] {
 }
 
 function compareByPinyin(first: Region, second: Region): number {
-  const [firstKey, secondKey] = [first.pinyinName ?? first.name, second.pinyinName ?? second.name];
-  return firstKey === secondKey ? 0 : firstKey < secondKey ? -1 : 1;
+  const firstKey = first.pinyinName ?? first.name;
+  const secondKey = second.pinyinName ?? second.name;
+  if (firstKey === secondKey) return 0;
+  return firstKey < secondKey ? -1 : 1;
 }

@@ -1,3 +1,4 @@
+import { isArrivalNote } from '@/domain/anomalies';
 import type { Load } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
 import { kgPerHeadRanges } from '@/domain/plausibleWeight';
@@ -10,11 +11,6 @@ import { formatField } from './fieldText';
 import { formatArrivalDistance } from './historyText';
 import { formatNumber, formatPercent, formatWeight } from './numberText';
 import { formatDuration } from './timeText';
-
-/** A pin set from a phone call is a guess, so a distant arrival is shown as a note and not as an alarm. */
-export function isArrivalNote(anomaly: Anomaly): boolean {
-  return anomaly.figures.arrivalReason !== undefined;
-}
 
 export function formatAnomalyTitle(anomaly: Anomaly): string {
   return isArrivalNote(anomaly) ? i18n.t('anomalies.distantArrival') : i18n.t(`anomalies.type.${anomaly.type}`);
@@ -34,11 +30,10 @@ export function formatHeadGap(inspectedHead: number, receivedHead: number): stri
 
 export function formatWeightPerHead(load: Load): string {
   const { min, max } = kgPerHeadRanges[load.species];
-  const [weight, each] = [load.weightKg, load.weightKg / load.head].map(formatWeight);
   return i18n.t('anomalies.weightPerHead', {
     animals: formatAnimals(load),
-    weight,
-    each,
+    weight: formatWeight(load.weightKg),
+    each: formatWeight(load.weightKg / load.head),
     min: formatNumber(min),
     max: formatWeight(max),
   });
@@ -60,7 +55,7 @@ function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: An
       tagNo: formatEarTag(newValue ?? previousValue ?? ''),
     });
   }
-  // None of these fields is a time, so the present is not needed.
+  // None of these fields is a time, so the argument now is unused.
   const [before, after] = [previousValue, newValue].map((value) =>
     formatField(editedField, { [editedField]: value }, 0),
   );

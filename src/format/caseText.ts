@@ -2,6 +2,7 @@ import { getLoad, type Load } from '@/domain/caseFacts';
 import { getLanguage, i18n } from '@/i18n';
 import type { Case, RegionName, Species } from '@/types/api';
 
+import { joinDetails } from './listText';
 import { formatNumber } from './numberText';
 
 /** The causes that the inspection form offers. The API stores any text. */
@@ -22,7 +23,7 @@ export function formatVillage(village: RegionName): string {
 
 /** "Hujia village · Huaqiao" */
 export function formatVillageWithTownship({ village, township }: Pick<Case, 'village' | 'township'>): string {
-  return [formatVillage(village), township && formatRegion(township)].filter(Boolean).join(' · ');
+  return joinDetails(formatVillage(village), township && formatRegion(township));
 }
 
 /** Chinese counts each species with a measure word of its own. */

@@ -2,12 +2,18 @@ import { getPosition } from '@/domain/distance';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
 import { i18n } from '@/i18n';
+import { terms } from '@/i18n/sections';
 import type { Case, CaseStatus, DisinfectionMethod, DisinfectionPlace, DisposalMethod, Species } from '@/types/api';
 
 import { formatCause, formatVillageWithTownship } from './caseText';
-import type { FieldName } from './failureText';
-import { formatCoordinates, formatNumber, formatWeight } from './numberText';
+import { formatArea, formatCoordinates, formatWeight } from './numberText';
 import { formatDayAndTime } from './timeText';
+
+export type FieldName = keyof typeof terms.en.field;
+
+export function isFieldName(name: string | undefined): name is FieldName {
+  return name !== undefined && name in terms.en.field;
+}
 
 /** The fields of a case, a record or a write, by their API names, with the names that belong to its ids. */
 export type FieldValues = Partial<Record<FieldName, unknown>> &
@@ -45,7 +51,7 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
     case 'receivedWeightKg':
       return formatWeight(Number(value));
     case 'areaM2':
-      return `${formatNumber(Number(value))} ${i18n.t('terms.squareMetres')}`;
+      return formatArea(Number(value));
     case 'tagNo':
       return formatEarTag(String(value));
     case 'isEpidemicSuspected':

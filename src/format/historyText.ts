@@ -1,9 +1,9 @@
 import { i18n } from '@/i18n';
 import type { Case, CaseEvent, Disinfection, Revision } from '@/types/api';
 
-import { isFieldName } from './failureText';
-import { formatField } from './fieldText';
-import { formatDistance, formatNumber } from './numberText';
+import { formatField, isFieldName } from './fieldText';
+import { joinDetails } from './listText';
+import { formatArea, formatDistance } from './numberText';
 
 export function formatEventTitle({ fromStatus, toStatus }: CaseEvent): string {
   return fromStatus === toStatus ? i18n.t('history.reassigned') : i18n.t(`terms.status.${toStatus}`);
@@ -43,6 +43,5 @@ export function listRevisionChanges({ previousValues, newValues }: Revision, now
 
 /** "Site · Spray · 60 m²" */
 export function formatDisinfection({ place, method, areaM2 }: Disinfection): string {
-  const area = `${formatNumber(areaM2)} ${i18n.t('terms.squareMetres')}`;
-  return [i18n.t(`terms.place.${place}`), i18n.t(`terms.disinfectionMethod.${method}`), area].join(' · ');
+  return joinDetails(i18n.t(`terms.place.${place}`), i18n.t(`terms.disinfectionMethod.${method}`), formatArea(areaM2));
 }

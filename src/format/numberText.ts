@@ -12,6 +12,10 @@ export function formatWeight(weightKg: number): string {
   return `${formatNumber(weightKg)} ${i18n.t('terms.kg')}`;
 }
 
+export function formatArea(areaM2: number): string {
+  return `${formatNumber(areaM2)} ${i18n.t('terms.squareMetres')}`;
+}
+
 /** One decimal, rounded up, so that a gap just over the limit never reads as the limit itself. */
 export function formatPercent(percent: number): string {
   return `${formatNumber(Math.ceil(Math.round(percent * 1e6) / 1e5) / 10)}%`;

@@ -7,6 +7,8 @@ import { getDayStart } from '@/domain/dateRange';
 import { getLanguage, i18n, type Language } from '@/i18n';
 import type { DateRange } from '@/types/ranges';
 
+import { joinDetails } from './listText';
+
 const locales: Record<Language, Locale> = { en: enGB, zh: zhCN };
 
 export function formatPattern(instant: string | number, pattern: string): string {
@@ -38,7 +40,7 @@ export function formatDayHeading(instant: string, now: number): string {
     weekday: formatPattern(instant, 'EEE'),
     date: formatDate(instant, now),
   });
-  return [formatNearDay(instant, now), date].filter(Boolean).join(' · ');
+  return joinDetails(formatNearDay(instant, now), date);
 }
 
 /** "Today, 10:36" */

@@ -17,8 +17,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { useSignInForm } from './useSignInForm';
 
-/** The illustration gives way to the form when the keyboard opens or the phone is small. */
-const ILLUSTRATION_SHARE = 0.28;
+const ILLUSTRATION_HEIGHT_RATIO = 0.28;
 const SMALL_ILLUSTRATION_HEIGHT = 88;
 const SMALL_PHONE_HEIGHT = 700;
 
@@ -26,9 +25,9 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
   const { t } = useTranslation();
   const { control, failureText, submit } = useSignInForm(expiredUsername ?? '');
   const { height } = useWindowDimensions();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isNarrow = useIsNarrow();
-  const isShortOfRoom = isTyping || height < SMALL_PHONE_HEIGHT || expiredUsername !== undefined;
+  const isCompact = isKeyboardVisible || height < SMALL_PHONE_HEIGHT || expiredUsername !== undefined;
 
   return (
     <Screen
@@ -44,7 +43,10 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
         <Image
           aria-hidden
           source={require('../../../assets/art/sign-in.svg')}
-          style={{ height: isShortOfRoom ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_SHARE, borderRadius: 24 }}
+          style={{
+            height: isCompact ? SMALL_ILLUSTRATION_HEIGHT : height * ILLUSTRATION_HEIGHT_RATIO,
+            borderRadius: 24,
+          }}
           contentPosition={{ top: '80%' }}
         />
       )}

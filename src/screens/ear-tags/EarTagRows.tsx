@@ -12,6 +12,7 @@ import { getLoad } from '@/domain/caseFacts';
 import { formatEarTag, getTagSpecies } from '@/domain/earTag';
 import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { formatFailure } from '@/format/failureText';
+import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
@@ -24,7 +25,7 @@ import type { RefusedTag } from './useEarTags';
 
 export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNode {
   const { t } = useTranslation();
-  // The server's refusal comes after the scan was felt as accepted.
+  // The server's refusal arrives after the scan has already vibrated as accepted.
   useEffect(() => vibrateForScan('refused'), []);
 
   return (
@@ -62,11 +63,11 @@ export function EarTagRow({ record, tag }: { record: Case; tag: EarTag }): React
   const isChecked = tag.version !== UNSYNCED_VERSION;
   const tagSpecies = getTagSpecies(tag.tagNo);
   const voidLabel = t('earTags.void', { tagNo: formatEarTag(tag.tagNo) });
-  const details = [
+  const details = joinDetails(
     t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
     tag.isSpare && t('earTags.spare'),
     !isChecked && t(isOffline ? 'earTags.notChecked' : 'earTags.checking'),
-  ];
+  );
 
   return (
     <Row
@@ -91,7 +92,7 @@ export function EarTagRow({ record, tag }: { record: Case; tag: EarTag }): React
       }
     >
       <Text variant="caption" color="secondary">
-        {details.filter(Boolean).join(' · ')}
+        {details}
       </Text>
       {tagSpecies && tagSpecies !== getLoad(record).species && !tag.isSpare && (
         <InlineStatus

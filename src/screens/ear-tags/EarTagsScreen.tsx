@@ -42,7 +42,7 @@ function EarTagScanner({ record }: { record: Case }): ReactNode {
       title={t('earTags.title')}
       subtitle={formatCaseSummary(record)}
       hint={t('earTags.hint')}
-      cameraShare={0.4}
+      cameraHeightRatio={0.4}
       onCodeScanned={(text) => addTag(text, 'scan')}
       footer={
         <>

@@ -22,7 +22,7 @@ export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): Re
   const { t } = useTranslation();
   const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState('');
-  const [hasLetters, setHasLetters] = useState(false);
+  const [isTextKeyboard, setIsTextKeyboard] = useState(false);
   const [errorKey, setErrorKey] = useState<'invalid' | 'incomplete'>();
   const prefix = previousTagNo && getTagPrefix(previousTagNo);
 
@@ -55,19 +55,20 @@ export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): Re
               value={text}
               onChangeText={changeText}
               isInvalid={errorKey !== undefined}
-              inputMode={hasLetters ? 'text' : 'numeric'}
+              inputMode={isTextKeyboard ? 'text' : 'numeric'}
               autoCapitalize="characters"
               enterKeyHint="done"
               submitBehavior="submit"
+              // react-native-web reads this in place of submitBehavior.
               blurOnSubmit={false}
               onSubmitEditing={({ nativeEvent }) => submitTag(nativeEvent.text)}
               trailing={
                 <IconButton
-                  icon={hasLetters ? 'numeric' : 'alphabetical-variant'}
+                  icon={isTextKeyboard ? 'numeric' : 'alphabetical-variant'}
                   color="secondary"
                   background="transparent"
-                  accessibilityLabel={t(hasLetters ? 'earTags.useDigits' : 'earTags.useLetters')}
-                  onPress={() => setHasLetters(!hasLetters)}
+                  accessibilityLabel={t(isTextKeyboard ? 'earTags.useDigits' : 'earTags.useLetters')}
+                  onPress={() => setIsTextKeyboard(!isTextKeyboard)}
                 />
               }
             />

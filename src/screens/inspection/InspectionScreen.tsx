@@ -41,10 +41,12 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const draftForm = useInspectionForm(record);
   const { control, handleSubmit } = draftForm.form;
-  const [doubtfulLoad, setDoubtfulLoad] = useState<Load>();
-  // An implausible weight is usually a typing slip, so it is queried before it becomes an anomaly.
-  const submit = handleSubmit((values) => (isWeightPlausible(values) ? draftForm.submit() : setDoubtfulLoad(values)));
-  const closeQuestion = (): void => setDoubtfulLoad(undefined);
+  const [implausibleLoad, setImplausibleLoad] = useState<Load>();
+  // An implausible weight is usually a typing error, so it is queried before it becomes an anomaly.
+  const submit = handleSubmit((values) =>
+    isWeightPlausible(values) ? draftForm.submit() : setImplausibleLoad(values),
+  );
+  const closeDialog = (): void => setImplausibleLoad(undefined);
 
   return (
     <FormScreen
@@ -80,15 +82,15 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
       />
 
       <TextField multiline control={control} name="notes" label={t('inspection.notes')} icon="note-text-outline" />
-      {doubtfulLoad && (
+      {implausibleLoad && (
         <Dialog
           icon="weight-kilogram"
           tone="warning"
           title={t('inspection.weightQuestion')}
-          message={formatWeightPerHead(doubtfulLoad)}
+          message={formatWeightPerHead(implausibleLoad)}
           closeLabel={t('inspection.correctWeight')}
-          confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submit().then(closeQuestion) }}
-          onClose={closeQuestion}
+          confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submit().then(closeDialog) }}
+          onClose={closeDialog}
         />
       )}
     </FormScreen>

@@ -67,10 +67,10 @@ export function useInspectionForm(record: Case): DraftForm<InspectionInput, Insp
   ): Promise<CaseWrite> {
     const { inspection } = record;
     if (!inspection) {
-      const where = getPosition(await position.getRecentFix());
+      const coordinates = getPosition(await position.getRecentFix());
       return {
         type: 'createInspection',
-        body: { ...values, ...where, id: device.system.createId(), caseId: record.id, at: clock.getTimestamp() },
+        body: { ...values, ...coordinates, id: device.system.createId(), caseId: record.id, at: clock.getTimestamp() },
       };
     }
     const changedFields = pickChangedFields(version === null ? inspection : schema.parse(initialValues), values);

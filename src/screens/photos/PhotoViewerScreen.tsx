@@ -10,8 +10,7 @@ import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
-import { canEditOwnRecord, canRecordEvidence } from '@/domain/caseAccess';
-import { isValidRecord } from '@/domain/caseFacts';
+import { canVoidPhoto } from '@/domain/caseAccess';
 import { getPosition } from '@/domain/distance';
 import { formatCaseNo } from '@/format/caseText';
 import { formatCoordinates } from '@/format/numberText';
@@ -19,7 +18,7 @@ import { formatDayAndTime } from '@/format/timeText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useUser, useUserServices } from '@/services/ServicesContext';
-import type { Case, Photo, User } from '@/types/api';
+import type { Case, Photo } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { PhotoImage } from './PhotoImage';
@@ -31,13 +30,6 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>): ReactN
       {(record) => <PhotoViewer record={record} firstPhotoId={route.params.photoId} />}
     </CaseLoader>
   );
-}
-
-function canVoidPhoto(user: User, record: Case, photo: Photo): boolean {
-  const isUsedByDisinfection = record.disinfections.some(({ photoId }) => photoId === photo.id);
-  const mayChange =
-    canEditOwnRecord(user, record, photo.by) || (canRecordEvidence(user, record) && photo.kind !== 'receipt');
-  return mayChange && isValidRecord(photo) && !isUsedByDisinfection;
 }
 
 function PhotoViewer({ record, firstPhotoId }: { record: Case; firstPhotoId: string }): ReactNode {
@@ -56,7 +48,8 @@ function PhotoViewer({ record, firstPhotoId }: { record: Case; firstPhotoId: str
   const photo = photos[index];
   if (!photo) return <Header title={t('photos.title')} />;
 
-  const showNeighbour = (step: number): void => setPhotoId(photos.at((index + step) % photos.length)?.id ?? photoId);
+  const showAdjacentPhoto = (step: number): void =>
+    setPhotoId(photos.at((index + step) % photos.length)?.id ?? photoId);
   const position = getPosition(photo);
   const voidButton = canVoidPhoto(user, record, photo) && (
     <IconButton icon="trash-can-outline" accessibilityLabel={t('photos.void')} onPress={() => setIsVoiding(true)} />
@@ -81,13 +74,17 @@ function PhotoViewer({ record, firstPhotoId }: { record: Case; firstPhotoId: str
       <ZoomablePhoto key={photo.id} photo={photo} />
       <View className="flex-row items-center gap-2 p-4">
         {photos.length > 1 && (
-          <IconButton icon="chevron-left" accessibilityLabel={t('photos.previous')} onPress={() => showNeighbour(-1)} />
+          <IconButton
+            icon="chevron-left"
+            accessibilityLabel={t('photos.previous')}
+            onPress={() => showAdjacentPhoto(-1)}
+          />
         )}
         <Text variant="label" color="secondary-on-slate" className="flex-1 text-center">
           {captions.filter(Boolean).join('\n')}
         </Text>
         {photos.length > 1 && (
-          <IconButton icon="chevron-right" accessibilityLabel={t('photos.next')} onPress={() => showNeighbour(1)} />
+          <IconButton icon="chevron-right" accessibilityLabel={t('photos.next')} onPress={() => showAdjacentPhoto(1)} />
         )}
       </View>
       {isVoiding && (

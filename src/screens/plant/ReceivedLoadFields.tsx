@@ -20,8 +20,9 @@ export function ReceivedLoadFields({ control, expected }: { control: ReceiptCont
   const [headText, weightText] = useWatch({ control, name: ['receivedHead', 'receivedWeightKg'] });
   const head = headSchema.safeParse(headText).data;
   const weightKg = measurementSchema.safeParse(weightText).data;
-  const isHeadWrong = expected !== undefined && head !== undefined && head !== expected.head;
-  const isWeightWrong = expected !== undefined && weightKg !== undefined && hasWeightGap(expected.weightKg, weightKg);
+  const hasHeadMismatch = expected !== undefined && head !== undefined && head !== expected.head;
+  const hasWeightMismatch =
+    expected !== undefined && weightKg !== undefined && hasWeightGap(expected.weightKg, weightKg);
 
   return (
     <>
@@ -31,17 +32,17 @@ export function ReceivedLoadFields({ control, expected }: { control: ReceiptCont
           control={control}
           name="receivedHead"
           label={t('terms.field.receivedHead')}
-          isInvalid={isHeadWrong}
+          isInvalid={hasHeadMismatch}
         />
         <WeightField
           control={control}
           name="receivedWeightKg"
           label={t('terms.field.receivedWeightKg')}
-          isInvalid={isWeightWrong}
+          isInvalid={hasWeightMismatch}
         />
       </FieldPair>
-      {isWeightWrong && <WeightMismatch expectedKg={expected.weightKg} receivedKg={weightKg} />}
-      {isHeadWrong && (
+      {hasWeightMismatch && <WeightMismatch expectedKg={expected.weightKg} receivedKg={weightKg} />}
+      {hasHeadMismatch && (
         <Notice
           tone="danger"
           icon="alert"

@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { FullScreenModal } from '@/components/FullScreenModal';
 import { Hint } from '@/components/Hint';
-import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { formatEarTag, normalizeEarTag } from '@/domain/earTag';
@@ -13,9 +12,9 @@ import { TagInput } from '@/screens/ear-tags/TagInput';
 import { TagProgress } from '@/screens/ear-tags/TagProgress';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
-import { toneColors } from '@/theme';
 
-import { compareTags, countOutcome, tagOutcomeStyles } from './tagComparison';
+import { compareTags, countOutcome } from './tagComparison';
+import { TagOutcomeIcon } from './TagOutcomeIcon';
 
 interface RescanModalProps {
   expectedTagNos?: string[];
@@ -46,7 +45,7 @@ export function RescanModal({ expectedTagNos, scannedTagNos, onChange, onClose }
       <ScannerScreen
         title={t('earTags.title')}
         hint={t('earTags.hint')}
-        cameraShare={0.4}
+        cameraHeightRatio={0.4}
         onCodeScanned={addTag}
         onBack={onClose}
         footer={<Button label={t('common.done')} onPress={onClose} />}
@@ -63,13 +62,7 @@ export function RescanModal({ expectedTagNos, scannedTagNos, onChange, onClose }
               <Row
                 key={tagNo}
                 className="pr-1"
-                leading={
-                  <Icon
-                    name={tagOutcomeStyles[outcome].icon}
-                    size={28}
-                    color={toneColors[tagOutcomeStyles[outcome].tone].foreground}
-                  />
-                }
+                leading={<TagOutcomeIcon outcome={outcome} size={28} />}
                 title={formatEarTag(tagNo)}
                 subtitle={t(`receipt.tagOutcome.${outcome}`)}
                 trailing={

@@ -5,13 +5,12 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatEarTag } from '@/domain/earTag';
-import { toneColors } from '@/theme';
 
 import { RescanModal } from './RescanModal';
-import { compareTags, countOutcome, tagOutcomeStyles } from './tagComparison';
+import { compareTags, countOutcome } from './tagComparison';
+import { TagOutcomeIcon } from './TagOutcomeIcon';
 import type { ReceiptControl } from './useReceiptForm';
 
 export function RescannedTagsField({
@@ -59,11 +58,7 @@ export function RescannedTagsField({
             aria-label={`${tagNo}: ${t(`receipt.tagOutcome.${outcome}`)}`}
             className="flex-row items-center gap-1"
           >
-            <Icon
-              name={tagOutcomeStyles[outcome].icon}
-              size={16}
-              color={toneColors[tagOutcomeStyles[outcome].tone].foreground}
-            />
+            <TagOutcomeIcon outcome={outcome} size={16} />
             <Text variant="label">{formatEarTag(tagNo)}</Text>
           </View>
         ))}

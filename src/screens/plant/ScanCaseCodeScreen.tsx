@@ -23,7 +23,7 @@ export function ScanCaseCodeScreen({ navigation }: ScreenProps<'ScanCaseCode'>):
     <ScannerScreen
       title={t('caseCode.scanTitle')}
       hint={t('caseCode.scanHint')}
-      cameraShare={0.78}
+      cameraHeightRatio={0.78}
       onCodeScanned={openReceipt}
       footer={<Button variant="outline" label={t('caseCode.chooseFromList')} onPress={navigation.goBack} />}
     >

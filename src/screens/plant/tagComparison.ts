@@ -1,14 +1,4 @@
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme';
-
 export type TagOutcome = 'matched' | 'notScanned' | 'unexpected' | 'scanned';
-
-export const tagOutcomeStyles: Record<TagOutcome, { icon: IconName; tone: Tone }> = {
-  matched: { icon: 'check-circle', tone: 'success' },
-  notScanned: { icon: 'circle-outline', tone: 'neutral' },
-  unexpected: { icon: 'alert-circle', tone: 'danger' },
-  scanned: { icon: 'tag-outline', tone: 'neutral' },
-};
 
 export interface ComparedTag {
   tagNo: string;

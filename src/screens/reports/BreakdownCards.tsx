@@ -9,16 +9,14 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatNumber, formatWeight } from '@/format/numberText';
 import { toneColors } from '@/theme';
-import type { CaseQuery, Report } from '@/types/api';
+import type { Report } from '@/types/api';
 
-import { type Basis, formatTonnes, getQuantities } from './figures';
+import { type Basis, formatTonnes, getQuantities, type OpenCaseList } from './figures';
 
 /** Heavier than this is shown in tonnes. */
 const MAX_KILOGRAMS = 10_000;
 
-export type OpenCases = (title: string, filter: CaseQuery) => void;
-
-export function StatusCard({ report, onOpenCases }: { report: Report; onOpenCases: OpenCases }): ReactNode {
+export function StatusCard({ report, onOpenCaseList }: { report: Report; onOpenCaseList: OpenCaseList }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card className="px-3 pb-2 pt-2">
@@ -26,13 +24,13 @@ export function StatusCard({ report, onOpenCases }: { report: Report; onOpenCase
       <View className="flex-row flex-wrap">
         {report.byStatus.map(({ status, caseCount }) => {
           const label = t(`terms.status.${status}`);
-          const hasShare = status === 'disposed' && caseCount > 0;
+          const hasPercentage = status === 'disposed' && caseCount > 0;
           return (
             <Pressable
               key={status}
               role="button"
               aria-label={`${label}: ${caseCount}`}
-              onPress={() => onOpenCases(label, { status: [status] })}
+              onPress={() => onOpenCaseList(label, { status: [status] })}
               className={`min-h-touch justify-center active:opacity-70 ${status === 'disposed' ? 'w-1/2' : 'w-1/4'}`}
             >
               <View className="flex-row flex-wrap items-center gap-x-1">
@@ -42,7 +40,7 @@ export function StatusCard({ report, onOpenCases }: { report: Report; onOpenCase
                   color={toneColors[statusStyles[status].tone].foreground}
                 />
                 <Text variant="bodyStrong">{formatNumber(caseCount)}</Text>
-                {hasShare && (
+                {hasPercentage && (
                   <Text variant="captionStrong" color="success">
                     {`· ${t('reports.share', { percent: Math.round((caseCount / report.totals.caseCount) * 100) })}`}
                   </Text>
@@ -62,11 +60,11 @@ export function StatusCard({ report, onOpenCases }: { report: Report; onOpenCase
 export function SpeciesCard({
   report,
   basis,
-  onOpenCases,
+  onOpenCaseList,
 }: {
   report: Report;
   basis: Basis;
-  onOpenCases: OpenCases;
+  onOpenCaseList: OpenCaseList;
 }): ReactNode {
   const { t } = useTranslation();
   const subtitle = (
@@ -85,7 +83,7 @@ export function SpeciesCard({
             <Pressable
               key={row.species}
               role="button"
-              onPress={() => onOpenCases(label, { species: row.species })}
+              onPress={() => onOpenCaseList(label, { species: row.species })}
               className="min-w-touch active:opacity-70"
             >
               <View className="flex-row items-center gap-0.5">

@@ -8,7 +8,7 @@ import { RowCard } from '@/components/Card';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
-import { isArrivalNote } from '@/format/anomalyText';
+import { isArrivalNote } from '@/domain/anomalies';
 import { formatFailure } from '@/format/failureText';
 import { useLoad } from '@/screens/shared/useLoad';
 import type { DatedReport } from '@/services/reports';

@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Hint } from '@/components/Hint';
 import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { TotalsCard } from '@/components/TotalsCard';
 import { formatRegion } from '@/format/caseText';
-import { formatNumber } from '@/format/numberText';
 import { formatDateRange, formatDuration, formatTime } from '@/format/timeText';
 import type { DatedReport } from '@/services/reports';
 import type { Region } from '@/types/api';
 
-import { type OpenCases, SpeciesCard, StatusCard } from './BreakdownCards';
-import { BASES, type Basis, formatTonnes, getQuantities } from './figures';
+import { SpeciesCard, StatusCard } from './BreakdownCards';
+import type { Basis, OpenCaseList } from './figures';
 import { OpenAnomalies } from './OpenAnomalies';
+import { ReportTotals } from './ReportTotals';
 import { TrendChart } from './TrendChart';
 import { UnitTable } from './UnitTable';
 import { VerificationSection } from './VerificationSection';
-
-const KILOGRAMS_PER_TONNE = 1000;
 
 interface ReportBodyProps {
   datedReport: DatedReport;
@@ -37,15 +32,10 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
   const navigation = useNavigation();
   const now = useNow();
   const { report, query, isCached, fetchedAt } = datedReport;
-  const { caseCount, head, weightKg } = getQuantities(report.totals, basis);
-  const weight =
-    weightKg < KILOGRAMS_PER_TONNE
-      ? { value: formatNumber(weightKg), unit: t('terms.kg') }
-      : { value: formatTonnes(weightKg), unit: t('reports.tonnes') };
 
-  const openCases: OpenCases = (title, filter) =>
+  const openCaseList: OpenCaseList = (title, filter) =>
     navigation.navigate('ReportCases', { title, query: { ...query, ...filter } });
-  const openAllCases = (): void => openCases(formatRegion(report.scope), {});
+  const openAllCases = (): void => openCaseList(formatRegion(report.scope), {});
 
   return (
     <>
@@ -58,45 +48,18 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
           leading={<IconCircle isFilled name="biohazard" tone="danger" />}
           title={t('epidemic.reportCount', { count: report.epidemicCaseCount })}
           titleColor="danger"
-          onPress={() => openCases(t('epidemic.title'), { isEpidemicSuspected: true })}
+          onPress={() => openCaseList(t('epidemic.title'), { isEpidemicSuspected: true })}
         />
       )}
-      <View className="overflow-hidden rounded-2xl bg-slate">
-        <Pressable role="button" onPress={openAllCases} className="active:opacity-70">
-          <TotalsCard
-            totals={[
-              { icon: 'clipboard-text-outline', label: t('reports.cases'), value: formatNumber(caseCount) },
-              { icon: 'paw', label: t('reports.animals'), value: formatNumber(head), unit: t('terms.mixedHeadUnit') },
-              { icon: 'weight', label: t('reports.weight'), ...weight },
-            ]}
-          />
-        </Pressable>
-        <View role="radiogroup" aria-label={t('reports.basis')} className="flex-row border-t border-slate-divider">
-          {BASES.map((choice) => (
-            <Pressable
-              key={choice}
-              role="radio"
-              aria-checked={choice === basis}
-              onPress={() => onBasisChange(choice)}
-              className="min-h-touch flex-1 items-center justify-center active:opacity-70"
-            >
-              <View className={`rounded-full px-3 py-1 ${choice === basis ? 'bg-highlight' : 'bg-slate'}`}>
-                <Text variant="captionStrong" color={choice === basis ? 'action' : 'secondary-on-slate'}>
-                  {t(`reports.bases.${choice}`)}
-                </Text>
-              </View>
-            </Pressable>
-          ))}
-        </View>
-      </View>
+      <ReportTotals report={report} basis={basis} onBasisChange={onBasisChange} onPress={openAllCases} />
       {report.trend.length > 1 && (
         <TrendChart
           report={report}
-          onOpenPeriod={({ from, to }) => openCases(formatDateRange({ from, to }, now), { from, to })}
+          onOpenPeriod={({ from, to }) => openCaseList(formatDateRange({ from, to }, now), { from, to })}
         />
       )}
-      <StatusCard report={report} onOpenCases={openCases} />
-      <SpeciesCard report={report} basis={basis} onOpenCases={openCases} />
+      <StatusCard report={report} onOpenCaseList={openCaseList} />
+      <SpeciesCard report={report} basis={basis} onOpenCaseList={openCaseList} />
       {report.averageCollectionMinutes !== undefined && (
         <Card>
           <Row
@@ -111,11 +74,11 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
         basis={basis}
         // A village has no units of its own, so its row opens its cases.
         onOpenRegion={(region) =>
-          region.level === 'village' ? openCases(formatRegion(region), { scope: region.id }) : onDrillDown(region)
+          region.level === 'village' ? openCaseList(formatRegion(region), { scope: region.id }) : onDrillDown(region)
         }
         onOpenTotal={openAllCases}
       />
-      <VerificationSection report={report} onOpenCases={openCases} />
+      <VerificationSection report={report} onOpenCaseList={openCaseList} />
       <OpenAnomalies datedReport={datedReport} />
     </>
   );

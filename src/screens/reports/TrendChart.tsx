@@ -16,11 +16,21 @@ import type { Report, TrendRow } from '@/types/api';
 const PLOT_HEIGHT = 96;
 const PLOT_MARGIN = 8;
 const MAX_LABEL_COUNT = 4;
+/** With more rows than this, only the selected one has a dot. */
+const MAX_DOT_COUNT = 14;
 
 /** Returns a round, even number that is at least value, so that the middle gridline is a whole number too. */
 function getAxisMaximum(value: number): number {
   const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(value / 2)));
   return Math.max(2, Math.ceil(value / step) * step);
+}
+
+function listGridValues(axisMaximum: number): number[] {
+  return [axisMaximum, axisMaximum / 2, 0];
+}
+
+function getColumnCentre(index: number, columnCount: number, width: number): number {
+  return ((index + 0.5) / columnCount) * width;
 }
 
 interface TrendChartProps {
@@ -37,10 +47,6 @@ export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: Tre
   const selectedRow =
     trend.find(({ from }) => from === tappedDate) ?? trend.find(({ caseCount }) => caseCount === highestCount);
   const axisMaximum = getAxisMaximum(highestCount);
-  const getX = (index: number): number => ((index + 0.5) / trend.length) * width;
-  const getY = (count: number): number => PLOT_MARGIN + PLOT_HEIGHT * (1 - count / axisMaximum);
-  const points = trend.map(({ caseCount }, index) => `${getX(index)},${getY(caseCount)}`).join(' ');
-  const gridValues = [axisMaximum, axisMaximum / 2, 0];
   const labelInterval = Math.ceil(trend.length / MAX_LABEL_COUNT);
   const formatValue = (row: TrendRow): string =>
     t('reports.trendValue', { period: formatDateRange(row, now), count: row.caseCount });
@@ -70,47 +76,23 @@ export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: Tre
       </View>
       <View className="flex-row gap-1">
         <View className="items-end justify-between" style={{ height: PLOT_HEIGHT + 2 * PLOT_MARGIN }}>
-          {gridValues.map((value) => (
+          {listGridValues(axisMaximum).map((value) => (
             <Text key={value} variant="caption" color="secondary" allowFontScaling={false}>
               {formatNumber(value)}
             </Text>
           ))}
         </View>
         <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN}>
-            {gridValues.map((value) => (
-              <Line
-                key={value}
-                x1={0}
-                x2={width}
-                y1={getY(value)}
-                y2={getY(value)}
-                stroke={value === 0 ? colors['input-border'] : colors.border}
-              />
-            ))}
-            <Polygon
-              points={`${getX(0)},${getY(0)} ${points} ${getX(trend.length - 1)},${getY(0)}`}
-              fill={colors.brand}
-              fillOpacity={0.1}
-            />
-            <Polyline points={points} fill="none" stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
-            {trend.map((row, index) => (
-              <Circle
-                key={row.from}
-                cx={getX(index)}
-                cy={getY(row.caseCount)}
-                r={row === selectedRow ? 5 : trend.length > 14 ? 0 : 3}
-                fill={row === selectedRow ? colors.brand : colors.white}
-                stroke={colors.brand}
-                strokeWidth={1.5}
-              />
-            ))}
-          </Svg>
+          <TrendPlot trend={trend} selectedRow={selectedRow} axisMaximum={axisMaximum} width={width} />
           <View className="h-4">
             {trend.map(
               (row, index) =>
                 index % labelInterval === 0 && (
-                  <View key={row.from} className="absolute -ml-10 w-20" style={{ left: getX(index) }}>
+                  <View
+                    key={row.from}
+                    className="absolute -ml-10 w-20"
+                    style={{ left: getColumnCentre(index, trend.length, width) }}
+                  >
                     <Text variant="caption" color="secondary" allowFontScaling={false} className="text-center">
                       {formatLabel(row)}
                     </Text>
@@ -133,5 +115,51 @@ export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: Tre
         </View>
       </View>
     </Card>
+  );
+}
+
+interface TrendPlotProps {
+  trend: TrendRow[];
+  selectedRow?: TrendRow;
+  axisMaximum: number;
+  width: number;
+}
+
+function TrendPlot({ trend, selectedRow, axisMaximum, width }: TrendPlotProps): ReactNode {
+  const getX = (index: number): number => getColumnCentre(index, trend.length, width);
+  const getY = (count: number): number => PLOT_MARGIN + PLOT_HEIGHT * (1 - count / axisMaximum);
+  const points = trend.map(({ caseCount }, index) => `${getX(index)},${getY(caseCount)}`).join(' ');
+  const dotRadius = trend.length > MAX_DOT_COUNT ? 0 : 3;
+
+  return (
+    <Svg width={width} height={PLOT_HEIGHT + 2 * PLOT_MARGIN}>
+      {listGridValues(axisMaximum).map((value) => (
+        <Line
+          key={value}
+          x1={0}
+          x2={width}
+          y1={getY(value)}
+          y2={getY(value)}
+          stroke={value === 0 ? colors['input-border'] : colors.border}
+        />
+      ))}
+      <Polygon
+        points={`${getX(0)},${getY(0)} ${points} ${getX(trend.length - 1)},${getY(0)}`}
+        fill={colors.brand}
+        fillOpacity={0.1}
+      />
+      <Polyline points={points} fill="none" stroke={colors.brand} strokeWidth={2} strokeLinejoin="round" />
+      {trend.map((row, index) => (
+        <Circle
+          key={row.from}
+          cx={getX(index)}
+          cy={getY(row.caseCount)}
+          r={row === selectedRow ? 5 : dotRadius}
+          fill={row === selectedRow ? colors.brand : colors.white}
+          stroke={colors.brand}
+          strokeWidth={1.5}
+        />
+      ))}
+    </Svg>
   );
 }

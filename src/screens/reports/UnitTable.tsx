@@ -17,6 +17,11 @@ const COLLAPSED_ROW_COUNT = 6;
 
 type Column = 'name' | keyof Quantities;
 
+interface Sort {
+  column: Column;
+  isDescending: boolean;
+}
+
 interface UnitTableProps {
   report: Report;
   basis: Basis;
@@ -26,17 +31,8 @@ interface UnitTableProps {
 
 export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTableProps): ReactNode {
   const { t } = useTranslation();
-  const [sort, setSort] = useState<{ column: Column; isDescending: boolean }>({
-    column: 'caseCount',
-    isDescending: true,
-  });
+  const [sort, setSort] = useState<Sort>({ column: 'caseCount', isDescending: true });
   const [isExpanded, setIsExpanded] = useState(false);
-  const headings: Record<Column, string> = {
-    name: t('reports.unit'),
-    caseCount: t('reports.cases'),
-    head: t('reports.head'),
-    weightKg: t('reports.weightInTonnes'),
-  };
 
   const rows = report.byRegion
     .map((row) => ({
@@ -54,29 +50,7 @@ export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTabl
   return (
     <Section title={t('reports.byUnit')}>
       <Card>
-        <View className="flex-row bg-brand pl-3 pr-7">
-          {(Object.keys(headings) as Column[]).map((column) => (
-            <Pressable
-              key={column}
-              role="button"
-              aria-label={t('reports.sortBy', { column: headings[column] })}
-              onPress={() =>
-                setSort({ column, isDescending: column === sort.column ? !sort.isDescending : column !== 'name' })
-              }
-              className={clsx(
-                'min-h-touch flex-row items-center active:opacity-70',
-                column === 'name' ? 'flex-[1.5]' : 'flex-1 justify-end',
-              )}
-            >
-              {column === sort.column && (
-                <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={14} color="white" />
-              )}
-              <Text variant="captionStrong" color="white" className="shrink text-right">
-                {headings[column]}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
+        <TableHeader sort={sort} onSortChange={setSort} />
         {rows.slice(0, rows.length - hiddenCount).map(({ region, ...quantities }, index) => (
           <TableRow
             key={region.id}
@@ -103,6 +77,44 @@ export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTabl
         />
       </Card>
     </Section>
+  );
+}
+
+function TableHeader({ sort, onSortChange }: { sort: Sort; onSortChange: (sort: Sort) => void }): ReactNode {
+  const { t } = useTranslation();
+  const headings: Record<Column, string> = {
+    name: t('reports.unit'),
+    caseCount: t('reports.cases'),
+    head: t('reports.head'),
+    weightKg: t('reports.weightInTonnes'),
+  };
+
+  function sortByColumn(column: Column): void {
+    onSortChange({ column, isDescending: column === sort.column ? !sort.isDescending : column !== 'name' });
+  }
+
+  return (
+    <View className="flex-row bg-brand pl-3 pr-7">
+      {(Object.keys(headings) as Column[]).map((column) => (
+        <Pressable
+          key={column}
+          role="button"
+          aria-label={t('reports.sortBy', { column: headings[column] })}
+          onPress={() => sortByColumn(column)}
+          className={clsx(
+            'min-h-touch flex-row items-center active:opacity-70',
+            column === 'name' ? 'flex-[1.5]' : 'flex-1 justify-end',
+          )}
+        >
+          {column === sort.column && (
+            <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={14} color="white" />
+          )}
+          <Text variant="captionStrong" color="white" className="shrink text-right">
+            {headings[column]}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
   );
 }
 

@@ -13,24 +13,30 @@ import { formatRegion } from '@/format/caseText';
 import { formatNumber, formatWeight } from '@/format/numberText';
 import type { CaseQuery, Report, ReportFigures } from '@/types/api';
 
-import type { OpenCases } from './BreakdownCards';
+import type { OpenCaseList } from './figures';
 
 const verifications = [
   { name: 'verified', icon: 'check-decagram', tone: 'success' },
   { name: 'review', icon: 'alert', tone: 'danger' },
 ] as const;
 
-interface SplitRow {
+interface VerificationGroup {
   name: string;
   figures: ReportFigures;
   filter: CaseQuery;
 }
 
 /** The disposed quantities that a subsidy claim can rest on, beside those that wait for a supervisor. */
-export function VerificationSection({ report, onOpenCases }: { report: Report; onOpenCases: OpenCases }): ReactNode {
+export function VerificationSection({
+  report,
+  onOpenCaseList,
+}: {
+  report: Report;
+  onOpenCaseList: OpenCaseList;
+}): ReactNode {
   const { t } = useTranslation();
   const [grouping, setGrouping] = useState<'byPlant' | 'byUnit'>('byPlant');
-  const groups: SplitRow[] =
+  const groups: VerificationGroup[] =
     grouping === 'byPlant'
       ? report.byPlant.map((figures) => ({ name: figures.plant.name, figures, filter: { plantId: figures.plant.id } }))
       : report.byRegion.map((figures) => ({
@@ -71,7 +77,7 @@ export function VerificationSection({ report, onOpenCases }: { report: Report; o
               ))}
             </View>
             {rows.map((row, index) => (
-              <SplitCells key={row.name} row={row} isTotal={index === 0} onOpenCases={onOpenCases} />
+              <VerificationRow key={row.name} row={row} isTotal={index === 0} onOpenCaseList={onOpenCaseList} />
             ))}
           </RowCard>
         </>
@@ -80,14 +86,14 @@ export function VerificationSection({ report, onOpenCases }: { report: Report; o
   );
 }
 
-function SplitCells({
+function VerificationRow({
   row,
   isTotal,
-  onOpenCases,
+  onOpenCaseList,
 }: {
-  row: SplitRow;
+  row: VerificationGroup;
   isTotal: boolean;
-  onOpenCases: OpenCases;
+  onOpenCaseList: OpenCaseList;
 }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -104,7 +110,7 @@ function SplitCells({
             key={name}
             role="button"
             aria-label={`${title}: ${head}, ${weight}`}
-            onPress={() => onOpenCases(title, { ...row.filter, verification: name })}
+            onPress={() => onOpenCaseList(title, { ...row.filter, verification: name })}
             className="min-h-touch flex-1 items-end justify-center active:opacity-70"
           >
             <Text variant="labelStrong" color={name === 'review' && row.figures.reviewHead > 0 ? 'danger' : 'ink'}>

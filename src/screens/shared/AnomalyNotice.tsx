@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Hint } from '@/components/Hint';
 import type { IconName } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
-import { formatAnomalyDetail, formatAnomalyTitle, formatResolution, isArrivalNote } from '@/format/anomalyText';
+import { isArrivalNote } from '@/domain/anomalies';
+import { formatAnomalyDetail, formatAnomalyTitle, formatResolution } from '@/format/anomalyText';
 import type { Tone } from '@/theme';
 import type { Anomaly, AnomalyType } from '@/types/api';
 

@@ -28,15 +28,13 @@ export function CaseLoader({ caseId, title, isAllowed, children }: CaseLoaderPro
   const isLeaving = !useIsFocused();
 
   if (record && (isLeaving || !isAllowed || isAllowed(user, record))) return children(record, load.reload);
-  return (
-    <Screen header={<Header title={title} />}>
-      {record && <EmptyState icon="lock-outline" title={t('common.readOnly')} message={t('common.readOnlyDetail')} />}
-      {!record &&
-        (load.failure ? (
-          <ErrorState failure={load.failure} onRetry={load.reload} />
-        ) : (
-          <Skeleton hasTotals rowCount={4} />
-        ))}
-    </Screen>
-  );
+
+  function renderFallback(): ReactNode {
+    if (record)
+      return <EmptyState icon="lock-outline" title={t('common.readOnly')} message={t('common.readOnlyDetail')} />;
+    if (load.failure) return <ErrorState failure={load.failure} onRetry={load.reload} />;
+    return <Skeleton hasTotals rowCount={4} />;
+  }
+
+  return <Screen header={<Header title={title} />}>{renderFallback()}</Screen>;
 }

@@ -18,9 +18,9 @@ export function ConfirmationDialog({
   ...dialogProps
 }: ConfirmationDialogProps): ReactNode {
   const { attempt, failureText } = useAttempt();
-  const confirm = (): Promise<boolean> => attempt(() => onConfirm().then(dialogProps.onClose));
+  const confirmAction = (): Promise<boolean> => attempt(() => onConfirm().then(dialogProps.onClose));
   return (
-    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: confirm }}>
+    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: confirmAction }}>
       {children}
       <ErrorHint text={failureText} />
     </Dialog>

@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { getLoad } from '@/domain/caseFacts';
 import { formatAnimals, formatCaseNo, formatRegion } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { formatWeight } from '@/format/numberText';
 import type { Case } from '@/types/api';
 
@@ -32,7 +33,7 @@ export function LoadRow({
       onPress={onPress}
     >
       <Text variant="caption" color="secondary">
-        {[formatCaseNo(record), record.township && formatRegion(record.township)].filter(Boolean).join(' · ')}
+        {joinDetails(formatCaseNo(record), record.township && formatRegion(record.township))}
       </Text>
       <EpidemicMark record={record} />
       {children}

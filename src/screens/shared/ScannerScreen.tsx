@@ -19,8 +19,8 @@ interface ScannerScreenProps {
   title: string;
   subtitle?: string;
   hint: string;
-  /** The share of the screen's height that the camera takes. */
-  cameraShare: number;
+  /** The camera's height as a fraction of the window's. */
+  cameraHeightRatio: number;
   onCodeScanned: (text: string) => void;
   onBack?: () => void;
   footer: ReactNode;
@@ -30,7 +30,7 @@ interface ScannerScreenProps {
 /** A scanner above a white sheet. The sheet works without the camera, and takes its room while the keyboard is open. */
 export function ScannerScreen({
   hint,
-  cameraShare,
+  cameraHeightRatio,
   onCodeScanned,
   footer,
   children,
@@ -39,18 +39,22 @@ export function ScannerScreen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { status, ensurePermission, permissionModal } = usePermission('camera');
   const handleCode = useScanFilter(onCodeScanned);
   const isCameraOn = status === 'granted';
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View style={{ height: isTyping ? insets.top + HEADER_HEIGHT : height * cameraShare }}>
-        <CameraFrame {...headerProps} isCameraOn={isCameraOn} onCodeScanned={isTyping ? undefined : handleCode}>
+      <View style={{ height: isKeyboardVisible ? insets.top + HEADER_HEIGHT : height * cameraHeightRatio }}>
+        <CameraFrame
+          {...headerProps}
+          isCameraOn={isCameraOn}
+          onCodeScanned={isKeyboardVisible ? undefined : handleCode}
+        >
           <View className="flex-1 justify-center">
-            {!isTyping && isCameraOn && <ScanFrame hint={hint} />}
-            {!isTyping && !isCameraOn && status !== undefined && (
+            {!isKeyboardVisible && isCameraOn && <ScanFrame hint={hint} />}
+            {!isKeyboardVisible && !isCameraOn && status !== undefined && (
               <View className="items-center gap-3 px-6 pb-6">
                 <Text variant="bodyStrong" color="white" className="text-center">
                   {t('permissions.camera.blockedTitle')}
@@ -69,7 +73,7 @@ export function ScannerScreen({
       </View>
       <View
         className="-mt-6 flex-1 overflow-hidden rounded-t-3xl bg-white"
-        style={{ paddingBottom: isTyping ? 0 : insets.bottom }}
+        style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
           {children}

@@ -17,21 +17,21 @@ export function SyncBanner(): ReactNode {
   const refusedCount = useAppSelector((state) => selectItems(state).filter((item) => item.state !== 'pending').length);
   if (!isOffline && refusedCount === 0) return null;
 
-  const needsUser = refusedCount > 0;
-  const color = needsUser ? 'danger' : 'warning';
+  const hasRefusedItems = refusedCount > 0;
+  const color = hasRefusedItems ? 'danger' : 'warning';
   return (
     <Pressable
       role="button"
       aria-live="polite"
       onPress={() => navigation.navigate('SyncQueue')}
-      className={`mb-2 min-h-touch flex-row items-center gap-2 px-4 py-1 active:opacity-70 ${needsUser ? 'bg-danger-tint' : 'bg-warning-tint'}`}
+      className={`mb-2 min-h-touch flex-row items-center gap-2 px-4 py-1 active:opacity-70 ${hasRefusedItems ? 'bg-danger-tint' : 'bg-warning-tint'}`}
     >
-      <Icon name={needsUser ? 'alert-circle-outline' : 'cloud-off-outline'} color={color} />
+      <Icon name={hasRefusedItems ? 'alert-circle-outline' : 'cloud-off-outline'} color={color} />
       <Text variant="label" color={color} className="flex-1">
         <Text variant="labelStrong" color={color}>
-          {needsUser ? t('sync.attention', { count: refusedCount }) : t('sync.offline')}
+          {hasRefusedItems ? t('sync.attention', { count: refusedCount }) : t('sync.offline')}
         </Text>{' '}
-        {t(needsUser ? 'sync.attentionDetail' : 'sync.offlineDetail')}
+        {t(hasRefusedItems ? 'sync.attentionDetail' : 'sync.offlineDetail')}
       </Text>
       <Icon name="chevron-right" color={color} />
     </Pressable>

@@ -8,7 +8,7 @@ const feedbackTypes = {
   refused: NotificationFeedbackType.Error,
 };
 
-/** Tells the hand what happened, since the eyes are on the tag. */
+/** The user looks at the tag and not at the screen, so each outcome has its own vibration. */
 export function vibrateForScan(outcome: keyof typeof feedbackTypes): void {
   runInBackground(notificationAsync(feedbackTypes[outcome]));
 }

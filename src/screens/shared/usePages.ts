@@ -22,17 +22,17 @@ export function usePages<Item extends { id: string }>(
   fetchPage: (cursor?: string) => Promise<Page<Item>>,
 ): Pages<Item> {
   const { result: firstPage, ...load } = useLoad(fetchPage);
-  // It names its fetchPage, so that pages of an earlier filter are ignored.
+  // The pages are stored with their fetchPage, so that those of an earlier filter are ignored.
   const [stored, setStored] = useState<Page<Item> & { fetchPage: unknown; failure?: Failure }>();
-  const later = stored?.fetchPage === fetchPage ? stored : undefined;
-  const { nextCursor } = later ?? firstPage ?? {};
+  const laterPages = stored?.fetchPage === fetchPage ? stored : undefined;
+  const { nextCursor } = laterPages ?? firstPage ?? {};
   // The first page reloads whenever the screen regains focus. Its copy of an item is then the newer one.
   const firstPageIds = new Set(firstPage?.items.map(({ id }) => id));
-  const items = [...(firstPage?.items ?? []), ...(later?.items.filter(({ id }) => !firstPageIds.has(id)) ?? [])];
+  const items = [...(firstPage?.items ?? []), ...(laterPages?.items.filter(({ id }) => !firstPageIds.has(id)) ?? [])];
 
   async function loadNextPage(): Promise<void> {
     if (!nextCursor) return;
-    const earlierItems = later?.items ?? [];
+    const earlierItems = laterPages?.items ?? [];
     try {
       const page = await fetchPage(nextCursor);
       setStored({ fetchPage, items: [...earlierItems, ...page.items], nextCursor: page.nextCursor });
@@ -41,5 +41,5 @@ export function usePages<Item extends { id: string }>(
     }
   }
 
-  return { ...load, items, hasNextPage: nextCursor !== undefined, nextPageFailure: later?.failure, loadNextPage };
+  return { ...load, items, hasNextPage: nextCursor !== undefined, nextPageFailure: laterPages?.failure, loadNextPage };
 }

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 
-const SAME_CODE_PAUSE_MS = 2_000;
+const REPEAT_TIMEOUT_MS = 2_000;
 
-/** The camera reports a code many times a second. This passes it on once, until it has been out of view for a while. */
+/** The camera reports a code many times a second. This passes it on again only after REPEAT_TIMEOUT_MS out of view. */
 export function useScanFilter(onCodeScanned: (text: string) => void): (text: string) => void {
   const lastSeenTimesRef = useRef(new Map<string, number>());
 
@@ -10,6 +10,6 @@ export function useScanFilter(onCodeScanned: (text: string) => void): (text: str
     const now = Date.now();
     const lastSeenAt = lastSeenTimesRef.current.get(text) ?? -Infinity;
     lastSeenTimesRef.current.set(text, now);
-    if (now - lastSeenAt > SAME_CODE_PAUSE_MS) onCodeScanned(text);
+    if (now - lastSeenAt > REPEAT_TIMEOUT_MS) onCodeScanned(text);
   };
 }

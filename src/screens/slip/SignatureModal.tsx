@@ -35,7 +35,10 @@ export function SignatureModal({ record, onSave, onClose }: SignatureModalProps)
     setClearCount(clearCount + 1);
   }
 
-  const saveSignature = (): unknown => (dataUri ? attempt(() => onSave(dataUri).then(onClose)) : setIsMissing(true));
+  async function saveSignature(): Promise<void> {
+    if (dataUri) await attempt(() => onSave(dataUri).then(onClose));
+    else setIsMissing(true);
+  }
 
   return (
     <FullScreenModal title={t('slip.signature')} onClose={onClose}>

@@ -11,7 +11,7 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { canRecordEvidence } from '@/domain/caseAccess';
 import { formatCaseNo } from '@/format/caseText';
-import { findSignature, listSlipSections } from '@/format/slip';
+import { findSignature, listSlipSections } from '@/format/slipContent';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { useAttempt } from '@/screens/shared/useAttempt';

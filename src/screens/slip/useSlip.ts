@@ -5,7 +5,8 @@ import { useDevice } from '@/device/DeviceContext';
 import { readThumbnailDataUri, shrinkPhoto } from '@/device/shrinkPhoto';
 import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { formatCaseNo } from '@/format/caseText';
-import { buildSlipHtml, findSignature, listSlipPhotos } from '@/format/slip';
+import { findSignature, listSlipPhotos } from '@/format/slipContent';
+import { buildSlipHtml } from '@/format/slipHtml';
 import { useUserServices } from '@/services/ServicesContext';
 import type { Case, Photo } from '@/types/api';
 
@@ -30,11 +31,14 @@ export function useSlip(record: Case): Slip {
   }
 
   async function buildHtml(): Promise<string> {
-    const pictures = [...listSlipPhotos(record), findSignature(record)].filter((photo) => photo !== undefined);
-    const images = Object.fromEntries(
-      await Promise.all(pictures.map(async (photo) => [photo.id, await loadImage(photo)])),
+    const slipPhotos = [...listSlipPhotos(record), findSignature(record)].filter((photo) => photo !== undefined);
+    const dataUrisByPhotoId = Object.fromEntries(
+      await Promise.all(slipPhotos.map(async (photo) => [photo.id, await loadImage(photo)])),
     );
-    return buildSlipHtml(record, { images, caseCodeSvg: await renderQrCode(record.id, { type: 'svg', margin: 0 }) });
+    return buildSlipHtml(record, {
+      dataUrisByPhotoId,
+      caseCodeSvg: await renderQrCode(record.id, { type: 'svg', margin: 0 }),
+    });
   }
 
   return {

@@ -8,29 +8,27 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { speciesIcons } from '@/components/caseIcons';
 import { Hint } from '@/components/Hint';
-import { IconCircle } from '@/components/Icon';
+import { IconCircle, type IconName } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { TimelineEntry } from '@/components/Timeline';
+import { needsReview } from '@/domain/anomalies';
 import { getLoad } from '@/domain/caseFacts';
-import { isArrivalNote } from '@/format/anomalyText';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { CaseNotices } from '@/screens/cases/detail/CaseNotices';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
 import { MapPreview } from '@/screens/shared/TiledMap';
 import { buildTrackLines } from '@/screens/vehicles/trackLayers';
 import { useUser } from '@/services/ServicesContext';
-import type { Anomaly, Case, Trace, TripTrack } from '@/types/api';
+import type { Tone } from '@/theme';
+import type { Case, Trace, TripTrack } from '@/types/api';
 
 import { FlagButton, ReviewedAnomaly } from './AnomalyReview';
 import { listTraceSteps, type TraceStep } from './traceSteps';
-
-function isAlarm(anomaly: Anomaly): boolean {
-  return !anomaly.resolved && !isArrivalNote(anomaly);
-}
 
 export function TraceChain({ trace }: { trace: Trace }): ReactNode {
   const { role } = useUser();
@@ -67,14 +65,14 @@ function CaseHeading({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const load = getLoad(record);
-  const count = record.anomalies.filter(isAlarm).length;
+  const count = record.anomalies.filter(needsReview).length;
   return (
     <Card>
       <Row
         className="gap-2 py-3 pr-1"
         leading={<IconCircle name={speciesIcons[load.species]} size={48} />}
         title={formatVillage(record.village)}
-        subtitle={[formatAnimals(load), record.township && formatRegion(record.township)].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(formatAnimals(load), record.township && formatRegion(record.township))}
         subtitleColor="ink"
         trailing={
           <View className="items-end gap-1">
@@ -92,6 +90,13 @@ function CaseHeading({ record }: { record: Case }): ReactNode {
   );
 }
 
+function getStepStyle({ name, icon, at, anomalies }: TraceStep): { icon: IconName; tone: Tone; isFilled: boolean } {
+  if (anomalies.some(needsReview)) return { icon: 'alert', tone: 'danger', isFilled: true };
+  if (!at) return { icon: 'dots-horizontal', tone: 'neutral', isFilled: false };
+  if (name === 'disposal') return { icon, tone: 'success', isFilled: true };
+  return { icon, tone: 'brand', isFilled: false };
+}
+
 interface StepEntryProps {
   step: TraceStep;
   isCancelled: boolean;
@@ -102,17 +107,12 @@ interface StepEntryProps {
 function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { name, icon, at, details, edits, photos, anomalies } = step;
-  const hasAlarm = anomalies.some(isAlarm);
-  const isFinished = name === 'disposal' && at !== undefined;
-  const tone = hasAlarm ? 'danger' : isFinished ? 'success' : at ? 'brand' : 'neutral';
+  const { name, at, details, edits, photos, anomalies } = step;
 
   return (
     <TimelineEntry
       isProminent
-      icon={hasAlarm ? 'alert' : at ? icon : 'dots-horizontal'}
-      tone={tone}
-      isFilled={hasAlarm || isFinished}
+      {...getStepStyle(step)}
       title={t(`trace.step.${name}`)}
       time={at ? formatTime(at, now) : t(isCancelled ? 'trace.never' : 'trace.notYet')}
       details={details}

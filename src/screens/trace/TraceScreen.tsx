@@ -31,12 +31,10 @@ const SEARCH_DELAY_MS = 400;
 
 export function TraceScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   // A scanned case code holds an id, which users never see, so it is kept apart from the text.
   const [search, setSearch] = useState<{ text: string; caseCode?: string }>({ text: '' });
-  const [settledText] = useDebounce(search.caseCode ?? search.text, SEARCH_DELAY_MS);
-  const query = useMemo(() => buildTraceQuery(settledText), [settledText]);
+  const [debouncedText] = useDebounce(search.caseCode ?? search.text, SEARCH_DELAY_MS);
+  const query = useMemo(() => buildTraceQuery(debouncedText), [debouncedText]);
   const [isScanning, setIsScanning] = useState(false);
 
   function searchCode(code: string): void {
@@ -46,49 +44,73 @@ export function TraceScreen(): ReactNode {
     setIsScanning(false);
   }
 
-  const searchBand = (
+  return (
+    <Screen
+      header={
+        <SearchHeader
+          text={search.text}
+          onChangeText={(text) => setSearch({ text })}
+          onScan={() => setIsScanning(true)}
+        />
+      }
+    >
+      {query ? <TraceResults query={query} /> : <EmptyState title={t('trace.start')} message={t('trace.startHint')} />}
+      {isScanning && <ScannerModal onCodeScanned={searchCode} onClose={() => setIsScanning(false)} />}
+    </Screen>
+  );
+}
+
+interface SearchHeaderProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onScan: () => void;
+}
+
+function SearchHeader({ text, onChangeText, onScan }: SearchHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
     <View className="bg-brand" style={{ marginTop: -insets.top, paddingTop: insets.top }}>
       {isFocused && <StatusBar style="light" />}
       <Header isOnDark title={t('trace.title')} hasBackButton={false} />
       <View className="absolute inset-x-0 bottom-0 h-10 rounded-t-3xl bg-white" />
       <View className="mx-4 mb-3 flex-row items-center gap-1 rounded-full bg-white p-1" style={floatingShadow}>
         <View className="flex-1">
-          <SearchInput
-            isPlain
-            placeholder={t('trace.searchPlaceholder')}
-            value={search.text}
-            onChangeText={(text) => setSearch({ text })}
-          />
+          <SearchInput isPlain placeholder={t('trace.searchPlaceholder')} value={text} onChangeText={onChangeText} />
         </View>
         <IconButton
           icon="barcode-scan"
           color="white"
           background="action"
           accessibilityLabel={t('trace.scanTitle')}
-          onPress={() => setIsScanning(true)}
+          onPress={onScan}
         />
       </View>
     </View>
   );
+}
 
+interface ScannerModalProps {
+  onCodeScanned: (code: string) => void;
+  onClose: () => void;
+}
+
+function ScannerModal({ onCodeScanned, onClose }: ScannerModalProps): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Screen header={searchBand}>
-      {query ? <TraceResults query={query} /> : <EmptyState title={t('trace.start')} message={t('trace.startHint')} />}
-      {isScanning && (
-        <FullScreenModal title={t('trace.scanTitle')} onClose={() => setIsScanning(false)}>
-          <ScannerScreen
-            title={t('trace.scanTitle')}
-            hint={t('earTags.hint')}
-            cameraShare={0.78}
-            onCodeScanned={searchCode}
-            onBack={() => setIsScanning(false)}
-            footer={<Button variant="outline" label={t('trace.typeInstead')} onPress={() => setIsScanning(false)} />}
-          >
-            <Hint text={t('trace.startHint')} />
-          </ScannerScreen>
-        </FullScreenModal>
-      )}
-    </Screen>
+    <FullScreenModal title={t('trace.scanTitle')} onClose={onClose}>
+      <ScannerScreen
+        title={t('trace.scanTitle')}
+        hint={t('earTags.hint')}
+        cameraHeightRatio={0.78}
+        onCodeScanned={onCodeScanned}
+        onBack={onClose}
+        footer={<Button variant="outline" label={t('trace.typeInstead')} onPress={onClose} />}
+      >
+        <Hint text={t('trace.startHint')} />
+      </ScannerScreen>
+    </FullScreenModal>
   );
 }
 

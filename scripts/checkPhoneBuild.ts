@@ -1,11 +1,10 @@
 // Checks what can be checked of the phone build without a platform SDK: the bundles and the native configuration.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import appConfig from '../app.json';
-import { runExpo } from '../dev/environment/expo';
+import { readExpoOutput, runExpo } from '../dev/environment/expo';
 import { BUILD_DIRECTORY } from '../dev/environment/paths';
 import { runScript } from '../dev/environment/prerequisites';
 
@@ -55,14 +54,7 @@ async function checkBundles(): Promise<void> {
 }
 
 function checkNativeConfig(): void {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  const output = readExpoOutput(['config', '--type', 'introspect', '--json']);
   const { android, ios } = (JSON.parse(output) as { _internal: { modResults: NativeConfig } })._internal.modResults;
 
   const permissions = android.manifest.manifest['uses-permission']

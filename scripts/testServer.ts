@@ -1,4 +1,4 @@
-// Runs the Go tests, after a one-line report of a missing Go or PostgreSQL.
+// Runs the Go tests, or reports a missing Go or PostgreSQL in one line.
 import { spawnSync } from 'node:child_process';
 
 import { getDatabaseUrl, withConnection } from '../dev/environment/database';

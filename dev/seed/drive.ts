@@ -31,7 +31,7 @@ export class Drive {
     }
   }
 
-  standFor(minutes: number): void {
+  idleFor(minutes: number): void {
     const endTime = this.time + minutes * 60_000;
     while (this.time < endTime) this.addPoint({ speedKmh: 0 });
   }

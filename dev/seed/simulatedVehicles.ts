@@ -24,7 +24,7 @@ async function createVehicle(apiUrl: string, username: string, route: Position[]
 
   return async () => {
     while (drive.time < Date.now()) {
-      if (route.length === 1) drive.standFor(1);
+      if (route.length === 1) drive.idleFor(1);
       else drive.driveTo(route[++legCount % route.length]!);
     }
     const dueCount = drive.points.filter(({ ts }) => Date.parse(ts) <= Date.now()).length;

@@ -1,5 +1,5 @@
 // Yesterday and today in Wuxue: the collector's trips and their cases, made through the API.
-import { getDayStart, toBusinessDate } from '@/domain/dateRange';
+import { toBusinessDate } from '@/domain/dateRange';
 import type { Case } from '@/types/api';
 import type { Position } from '@/types/position';
 
@@ -62,7 +62,7 @@ function visitFarms(drive: Drive, visits: Visit[]): CasePlan[] {
   return visits.map((visit) => {
     drive.driveTo(visit);
     const arrivalTime = drive.time;
-    drive.standFor(VISIT_MINUTES);
+    drive.idleFor(VISIT_MINUTES);
     return {
       ...visit,
       stepTimes: [-55, -48, 1, VISIT_MINUTES - 1].map((minutes) => arrivalTime + minutes * MINUTE_MS),
@@ -74,7 +74,7 @@ function visitFarms(drive: Drive, visits: Visit[]): CasePlan[] {
 function deliverToPlant(drive: Drive, plans: CasePlan[]): CasePlan[] {
   drive.driveTo(PLANT_POSITION);
   const handoverTimes = [drive.time + MINUTE_MS, drive.time + 25 * MINUTE_MS];
-  drive.standFor(10);
+  drive.idleFor(10);
   return plans.map((plan) => ({ ...plan, stepTimes: [...(plan.stepTimes ?? []), ...handoverTimes] }));
 }
 
@@ -87,8 +87,8 @@ async function storeDay({ collector, buildCase }: CaseBuilder, drive: Drive, pla
 
 /** One trip past three farms, with a lunch break and 14 minutes without signal between the first two. */
 export function seedYesterday(builder: CaseBuilder): Promise<Case[]> {
-  const dayStart = Date.parse(getDayStart(toBusinessDate(Date.now() - 24 * 60 * MINUTE_MS)));
-  const drive = new Drive({ lat: 29.93, lng: 115.52 }, dayStart + 490 * MINUTE_MS);
+  const yesterday = toBusinessDate(Date.now() - 24 * 60 * MINUTE_MS);
+  const drive = new Drive({ lat: 29.93, lng: 115.52 }, Date.parse(`${yesterday}T08:10:00+08:00`));
   const firstPlans = visitFarms(drive, [
     { ...farms.huda, status: 'disposed', reportedHead: 2, estimatedWeightKg: 190 },
   ]);
@@ -98,7 +98,7 @@ export function seedYesterday(builder: CaseBuilder): Promise<Case[]> {
   ]);
   drive.removePoints(departureTime + 4 * MINUTE_MS, 14);
   drive.driveTo({ lat: 30.0, lng: 115.73 });
-  drive.standFor(35);
+  drive.idleFor(35);
   const thirdPlans = visitFarms(drive, [
     { ...farms.jiajia, status: 'disposed', species: 'poultry', reportedHead: 80, estimatedWeightKg: 150 },
   ]);
@@ -124,7 +124,7 @@ export function seedToday(builder: CaseBuilder): Promise<Case[]> {
       tagNos: ['142118200012345', '142118200012346'],
     },
   ]);
-  drive.standFor((Date.now() - drive.time) / MINUTE_MS - 6.5);
+  drive.idleFor((Date.now() - drive.time) / MINUTE_MS - 6.5);
 
   return storeDay(builder, drive, [
     ...deliveredPlans,

@@ -1,5 +1,6 @@
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
-import { fillNewCase, listCases, openCase, pickVillage, readCase, VILLAGE } from '../support/steps';
+import { fillNewCase, listCases, openCase, pickVillage, readCase } from '../support/steps';
+import { HUDA_VILLAGE_ID, VILLAGE } from '../support/testData';
 
 test('a case created from a call appears as New with its source call', ACCEPTANCE, async ({ openPhone, api }) => {
   const phone = await openPhone('dispatcher');
@@ -114,7 +115,7 @@ test('the village picker offers the village of the last case', async ({ openPhon
 });
 
 test('Assign shows how many open cases each collector has', async ({ openPhone, api }) => {
-  await api.buildCase({ status: 'on_site', regionId: '421182103216' });
+  await api.buildCase({ status: 'on_site', regionId: HUDA_VILLAGE_ID });
   await api.buildCase({ status: 'new' });
   const phone = await openPhone('dispatcher');
   await openCase(phone);
@@ -184,7 +185,7 @@ test('an edit shows its earlier value in the timeline', async ({ openPhone, api 
 
 test('a status chip filters the list and shows its count', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'new' });
-  await api.buildCase({ status: 'cancelled', regionId: '421182103216' });
+  await api.buildCase({ status: 'cancelled', regionId: HUDA_VILLAGE_ID });
   const phone = await openPhone('dispatcher');
 
   await phone.choose('Cancelled 1');
@@ -194,7 +195,7 @@ test('a status chip filters the list and shows its count', async ({ openPhone, a
 
 test('search finds a case that is not on the phone', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'cancelled', reporterName: 'Zhu Meilan', ageMinutes: 500 });
-  for (let count = 0; count < 30; count++) await api.buildCase({ status: 'new', regionId: '421182103216' });
+  for (let count = 0; count < 30; count++) await api.buildCase({ status: 'new', regionId: HUDA_VILLAGE_ID });
   const phone = await openPhone('dispatcher');
 
   await phone.search('meilan');
@@ -204,7 +205,7 @@ test('search finds a case that is not on the phone', async ({ openPhone, api }) 
 
 test('scrolling to the end of the list loads the next page', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'cancelled', ageMinutes: 500 });
-  for (let count = 0; count < 30; count++) await api.buildCase({ status: 'cancelled', regionId: '421182103216' });
+  for (let count = 0; count < 30; count++) await api.buildCase({ status: 'cancelled', regionId: HUDA_VILLAGE_ID });
   const phone = await openPhone('dispatcher');
   await phone
     .getButton(/Huda village/)

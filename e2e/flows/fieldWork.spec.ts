@@ -1,17 +1,7 @@
 import { DEFAULT_PIN } from '../../dev/seed/caseBuilder';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
-import {
-  collectLoad,
-  confirmReceipt,
-  deliverLoad,
-  fillNewCase,
-  listCases,
-  openCase,
-  readCase,
-  TAG_NOS,
-} from '../support/steps';
-
-const TAG_FIELD = 'Tag will not scan? Type its number';
+import { collectLoad, confirmReceipt, deliverLoad, fillNewCase, listCases, openCase, readCase } from '../support/steps';
+import { HUDA_VILLAGE_ID, TAG_FIELD, TAG_NOS } from '../support/testData';
 
 function getPositionNorthOfPin(distanceM: number) {
   return { ...DEFAULT_PIN, lat: DEFAULT_PIN.lat + distanceM / 111_195 };
@@ -100,7 +90,7 @@ test('Collect is blocked while three pigs have two tags', ACCEPTANCE, async ({ o
 });
 
 test('a tag of another open case is refused and logged once', async ({ openPhone, api }) => {
-  const holder = await api.buildCase({ status: 'collected', regionId: '421182103216', tagNos: TAG_NOS });
+  const holder = await api.buildCase({ status: 'collected', regionId: HUDA_VILLAGE_ID, tagNos: TAG_NOS });
   const { id } = await api.buildCase({ status: 'on_site' });
   const phone = await openPhone('collector');
   await openCase(phone);
@@ -158,7 +148,7 @@ test('a photo is uploaded with a long edge of 1,600 pixels', async ({ openPhone,
 });
 
 test('Deliver hands over every case on the vehicle', async ({ openPhone, api }) => {
-  await api.buildCase({ status: 'collected', regionId: '421182103216' });
+  await api.buildCase({ status: 'collected', regionId: HUDA_VILLAGE_ID });
   await api.buildCase({ status: 'collected' });
   const phone = await openPhone('collector');
   await phone.expectText('Huda village');
@@ -171,7 +161,7 @@ test('Deliver hands over every case on the vehicle', async ({ openPhone, api }) 
 });
 
 test('Deliver can hand over one case only', async ({ openPhone, api }) => {
-  await api.buildCase({ status: 'collected', regionId: '421182103216' });
+  await api.buildCase({ status: 'collected', regionId: HUDA_VILLAGE_ID });
   await api.buildCase({ status: 'collected' });
   const phone = await openPhone('collector');
   await openCase(phone);

@@ -1,9 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openSlipPage, signSlip } from '../support/slip';
-import { confirmReceipt, fillNewCase, openCase, readCase, TAG_NOS } from '../support/steps';
-
-/** Young enough that a trip without a track is no route gap. */
-const RECENT = { ageMinutes: 10 };
+import { confirmReceipt, fillNewCase, openCase, readCase } from '../support/steps';
+import { RECENT, TAG_NOS } from '../support/testData';
 
 test('an implausible weight is queried before it is saved', async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'on_site' });
@@ -95,11 +93,11 @@ test('a slip that was signed and uploaded still prints its signature offline', a
   await expect(slip.locator('.signature img')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
-test('the slip of a disposed case with 70 tags is one page, with the plant, method and photo captions', async ({
+test('the slip of a disposed case names the plant and the method, and captions its photos', async ({
   openPhone,
   api,
 }) => {
-  const { caseNo } = await api.buildCase({ status: 'disposed', reportedHead: 70, estimatedWeightKg: 700 });
+  const { caseNo } = await api.buildCase({ status: 'disposed' });
   const phone = await openPhone('dispatcher');
   await openCase(phone);
   await phone.press(/^Handover slip/);
@@ -108,7 +106,18 @@ test('the slip of a disposed case with 70 tags is one page, with the plant, meth
 
   await expect(slip.locator('body')).toContainText(/Wuxue Disposal Plant.*Rendering/s);
   await expect(slip.locator('figure figcaption').first()).toHaveText(new RegExp(`\\d\\d:\\d\\d.*° N.*${caseNo}`));
-  expect((await slip.pdf({ preferCSSPageSize: true })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+});
+
+test('the slip of a disposed case with 70 tags is one page', async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'disposed', reportedHead: 70, estimatedWeightKg: 700 });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press(/^Handover slip/);
+
+  const slip = await openSlipPage(phone, 'Share PDF');
+
+  const pdf = await slip.pdf({ preferCSSPageSize: true });
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
 
 test("markup in a reporter's name stays text on the slip", async ({ openPhone, api }) => {

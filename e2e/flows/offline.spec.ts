@@ -7,10 +7,10 @@ import {
   listCases,
   openCase,
   readCase,
-  TAG_NOS,
   takeInspectionPhotos,
   transitionAsDispatcher,
 } from '../support/steps';
+import { HUDA_VILLAGE_ID, TAG_NOS } from '../support/testData';
 
 test(
   'photos taken in airplane mode show pending, then uploaded once the network returns',
@@ -125,7 +125,7 @@ test('a duplicate tag found at sync is replaced from the queue, and Collect foll
   await collectLoad(phone);
   await api.buildCase({
     status: 'on_site',
-    regionId: '421182103216',
+    regionId: HUDA_VILLAGE_ID,
     evidence: ['earTags'],
     tagNos: TAG_NOS.slice(0, 1),
   });

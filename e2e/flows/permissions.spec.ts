@@ -1,12 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { openCase } from '../support/steps';
-
-const GRANTED = {
-  camera: 'granted',
-  location: 'granted',
-  backgroundLocation: 'granted',
-  notifications: 'granted',
-} as const;
+import { GRANTED, TAG_FIELD } from '../support/testData';
 
 test('the app explains the camera before the system asks', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'on_site' });
@@ -42,7 +36,7 @@ test('with the camera denied, tags can still be typed', async ({ openPhone, api 
   await openCase(phone);
   await phone.press(/^Scan: Ear tags/);
 
-  await phone.fill('Tag will not scan? Type its number', '142118200012345');
+  await phone.fill(TAG_FIELD, '142118200012345');
   await phone.press('Add');
 
   await phone.expectText('1 of 3');

@@ -4,10 +4,8 @@ import { readFileSync } from 'node:fs';
 import { signInToApi } from '../../dev/seed/apiSession';
 import { seedYesterday } from '../../dev/seed/workingDays';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
-import { openCase, readCase, TAG_NOS, transitionAsDispatcher } from '../support/steps';
-
-/** Young enough that a trip without a track is no route gap. */
-const RECENT = { ageMinutes: 10 };
+import { openCase, readCase, transitionAsDispatcher } from '../support/steps';
+import { HUDA_VILLAGE_ID, RECENT, TAG_NOS } from '../support/testData';
 
 test(
   'searching a tag in Trace shows every step from the call to disposal, with photos',
@@ -46,7 +44,7 @@ test('the last digits of a tag list every case that has had it', async ({ openPh
     status: 'on_site',
     evidence: ['earTags'],
     tagNos: TAG_NOS,
-    regionId: '421182103216',
+    regionId: HUDA_VILLAGE_ID,
   });
   await transitionAsDispatcher(api, cancelled, { toStatus: 'cancelled', reason: 'Reported twice' });
   await api.buildCase({ status: 'collected', tagNos: TAG_NOS });
@@ -123,7 +121,7 @@ test('the table drills down from the province to a county', async ({ openPhone, 
 
 test('a figure opens the cases behind it', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'new' });
-  await api.buildCase({ status: 'cancelled', regionId: '421182103216' });
+  await api.buildCase({ status: 'cancelled', regionId: HUDA_VILLAGE_ID });
   const phone = await openPhone('city');
 
   await phone.press('Cancelled: 1');

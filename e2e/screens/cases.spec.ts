@@ -1,6 +1,7 @@
 import { seedToday } from '../../dev/seed/workingDays';
 import { expect, test } from '../support/fixtures';
 import { fillNewCase, openCase, takeInspectionPhotos } from '../support/steps';
+import { GRANTED, HUDA_VILLAGE_ID } from '../support/testData';
 import { inspectScreen, scrollDown } from './inspectScreen';
 
 test('sign-in and an empty county', async ({ openPhone }) => {
@@ -92,7 +93,7 @@ test('the collector', async ({ openPhone, api }) => {
 test('the collector without signal', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'on_site' });
   const phone = await openPhone('collector', {
-    permissions: { camera: 'askable', location: 'granted', backgroundLocation: 'granted', notifications: 'granted' },
+    permissions: { ...GRANTED, camera: 'askable' },
   });
   await openCase(phone);
   await phone.goOffline();
@@ -138,7 +139,7 @@ test('a conflict and a refused tag', async ({ openPhone, api }) => {
   await collector.press('Done');
   await api.buildCase({
     status: 'on_site',
-    regionId: '421182103216',
+    regionId: HUDA_VILLAGE_ID,
     evidence: ['earTags'],
     tagNos: ['142118200012399'],
   });

@@ -6,7 +6,7 @@ import { openSlipPage, signSlip } from '../support/slip';
 import { openCase } from '../support/steps';
 import { inspectScreen, scrollDown } from './inspectScreen';
 
-test('a doubtful weight and the slip', async ({ openPhone, api }) => {
+test('an implausible weight and the slip', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
   const phone = await openPhone('collector');
   await openCase(phone);

@@ -11,24 +11,24 @@ export class Phone {
   constructor(readonly page: Page) {}
 
   /** The topmost dialog or, without one, the page. Screens further back in the stack are hidden from roles. */
-  private get front(): Locator {
+  private get topLayer(): Locator {
     return this.page.locator('[aria-modal="true"], body').last();
   }
 
   getButton(name: Name) {
-    return this.front.getByRole('button', { name, exact: true });
+    return this.topLayer.getByRole('button', { name, exact: true });
   }
 
   getChoice(name: Name) {
-    return this.front.getByRole('radio', { name, exact: true });
+    return this.topLayer.getByRole('radio', { name, exact: true });
   }
 
   getField(label: string) {
-    return this.front.getByRole('textbox', { name: label, exact: true });
+    return this.topLayer.getByRole('textbox', { name: label, exact: true });
   }
 
   getText(text: Name) {
-    return this.front
+    return this.topLayer
       .getByText(text)
       .and(this.page.locator(':not([aria-hidden="true"] *)'))
       .filter({ visible: true })
@@ -37,7 +37,7 @@ export class Phone {
 
   /** The Leaflet page of the screen that is in front. */
   getMap() {
-    return this.front.locator('iframe:not([aria-hidden="true"] *)').filter({ visible: true }).last().contentFrame();
+    return this.topLayer.locator('iframe:not([aria-hidden="true"] *)').filter({ visible: true }).last().contentFrame();
   }
 
   async press(name: Name) {
@@ -53,7 +53,7 @@ export class Phone {
   }
 
   async search(text: string) {
-    await this.front.getByRole('searchbox').fill(text);
+    await this.topLayer.getByRole('searchbox').fill(text);
   }
 
   async openTab(name: string) {
@@ -65,7 +65,7 @@ export class Phone {
   }
 
   async expectStatus(status: string) {
-    await expect(this.front.getByRole('img', { name: new RegExp(`^Step \\d of 6: ${status}$`) })).toBeVisible();
+    await expect(this.topLayer.getByRole('img', { name: new RegExp(`^Step \\d of 6: ${status}$`) })).toBeVisible();
   }
 
   async submitCredentials(username: string, password: string) {

@@ -6,8 +6,10 @@ export async function signSlip(phone: Phone) {
   const { x, y } = (await phone.page.getByTestId('signature-pad').boundingBox())!;
   await mouse.move(x + 50, y + 130);
   await mouse.down();
-  for (let step = 0; step < 60; step++)
+  for (let step = 0; step < 60; step++) {
+    // Loops of decreasing height, which resemble handwriting in the screenshots.
     await mouse.move(x + 50 + step * 4 + 18 * Math.sin(step), y + 120 + (50 - step / 2) * Math.cos(step));
+  }
   await mouse.up();
 }
 

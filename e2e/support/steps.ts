@@ -5,10 +5,7 @@ import type { Case, CaseList } from '@/types/api';
 import type { CaseBuilder } from '../../dev/seed/caseBuilder';
 import { expect } from './fixtures';
 import type { Phone } from './phone';
-
-/** The village of the case builder's default case. */
-export const VILLAGE = /^Yangxigang village/;
-export const TAG_NOS = ['142118200012345', '142118200012346', '142118200012347'];
+import { TAG_NOS, VILLAGE } from './testData';
 
 export function readCase(api: CaseBuilder, caseId: string) {
   return api.dispatcher.request<Case>('GET', `/cases/${caseId}`);

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { type AxiosResponse, isAxiosError } from 'axios';
 
 import type { Failure } from '@/domain/outbox/item';
 import type { Case, Problem } from '@/types/api';
@@ -27,7 +27,7 @@ export class ApiError extends Error {
 
 /** Classifies an axios error. Only a problem response is the API's own; any other comes from a proxy or a Wi-Fi portal. */
 export function toApiError(error: unknown): ApiError {
-  if (!isAxiosError<Problem | ArrayBuffer>(error)) throw error;
+  if (!isAxiosError<unknown>(error)) throw error;
   const { response } = error;
   if (!response) {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
@@ -35,8 +35,9 @@ export function toApiError(error: unknown): ApiError {
   }
   // A proxy may give a date instead of seconds. The caller's own backoff then applies.
   const retryAfterMs = Math.min(Number(response.headers['retry-after']) * 1000, MAX_RETRY_AFTER_MS) || undefined;
-  if (String(response.headers['content-type']).startsWith('application/problem+json')) {
-    const { code, field, otherCaseNo, missingRequirements, serverCopy } = decodeProblem(response.data);
+  const problem = readProblem(response);
+  if (problem) {
+    const { code, field, otherCaseNo, missingRequirements, serverCopy } = problem;
     return new ApiError({ code, field, otherCaseNo, missingRequirements }, { serverCopy, retryAfterMs });
   }
   if (response.status === 413) return new ApiError({ code: 'request_too_large' });
@@ -45,9 +46,13 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
 }
 
-/** A download's error arrives as bytes, like the file that was asked for. */
-function decodeProblem(data: Problem | ArrayBuffer): Problem {
-  return 'code' in data ? data : (JSON.parse(new TextDecoder().decode(data)) as Problem);
+function readProblem({ config, headers, data }: AxiosResponse<unknown>): Problem | undefined {
+  if (!String(headers['content-type']).startsWith('application/problem+json')) return undefined;
+  // A download's error arrives as bytes, like the file that was asked for.
+  const body: unknown =
+    config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
+  // A gateway's own problem has no code, and axios returns JSON that it cannot parse as a string.
+  return typeof body === 'object' && body !== null && 'code' in body ? (body as Problem) : undefined;
 }
 
 /** Returns what to tell the user about an error from a service. All but an ApiError come from the phone's storage. */

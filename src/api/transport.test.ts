@@ -78,3 +78,20 @@ test("a portal's date does not set the clock", async () => {
 
   expect(onServerTime).not.toHaveBeenCalled();
 });
+
+test('the date of a response that the phone may have cached does not set the clock', async () => {
+  await sendWrite((_, response) => response.writeHead(200, { 'Cache-Control': 'max-age=60' }).end('{"id": "a"}'));
+
+  expect(onServerTime).not.toHaveBeenCalled();
+});
+
+test.each(['{"title": "Bad Gateway"}', '{"code": "inter'])(
+  'a 502 with the problem %s is a server error',
+  async (body) => {
+    const actual = await sendWrite((_, response) =>
+      response.writeHead(502, { 'Content-Type': 'application/problem+json' }).end(body),
+    );
+
+    expect(actual.failure.code).toBe('internal_error');
+  },
+);

@@ -34,6 +34,8 @@ export function createTransport(options: TransportOptions): SendRequest {
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
     const response = await http.request<Body>({ ...config, headers }).catch((error) => reportError(toApiError(error)));
     if (!isApiResponse(config, response)) reportError(new ApiError({ code: 'unreachable' }));
+    // The phone's HTTP cache returns a photo without any request, and with the Date of its first download.
+    if (String(response.headers['cache-control']).includes('max-age')) return response;
 
     const serverTime = Date.parse(String(response.headers.date));
     if (!Number.isNaN(serverTime)) options.onServerTime?.(serverTime);

@@ -10,7 +10,7 @@ export interface Collection<Value> {
   loadMany: (keys: readonly string[]) => Promise<Value[]>;
   loadAll: () => Promise<Value[]>;
   listKeys: () => Promise<string[]>;
-  /** Stores all entries or none. */
+  /** Android stores all entries or none. iOS writes each value over 1,024 characters on its own. */
   save: (entries: Record<string, Value>) => Promise<void>;
   remove: (keys: readonly string[]) => Promise<void>;
 }

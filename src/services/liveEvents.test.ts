@@ -114,6 +114,14 @@ test('reconnectNow leaves an open socket alone', () => {
   expect(sockets).toHaveLength(1);
 });
 
+test('a socket that opens after it was closed is closed again', () => {
+  controller.abort();
+
+  getSocket().onopen?.();
+
+  expect(getSocket().close).toHaveBeenCalledTimes(2);
+});
+
 test('the end of the session leaves no socket and no timer', () => {
   connectSocket();
 

@@ -57,10 +57,13 @@ export function startLiveEvents({ apiUrl, token, onSyncDue, signal }: LiveEventO
 
   function closeSocket(): void {
     if (!socket) return;
-    socket.onmessage = null;
-    socket.onclose = null;
-    socket.close();
+    const closed = socket;
     socket = undefined;
+    closed.onmessage = null;
+    closed.onclose = null;
+    // Android ignores close() on a socket that is still connecting, and opens it all the same.
+    closed.onopen = () => closed.close();
+    closed.close();
   }
 
   function handleEvent({ type }: LiveEvent): void {

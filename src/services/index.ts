@@ -28,7 +28,7 @@ export function createServices({ apiUrl: configuredUrl, device }: Adapters): Ser
   const apiUrl = configuredUrl.replace(/\/$/, '');
   const store = createStore();
   const clock = createClock(device.storage);
-  const trackRecorder = createTrackRecorder({ apiUrl, device, clock });
+  const trackRecorder = createTrackRecorder(apiUrl, device, clock);
   const session = createSessionService({ apiUrl, device, store, clock, trackRecorder });
   const storedSettings = createCollection<Language>(device.storage, 'settings/');
 

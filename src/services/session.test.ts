@@ -4,6 +4,7 @@ import { selectCases } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
 import { selectSession, selectUser } from '@/store/session';
 
+import { getCredentials } from '../../dev/testing/credentials';
 import { type Scenario, startScenario } from '../../dev/testing/scenario';
 import { waitUntil } from '../../dev/testing/waitUntil';
 import {
@@ -84,17 +85,24 @@ test('3 items and 2 photos that meet an expired token are all sent after sign-in
   expect(getServerCase(id)).toMatchObject({ status: 'on_site', inspection: {}, earTags: [{}], photos: [{}, {}] });
 });
 
-test('unsent items are neither seen nor sent by the next user, and go when their owner returns', async () => {
-  const { api, phone } = scenario;
+test("the next user does not see the previous user's unsent items", async () => {
+  const { phone } = scenario;
   await signOutWithTwoItems();
 
   await phone.signIn('collector2');
-  const itemsOfNextUser = phone.listItems();
+
+  expect(phone.listItems()).toEqual([]);
+});
+
+test("unsent items outlast another user's session and are sent by their owner", async () => {
+  const { api, phone } = scenario;
+  await signOutWithTwoItems();
+  await phone.signIn('collector2');
   await phone.services.session.signOut();
+
   await phone.signIn('collector');
   await phone.drainOutbox();
 
-  expect(itemsOfNextUser).toEqual([]);
   expect(api.cases.committedWrites.map(({ userId }) => userId)).toEqual(['collector', 'collector']);
 });
 
@@ -120,6 +128,17 @@ test("the next user sees none of the previous user's cases and drafts", async ()
 
   expect(phone.select(selectCases)).toEqual([]);
   expect(phone.select(selectDrafts)).toEqual({});
+});
+
+test("a colleague of the same county does not get the previous user's cache", async () => {
+  const { api, phone, seedCase } = scenario;
+  await seedCase('assigned');
+  await phone.services.session.signOut();
+  api.addFault('lostRequest', { route: 'GET /cases', count: Infinity });
+
+  await phone.services.session.signIn(getCredentials('collector2'));
+
+  expect(phone.select(selectCases)).toEqual([]);
 });
 
 test("a user who was moved to another county no longer sees the old county's cases", async () => {

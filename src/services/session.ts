@@ -9,9 +9,10 @@ import { runInBackground } from './background';
 import type { Clock } from './clock';
 import { createCollection } from './collection';
 import { openStoredProfile, readStoredSession } from './storedSession';
+import { startSyncing } from './syncing';
 import type { TrackRecorder } from './track/recorder';
 import type { UserContext } from './userContext';
-import { loadUserServices, startSyncing, type UserServices } from './userServices';
+import { loadUserServices, type UserServices } from './userServices';
 
 export interface SessionDependencies {
   apiUrl: string;

@@ -1,6 +1,6 @@
 import { createEntityAdapter, createSelector, createSlice, type EntityState } from '@reduxjs/toolkit';
 
-import type { OutboxItem } from '@/domain/outbox/item';
+import { getWorstState, type OutboxItem } from '@/domain/outbox/item';
 import { scheduleItems } from '@/domain/outbox/ordering';
 
 const adapter = createEntityAdapter<OutboxItem>({ sortComparer: (first, second) => first.sequence - second.sequence });
@@ -31,4 +31,9 @@ const NO_ITEMS: OutboxItem[] = [];
 
 export function selectCaseItems(state: State, caseId: string): OutboxItem[] {
   return selectItemsByCaseId(state).get(caseId) ?? NO_ITEMS;
+}
+
+/** Returns undefined for a case that has nothing unsent. */
+export function selectSyncState(state: State, caseId: string): OutboxItem['state'] | undefined {
+  return getWorstState(selectCaseItems(state, caseId));
 }

@@ -1,6 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Collector, Dispatcher, Plant, Settings, Vehicle } from '@/types/api';
+
+import { selectUser } from './session';
 
 /** The lists that the administrator maintains. */
 export interface ReferenceData {
@@ -26,3 +28,8 @@ export const referenceSlice = createSlice({
 
 export const { referenceStored, vehiclesLoaded } = referenceSlice.actions;
 export const { selectReference } = referenceSlice.selectors;
+
+export const selectOwnVehicle = createSelector(
+  [selectReference, selectUser],
+  ({ vehicles }, user) => user && vehicles.find(({ driverUserId }) => driverUserId === user.id),
+);

@@ -6,10 +6,13 @@ import { isOpen } from '../transitions';
 import { applyWrite } from './applyWrites';
 import { type CaseWrite, type OutboxItem, UNSYNCED_VERSION } from './item';
 
+export function isWithAnotherCollector({ collectorId }: Case, user: User): boolean {
+  return user.role === 'collector' && collectorId !== undefined && collectorId !== user.id;
+}
+
 /** Reports whether a conflicting write would still make sense, and be allowed, on the server's copy. */
 export function canApplyOver(serverCopy: Case, write: CaseWrite, user: User): boolean {
-  const hasLostCase =
-    user.role === 'collector' && write.type === 'transitionCase' && (serverCopy.collectorId ?? user.id) !== user.id;
+  const hasLostCase = write.type === 'transitionCase' && isWithAnotherCollector(serverCopy, user);
   return isOpen(serverCopy.status) && !hasLostCase && applyWrite(serverCopy, write, user) !== serverCopy;
 }
 
@@ -44,7 +47,9 @@ export interface FollowUp {
 /** Returns the writes that take a new walk-in case as far as the collector had taken the original, at the same times. */
 export function buildFollowUpWrites({ id, original, items, user, vehicle }: FollowUp): CaseWrite[] {
   const { regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt } = original;
-  const { species, reportedHead, estimatedWeightKg, village, township } = original;
+  const { species, reportedHead, estimatedWeightKg, isEpidemicSuspected, village, township } = original;
+  const call = { regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt };
+  const animals = { species, reportedHead, estimatedWeightKg, isEpidemicSuspected };
   const arrival = findQueuedTransition(items, 'on_site') ?? findEvent(original, 'on_site');
   const at = arrival?.at ?? original.createdAt;
   const version = UNSYNCED_VERSION;
@@ -55,18 +60,7 @@ export function buildFollowUpWrites({ id, original, items, user, vehicle }: Foll
   return [
     {
       type: 'createCase',
-      body: {
-        ...{
-          id,
-          originalCaseId: original.id,
-          createdAt: at,
-          isEpidemicSuspected: original.isEpidemicSuspected,
-          regionId,
-          lat,
-          lng,
-        },
-        ...{ reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead, estimatedWeightKg },
-      },
+      body: { id, originalCaseId: original.id, createdAt: at, ...call, ...animals },
       names: { village, township },
     },
     {

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 
-import { buildFollowUpWrites, canApplyOver, findQueuedTransition, findServerRecord } from '@/domain/outbox/conflict';
+import {
+  buildFollowUpWrites,
+  canApplyOver,
+  findQueuedTransition,
+  findServerRecord,
+  isWithAnotherCollector,
+} from '@/domain/outbox/conflict';
 import type { OutboxItem } from '@/domain/outbox/item';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectCaseItems, selectItems } from '@/store/outbox';
-import { selectReference } from '@/store/reference';
+import { selectOwnVehicle } from '@/store/reference';
 import type { Case } from '@/types/api';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -29,12 +35,9 @@ export function useConflict(item: OutboxItem, serverCopy: Case): Conflict {
   const isFollowUpQueued = useAppSelector((state) =>
     selectItems(state).some(({ write }) => write.type === 'createCase' && write.body.originalCaseId === item.caseId),
   );
-  const ownVehicle = useAppSelector((state) =>
-    selectReference(state).vehicles.find(({ driverUserId }) => driverUserId === user.id),
-  );
+  const ownVehicle = useAppSelector(selectOwnVehicle);
   const isTransition = item.write.type === 'transitionCase';
-  const isCaseLost =
-    serverCopy.status === 'cancelled' || (user.role === 'collector' && (serverCopy.collectorId ?? user.id) !== user.id);
+  const isCaseLost = serverCopy.status === 'cancelled' || isWithAnotherCollector(serverCopy, user);
   // Every later move of a case that is cancelled, or is now another collector's, would only conflict in turn.
   const droppedItems =
     isTransition && isCaseLost ? caseItems.filter(({ write }) => write.type === 'transitionCase') : [item];

@@ -10,20 +10,17 @@ import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { TotalsCard } from '@/components/TotalsCard';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { createPlayback, sumGapDurationMs } from '@/domain/playback';
+import { createPlayback } from '@/domain/playback';
 import { formatVillage } from '@/format/caseText';
-import { formatNumber } from '@/format/numberText';
-import { formatClockTime, formatDay, formatTime, splitDuration } from '@/format/timeText';
+import { formatClockTime, formatDay, formatTime } from '@/format/timeText';
 import { TiledMap } from '@/screens/shared/TiledMap';
 import type { Track } from '@/types/api';
 
 import { PlaybackSlider } from './PlaybackSlider';
 import { buildTrackLines, buildTrackMarkers, type CaseStop, listCaseStops } from './trackLayers';
-import { SPEEDS, usePlayer } from './usePlayer';
-
-const HOUR_MS = 3_600_000;
+import { TrackTotals } from './TrackTotals';
+import { type Player, SPEEDS, usePlayer } from './usePlayer';
 
 /** Plays a track that has at least one point. */
 export function TrackPlayer({ track }: { track: Track }): ReactNode {
@@ -107,20 +104,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
               </View>
             </View>
           </View>
-          <View role="radiogroup" aria-label={t('playback.speed')} className="flex-row items-center gap-2">
-            <Text variant="label" color="secondary" className="w-[60px]">
-              {t('playback.speed')}
-            </Text>
-            {SPEEDS.map((speed) => (
-              <Chip
-                key={speed}
-                label={`${speed}×`}
-                isSelected={speed === player.speed}
-                onPress={() => player.setSpeed(speed)}
-                className="flex-1"
-              />
-            ))}
-          </View>
+          <SpeedChips player={player} />
           {isNarrow && totals}
         </ScrollView>
       </View>
@@ -137,24 +121,22 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
   );
 }
 
-function TrackTotals({ track, durationMs }: { track: Track; durationMs: number }): ReactNode {
+function SpeedChips({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation();
-  const toTotal = (totalMs: number): { value: string; unit: string } =>
-    totalMs < HOUR_MS
-      ? { value: String(splitDuration(totalMs).value), unit: t('time.minuteUnit') }
-      : { value: (totalMs / HOUR_MS).toFixed(1), unit: t('time.hourUnit') };
   return (
-    <TotalsCard
-      totals={[
-        {
-          icon: 'map-marker-distance',
-          label: t('playback.distance'),
-          value: formatNumber(Math.round(track.distanceM / 100) / 10),
-          unit: t('playback.kilometres'),
-        },
-        { icon: 'timer-outline', label: t('playback.duration'), ...toTotal(durationMs) },
-        { icon: 'signal-off', label: t('playback.noSignal'), ...toTotal(sumGapDurationMs(track)) },
-      ]}
-    />
+    <View role="radiogroup" aria-label={t('playback.speed')} className="flex-row items-center gap-2">
+      <Text variant="label" color="secondary" className="w-[60px]">
+        {t('playback.speed')}
+      </Text>
+      {SPEEDS.map((speed) => (
+        <Chip
+          key={speed}
+          label={`${speed}×`}
+          isSelected={speed === player.speed}
+          onPress={() => player.setSpeed(speed)}
+          className="flex-1"
+        />
+      ))}
+    </View>
   );
 }

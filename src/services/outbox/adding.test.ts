@@ -20,16 +20,26 @@ beforeEach(async () => {
 });
 afterEach(() => scenario.stop());
 
-test('two taps on Save store one item and one row', async () => {
-  const { api, phone } = scenario;
-  const caseId = randomUUID();
-  const tapSave = () => phone.addWrites(caseId, buildCaseCreation(caseId));
+describe('two taps on Save', () => {
+  function tapSaveTwice() {
+    const caseId = randomUUID();
+    const tapSave = () => scenario.phone.addWrites(caseId, buildCaseCreation(caseId));
+    return Promise.all([tapSave(), tapSave()]);
+  }
 
-  await Promise.all([tapSave(), tapSave()]);
+  test('store one item', async () => {
+    await tapSaveTwice();
 
-  expect(phone.listItems()).toHaveLength(1);
-  await phone.drainOutbox();
-  expect(api.cases.committedWrites).toHaveLength(1);
+    expect(scenario.phone.listItems()).toHaveLength(1);
+  });
+
+  test('make one write on the server', async () => {
+    await tapSaveTwice();
+
+    await scenario.phone.drainOutbox();
+
+    expect(scenario.api.cases.committedWrites).toHaveLength(1);
+  });
 });
 
 test('two taps on Arrive store one item', async () => {

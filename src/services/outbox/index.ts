@@ -1,9 +1,9 @@
-import { correctFailedItem, resetItem } from '@/domain/outbox/correction';
+import { addItem } from '@/domain/outbox/adding';
+import { resetItem } from '@/domain/outbox/correction';
 import { type CaseWrite, getTargetId, OUTBOX_FORMAT_VERSION, type OutboxItem, withVersion } from '@/domain/outbox/item';
 import { listDependentItems } from '@/domain/outbox/ordering';
-import { isRepeatedWrite } from '@/domain/outbox/repeats';
 import { selectServerCopies } from '@/store/cases';
-import { selectItem, selectItems } from '@/store/outbox';
+import { selectCaseItems, selectItem, selectItems } from '@/store/outbox';
 
 import type { CaseCache } from '../caseCache';
 import type { UserContext } from '../userContext';
@@ -38,25 +38,13 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
 
   /** Returns the items that writes add or correct. */
   function buildItems(caseId: string, writes: CaseWrite[]): OutboxItem[] {
-    const queuedItems = selectItems(getState());
+    const serverCopy = selectServerCopies(getState())[caseId];
+    const queuedItems = selectCaseItems(getState(), caseId);
+    const nextSequence = (selectItems(getState()).at(-1)?.sequence ?? 0) + 1;
     return writes
-      .reduce((queue, write) => addToQueue(queue, caseId, withCurrentVersion(caseId, write)), queuedItems)
-      .filter((item, index) => item !== queuedItems[index]);
-  }
-
-  function addToQueue(queue: OutboxItem[], caseId: string, write: CaseWrite): OutboxItem[] {
-    // Scanning a tag of the case again does not replace a refused one.
-    if (write.type === 'createEarTag' && isAlreadyApplied(queue, caseId, write)) return queue;
-    const corrected = correctFailedItem(queue, caseId, write);
-    const correctedQueue = queue.map((item) => (item.id === corrected?.id ? corrected : item));
-    // An edit that is queued behind the corrected item can undo the correction. The write then also goes last.
-    if (isAlreadyApplied(correctedQueue, caseId, write)) return correctedQueue;
-    return [...correctedQueue, buildItem(caseId, write, (queue.at(-1)?.sequence ?? 0) + 1)];
-  }
-
-  function isAlreadyApplied(queue: OutboxItem[], caseId: string, write: CaseWrite): boolean {
-    const caseItems = queue.filter((item) => item.caseId === caseId);
-    return isRepeatedWrite(selectServerCopies(getState())[caseId], caseItems, write, user);
+      .map((write, index) => buildItem(caseId, withCurrentVersion(caseId, write), nextSequence + index))
+      .reduce((caseItems, added) => addItem(serverCopy, caseItems, added, user), queuedItems)
+      .filter((item) => !queuedItems.includes(item));
   }
 
   function withCurrentVersion(caseId: string, write: CaseWrite): CaseWrite {

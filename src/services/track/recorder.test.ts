@@ -27,6 +27,13 @@ function deliverFix(offsetMs: number) {
   return scenario.phone.state.handleFix!({ lat: 30, lng: 115, timestamp: startTime + offsetMs, isMocked: false });
 }
 
+async function reconnectAndEmptyBuffer() {
+  const { api, phone } = scenario;
+  api.setReachable(true);
+  phone.emitSystemEvent('networkChange');
+  await waitUntil(() => ![...phone.state.storage.keys()].some((key) => key.startsWith('users/collector/track/')));
+}
+
 function listUploadedOffsets() {
   return scenario.api.trackBatches.flatMap(({ points }) => points.map(({ ts }) => Date.parse(ts) - startTime));
 }
@@ -79,8 +86,7 @@ test('points buffered over several hours survive a restart and upload in order',
   for (const offsetMs of expected) await deliverFix(offsetMs);
 
   await scenario.phone.restart();
-  scenario.api.setReachable(true);
-  await scenario.phone.userServices.tracking.uploadPoints();
+  await reconnectAndEmptyBuffer();
 
   expect(listUploadedOffsets()).toEqual(expected);
 });
@@ -91,8 +97,7 @@ test('the buffer holds 7 days of points and drops older ones', async () => {
   await deliverFix(-8 * DAY_MS);
   await deliverFix(-6.9 * DAY_MS);
 
-  scenario.api.setReachable(true);
-  await scenario.phone.userServices.tracking.uploadPoints();
+  await reconnectAndEmptyBuffer();
 
   expect(listUploadedOffsets()).toEqual([Math.round(-6.9 * DAY_MS)]);
 });

@@ -1,14 +1,12 @@
-import { getFailure } from '@/api/ApiError';
-import { createApiClient } from '@/api/client';
 import type { Device, TrackFix } from '@/device/types';
 import { i18n } from '@/i18n';
 import type { TimeRange } from '@/types/ranges';
 
 import type { Clock } from '../clock';
 import { createCollection } from '../collection';
-import { readStoredSession } from '../storedSession';
 import { createTaskQueue } from '../taskQueue';
-import { openTrackBuffer } from './buffer';
+import { createTrackBuffer } from './buffer';
+import { uploadBufferedPoints } from './upload';
 
 export const POINT_INTERVAL_MS = 15_000;
 /** After this long without a point the office sees the vehicle as offline. */
@@ -36,16 +34,9 @@ export interface TrackRecorder {
   uploadPoints: () => Promise<void>;
 }
 
-export function createTrackRecorder({
-  apiUrl,
-  device,
-  clock,
-}: {
-  apiUrl: string;
-  device: Device;
-  clock: Clock;
-}): TrackRecorder {
+export function createTrackRecorder(apiUrl: string, device: Device, clock: Clock): TrackRecorder {
   const stored = createCollection<Recording>(device.storage, 'track/');
+  const buffer = createTrackBuffer(device.storage, clock);
   const changeInOrder = createTaskQueue();
   const uploadInOrder = createTaskQueue();
   let pendingUploadCount = 0;
@@ -73,39 +64,14 @@ export function createTrackRecorder({
     if (!recording || (recording.hasPoint && Math.abs(time - recording.lastActiveTime) < POINT_INTERVAL_MS))
       return false;
 
-    const buffer = openTrackBuffer(device.storage, recording.userId);
-    await buffer.addPoint(recording.vehicleId, { ts: new Date(time).toISOString(), ...measurements });
-    await buffer.removeExpiredChunks(clock.getTime());
+    await buffer.addPoint(recording.userId, recording.vehicleId, { ts: new Date(time).toISOString(), ...measurements });
     await stored.save({ recording: { ...noteInterruption(recording, time), lastActiveTime: time, hasPoint: true } });
     return true;
   }
 
-  async function sendChunks(): Promise<void> {
-    const session = await readStoredSession(device);
-    if (!session) return;
-    // This client ends no session: whatever fails here, the points stay and the user stays signed in.
-    const api = createApiClient({ baseUrl: apiUrl, getToken: () => session.token });
-    const buffer = openTrackBuffer(device.storage, session.user.id);
-    const refusedVehicleIds = new Set<string>();
-
-    for (const key of await buffer.listChunkKeys()) {
-      const chunk = await buffer.loadChunk(key);
-      if (!chunk || refusedVehicleIds.has(chunk.vehicleId)) continue;
-      try {
-        await api.uploadTrack(chunk);
-      } catch (error) {
-        if (!['forbidden', 'not_found'].includes(getFailure(error).code)) throw error;
-        // The assignment of this vehicle may still be in the outbox. Its points wait, and hold up no other's.
-        refusedVehicleIds.add(chunk.vehicleId);
-        continue;
-      }
-      await changeInOrder(() => buffer.removePoints(key, chunk.points.length));
-    }
-  }
-
   function uploadPoints(): Promise<void> {
     pendingUploadCount++;
-    return uploadInOrder(sendChunks).finally(() => pendingUploadCount--);
+    return uploadInOrder(() => uploadBufferedPoints(apiUrl, device, buffer)).finally(() => pendingUploadCount--);
   }
 
   return {

@@ -8,7 +8,6 @@ export interface Tracking {
   /** Call it when the tracked vehicle or the permission may have changed. */
   refresh: () => Promise<void>;
   dismissInterruption: () => Promise<void>;
-  uploadPoints: () => Promise<void>;
 }
 
 export function createTracking({ user, device, dispatch, getState, signal, trackRecorder }: UserContext): Tracking {
@@ -37,7 +36,6 @@ export function createTracking({ user, device, dispatch, getState, signal, track
 
   return {
     refresh,
-    uploadPoints: trackRecorder.uploadPoints,
     dismissInterruption: () => trackRecorder.dismissInterruption().then(refresh),
   };
 }

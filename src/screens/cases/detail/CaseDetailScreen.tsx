@@ -16,7 +16,6 @@ import { Section } from '@/components/Section';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
 import { getNextStep } from '@/domain/caseAccess';
 import { findEvent } from '@/domain/caseFacts';
-import { getWorstState } from '@/domain/outbox/item';
 import { isOpen } from '@/domain/transitions';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { splitDuration } from '@/format/timeText';
@@ -31,7 +30,7 @@ import { TrackingWarning } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
-import { selectCaseItems } from '@/store/outbox';
+import { selectSyncState } from '@/store/outbox';
 import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -93,7 +92,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
   const user = useUser();
   const now = useNow();
   const refreshControl = usePullToRefresh(reload);
-  const syncState = useAppSelector((state) => getWorstState(selectCaseItems(state, record.id)));
+  const syncState = useAppSelector((state) => selectSyncState(state, record.id));
   const step = getNextStep(user, record);
 
   const codeButton = (

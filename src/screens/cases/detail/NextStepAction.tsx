@@ -8,7 +8,7 @@ import type { CaseStep } from '@/domain/caseAccess';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useUser } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
-import { selectReference } from '@/store/reference';
+import { selectOwnVehicle } from '@/store/reference';
 import type { Case } from '@/types/api';
 
 import { useAssignCase } from '../useAssignForm';
@@ -52,9 +52,7 @@ function TakeAction({ record }: { record: Case }): ReactNode {
   const user = useUser();
   const assignCase = useAssignCase(record);
   const { attempt, failureText } = useAttempt();
-  const ownVehicle = useAppSelector((state) =>
-    selectReference(state).vehicles.find(({ driverUserId }) => driverUserId === user.id),
-  );
+  const ownVehicle = useAppSelector(selectOwnVehicle);
 
   async function takeCase(): Promise<void> {
     if (ownVehicle) await assignCase({ collectorId: user.id, vehicleId: ownVehicle.id, reason: '' });

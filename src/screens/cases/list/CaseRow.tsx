@@ -12,7 +12,6 @@ import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { getLoad } from '@/domain/caseFacts';
-import { getWorstState } from '@/domain/outbox/item';
 import { isWithCollector } from '@/domain/transitions';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
@@ -21,7 +20,7 @@ import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { useUser } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
-import { selectCaseItems } from '@/store/outbox';
+import { selectSyncState } from '@/store/outbox';
 import type { Case } from '@/types/api';
 
 interface CaseRowProps {
@@ -35,7 +34,7 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
   const navigation = useNavigation();
   const user = useUser();
   const now = useNow();
-  const syncState = useAppSelector((state) => getWorstState(selectCaseItems(state, record.id)));
+  const syncState = useAppSelector((state) => selectSyncState(state, record.id));
   const isUnread = useAppSelector((state) => selectIsUnread(state, record.id));
   const isNarrow = useIsNarrow();
   const load = getLoad(record);

@@ -1,0 +1,84 @@
+import type { SystemEvent } from '@/device/types';
+import type { AppStore } from '@/store';
+import { selectServerCopies } from '@/store/cases';
+import { selectIsOffline } from '@/store/connection';
+import { selectTrackedVehicleId } from '@/store/tracking';
+
+import { runInBackground } from './background';
+import { startLiveEvents } from './liveEvents';
+import type { UserContext } from './userContext';
+import type { UserServices } from './userServices';
+
+interface Connection {
+  apiUrl: string;
+  token: string;
+  store: AppStore;
+}
+
+/** Sends the outbox and keeps the caches current until the session ends. */
+export function startSyncing(
+  { device, signal, trackRecorder }: UserContext,
+  services: UserServices,
+  { apiUrl, token, store }: Connection,
+): void {
+  const { assignments, caseCache, caseSync, epidemicAlerts, outbox, referenceCache, slipImages, tracking } = services;
+  let hasRefreshFailed = false;
+  const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
+
+  function syncChanges(): void {
+    // Repeating the refresh whenever the server answers again would loop: its own responses count as such answers.
+    const repeatFailedRefresh = (): void => {
+      if (hasRefreshFailed && !signal.aborted) refreshReference();
+    };
+    runInBackground(caseSync.syncChanges().then(repeatFailedRefresh));
+  }
+
+  function refreshReference(): void {
+    hasRefreshFailed = false;
+    const refresh = Promise.all([referenceCache.refreshLists(), referenceCache.refreshRegions()]);
+    runInBackground(
+      refresh.catch((error: unknown) => {
+        hasRefreshFailed = true;
+        throw error;
+      }),
+    );
+  }
+
+  function resumeSending(): void {
+    outbox.skipBackoff('offline');
+    liveEvents.reconnectNow();
+    runInBackground(trackRecorder.uploadPoints());
+  }
+
+  function handleSystemEvent(event: SystemEvent): void {
+    if (event === 'background') return runInBackground(caseCache.evictOldCases());
+    if (event === 'foreground') {
+      refreshReference();
+      runInBackground(tracking.refresh());
+    }
+    resumeSending();
+    syncChanges();
+  }
+
+  let previousState = store.getState();
+  const unsubscribeFromStore = store.subscribe(() => {
+    const [before, after] = [previousState, store.getState()];
+    previousState = after;
+    if (selectServerCopies(after) !== selectServerCopies(before)) {
+      assignments.announceNewAssignments();
+      epidemicAlerts.announceNewSuspicions();
+    }
+    if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
+    if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();
+  });
+  const removeSystemListener = device.system.addListener(handleSystemEvent);
+  signal.addEventListener('abort', () => {
+    unsubscribeFromStore();
+    removeSystemListener();
+  });
+
+  runInBackground(caseCache.evictOldCases().then(slipImages.evictSignatures));
+  runInBackground(tracking.refresh());
+  refreshReference();
+  resumeSending();
+}

@@ -23,7 +23,7 @@ const SMALL_PHONE_HEIGHT = 700;
 
 export function SignInScreen({ expiredUsername }: { expiredUsername?: string }): ReactNode {
   const { t } = useTranslation();
-  const { control, failureText, submit } = useSignInForm(expiredUsername ?? '');
+  const { control, failureText, submitForm } = useSignInForm(expiredUsername ?? '');
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isNarrow = useIsNarrow();
@@ -35,7 +35,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
       footer={
         <>
           <ErrorHint text={failureText} />
-          <Button label={t('signIn.title')} onPress={submit} />
+          <Button label={t('signIn.title')} onPress={submitForm} />
         </>
       }
     >
@@ -78,7 +78,7 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
         name="password"
         label={t('signIn.password')}
         autoComplete="current-password"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
       <Hint text={t('signIn.forgotPassword')} />
     </Screen>

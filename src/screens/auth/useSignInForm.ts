@@ -13,12 +13,12 @@ const schema = z.object({ username: shortTextSchema, password: z.string().min(1,
 interface SignInForm {
   control: Control<Credentials>;
   failureText?: string;
-  submit: () => Promise<unknown>;
+  submitForm: () => Promise<unknown>;
 }
 
 export function useSignInForm(initialUsername: string): SignInForm {
   const { session } = useServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { username: initialUsername, password: '' },
@@ -33,5 +33,5 @@ export function useSignInForm(initialUsername: string): SignInForm {
     }
   }
 
-  return { control, failureText, submit: handleSubmit((credentials) => attempt(() => signIn(credentials))) };
+  return { control, failureText, submitForm: handleSubmit((credentials) => attemptAction(() => signIn(credentials))) };
 }

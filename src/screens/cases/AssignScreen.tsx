@@ -40,7 +40,7 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
   const user = useUser();
   // The assignment applies to the case as the user saw it. If it changes meanwhile, the server reports the conflict.
   const [record] = useState(currentRecord);
-  const { form, failureText, submit } = useAssignForm(record);
+  const { form, failureText, submitForm } = useAssignForm(record);
   const { collectors, vehicles } = useAppSelector(selectReference);
   const download = useLoad(useUserServices().referenceCache.refreshLists);
   const isReassignment = record.status !== 'new';
@@ -71,7 +71,7 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
       footer={
         <>
           <ErrorHint text={failureText} />
-          <Button label={t(isReassignment ? 'common.saveChanges' : 'assign.confirm')} onPress={submit} />
+          <Button label={t(isReassignment ? 'common.saveChanges' : 'assign.confirm')} onPress={submitForm} />
         </>
       }
     >

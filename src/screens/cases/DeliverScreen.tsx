@@ -47,7 +47,7 @@ function DeliverForm({ record }: { record: Case }): ReactNode {
   const user = useUser();
   const { clock } = useServices();
   const { outbox, position } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const { plants } = useAppSelector(selectReference);
   const otherCases = useAppSelector(selectCases).filter(
     (other) => other.id !== record.id && other.vehicleId === record.vehicleId && canDeliver(user, other),
@@ -78,7 +78,7 @@ function DeliverForm({ record }: { record: Case }): ReactNode {
           <Button
             icon="factory"
             label={t('deliver.confirm', { count: deliveredCases.length })}
-            onPress={() => attempt(deliverCases)}
+            onPress={() => attemptAction(deliverCases)}
           />
         </>
       }

@@ -57,7 +57,7 @@ export function useAssignCase(record: Case): (assignment: Assignment) => Promise
 interface AssignForm {
   form: UseFormReturn<Assignment>;
   failureText?: string;
-  submit: () => Promise<unknown>;
+  submitForm: () => Promise<unknown>;
 }
 
 export function useAssignForm(record: Case): AssignForm {
@@ -65,7 +65,7 @@ export function useAssignForm(record: Case): AssignForm {
   const navigation = useNavigation();
   const user = useUser();
   const assignCase = useAssignCase(record);
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const form = useForm({
     resolver: zodResolver(record.status === 'new' ? assignmentSchema : buildReassignmentSchema(record)),
     defaultValues: {
@@ -81,5 +81,9 @@ export function useAssignForm(record: Case): AssignForm {
     navigation.goBack();
   }
 
-  return { form, failureText, submit: form.handleSubmit((assignment) => attempt(() => saveAssignment(assignment))) };
+  return {
+    form,
+    failureText,
+    submitForm: form.handleSubmit((assignment) => attemptAction(() => saveAssignment(assignment))),
+  };
 }

@@ -33,7 +33,7 @@ export function useEarTags(record: Case): EarTags {
   const { t } = useTranslation();
   const { clock, device, store } = useServices();
   const { outbox } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const items = useAppSelector((state) => selectCaseItems(state, record.id));
   const [isSpare, setIsSpare] = useState(false);
   const [warningText, setWarningText] = useState<string>();
@@ -59,7 +59,7 @@ export function useEarTags(record: Case): EarTags {
       isSpare,
       scannedAt: clock.getTimestamp(),
     };
-    const isStored = await attempt(() =>
+    const isStored = await attemptAction(() =>
       outbox.add(record.id, { type: 'createEarTag', body, isRefusedByPhone: holder !== undefined }),
     );
     vibrateForScan(isStored && !holder ? 'accepted' : 'refused');
@@ -72,7 +72,7 @@ export function useEarTags(record: Case): EarTags {
     .filter(isRefusedTag)
     .flatMap(({ id, write, lastError }) =>
       write.type === 'createEarTag' && lastError
-        ? [{ tagNo: write.body.tagNo, failure: lastError, dismiss: () => attempt(() => outbox.discard(id)) }]
+        ? [{ tagNo: write.body.tagNo, failure: lastError, dismiss: () => attemptAction(() => outbox.discard(id)) }]
         : [],
     );
   // The phone's copy of the other case can be out of date, and then the server accepts the tag after all.

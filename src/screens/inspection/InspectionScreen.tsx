@@ -43,8 +43,8 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
   const { control, handleSubmit } = draftForm.form;
   const [implausibleLoad, setImplausibleLoad] = useState<Load>();
   // An implausible weight is usually a typing error, so it is queried before it becomes an anomaly.
-  const submit = handleSubmit((values) =>
-    isWeightPlausible(values) ? draftForm.submit() : setImplausibleLoad(values),
+  const submitForm = handleSubmit((values) =>
+    isWeightPlausible(values) ? draftForm.submitForm() : setImplausibleLoad(values),
   );
   const closeDialog = (): void => setImplausibleLoad(undefined);
 
@@ -53,7 +53,7 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
       title={t('inspection.title')}
       subtitle={formatVillageWithTownship(record)}
       saveLabel={t('inspection.save')}
-      draftForm={{ ...draftForm, submit }}
+      draftForm={{ ...draftForm, submitForm }}
     >
       <SpeciesField control={control} name="species" label={t('terms.field.species')} />
       <FieldPair>
@@ -89,7 +89,7 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
           title={t('inspection.weightQuestion')}
           message={formatWeightPerHead(implausibleLoad)}
           closeLabel={t('inspection.correctWeight')}
-          confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submit().then(closeDialog) }}
+          confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submitForm().then(closeDialog) }}
           onClose={closeDialog}
         />
       )}

@@ -64,9 +64,9 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
   const expectedCase = isReceivable(record) || record?.status === 'disposed' ? record : undefined;
 
   const mainAction = expectedCase
-    ? { submit: handleSubmit(setUnconfirmedValues) }
+    ? { submitForm: handleSubmit(setUnconfirmedValues) }
     : {
-        submit: () => draftAttempt.attempt(() => draftForm.keepDraft().then(navigation.goBack)),
+        submitForm: () => draftAttempt.attemptAction(() => draftForm.keepDraft().then(navigation.goBack)),
         failureText: draftAttempt.failureText,
       };
 
@@ -104,7 +104,7 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
         <ReceiptConfirmation
           record={expectedCase}
           values={unconfirmedValues}
-          onConfirm={draftForm.submit}
+          onConfirm={draftForm.submitForm}
           onClose={() => setUnconfirmedValues(undefined)}
         />
       )}

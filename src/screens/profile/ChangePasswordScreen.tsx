@@ -29,7 +29,7 @@ const schema = z
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
   const { api } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
@@ -59,7 +59,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           <ErrorHint text={failureText} />
           <Button
             label={t('profile.changePassword')}
-            onPress={handleSubmit((values) => attempt(() => changePassword(values)))}
+            onPress={handleSubmit((values) => attemptAction(() => changePassword(values)))}
           />
         </>
       }

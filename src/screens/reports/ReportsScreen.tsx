@@ -65,7 +65,7 @@ export function ReportsScreen(): ReactNode {
 function ExportAction({ datedReport: { query, report } }: { datedReport: DatedReport }): ReactNode {
   const { t } = useTranslation();
   const { reports } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   if (report.totals.caseCount > report.exportRowLimit)
     return <Hint text={t('reports.overLimit', { limit: formatNumber(report.exportRowLimit) })} />;
 
@@ -76,7 +76,7 @@ function ExportAction({ datedReport: { query, report } }: { datedReport: DatedRe
       <Button
         icon="tray-arrow-up"
         label={t('reports.export')}
-        onPress={() => attempt(() => reports.shareWorkbook(query, fileName))}
+        onPress={() => attemptAction(() => reports.shareWorkbook(query, fileName))}
       />
     </>
   );

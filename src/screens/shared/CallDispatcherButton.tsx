@@ -14,14 +14,14 @@ import { useDialer } from './useDialer';
 export function CallDispatcherButton(): ReactNode {
   const { t } = useTranslation();
   const { dispatchers } = useAppSelector(selectReference);
-  const { dial, dialerDialog } = useDialer();
+  const { dialPhone, dialerDialog } = useDialer();
   const [isChoosing, setIsChoosing] = useState(false);
   const [firstDispatcher] = dispatchers;
   if (!firstDispatcher) return null;
 
   function callDispatcher(phone: string): Promise<void> {
     setIsChoosing(false);
-    return dial(phone);
+    return dialPhone(phone);
   }
 
   return (

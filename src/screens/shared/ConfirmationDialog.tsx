@@ -17,8 +17,8 @@ export function ConfirmationDialog({
   children,
   ...dialogProps
 }: ConfirmationDialogProps): ReactNode {
-  const { attempt, failureText } = useAttempt();
-  const confirmAction = (): Promise<boolean> => attempt(() => onConfirm().then(dialogProps.onClose));
+  const { attemptAction, failureText } = useAttempt();
+  const confirmAction = (): Promise<boolean> => attemptAction(() => onConfirm().then(dialogProps.onClose));
   return (
     <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: confirmAction }}>
       {children}

@@ -13,14 +13,19 @@ interface FormScreenProps {
   title: string;
   subtitle?: string;
   saveLabel: string;
-  draftForm: { hasDraft: boolean; failureText?: string; submit: () => unknown; discardDraft: () => Promise<unknown> };
+  draftForm: {
+    hasDraft: boolean;
+    failureText?: string;
+    submitForm: () => unknown;
+    discardDraft: () => Promise<unknown>;
+  };
   children: ReactNode;
 }
 
 /** The frame of a form that keeps a draft: its header, its save button and the way to start over. */
 export function FormScreen({ title, subtitle, saveLabel, draftForm, children }: FormScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { hasDraft, failureText, submit, discardDraft } = draftForm;
+  const { hasDraft, failureText, submitForm, discardDraft } = draftForm;
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   async function confirmDiscard(): Promise<void> {
@@ -48,7 +53,7 @@ export function FormScreen({ title, subtitle, saveLabel, draftForm, children }: 
       footer={
         <>
           <ErrorHint text={failureText} />
-          <Button label={saveLabel} onPress={submit} />
+          <Button label={saveLabel} onPress={submitForm} />
         </>
       }
     >

@@ -29,13 +29,13 @@ export function ReasonDialog({
   ...dialogProps
 }: ReasonDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { reason: '' },
   });
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const submitReason = handleSubmit(({ reason }) => attempt(() => onConfirm(reason).then(dialogProps.onClose)));
+  const submitReason = handleSubmit(({ reason }) => attemptAction(() => onConfirm(reason).then(dialogProps.onClose)));
 
   function requestClose(): void {
     const reason = getValues('reason').trim();

@@ -6,14 +6,14 @@ import { formatFailure } from '@/format/failureText';
 
 export interface Attempt {
   /** Runs a user's action. Resolves to false if it rejects, and failureText then says why. */
-  attempt: (action: () => Promise<unknown>) => Promise<boolean>;
+  attemptAction: (action: () => Promise<unknown>) => Promise<boolean>;
   failureText?: string;
 }
 
 export function useAttempt(): Attempt {
   const [failure, setFailure] = useState<Failure>();
 
-  async function attempt(action: () => Promise<unknown>): Promise<boolean> {
+  async function attemptAction(action: () => Promise<unknown>): Promise<boolean> {
     setFailure(undefined);
     try {
       await action();
@@ -24,5 +24,5 @@ export function useAttempt(): Attempt {
     }
   }
 
-  return { attempt, failureText: failure && formatFailure(failure) };
+  return { attemptAction, failureText: failure && formatFailure(failure) };
 }

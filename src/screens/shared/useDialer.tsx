@@ -9,7 +9,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { formatPhone } from '@/domain/phone';
 
 interface Dialer {
-  dial: (phone: string) => Promise<void>;
+  dialPhone: (phone: string) => Promise<void>;
   /** Render this. It shows the number to copy when the phone cannot dial. */
   dialerDialog: ReactNode;
 }
@@ -19,7 +19,7 @@ export function useDialer(): Dialer {
   const { links } = useDevice();
   const [undialledPhone, setUndialledPhone] = useState<string>();
 
-  async function dial(phone: string): Promise<void> {
+  async function dialPhone(phone: string): Promise<void> {
     if (!(await links.openUrl(`tel:${phone}`))) setUndialledPhone(phone);
   }
 
@@ -42,5 +42,5 @@ export function useDialer(): Dialer {
       </Text>
     </Dialog>
   );
-  return { dial, dialerDialog };
+  return { dialPhone, dialerDialog };
 }

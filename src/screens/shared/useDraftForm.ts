@@ -29,7 +29,7 @@ export interface DraftForm<Input extends FieldValues, Output> {
   hasDraft: boolean;
   failureText?: string;
   /** Validates and saves, then removes the draft. */
-  submit: () => Promise<unknown>;
+  submitForm: () => Promise<unknown>;
   /** Stores the draft as it is, and rejects if the phone cannot. */
   keepDraft: () => Promise<void>;
   discardDraft: () => Promise<unknown>;
@@ -42,7 +42,7 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   const { draftKey, schema, defaultValues, onSave } = options;
   const { store } = useServices();
   const { drafts } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const hasDraft = useAppSelector((state) => draftKey in selectDrafts(state));
   const [restored] = useState(() => selectDrafts(store.getState())[draftKey]?.values as StoredForm<Input> | undefined);
   const [initialValues, setInitialValues] = useState(restored?.initialValues ?? defaultValues);
@@ -70,10 +70,10 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
     form,
     hasDraft,
     failureText,
-    submit: form.handleSubmit((values) => attempt(() => saveValues(values))),
+    submitForm: form.handleSubmit((values) => attemptAction(() => saveValues(values))),
     keepDraft: () => drafts.save(draftKey, { values: form.getValues(), initialValues }),
     discardDraft: () =>
-      attempt(async () => {
+      attemptAction(async () => {
         await drafts.remove(draftKey);
         setInitialValues(defaultValues);
         form.reset(defaultValues);

@@ -24,7 +24,7 @@ interface SignatureModalProps {
 export function SignatureModal({ record, onSave, onClose }: SignatureModalProps): ReactNode {
   const { t } = useTranslation();
   const { SignaturePad } = useDevice();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const [dataUri, setDataUri] = useState<string>();
   const [clearCount, setClearCount] = useState(0);
   const [isMissing, setIsMissing] = useState(false);
@@ -36,7 +36,7 @@ export function SignatureModal({ record, onSave, onClose }: SignatureModalProps)
   }
 
   async function saveSignature(): Promise<void> {
-    if (dataUri) await attempt(() => onSave(dataUri).then(onClose));
+    if (dataUri) await attemptAction(() => onSave(dataUri).then(onClose));
     else setIsMissing(true);
   }
 

@@ -35,7 +35,7 @@ function SlipPreview({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const canSign = canRecordEvidence(useUser(), record);
   const { saveSignature, printSlip, shareSlip } = useSlip(record);
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const [isSigning, setIsSigning] = useState(false);
   const signature = findSignature(record);
 
@@ -50,13 +50,13 @@ function SlipPreview({ record }: { record: Case }): ReactNode {
               variant="outline"
               icon="printer-outline"
               label={t('slip.print')}
-              onPress={() => attempt(printSlip)}
+              onPress={() => attemptAction(printSlip)}
               className="flex-1"
             />
             <Button
               icon="share-variant-outline"
               label={t('slip.share')}
-              onPress={() => attempt(shareSlip)}
+              onPress={() => attemptAction(shareSlip)}
               className="flex-1"
             />
           </View>

@@ -38,7 +38,7 @@ export function ConflictScreen({ route }: ScreenProps<'Conflict'>): ReactNode {
 function ConflictReview({ item, serverCopy }: { item: OutboxItem; serverCopy: Case }): ReactNode {
   const { t } = useTranslation();
   const { situation, keepServerCopy, applyMyChange, createFollowUp } = useConflict(item, serverCopy);
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const [isAbandoning, setIsAbandoning] = useState(false);
   const hasLoaded = situation === 'loadedAndCancelled' || situation === 'loadedAndReassigned';
 
@@ -55,15 +55,15 @@ function ConflictReview({ item, serverCopy }: { item: OutboxItem; serverCopy: Ca
         <>
           <ErrorHint text={failureText} />
           {situation === 'loadedAndCancelled' && (
-            <Button label={t('conflict.createFollowUp')} onPress={() => attempt(createFollowUp)} />
+            <Button label={t('conflict.createFollowUp')} onPress={() => attemptAction(createFollowUp)} />
           )}
           <Button
             variant={hasLoaded ? 'outline' : 'primary'}
             label={t('conflict.keepServerCopy')}
-            onPress={() => (hasLoaded ? setIsAbandoning(true) : attempt(keepServerCopy))}
+            onPress={() => (hasLoaded ? setIsAbandoning(true) : attemptAction(keepServerCopy))}
           />
           {situation === 'choose' && (
-            <Button variant="outline" label={t('conflict.applyMine')} onPress={() => attempt(applyMyChange)} />
+            <Button variant="outline" label={t('conflict.applyMine')} onPress={() => attemptAction(applyMyChange)} />
           )}
         </>
       }

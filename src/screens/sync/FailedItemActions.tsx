@@ -33,7 +33,7 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const dependentCount = useAppSelector(
     (state) => listDependentItems(selectCaseItems(state, item.caseId), item).length,
   );
@@ -65,7 +65,7 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
           isCompact
           variant="outline"
           label={t('common.retry')}
-          onPress={() => attempt(() => outbox.retry(item.id))}
+          onPress={() => attemptAction(() => outbox.retry(item.id))}
           className="grow"
         />
         <Button

@@ -90,14 +90,14 @@ function SyncNowAction(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { outbox, caseSync } = useUserServices();
-  const { attempt } = useAttempt();
+  const { attemptAction } = useAttempt();
   const isOffline = useAppSelector(selectIsOffline);
   const [lastTriedAt, setLastTriedAt] = useState<string>();
 
   function syncNow(): Promise<boolean> {
     setLastTriedAt(clock.getTimestamp());
     outbox.skipBackoff();
-    return attempt(caseSync.syncChanges);
+    return attemptAction(caseSync.syncChanges);
   }
 
   return (

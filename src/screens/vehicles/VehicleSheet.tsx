@@ -25,7 +25,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { dial, dialerDialog } = useDialer();
+  const { dialPhone, dialerDialog } = useDialer();
   const { driverPhone, driverName, currentCases } = vehicle;
 
   return (
@@ -48,7 +48,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: 
             color="brand"
             background="brand-tint"
             accessibilityLabel={t('caseDetail.callPerson', { name: driverName })}
-            onPress={() => dial(driverPhone)}
+            onPress={() => dialPhone(driverPhone)}
           />
         )}
         <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />

@@ -19,7 +19,7 @@ export function ArriveAction({ record }: { record: Case }): ReactNode {
   const { links } = useDevice();
   const { clock } = useServices();
   const { outbox, position } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const { status, ensurePermission, permissionModal } = usePermission('location');
   const [isLocating, setIsLocating] = useState(false);
   const [unexplained, setUnexplained] = useState<{ fix?: Fix; distanceM?: number }>();
@@ -52,14 +52,14 @@ export function ArriveAction({ record }: { record: Case }): ReactNode {
             variant="outline"
             icon="check"
             label={t('caseDetail.accept')}
-            onPress={() => attempt(acceptCase)}
+            onPress={() => attemptAction(acceptCase)}
             className="flex-1"
           />
         )}
         <Button
           icon="map-marker"
           label={t(isLocating ? 'arrive.locating' : 'arrive.action')}
-          onPress={() => attempt(arriveAtSite)}
+          onPress={() => attemptAction(arriveAtSite)}
           className="flex-1"
         />
       </View>

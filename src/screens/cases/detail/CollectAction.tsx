@@ -22,7 +22,7 @@ export function CollectAction({ record }: { record: Case }): ReactNode {
   const now = useNow();
   const { clock } = useServices();
   const { outbox, position } = useUserServices();
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const items = useAppSelector((state) => selectCaseItems(state, record.id));
   const [isExplaining, setIsExplaining] = useState(false);
   const missingText = formatMissingRequirements(record);
@@ -43,7 +43,7 @@ export function CollectAction({ record }: { record: Case }): ReactNode {
       <Button
         icon={missingText ? 'lock-outline' : 'truck'}
         label={t('caseDetail.collect')}
-        onPress={() => (missingText ? setIsExplaining(true) : attempt(collectLoad))}
+        onPress={() => (missingText ? setIsExplaining(true) : attemptAction(collectLoad))}
       />
       {isExplaining && (
         <Dialog

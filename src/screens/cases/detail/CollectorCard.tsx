@@ -18,7 +18,7 @@ import type { Case } from '@/types/api';
 export function CollectorCard({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { dial, dialerDialog } = useDialer();
+  const { dialPhone, dialerDialog } = useDialer();
   const collector = useAppSelector((state) =>
     selectReference(state).collectors.find(({ id }) => id === record.collectorId),
   );
@@ -30,7 +30,7 @@ export function CollectorCard({ record }: { record: Case }): ReactNode {
       color="brand"
       background="brand-tint"
       accessibilityLabel={t('caseDetail.callPerson', { name: collectorName })}
-      onPress={() => dial(collector.phone)}
+      onPress={() => dialPhone(collector.phone)}
     />
   );
   return (

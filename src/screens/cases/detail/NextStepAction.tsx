@@ -51,7 +51,7 @@ function TakeAction({ record }: { record: Case }): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   const assignCase = useAssignCase(record);
-  const { attempt, failureText } = useAttempt();
+  const { attemptAction, failureText } = useAttempt();
   const ownVehicle = useAppSelector(selectOwnVehicle);
 
   async function takeCase(): Promise<void> {
@@ -62,7 +62,7 @@ function TakeAction({ record }: { record: Case }): ReactNode {
   return (
     <>
       <ErrorHint text={failureText} />
-      <Button icon="account-arrow-right" label={t('assign.take')} onPress={() => attempt(takeCase)} />
+      <Button icon="account-arrow-right" label={t('assign.take')} onPress={() => attemptAction(takeCase)} />
     </>
   );
 }

@@ -19,7 +19,7 @@ import { RouteButton } from './RouteButton';
 export function ReporterCard({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { dial, dialerDialog } = useDialer();
+  const { dialPhone, dialerDialog } = useDialer();
   return (
     <Card className="pt-1">
       <Row
@@ -46,7 +46,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
           icon="phone"
           label={t('common.call')}
           accessibilityLabel={t('caseDetail.callPerson', { name: record.reporterName })}
-          onPress={() => dial(record.reporterPhone)}
+          onPress={() => dialPhone(record.reporterPhone)}
           className="flex-1"
         />
         <RouteButton record={record} variant="tint" className="flex-1" />

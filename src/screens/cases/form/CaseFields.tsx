@@ -28,7 +28,7 @@ interface CaseFieldsProps {
 export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { dial, dialerDialog } = useDialer();
+  const { dialPhone, dialerDialog } = useDialer();
   const isNarrow = useIsNarrow();
   const { control } = form;
 
@@ -37,7 +37,7 @@ export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
     const phone = normalizePhone(form.getValues('reporterPhone'));
     if (!phone) return;
     form.setValue('sourceCallAt', clock.getTimestamp());
-    await dial(phone);
+    await dialPhone(phone);
   }
 
   return (

@@ -84,6 +84,16 @@ func TestThumbnailIsTurnedUprightOnce(t *testing.T) {
 	assert.NotContains(t, string(thumbnail), "Exif")
 }
 
+func TestPhotoWhoseEXIFTagClaimsABillionValuesIsAccepted(t *testing.T) {
+	t.Parallel()
+	const orientationEntry, oversizeEntry = "\x01\x12\x00\x03\x00\x00\x00\x01", "\x01\x12\x00\x04\x40\x00\x00\x01"
+	file := bytes.Replace(encodeSidewaysJPEG(t), []byte(orientationEntry), []byte(oversizeEntry), 1)
+
+	actual := uploadFile(apitest.NewServer(t), file)
+
+	assert.Equal(t, http.StatusCreated, actual.Status)
+}
+
 func TestPhotoKeepsItsPosition(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -2,16 +2,16 @@
 package photo
 
 import (
-	"bytes"
 	"context"
 	"crypto/sha256"
 	"encoding/hex"
 	"fmt"
 	"image"
+	"image/jpeg"
 	"image/png"
 	"io"
 
-	"github.com/kovidgoyal/imaging"
+	"github.com/bep/imagemeta"
 	"golang.org/x/sync/semaphore"
 
 	"clearherd/server/internal/api"
@@ -22,13 +22,19 @@ const (
 	// MaxFileBytes is the size limit of one uploaded file.
 	MaxFileBytes = 10 << 20
 
-	maxPixelCount        = 25_000_000
-	thumbnailEdgePixels  = 360
-	thumbnailJPEGQuality = 75
+	maxPixelCount = 25_000_000
 )
 
 // pixelSemaphore bounds the memory of all the images that are being decoded to that of the largest one.
 var pixelSemaphore = semaphore.NewWeighted(maxPixelCount)
+
+type fileFormat struct {
+	decodeConfig   func(io.Reader) (image.Config, error)
+	decode         func(io.Reader) (image.Image, error)
+	metadataFormat imagemeta.ImageFormat
+}
+
+var acceptedFormats = []fileFormat{{jpeg.DecodeConfig, jpeg.Decode, imagemeta.JPEG}, {png.DecodeConfig, png.Decode, imagemeta.PNG}}
 
 // Image is a validated upload.
 type Image struct {
@@ -44,9 +50,9 @@ func NewImage(ctx context.Context, file *io.SectionReader) (Image, error) {
 	if file.Size() > MaxFileBytes {
 		return Image{}, problem.New(api.ProblemCodeRequestTooLarge, "file is over %d bytes", MaxFileBytes).WithField("file")
 	}
-	config, format, err := image.DecodeConfig(readFromStart(file))
-	if err != nil || (format != "jpeg" && format != "png") {
-		return Image{}, newInvalidImage("file is not a JPEG or PNG image")
+	format, config, err := readHeader(file)
+	if err != nil {
+		return Image{}, err
 	}
 	pixelCount := int64(config.Width) * int64(config.Height)
 	if pixelCount == 0 || pixelCount > maxPixelCount {
@@ -57,7 +63,7 @@ func NewImage(ctx context.Context, file *io.SectionReader) (Image, error) {
 		return Image{}, err
 	}
 	defer pixelSemaphore.Release(pixelCount)
-	thumbnail, err := makeThumbnail(readFromStart(file), format)
+	thumbnail, err := makeThumbnail(file, format)
 	if err != nil {
 		return Image{}, err
 	}
@@ -68,30 +74,16 @@ func NewImage(ctx context.Context, file *io.SectionReader) (Image, error) {
 	return Image{Key: hex.EncodeToString(digest.Sum(nil)), original: file, thumbnail: thumbnail}, nil
 }
 
-// makeThumbnail returns an upright JPEG without EXIF data, so that no viewer rotates it again.
-func makeThumbnail(file io.Reader, format string) ([]byte, error) {
-	upright, err := decodeUpright(file, format)
-	if err != nil {
-		return nil, newInvalidImage("file is damaged: %v", err)
+func readHeader(file *io.SectionReader) (fileFormat, image.Config, error) {
+	for _, format := range acceptedFormats {
+		if config, err := format.decodeConfig(readFromStart(file)); err == nil {
+			return format, config, nil
+		}
 	}
-	var encoded bytes.Buffer
-	resized := imaging.Fit(upright, thumbnailEdgePixels, thumbnailEdgePixels, imaging.Box)
-	if err := imaging.Encode(&encoded, resized, imaging.JPEG, imaging.JPEGQuality(thumbnailJPEGQuality)); err != nil {
-		return nil, fmt.Errorf("encode thumbnail: %w", err)
-	}
-	return encoded.Bytes(), nil
+	return fileFormat{}, image.Config{}, newInvalidImage("file is not a JPEG or PNG image")
 }
 
-func decodeUpright(file io.Reader, format string) (image.Image, error) {
-	// imaging would decode every frame of an animated PNG, and maxPixelCount limits only one.
-	if format == "png" {
-		return png.Decode(file)
-	}
-	return imaging.Decode(file, imaging.AutoOrientation(true),
-		imaging.Backends(imaging.GO_IMAGE), imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
-}
-
-func readFromStart(file *io.SectionReader) io.Reader {
+func readFromStart(file *io.SectionReader) io.ReadSeeker {
 	return io.NewSectionReader(file, 0, file.Size())
 }
 

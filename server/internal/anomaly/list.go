@@ -65,12 +65,7 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, par
 		}
 		filter.AddCondition(scope.BuildCondition("a"))
 	}
-	if params.From != nil {
-		filter.AddCondition("a.created_at >= @from", pgx.NamedArgs{"from": businessday.GetStart(params.From.Time)})
-	}
-	if params.To != nil {
-		filter.AddCondition("a.created_at < @to", pgx.NamedArgs{"to": businessday.GetEnd(params.To.Time)})
-	}
+	businessday.AddRange(filter, "a.created_at", params.From, params.To)
 	if params.Type != nil {
 		filter.AddCondition("a.type = @type", pgx.NamedArgs{"type": *params.Type})
 	}

@@ -1,7 +1,14 @@
 // Package businessday defines the day on which a case is numbered and counted, wherever the server runs.
 package businessday
 
-import "time"
+import (
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/oapi-codegen/runtime/types"
+
+	"clearherd/server/internal/database"
+)
 
 // Zone is the time zone of business days.
 var Zone = time.FixedZone("UTC+8", 8*60*60)
@@ -14,4 +21,14 @@ func GetStart(date time.Time) time.Time {
 // GetEnd returns the first instant after the business day with the calendar date of date.
 func GetEnd(date time.Time) time.Time {
 	return GetStart(date).AddDate(0, 0, 1)
+}
+
+// AddRange narrows filter to the rows whose timeColumn is between two inclusive business days. A nil day sets no limit.
+func AddRange(filter *database.Filter, timeColumn string, firstDay, lastDay *types.Date) {
+	if firstDay != nil {
+		filter.AddCondition(timeColumn+" >= @from", pgx.NamedArgs{"from": GetStart(firstDay.Time)})
+	}
+	if lastDay != nil {
+		filter.AddCondition(timeColumn+" < @to", pgx.NamedArgs{"to": GetEnd(lastDay.Time)})
+	}
 }

@@ -58,12 +58,7 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, sou
 		}
 		caseFilter.AddCondition(source.buildSummaryCondition(condition), args)
 	}
-	if params.From != nil {
-		caseFilter.AddCondition("c.created_at >= @from", pgx.NamedArgs{"from": businessday.GetStart(params.From.Time)})
-	}
-	if params.To != nil {
-		caseFilter.AddCondition("c.created_at < @to", pgx.NamedArgs{"to": businessday.GetEnd(params.To.Time)})
-	}
+	businessday.AddRange(caseFilter, "c.created_at", params.From, params.To)
 	if params.Species != nil {
 		caseFilter.AddCondition(source.buildSummaryCondition("species = @species"), pgx.NamedArgs{"species": *params.Species})
 	}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -42,9 +42,9 @@ function FilteredCases(): ReactNode {
   const [status, setStatus] = useState<CaseStatus>();
   const [searchText, setSearchText] = useState('');
   const [serverSearchText] = useDebounce(searchText, SEARCH_DELAY_MS);
-  // The chip and the typed text are drawn first, and the rows after them.
-  const listStatus = useDeferredValue(status);
-  const listSearchText = useDeferredValue(searchText);
+  // The chip and the typed text are drawn first, and the rows after them. useDeferredValue would draw the rows later.
+  const [listStatus] = useDebounce(status, 0);
+  const [listSearchText] = useDebounce(searchText, 0);
 
   const clearFilter = useCallback(() => {
     setStatus(undefined);

@@ -24,20 +24,20 @@ export function usePages<Item extends { id: string }>(
   const { result: firstPage, ...load } = useLoad(fetchPage);
   // The pages are stored with their fetchPage, so that those of an earlier filter are ignored.
   const [stored, setStored] = useState<Page<Item> & { fetchPage: unknown; failure?: Failure }>();
-  const laterPages = stored?.fetchPage === fetchPage ? stored : undefined;
+  // The first page reloads whenever the screen regains focus. The stored pages continue from its last item, if they have it.
+  const firstItems = firstPage?.items ?? [];
+  const lastIndex = stored?.items.findIndex(({ id }) => id === firstItems.at(-1)?.id) ?? -1;
+  const laterPages = stored?.fetchPage === fetchPage && firstPage?.nextCursor && lastIndex >= 0 ? stored : undefined;
+  const items = [...firstItems, ...(laterPages?.items.slice(lastIndex + 1) ?? [])];
   const { nextCursor } = laterPages ?? firstPage ?? {};
-  // The first page reloads whenever the screen regains focus. Its copy of an item is then the newer one.
-  const firstPageIds = new Set(firstPage?.items.map(({ id }) => id));
-  const items = [...(firstPage?.items ?? []), ...(laterPages?.items.filter(({ id }) => !firstPageIds.has(id)) ?? [])];
 
   async function loadNextPage(): Promise<void> {
     if (!nextCursor) return;
-    const earlierItems = laterPages?.items ?? [];
     try {
       const page = await fetchPage(nextCursor);
-      setStored({ fetchPage, items: [...earlierItems, ...page.items], nextCursor: page.nextCursor });
+      setStored({ fetchPage, items: [...items, ...page.items], nextCursor: page.nextCursor });
     } catch (error) {
-      setStored({ fetchPage, items: earlierItems, nextCursor, failure: getFailure(error) });
+      setStored({ fetchPage, items, nextCursor, failure: getFailure(error) });
     }
   }
 

@@ -9,7 +9,8 @@ const MAX_RETRY_AFTER_MS = 60_000;
 export class ApiError extends Error {
   constructor(
     readonly failure: Failure,
-    readonly details: { serverCopy?: Case; retryAfterMs?: number } = {},
+    readonly retryAfterMs?: number,
+    readonly serverCopy?: Case,
   ) {
     super(`API request failed with ${failure.code}`);
   }
@@ -38,10 +39,10 @@ export function toApiError(error: unknown): ApiError {
   const problem = readProblem(response);
   if (problem) {
     const { code, field, otherCaseNo, missingRequirements, serverCopy } = problem;
-    return new ApiError({ code, field, otherCaseNo, missingRequirements }, { serverCopy, retryAfterMs });
+    return new ApiError({ code, field, otherCaseNo, missingRequirements }, retryAfterMs, serverCopy);
   }
   if (response.status === 413) return new ApiError({ code: 'request_too_large' });
-  if (response.status === 429) return new ApiError({ code: 'too_many_requests' }, { retryAfterMs });
+  if (response.status === 429) return new ApiError({ code: 'too_many_requests' }, retryAfterMs);
   // 511 is a portal's request to sign in to the network.
   return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
 }

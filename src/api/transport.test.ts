@@ -58,7 +58,7 @@ test.each([
 ])('a Retry-After of %s is a delay of %s ms', async (retryAfter, expected) => {
   const actual = await sendWrite((_, response) => response.writeHead(429, { 'Retry-After': retryAfter }).end());
 
-  expect(actual.details.retryAfterMs).toBe(expected);
+  expect(actual.retryAfterMs).toBe(expected);
 });
 
 test("a portal's JSON is not the response to a write", async () => {

@@ -37,7 +37,7 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
     try {
       return await cache.fetchCases(query);
     } catch (error) {
-      const delayMs = error instanceof ApiError && error.details.retryAfterMs;
+      const delayMs = error instanceof ApiError && error.retryAfterMs;
       if (!delayMs || retryCount === MAX_THROTTLED_RETRY_COUNT) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
       if (signal.aborted) throw error;

@@ -46,11 +46,11 @@ export function createSender(
 
   async function handleApiError(item: OutboxItem, error: ApiError): Promise<void> {
     const { write } = item;
-    const { failure, details } = error;
+    const { failure, serverCopy } = error;
     // A 401 has ended the session, and the item waits for the user's next sign-in.
     if (error.isOffline || error.isThrottled || failure.code === 'unauthenticated') throw error;
     if (failure.code === 'internal_error') return handleServerError(item, error);
-    if (details.serverCopy) return handleConflict(item, details.serverCopy, failure);
+    if (serverCopy) return handleConflict(item, serverCopy, failure);
     if (write.type === 'createEarTag' && write.isRefusedByPhone) return completeItem(item);
     return markItem(item, 'failed', failure);
   }
@@ -91,7 +91,7 @@ export function createSender(
 
 function toPostponement(error: unknown): Postponement {
   if (!(error instanceof ApiError)) return { cause: 'error' };
-  if (error.isThrottled) return { cause: 'throttling', minDelayMs: error.details.retryAfterMs };
+  if (error.isThrottled) return { cause: 'throttling', minDelayMs: error.retryAfterMs };
   return { cause: error.isOffline ? 'offline' : 'error' };
 }
 

@@ -1,9 +1,12 @@
 package cases
 
 import (
-	"slices"
+	"context"
+
+	"github.com/google/uuid"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
 
@@ -45,19 +48,23 @@ func (w Writer) requireAuthorOrAssignedCollector(lockedCase api.Case, author api
 }
 
 // wasEverAssigned reports whether the actor is the case's collector, or was before a reassignment.
-func (w Writer) wasEverAssigned(lockedCase api.Case) bool {
-	return slices.ContainsFunc(lockedCase.Events, func(event api.CaseEvent) bool {
-		return event.CollectorID != nil && *event.CollectorID == w.Actor.UserID
-	})
+func (w Writer) wasEverAssigned(ctx context.Context, caseID uuid.UUID) (bool, error) {
+	return database.SelectValue[bool](ctx, w.Tx,
+		`SELECT EXISTS (SELECT FROM case_events WHERE case_id = $1 AND collector_id = $2)`, caseID, w.Actor.UserID)
 }
 
 // admitEvidence decides whether the actor may add a record to the case, and whether that record is late.
 // A collector who worked offline cannot know that the case was closed or reassigned, so their evidence is kept.
-func (w Writer) admitEvidence(lockedCase api.Case) (isLate bool, err error) {
-	if w.wasEverAssigned(lockedCase) {
-		return isClosed(lockedCase) || !w.isAssignedCollector(lockedCase), nil
+func (w Writer) admitEvidence(ctx context.Context, lockedCase api.Case) (isLate bool, err error) {
+	accessError := w.requireCollectorOrOperator(lockedCase)
+	if accessError == nil {
+		return isClosed(lockedCase), nil
 	}
-	return isClosed(lockedCase), w.requireCollectorOrOperator(lockedCase)
+	wasReplaced, err := w.wasEverAssigned(ctx, lockedCase.ID)
+	if wasReplaced {
+		return true, nil
+	}
+	return false, getFirstError(err, accessError)
 }
 
 func isClosed(c api.Case) bool {
@@ -65,7 +72,7 @@ func isClosed(c api.Case) bool {
 }
 
 func wasCollected(c api.Case) bool {
-	return findEvent(c, api.CaseStatusCollected) != nil
+	return c.Status == api.CaseStatusCollected || c.Status == api.CaseStatusDelivered || c.Status == api.CaseStatusDisposed
 }
 
 func requireOpen(lockedCase api.Case) error {

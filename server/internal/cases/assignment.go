@@ -37,7 +37,7 @@ func (w Writer) AcceptCase(ctx context.Context, caseID uuid.UUID, input api.Acce
 	if err != nil {
 		return api.Case{}, err
 	}
-	isLate, accessError := w.admitEvidence(lockedCase)
+	isLate, accessError := w.admitEvidence(ctx, lockedCase)
 	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError); err != nil {
 		return api.Case{}, err
 	}

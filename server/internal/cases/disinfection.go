@@ -9,30 +9,32 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
-	"clearherd/server/internal/problem"
 )
 
 // CreateDisinfection stores a disinfection of the site, the vehicle or the plant.
 func (w Writer) CreateDisinfection(ctx context.Context, input api.NewDisinfection) (*api.Disinfection, error) {
-	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	header, err := w.lockCaseHeader(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}
-	isLate, accessError := w.admitEvidence(lockedCase)
-	if err := getFirstError(accessError, w.requirePlaceOfRole(input.Place), requireValidPhoto(lockedCase, input.PhotoID)); err != nil {
+	isLate, accessError := w.admitEvidence(ctx, header)
+	if err := getFirstError(accessError, w.requirePlaceOfRole(input.Place), w.requireValidPhoto(ctx, input.CaseID, input.PhotoID)); err != nil {
 		return nil, err
 	}
 
-	if _, err := w.Tx.Exec(ctx, `
+	created := api.Disinfection{
+		ID: input.ID, CaseID: input.CaseID, Place: input.Place, Method: input.Method, PhotoID: input.PhotoID,
+		At: w.resolveTime(input.At), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
+	}
+	if err := w.Tx.QueryRow(ctx, `
 		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at,
 		                           by_user_id, is_late)
-		VALUES ($1, $2, $3, $4, trim($5), $6, $7, $8, $9, $10, $11, $12)`,
+		VALUES ($1, $2, $3, $4, trim($5), $6, $7, $8, $9, $10, $11, $12) RETURNING agent, area_m2`,
 		input.ID, input.CaseID, input.Place, input.Method, input.Agent, input.AreaM2, input.PhotoID,
-		w.resolveTime(input.At), input.At, w.Now, w.Actor.UserID, isLate); err != nil {
+		created.At, input.At, w.Now, w.Actor.UserID, isLate).Scan(&created.Agent, &created.AreaM2); err != nil {
 		return nil, fmt.Errorf("insert disinfection: %w", err)
 	}
-	updatedCase, err := w.getCase(ctx, input.CaseID)
-	return findDisinfection(updatedCase, input.ID), err
+	return &created, nil
 }
 
 // EditDisinfection changes a disinfection record and keeps its earlier values.
@@ -47,7 +49,7 @@ func (w Writer) EditDisinfection(ctx context.Context, id uuid.UUID, edit api.Dis
 		requireVersion(lockedCase, before.Version, edit.Version),
 		requireEditable(lockedCase, before.IsLate),
 		w.requirePlaceOfRole(*cmp.Or(edit.Place, &before.Place)),
-		requireValidPhoto(lockedCase, *cmp.Or(edit.PhotoID, &before.PhotoID)),
+		w.requireValidPhoto(ctx, lockedCase.ID, *cmp.Or(edit.PhotoID, &before.PhotoID)),
 	); err != nil {
 		return nil, err
 	}
@@ -79,9 +81,7 @@ func (w Writer) requirePlaceOfRole(place api.DisinfectionPlace) error {
 	return nil
 }
 
-func requireValidPhoto(lockedCase api.Case, photoID uuid.UUID) error {
-	if found := findPhoto(lockedCase, photoID); found == nil || found.VoidReason != nil {
-		return problem.NewInvalidField("photoId", "%s is not a photo of this case, or is voided", photoID)
-	}
-	return nil
+func (w Writer) requireValidPhoto(ctx context.Context, caseID, photoID uuid.UUID) error {
+	return w.requireRow(ctx, "photoId", "is not a photo of this case, or is voided",
+		`SELECT FROM photos WHERE case_id = $1 AND id = $2 AND void_reason IS NULL`, caseID, photoID)
 }

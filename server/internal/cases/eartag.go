@@ -16,26 +16,27 @@ import (
 
 // CreateEarTag reserves a tag number for a case. A repeat within the case returns the existing tag.
 func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.EarTag, error) {
-	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	header, err := w.lockCaseHeader(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}
 	var tagError error
 	input.TagNo, tagError = normalizeEarTag("tagNo", input.TagNo)
-	isLate, accessError := w.admitEvidence(lockedCase)
+	isLate, accessError := w.admitEvidence(ctx, header)
 	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return nil, err
 	}
-	if existing := findValidEarTag(lockedCase, input.TagNo); existing != nil && !isLate {
-		return existing, nil
-	}
 
-	holderCaseID, err := w.insertEarTag(ctx, input, isLate)
+	holder, err := w.insertEarTag(ctx, input, isLate)
 	if err != nil {
 		return nil, err
 	}
-	if holderCaseID != input.CaseID {
-		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holderCaseID)
+	if holder.caseID != input.CaseID {
+		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holder.caseID)
+	}
+	if !holder.isNew {
+		lockedCase, err := w.getCase(ctx, input.CaseID)
+		return findValidEarTag(lockedCase, input.TagNo), err
 	}
 	created := &api.EarTag{
 		ID: input.ID, CaseID: input.CaseID, TagNo: input.TagNo, Method: input.Method, IsSpare: input.IsSpare,
@@ -44,29 +45,35 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	if isLate {
 		return created, nil
 	}
-	return created, w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewAddedTag(input.ID, input.TagNo))
+	return created, w.storeEditsAfterCollection(ctx, header, anomaly.NewAddedTag(input.ID, input.TagNo))
 }
 
-// insertEarTag stores a normalized tag unless its number is reserved, and returns the case that holds the number.
-// If that is another case, it logs the anomaly. A late tag reserves nothing and is always stored.
-func (w Writer) insertEarTag(ctx context.Context, tag api.NewEarTag, isLate bool) (holderCaseID uuid.UUID, err error) {
+// tagHolder is the row of ear_tags that has a number.
+type tagHolder struct {
+	caseID uuid.UUID
+	isNew  bool
+}
+
+// insertEarTag stores a normalized tag unless its number is reserved, and returns the holder of the number.
+// If that is on another case, it logs the anomaly. A late tag reserves nothing and is always stored.
+func (w Writer) insertEarTag(ctx context.Context, tag api.NewEarTag, isLate bool) (holder tagHolder, err error) {
 	// On a conflict the no-op update returns the row that holds the number. DO NOTHING would need a second
-	// query, by which time a concurrent cancellation could have released it.
-	holderCaseID, err = database.SelectValue[uuid.UUID](ctx, w.Tx, `
+	// query, by which time a concurrent cancellation could have released it. Only an inserted row has no xmax.
+	err = w.Tx.QueryRow(ctx, `
 		INSERT INTO ear_tags (id, case_id, tag_no, method, is_spare, scanned_at, sent_at, received_at, by_user_id,
 		                      is_late, is_reserved)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, NOT $10)
 		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
-		RETURNING case_id`,
+		RETURNING case_id, xmax = 0`,
 		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare,
-		w.resolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate)
+		w.resolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate).Scan(&holder.caseID, &holder.isNew)
 	if err != nil {
-		return uuid.Nil, fmt.Errorf("insert ear tag: %w", err)
+		return tagHolder{}, fmt.Errorf("insert ear tag: %w", err)
 	}
-	if holderCaseID != tag.CaseID {
-		err = anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holderCaseID))
+	if holder.caseID != tag.CaseID {
+		err = anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holder.caseID))
 	}
-	return holderCaseID, err
+	return holder, err
 }
 
 // refuseDuplicateTag returns a refusal that commits the logged anomaly.

@@ -15,10 +15,14 @@ import (
 
 func (w Writer) lockOriginalCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
 	original, err := w.lockCase(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	wasAssigned, err := w.wasEverAssigned(ctx, caseID)
 	switch {
 	case err != nil:
 		return api.Case{}, err
-	case !w.wasEverAssigned(original):
+	case !wasAssigned:
 		return api.Case{}, problem.New(api.ProblemCodeForbidden, "case %s was never assigned to this user", original.CaseNo)
 	case original.Status != api.CaseStatusCancelled:
 		return api.Case{}, problem.NewInvalidField("originalCaseId", "case %s is not cancelled", original.CaseNo)

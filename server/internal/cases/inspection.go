@@ -13,12 +13,12 @@ import (
 
 // CreateInspection stores the one inspection of a case.
 func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (*api.Inspection, error) {
-	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	header, err := w.lockCaseHeader(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}
 	sourceCallPhone, phoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
-	isLate, accessError := w.admitEvidence(lockedCase)
+	isLate, accessError := w.admitEvidence(ctx, header)
 	if err := getFirstError(
 		w.Actor.RequireRole(api.RoleCollector),
 		accessError,
@@ -27,23 +27,25 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 	); err != nil {
 		return nil, err
 	}
-	if lockedCase.Inspection != nil && !isLate {
-		return nil, problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", lockedCase.CaseNo)
-	}
 
-	if _, err := w.Tx.Exec(ctx, `
+	commandTag, err := w.Tx.Exec(ctx, `
 		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
 		                         is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late)
 		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
-		        @source_call_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)`,
+		        @source_call_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)
+		ON CONFLICT (case_id) WHERE NOT is_late DO NOTHING`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
 			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes, "is_epidemic_suspected": input.IsEpidemicSuspected,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
 			"at": w.resolveTime(input.At), "sent_at": input.At, "now": w.Now,
 			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
-		}); err != nil {
+		})
+	if err != nil {
 		return nil, fmt.Errorf("insert inspection: %w", err)
+	}
+	if commandTag.RowsAffected() == 0 {
+		return nil, problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", header.CaseNo)
 	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
 	if err != nil {

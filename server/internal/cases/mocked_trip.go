@@ -15,11 +15,7 @@ import (
 )
 
 // checkMockedTrip counts the mocked positions of a trip: its track points, and those sent with Collect and Deliver.
-func checkMockedTrip(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
-	trip, err := tracking.GetTrip(ctx, tx, caseID, now)
-	if trip == nil {
-		return false, err
-	}
+func checkMockedTrip(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, trip *tracking.Trip, now time.Time) (isChanged bool, err error) {
 	pointCount, err := trip.CountMockedPoints(ctx, tx)
 	if err != nil {
 		return false, err
@@ -61,5 +57,5 @@ func ListCasesWithMockedPoints(ctx context.Context, db database.Querier, now tim
 
 // RecheckMockedTrip raises or updates the mock_location of a delivered case's trip.
 func RecheckMockedTrip(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
-	return runScheduledCheck(ctx, tx, caseID, func(api.CaseStatus) (bool, error) { return checkMockedTrip(ctx, tx, caseID, now) })
+	return recheckTrip(ctx, tx, caseID, now, checkMockedTrip)
 }

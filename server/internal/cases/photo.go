@@ -14,11 +14,11 @@ import (
 
 // CreatePhoto attaches image to a case. The files are saved before the commit, so no row ever lacks them.
 func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, image photo.Image, store photo.Store) (*api.Photo, error) {
-	lockedCase, err := w.lockCase(ctx, input.CaseID)
+	header, err := w.lockCaseHeader(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}
-	isLate, accessError := w.admitEvidence(lockedCase)
+	isLate, accessError := w.admitEvidence(ctx, header)
 	if err := getFirstError(accessError, w.requirePhotoKindOfRole(input.Kind), requireWholePosition(input.Lat, input.Lng)); err != nil {
 		return nil, err
 	}

@@ -26,18 +26,18 @@ func (w Writer) checkTransit(ctx context.Context, lockedCase api.Case, delivered
 	if _, err := anomaly.ApplyCheck(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckDelivery(collectedAt, deliveredAt)); err != nil {
 		return err
 	}
-	if _, err := checkMockedTrip(ctx, w.Tx, lockedCase.ID, w.Now); err != nil {
+	trip, err := tracking.GetTrip(ctx, w.Tx, lockedCase.ID, w.Now)
+	if err != nil {
 		return err
 	}
-	_, err := checkRoute(ctx, w.Tx, lockedCase.ID, w.Now)
+	if _, err := checkMockedTrip(ctx, w.Tx, lockedCase.ID, trip, w.Now); err != nil {
+		return err
+	}
+	_, err = checkRoute(ctx, w.Tx, lockedCase.ID, trip, w.Now)
 	return err
 }
 
-func checkRoute(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
-	trip, err := tracking.GetTrip(ctx, tx, caseID, now)
-	if trip == nil {
-		return false, err
-	}
+func checkRoute(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, trip *tracking.Trip, now time.Time) (isChanged bool, err error) {
 	gap, err := trip.FindLongestGap(ctx, tx)
 	if err != nil {
 		return false, err
@@ -61,7 +61,19 @@ func ListCasesWithLatePoints(ctx context.Context, db database.Querier, now time.
 
 // RecheckRoute updates or resolves the route_gap of a delivered case.
 func RecheckRoute(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
-	return runScheduledCheck(ctx, tx, caseID, func(api.CaseStatus) (bool, error) { return checkRoute(ctx, tx, caseID, now) })
+	return recheckTrip(ctx, tx, caseID, now, checkRoute)
+}
+
+type tripCheck func(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, trip *tracking.Trip, now time.Time) (isChanged bool, err error)
+
+func recheckTrip(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time, check tripCheck) (isChanged bool, err error) {
+	return runScheduledCheck(ctx, tx, caseID, func(api.CaseStatus) (bool, error) {
+		trip, err := tracking.GetTrip(ctx, tx, caseID, now)
+		if trip == nil {
+			return false, err
+		}
+		return check(ctx, tx, caseID, trip, now)
+	})
 }
 
 // ListOverdueCases returns the undelivered loads that are due a late_delivery. The time runs from when the server

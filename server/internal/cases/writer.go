@@ -27,15 +27,30 @@ type Writer struct {
 	OnCaseWritten func(caseID uuid.UUID)
 }
 
-// lockCase locks a case in the actor's scope, marks it as written and returns it. Every write starts here:
-// the lock keeps the returned copy true until the commit, and orders concurrent writes so that they cannot deadlock.
+// lockCase locks a case in the actor's scope, marks it as written and returns it. Every write takes this lock first:
+// it keeps the returned copy true until the commit, and orders concurrent writes so that they cannot deadlock.
 func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
+	if _, err := w.lockCaseHeader(ctx, caseID); err != nil {
+		return api.Case{}, err
+	}
+	return w.getCase(ctx, caseID)
+}
+
+// lockCaseHeader is lockCase with only the fields that access.go reads: ID, CaseNo, Status and CollectorID.
+// So the last tag of a large herd is stored as quickly as the first.
+func (w Writer) lockCaseHeader(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
+	header := api.Case{ID: caseID}
 	args := pgx.NamedArgs{"case_id": caseID}
-	if _, err := w.Tx.Exec(ctx, markWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args); err != nil {
+	err := w.Tx.QueryRow(ctx, markWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
+		RETURNING case_no, status, collector_id`, args).Scan(&header.CaseNo, &header.Status, &header.CollectorID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Case{}, problem.NewNotFound("case", caseID)
+	}
+	if err != nil {
 		return api.Case{}, fmt.Errorf("lock case %s: %w", caseID, err)
 	}
 	w.OnCaseWritten(caseID)
-	return w.getCase(ctx, caseID)
+	return header, nil
 }
 
 // lockCaseOfRecord is lockCase for the case that owns recordID in table.

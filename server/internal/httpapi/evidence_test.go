@@ -54,6 +54,16 @@ func TestCreatedPhotoIsReturnedAsItIsStored(t *testing.T) {
 	assertSameJSON(t, server.ReloadCase(c).Photos[0], actual)
 }
 
+func TestCreatedDisinfectionIsReturnedAsItIsStored(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := server.Collector.Send(server.BuildDisinfection(c).With(apitest.Fields{"at": preciseTime, "agent": " Lime ", "areaM2": 40.125}))
+
+	assertSameJSON(t, server.ReloadCase(c).Disinfections[0], actual)
+}
+
 func TestAcceptedCaseIsReturnedAsItIsStored(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

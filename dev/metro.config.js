@@ -10,6 +10,10 @@ const projectRoot = path.dirname(__dirname);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [projectRoot];
+// The preview loads modules in the same order as the phone.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 // Uploaded photos and test output would otherwise start a hot reload.
 config.resolver.blockList = [config.resolver.blockList, /[\\/](\.data|test-results|screenshots)[\\/]/].flat();
 

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import { normalizeSearchText } from '@/domain/text';
+import { joinDetails } from '@/format/listText';
 import { formatAge } from '@/format/timeText';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/theme';
@@ -15,7 +16,7 @@ export const vehicleStyles: Record<VehicleStatus, { icon: IconName; tone: Tone }
 export function formatVehicleStatus({ status, speedKmh }: Vehicle): string {
   const speed =
     status === 'moving' && speedKmh !== undefined && i18n.t('vehicles.speed', { value: Math.round(speedKmh) });
-  return [i18n.t(`vehicles.status.${status}`), speed].filter(Boolean).join(' · ');
+  return joinDetails(i18n.t(`vehicles.status.${status}`), speed);
 }
 
 /** "Driver Chen Wei · updated 6 min ago" */

@@ -8,6 +8,7 @@ import { Notice } from '@/components/Notice';
 import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
 import { normalizePhone } from '@/domain/phone';
 import { formatCaseSummary, formatVillageWithTownship } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { useLoad } from '@/screens/shared/useLoad';
 import { useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
@@ -73,7 +74,7 @@ export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): Reac
           tone="info"
           icon="history"
           title={t('caseForm.knownFarm')}
-          message={farmDetails.filter(Boolean).join(' · ')}
+          message={joinDetails(...farmDetails)}
           action={<Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={() => fillInFarm(farm)} />}
         />
       )}

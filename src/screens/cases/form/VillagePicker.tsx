@@ -15,6 +15,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { searchVillages, type TownshipEntry, type VillageEntry } from '@/domain/regionTree';
 import { formatRegion, formatVillage } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { formatUserRegion } from '@/format/userText';
 import { getLanguage } from '@/i18n';
 import { useLoad } from '@/screens/shared/useLoad';
@@ -129,7 +130,7 @@ function PickerRow({ entry, onPickTownship, onPickVillage }: PickerRowProps): Re
       isFlush
       leading={<IconCircle name="home-group" tone="brand" />}
       title={formatVillage(village)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       onPress={() => onPickVillage(village.id)}
     />
   );

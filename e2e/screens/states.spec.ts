@@ -87,7 +87,7 @@ test('a failed upload and a case that becomes read-only', async ({ openPhone, ap
   await phone.press(/^Inspect:/);
   await takeInspectionPhotos(phone);
   await phone.expectText(/^Failed$/, 30_000);
-  await inspectScreen(phone, 'inspection-failed-upload', 'was not sent');
+  await inspectScreen(phone, 'inspection-failed-upload', '2 changes were not sent');
   await transitionAsDispatcher(api, record, { toStatus: 'cancelled', reason: 'Reported twice' });
   await inspectScreen(phone, 'read-only', 'can no longer be changed');
   await phone.press('Back');

@@ -6,6 +6,7 @@ info:
     Times are RFC 3339 and coordinates are WGS-84. Every error is a `Problem`.
     A record outside the user's scope is 404, a stale version is 409 and a broken rule is 422.
     A client over the request rate limit gets 429 `too_many_requests` with `Retry-After`.
+    While the server cannot reach its database, every route answers 503 `service_unavailable` with `Retry-After`.
 security:
   - session: []
 
@@ -122,6 +123,12 @@ paths:
           description: One status, or several separated by commas.
           explode: false
           schema: { type: array, maxItems: 7, items: { $ref: '#/components/schemas/CaseStatus' } }
+        - name: ids
+          in: query
+          x-go-name: IDs
+          description: Case ids separated by commas. One that is unknown or outside the user's scope is left out.
+          explode: false
+          schema: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/Id' } }
         - name: searchText
           in: query
           description: Part of a village name, reporter name, phone number or case number.
@@ -270,6 +277,20 @@ paths:
         '201':
           description: The new tag, or the existing one when the case already has this number.
           content: { application/json: { schema: { $ref: '#/components/schemas/EarTag' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /eartags/refusals:
+    post:
+      operationId: logRefusedTag
+      description: Reports a tag that the phone refused offline. It logs `tag_duplicate` if another case holds the number now, and never adds the tag.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewTagRefusal' } } }
+      responses:
+        '201':
+          description: The refusal.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TagRefusal' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /eartags/{id}:
@@ -553,6 +574,17 @@ components:
     Id: { type: string, format: uuid, description: The id of a case or record. The app creates it. }
     Key: { type: string, pattern: '^[A-Za-z0-9_.:-]{1,64}$' }
     Time: { type: string, format: date-time }
+    SentAt:
+      type: string
+      format: date-time
+      description: The time that the phone sent. Present only when the server replaced it, as it does one in the future or over 30 days old.
+    ReceivedAt:
+      type: string
+      format: date-time
+      description: When the server received the record. Present only when that was over an hour after the record's time.
+    SchemaVersion:
+      type: integer
+      description: Rises with each migration of the database. A copy of a case with a lower one may lack fields.
     Version: { type: integer, minimum: 0, maximum: 1000000 }
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
@@ -594,7 +626,7 @@ components:
       type: string
       enum:
         [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag, tag_mismatch, edited_after_collection,
-         cancelled_after_inspection, photo_reuse, mock_location, implausible_weight]
+         cancelled_after_inspection, photo_reuse, mock_location, implausible_weight, duplicate_collection]
     EditedField: { type: string, enum: [species, head, weightKg, earTags] }
     MockedStep: { type: string, enum: [arrival, trip] }
     Verification:
@@ -610,7 +642,7 @@ components:
     TrendBucket: { type: string, description: 'Day up to 31 days, week (from Monday) up to 182, else month.', enum: [day, week, month] }
     Language: { type: string, enum: [en, zh] }
     RecordType: { type: string, enum: [case, inspection, ear_tag, photo, disinfection] }
-    CollectRequirement: { type: string, enum: [inspection, carcass_photo, site_photo, ear_tags, site_disinfection] }
+    CollectRequirement: { type: string, enum: [arrival, inspection, carcass_photo, site_photo, ear_tags, site_disinfection] }
 
     # Errors
     ProblemCode:
@@ -641,6 +673,7 @@ components:
         - export_too_large
         - already_resolved
         - internal_error
+        - service_unavailable
     Problem:
       type: object
       description: RFC 9457 problem details. The app translates `code`.
@@ -657,6 +690,10 @@ components:
           items: { $ref: '#/components/schemas/CollectRequirement' }
           x-go-type-skip-optional-pointer: true
         otherCaseNo: { type: string, description: The case that holds a duplicate tag. Absent outside the user's scope. }
+        isAfterRestore:
+          type: boolean
+          description: True on `unauthenticated` when the token was issued before the database was last restored.
+          x-go-type-skip-optional-pointer: true
 
     # Accounts
     Credentials:
@@ -679,6 +716,7 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+        epoch: { type: integer, format: int64, description: 0 until the database is first restored. Each restore gives it a new value. }
     User:
       type: object
       required: [id, username, name, phone, role, regionId, active, regionPath]
@@ -840,6 +878,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         caseNo: { type: string }
+        createdBy: { type: string }
     Case:
       type: object
       required:
@@ -859,6 +898,7 @@ components:
         reporterPhone: { type: string }
         sourceCallPhone: { type: string }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
+        sourceCallSentAt: { $ref: '#/components/schemas/SentAt' }
         species: { $ref: '#/components/schemas/Species' }
         reportedHead: { type: integer }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
@@ -871,14 +911,20 @@ components:
         plantId: { type: string }
         plantName: { type: string }
         acceptedAt: { $ref: '#/components/schemas/Time' }
+        acceptanceSentAt: { $ref: '#/components/schemas/SentAt' }
         cancelReason: { type: string }
         originalCase: { $ref: '#/components/schemas/CaseLink' }
         followUpCase: { $ref: '#/components/schemas/CaseLink' }
+        followUpCases:
+          type: array
+          description: Oldest first. `followUpCase` is the first.
+          items: { $ref: '#/components/schemas/CaseLink' }
         createdBy: { type: string }
         createdAt: { $ref: '#/components/schemas/Time' }
         updatedAt: { $ref: '#/components/schemas/Time' }
         version: { type: integer, description: 'Raised by an edit, an assignment or a transition.' }
         writeCount: { type: integer, description: Raised by every write to the case or its records. The higher copy is the newer. }
+        schemaVersion: { $ref: '#/components/schemas/SchemaVersion' }
         events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
         inspection: { $ref: '#/components/schemas/Inspection' }
         lateInspections: { type: array, items: { $ref: '#/components/schemas/Inspection' } }
@@ -895,6 +941,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Case' } }
         nextCursor: { type: string }
         syncCursor: { type: string, description: Pass the first page's value as the next `since`. }
+        schemaVersion: { $ref: '#/components/schemas/SchemaVersion' }
         statusCounts:
           type: object
           description: Cases per status under every filter but `status`. Absent with `cursor` or `since`.
@@ -948,6 +995,8 @@ components:
       type: object
       description: |
         A dispatcher reassigns by sending the case's current status as `toStatus`, with a `reason`.
+        A new collector on an on-site case arrives by sending `on_site` as `toStatus`.
+        `seenPin` and `seenVehicleId` are what the user saw. Each applies if the case ever had it, and otherwise the current one does.
         Only a receipt moves a case to disposed.
       additionalProperties: false
       required: [version, toStatus, at]
@@ -962,9 +1011,11 @@ components:
         collectorId: { $ref: '#/components/schemas/Key' }
         vehicleId: { $ref: '#/components/schemas/Key' }
         plantId: { $ref: '#/components/schemas/Key' }
+        seenPin: { $ref: '#/components/schemas/Position' }
+        seenVehicleId: { $ref: '#/components/schemas/Key' }
     CaseEvent:
       type: object
-      description: A status change, or a reassignment when both statuses are the same.
+      description: A status change. When both statuses are the same, a reassignment if it has `collectorId`, and otherwise a new collector's arrival.
       required: [id, toStatus, by, at]
       properties:
         id: { type: string }
@@ -972,13 +1023,16 @@ components:
         toStatus: { $ref: '#/components/schemas/CaseStatus' }
         by: { $ref: '#/components/schemas/Person' }
         at: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         distanceM: { type: integer, description: 'For an arrival, the distance from the pin.' }
         reason: { type: string }
         collectorId: { type: string, description: 'For an assignment, the collector.' }
         collectorName: { type: string }
-        vehiclePlate: { type: string, description: 'For an assignment, the vehicle.' }
+        vehicleId: { type: string, description: 'For an assignment, the vehicle.' }
+        vehiclePlate: { type: string }
     Revision:
       type: object
       description: One edit or voiding. Both maps have the changed fields' API names as keys.
@@ -991,6 +1045,7 @@ components:
         newValues: { type: object, additionalProperties: true }
         by: { $ref: '#/components/schemas/Person' }
         at: { $ref: '#/components/schemas/Time' }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     Anomaly:
       type: object
       required: [id, caseId, type, figures, createdAt, resolved]
@@ -1056,7 +1111,10 @@ components:
         isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
         sourceCallPhone: { type: string }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
+        sourceCallSentAt: { $ref: '#/components/schemas/SentAt' }
         at: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         by: { $ref: '#/components/schemas/Person' }
@@ -1104,6 +1162,8 @@ components:
         method: { $ref: '#/components/schemas/TagMethod' }
         isSpare: { type: boolean, description: A pre-numbered tag that the collector put on an untagged animal. }
         scannedAt: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         voidReason: { type: string }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
@@ -1119,6 +1179,23 @@ components:
         method: { $ref: '#/components/schemas/TagMethod' }
         isSpare: { type: boolean, x-go-type-skip-optional-pointer: true }
         scannedAt: { $ref: '#/components/schemas/Time' }
+    NewTagRefusal:
+      type: object
+      additionalProperties: false
+      required: [id, caseId, tagNo, scannedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        tagNo: { $ref: '#/components/schemas/TagText' }
+        scannedAt: { $ref: '#/components/schemas/Time' }
+    TagRefusal:
+      type: object
+      required: [id, caseId, tagNo, isLogged]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        tagNo: { type: string }
+        isLogged: { type: boolean, description: False when no other case holds the number. }
     Photo:
       type: object
       required: [id, caseId, kind, remoteKey, takenAt, by, version]
@@ -1128,6 +1205,8 @@ components:
         kind: { $ref: '#/components/schemas/PhotoKind' }
         remoteKey: { type: string, description: The SHA-256 of the uploaded file. }
         takenAt: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         voidReason: { type: string }
@@ -1165,6 +1244,8 @@ components:
         areaM2: { $ref: '#/components/schemas/AreaM2' }
         photoId: { $ref: '#/components/schemas/Id' }
         at: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         by: { $ref: '#/components/schemas/Person' }
         version: { type: integer }
         isLate: { $ref: '#/components/schemas/IsLate' }
@@ -1206,6 +1287,8 @@ components:
         tagsMatched: { type: integer }
         disposalMethod: { $ref: '#/components/schemas/DisposalMethod' }
         disposedAt: { $ref: '#/components/schemas/Time' }
+        sentAt: { $ref: '#/components/schemas/SentAt' }
+        receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         by: { $ref: '#/components/schemas/Person' }
     NewReceipt:
       type: object

@@ -95,6 +95,10 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
       });
     case 'photo_reuse':
       return i18n.t(otherCaseNo ? 'anomalies.reusedPhotoOfCase' : 'anomalies.reusedPhoto', { caseNo: otherCaseNo });
+    case 'duplicate_collection':
+      return i18n.t(otherCaseNo ? 'anomalies.duplicateCollectionOfCase' : 'anomalies.duplicateCollection', {
+        caseNo: otherCaseNo,
+      });
     case 'mock_location':
       return figures.mockedStep === 'trip'
         ? i18n.t('anomalies.mockedTrip', { count: figures.mockedPointCount ?? 0 })

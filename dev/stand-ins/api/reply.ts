@@ -21,6 +21,7 @@ const statusByCode: Partial<Record<ProblemCode, number>> = {
   stale_version: 409,
   too_many_requests: 429,
   internal_error: 500,
+  service_unavailable: 503,
 };
 
 export class ProblemError extends Error {

@@ -90,6 +90,31 @@ func (w Writer) refuseDuplicateTag(ctx context.Context, tagNo string, holderCase
 	return refusal
 }
 
+// LogRefusedTag logs a tag that the phone refused offline as a duplicate, if another case still holds its number.
+func (w Writer) LogRefusedTag(ctx context.Context, input api.NewTagRefusal) (api.TagRefusal, error) {
+	header, err := w.lockCaseHeader(ctx, input.CaseID)
+	if err != nil {
+		return api.TagRefusal{}, err
+	}
+	tagNo, tagError := normalizeEarTag("tagNo", input.TagNo)
+	_, accessError := w.admitEvidence(ctx, header)
+	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
+		return api.TagRefusal{}, err
+	}
+
+	refusal := api.TagRefusal{ID: input.ID, CaseID: input.CaseID, TagNo: tagNo}
+	holderCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx,
+		`SELECT case_id FROM ear_tags WHERE tag_no = $1 AND is_reserved AND case_id <> $2`, tagNo, input.CaseID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return refusal, nil
+	}
+	if err != nil {
+		return api.TagRefusal{}, fmt.Errorf("read holder of tag %s: %w", tagNo, err)
+	}
+	refusal.IsLogged = true
+	return refusal, anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, anomaly.NewDuplicateTag(tagNo, holderCaseID))
+}
+
 // VoidEarTag marks a wrong tag and releases its number.
 func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding) (*api.EarTag, error) {
 	lockedCase, err := w.lockCaseOfRecord(ctx, "ear_tags", id)

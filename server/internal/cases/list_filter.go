@@ -44,6 +44,9 @@ func chooseSource(actor auth.Actor, params api.ListCasesParams) listSource {
 func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, source listSource, params api.ListCasesParams) (*database.Filter, error) {
 	caseFilter := database.NewFilter()
 	caseFilter.AddCondition(actor.BuildCaseScope("c", caseFilter.Args), nil)
+	if params.IDs != nil {
+		caseFilter.AddCondition("c.id = ANY(@ids)", pgx.NamedArgs{"ids": *params.IDs})
+	}
 	if params.Scope != nil {
 		scope, err := region.GetScope(ctx, db, actor.RegionID, *params.Scope)
 		if err != nil {

@@ -105,6 +105,9 @@ var accessTable = map[string]struct {
 		return apitest.Patch("/inspections", c.Inspection.ID, apitest.Fields{"version": 1, "head": 2})
 	})},
 	"createEarTag": {collectorCreates, useCase(api.CaseStatusCollected, (*apitest.Server).BuildEarTag)},
+	"logRefusedTag": {collectorCreates, useCase(api.CaseStatusOnSite, func(s *apitest.Server, c api.Case) apitest.Request {
+		return s.BuildTagRefusal(c, "142118200000001")
+	})},
 	"voidEarTag": {collectorUpdates, useEvidence(func(s *apitest.Server, c api.Case) apitest.Request {
 		return s.BuildVoiding("/eartags", c.EarTags[0].ID)
 	})},

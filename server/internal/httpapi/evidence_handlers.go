@@ -19,6 +19,10 @@ func (s *server) CreateEarTag(w http.ResponseWriter, r *http.Request, params api
 	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.CreateEarTag)
 }
 
+func (s *server) LogRefusedTag(w http.ResponseWriter, r *http.Request, params api.LogRefusedTagParams) {
+	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.LogRefusedTag)
+}
+
 func (s *server) VoidEarTag(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.VoidEarTagParams) {
 	serveUpdate(s, w, r, params.IdempotencyKey, id, cases.Writer.VoidEarTag)
 }

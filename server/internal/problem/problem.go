@@ -64,6 +64,8 @@ func getStatus(code api.ProblemCode) int {
 		return http.StatusTooManyRequests
 	case api.ProblemCodeInternalError:
 		return http.StatusInternalServerError
+	case api.ProblemCodeServiceUnavailable:
+		return http.StatusServiceUnavailable
 	default:
 		return http.StatusUnprocessableEntity
 	}

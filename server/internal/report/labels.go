@@ -96,6 +96,7 @@ var labels = map[string]label{
 	"photo_reuse":                {"Photo used twice", "照片重复"},
 	"mock_location":              {"Faked position", "虚拟定位"},
 	"implausible_weight":         {"Implausible weight", "重量异常"},
+	"duplicate_collection":       {"Collected twice", "重复收集"},
 }
 
 func (b *workbook) translate(key string) string {

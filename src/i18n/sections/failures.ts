@@ -33,6 +33,7 @@ export const failures = defineSection({
     invalid_image: 'The photo is damaged. Take it again.',
     photo_in_use: 'A disinfection record uses this photo.',
     internal_error: 'The server has a problem. Try again shortly.',
+    service_unavailable: 'The server is unavailable for now. Try again shortly.',
   },
   zh: {
     range_too_long: '所选日期范围过长。',
@@ -66,5 +67,6 @@ export const failures = defineSection({
     invalid_image: '照片已损坏，请重新拍摄。',
     photo_in_use: '此照片已用于消毒记录。',
     internal_error: '服务器出现问题，请稍后重试。',
+    service_unavailable: '服务器暂时不可用，请稍后重试。',
   },
 });

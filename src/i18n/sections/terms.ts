@@ -78,6 +78,7 @@ export const terms = defineSection({
       site_photo: 'a site photo',
       ear_tags: 'one ear tag per head',
       site_disinfection: 'site disinfection',
+      arrival: 'arrival at the site',
     },
     field: {
       regionId: 'Village',
@@ -190,6 +191,7 @@ export const terms = defineSection({
       site_photo: '现场照片',
       ear_tags: '与头数一致的耳标',
       site_disinfection: '现场消毒',
+      arrival: '确认到场',
     },
     field: {
       regionId: '所在村',

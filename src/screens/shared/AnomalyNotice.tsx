@@ -20,6 +20,7 @@ export const anomalyIcons: Record<AnomalyType, IconName> = {
   photo_reuse: 'image-multiple-outline',
   mock_location: 'map-marker-question-outline',
   implausible_weight: 'weight-kilogram',
+  duplicate_collection: 'truck-alert-outline',
   manual_flag: 'flag-outline',
 };
 

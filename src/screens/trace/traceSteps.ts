@@ -45,6 +45,7 @@ const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
   cancelled_after_inspection: 'inspection',
   tag_duplicate: 'collection',
   edited_after_collection: 'collection',
+  duplicate_collection: 'collection',
   route_gap: 'track',
   late_delivery: 'track',
   mock_location: 'track',

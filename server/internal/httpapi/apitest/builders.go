@@ -73,6 +73,11 @@ func (s *Server) BuildEarTag(c api.Case) Request {
 	return Post("/eartags", Fields{"id": uuid.New(), "caseId": c.ID, "tagNo": tagNo, "method": "scan", "scannedAt": s.Clock.Now()})
 }
 
+// BuildTagRefusal returns POST /eartags/refusals.
+func (s *Server) BuildTagRefusal(c api.Case, tagNo string) Request {
+	return Post("/eartags/refusals", Fields{"id": uuid.New(), "caseId": c.ID, "tagNo": tagNo, "scannedAt": s.Clock.Now()})
+}
+
 // BuildPhoto returns POST /photos with a small JPEG that no other request has.
 func (s *Server) BuildPhoto(c api.Case, kind api.PhotoKind) Request {
 	var file bytes.Buffer

@@ -79,7 +79,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
 
     async fetchCases(query) {
       await loadRemainingCases();
-      const list = await api.listCases(query);
+      const list = await api.get('/cases', { query });
       await storeCases(list.items);
       return list;
     },
@@ -87,7 +87,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     async fetchCase(caseId) {
       await loadRemainingCases();
       try {
-        const record = await api.getCase(caseId);
+        const record = await api.get('/cases/{id}', { path: { id: caseId } });
         await storeCases([record]);
         return record;
       } catch (error) {

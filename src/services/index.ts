@@ -6,6 +6,7 @@ import { sessionEnded } from '@/store/session';
 import { runInBackground } from './background';
 import { type Clock, createClock } from './clock';
 import { createCollection } from './collection';
+import type { ReadContext } from './reads';
 import { createSessionService, type SessionService } from './session';
 import { createTrackRecorder } from './track/recorder';
 
@@ -26,7 +27,8 @@ export interface Services {
 
 export function createServices({ apiUrl: configuredUrl, device }: Adapters): Services {
   const apiUrl = configuredUrl.replace(/\/$/, '');
-  const store = createStore();
+  const readContext: ReadContext = { getUserServices: () => session.getUserServices() };
+  const store = createStore(readContext);
   const clock = createClock(device.storage);
   const trackRecorder = createTrackRecorder(apiUrl, device, clock);
   const session = createSessionService({ apiUrl, device, store, clock, trackRecorder });

@@ -26,26 +26,33 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
 
     async refreshLists() {
       const [collectors, dispatchers, vehicles, plants, settings] = await Promise.all([
-        api.listCollectors(),
-        api.listDispatchers(),
-        api.listVehicles(),
-        api.listPlants(),
-        api.getSettings(),
+        api.get('/collectors'),
+        api.get('/dispatchers'),
+        api.get('/vehicles'),
+        api.get('/plants'),
+        api.get('/settings'),
       ]);
-      const lists = { collectors, dispatchers, vehicles, plants, settings };
+      const lists = {
+        collectors: collectors.items,
+        dispatchers: dispatchers.items,
+        vehicles: vehicles.items,
+        plants: plants.items,
+        settings,
+      };
       dispatch(referenceStored(lists));
       await storedLists.save({ lists });
     },
 
     async refreshVehicles() {
-      dispatch(vehiclesLoaded(await api.listVehicles()));
+      dispatch(vehiclesLoaded((await api.get('/vehicles')).items));
     },
 
     async refreshRegions() {
       // Only those who create cases pick villages, and their region is one county.
       if (!canCreateCase(user)) return;
       const cached = selectCounty(getState());
-      const current = (await api.listRegions(user.regionId, cached?.etag)) ?? cached;
+      const changed = await api.getIfChanged('/regions', { query: { rootId: user.regionId }, etag: cached?.etag });
+      const current = changed ? { regions: changed.body.items, etag: changed.etag } : cached;
       if (!current) return;
       const county = { ...current, checkedAt: clock.getTimestamp() };
       dispatch(countyStored(county));

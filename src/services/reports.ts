@@ -1,9 +1,11 @@
-import { WORKBOOK_MIME_TYPE } from '@/api/client';
 import { getLanguage } from '@/i18n';
 import type { Report, ReportQuery } from '@/types/api';
 
 import { runInBackground } from './background';
 import type { UserContext } from './userContext';
+
+const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const EXPORT_TIMEOUT_MS = 180_000;
 
 export interface DatedReport {
   query: ReportQuery;
@@ -25,7 +27,7 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
   return {
     async fetchReport(query) {
       try {
-        const last = { query, report: await api.getReport(query), fetchedAt: clock.getTimestamp() };
+        const last = { query, report: await api.get('/reports', { query }), fetchedAt: clock.getTimestamp() };
         runInBackground(stored.save({ last }));
         return last;
       } catch (error) {
@@ -36,7 +38,11 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
     },
 
     async shareWorkbook(query, fileName) {
-      const content = await api.exportReport(query, getLanguage());
+      const content = await api.downloadFile('/reports/export', {
+        query: { ...query, language: getLanguage() },
+        mimeType: WORKBOOK_MIME_TYPE,
+        timeoutMs: EXPORT_TIMEOUT_MS,
+      });
       await device.shareFile({ name: fileName, mimeType: WORKBOOK_MIME_TYPE, content });
     },
   };

@@ -93,7 +93,7 @@ export function createSessionService({
 
   async function refreshProfile(context: UserContext, token: string): Promise<void> {
     const { api, dispatch, signal } = context;
-    const user = await api.getCurrentUser();
+    const user = await api.get('/auth/me');
     if (!signal.aborted) await storedProfile.save({ user });
     if (signal.aborted) return;
     if (getScopeKey(user) === getScopeKey(context.user)) return dispatch(userLoaded(user));
@@ -130,7 +130,7 @@ export function createSessionService({
 
     async signIn(credentials) {
       const api = createApiClient({ baseUrl: apiUrl, getToken: () => undefined, onServerTime: clock.setServerTime });
-      const session = await api.signIn(credentials);
+      const session = await api.post('/auth/login', { body: credentials });
       // The profile goes last: without it a stored token is never used, so it cannot be paired with another user.
       await storedProfile.remove(['user']);
       await device.secureStorage.setToken(session.token);
@@ -139,7 +139,7 @@ export function createSessionService({
     },
 
     async signOut() {
-      if (userServices) runInBackground(userServices.api.signOut());
+      if (userServices) runInBackground(userServices.api.post('/auth/logout'));
       await endSession();
     },
   };

@@ -33,7 +33,9 @@ export function createSlipImages({ api, getState, openCache }: UserContext): Sli
     async loadImage(photoId) {
       const signature = await stored.load(photoId);
       if (signature) return signature.dataUri;
-      const bytes = await api.downloadThumbnail(photoId).catch(() => undefined);
+      const bytes = await api
+        .downloadFile('/photos/{id}', { path: { id: photoId }, query: { size: 'thumbnail' }, mimeType: 'image/jpeg' })
+        .catch(() => undefined);
       return bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
     },
   };

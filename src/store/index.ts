@@ -1,4 +1,10 @@
-import { combineSlices, configureStore, type EnhancedStore, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type EnhancedStore,
+  type Middleware,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import { assignmentsSlice } from './assignments';
 import { casesSlice } from './cases';
@@ -6,6 +12,7 @@ import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
+import { readsApi } from './reads';
 import { referenceSlice } from './reference';
 import { regionsSlice } from './regions';
 import { sessionEnded, sessionSlice } from './session';
@@ -18,6 +25,7 @@ const reduceSlices = combineSlices(
   draftsSlice,
   outboxSlice,
   preferencesSlice,
+  readsApi,
   referenceSlice,
   regionsSlice,
   sessionSlice,
@@ -32,10 +40,25 @@ function reduceRoot(state: RootState | undefined, action: UnknownAction): RootSt
   return reduceSlices(sessionEnded.match(action) ? undefined : state, action);
 }
 
-export function createStore(): AppStore {
+/** RTK Query keeps its subscriptions and running requests outside the state. */
+const resetReadsAtSessionEnd: Middleware = (store) => (next) => (action) => {
+  const result = next(action);
+  if (sessionEnded.match(action)) store.dispatch(readsApi.util.resetApiState());
+  return result;
+};
+
+/** readContext reaches each online read as its thunk's extra argument. */
+export function createStore(readContext: object): AppStore {
   return configureStore({
     reducer: reduceRoot,
-    // These development checks walk the whole case cache on every action.
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: readContext },
+        // These development checks walk the whole case cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(resetReadsAtSessionEnd, readsApi.middleware),
+    // By default the result of a read would wait for the next animation frame.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }

@@ -43,7 +43,8 @@ describe.each([
   let dispatcher: ApiClient, collector: ApiClient, plant: ApiClient;
 
   const createClient = (token?: string) => createApiClient({ baseUrl: server.url, getToken: () => token });
-  const createToken = async (username: Username) => (await createClient().signIn(getCredentials(username))).token;
+  const createToken = async (username: Username) =>
+    (await createClient().post('/auth/login', { body: getCredentials(username) })).token;
   const signIn = async (username: Username) => createClient(await createToken(username));
 
   function sendWrite(client: ApiClient, caseId: string, write: CaseWrite, id = randomUUID()) {
@@ -77,7 +78,7 @@ describe.each([
   afterAll(() => server?.stop());
 
   test('returns the profile of the signed-in user', async () => {
-    const actual = await collector.getCurrentUser();
+    const actual = await collector.get('/auth/me');
 
     expect(actual).toMatchObject({ id: 'collector', role: 'collector', regionId: COUNTY_ID, active: true });
   });
@@ -87,27 +88,29 @@ describe.each([
     { credentials: { username: 'nobody', password: 'anything' }, expected: 'account_not_enabled' },
     { credentials: { username: 'county', password: 'mistyped' }, expected: 'wrong_password' },
   ])('refuses the sign-in of $credentials.username with $expected', async ({ credentials, expected }) => {
-    await expect(createClient().signIn(credentials)).rejects.toMatchObject({ failure: { code: expected } });
+    await expect(createClient().post('/auth/login', { body: credentials })).rejects.toMatchObject({
+      failure: { code: expected },
+    });
   });
 
   test('refuses a token after sign-out', async () => {
     const client = await signIn('collector2');
 
-    await client.signOut();
+    await client.post('/auth/logout');
 
-    await expect(client.getCurrentUser()).rejects.toMatchObject({ failure: { code: 'unauthenticated' } });
+    await expect(client.get('/auth/me')).rejects.toMatchObject({ failure: { code: 'unauthenticated' } });
   });
 
   test('lists the villages of a county', async () => {
-    const actual = await collector.listRegions(COUNTY_ID);
+    const actual = await collector.getIfChanged('/regions', { query: { rootId: COUNTY_ID } });
 
-    expect(actual?.regions).toContainEqual(expect.objectContaining({ id: VILLAGE.id, parentId: VILLAGE.parentId }));
+    expect(actual?.body.items).toContainEqual(expect.objectContaining({ id: VILLAGE.id, parentId: VILLAGE.parentId }));
   });
 
   test('sends no regions to a client that has their ETag', async () => {
-    const first = await collector.listRegions(COUNTY_ID);
+    const first = await collector.getIfChanged('/regions', { query: { rootId: COUNTY_ID } });
 
-    const actual = await collector.listRegions(COUNTY_ID, first?.etag);
+    const actual = await collector.getIfChanged('/regions', { query: { rootId: COUNTY_ID }, etag: first?.etag });
 
     expect(actual).toBeUndefined();
   });
@@ -125,7 +128,9 @@ describe.each([
     const caseId = await createAssignedCase();
     const otherCollector = await signIn('other-collector');
 
-    await expect(otherCollector.getCase(caseId)).rejects.toMatchObject({ failure: { code: 'not_found' } });
+    await expect(otherCollector.get('/cases/{id}', { path: { id: caseId } })).rejects.toMatchObject({
+      failure: { code: 'not_found' },
+    });
   });
 
   test('answers a replay with the first response, although the version has changed', async () => {
@@ -150,7 +155,7 @@ describe.each([
 
   test('refuses a stale version with the server copy', async () => {
     const caseId = await createAssignedCase();
-    const expected = await dispatcher.getCase(caseId);
+    const expected = await dispatcher.get('/cases/{id}', { path: { id: caseId } });
 
     const actual = await sendWrite(dispatcher, caseId, buildCaseEdit(1, { reportedHead: 2 })).catch((error) => error);
 
@@ -163,7 +168,7 @@ describe.each([
 
     await sendWrites(collector, caseId, [buildAcceptance(), buildInspection(caseId)]);
 
-    const actual = await collector.getCase(caseId);
+    const actual = await collector.get('/cases/{id}', { path: { id: caseId } });
     expect(actual).toMatchObject({ version: 2, writeCount: 4, acceptedAt: expect.any(String) });
   });
 
@@ -172,7 +177,7 @@ describe.each([
 
     await sendWrites(collector, caseId, [buildCaseCreation(caseId), buildAssignment(1)]);
 
-    expect((await collector.getCase(caseId)).acceptedAt).toBeDefined();
+    expect((await collector.get('/cases/{id}', { path: { id: caseId } })).acceptedAt).toBeDefined();
   });
 
   test('keeps the earlier value of an edited inspection', async () => {
@@ -181,7 +186,7 @@ describe.each([
 
     await sendWrite(collector, caseId, buildInspectionEdit(id, { version: 1, weightKg: 480 }));
 
-    expect(await collector.getCase(caseId)).toMatchObject({
+    expect(await collector.get('/cases/{id}', { path: { id: caseId } })).toMatchObject({
       inspection: { weightKg: 480, version: 2 },
       revisions: [{ recordId: id, previousValues: { weightKg: 500 }, newValues: { weightKg: 480 } }],
     });
@@ -213,12 +218,20 @@ describe.each([
   test("refuses another case's tag and logs one anomaly", async () => {
     const [holderId, caseId, tagNo] = [await createAssignedCase(), await createAssignedCase(), createTagNo()];
     await sendWrite(collector, holderId, buildEarTag(holderId, tagNo));
-    const expected = { failure: { code: 'tag_duplicate', otherCaseNo: (await collector.getCase(holderId)).caseNo } };
+    const expected = {
+      failure: {
+        code: 'tag_duplicate',
+        otherCaseNo: (await collector.get('/cases/{id}', { path: { id: holderId } })).caseNo,
+      },
+    };
 
     await expect(sendWrite(collector, caseId, buildEarTag(caseId, tagNo))).rejects.toMatchObject(expected);
     await expect(sendWrite(collector, caseId, buildEarTag(caseId, tagNo))).rejects.toMatchObject(expected);
 
-    expect(await collector.getCase(caseId)).toMatchObject({ earTags: [], anomalies: [{ type: 'tag_duplicate' }] });
+    expect(await collector.get('/cases/{id}', { path: { id: caseId } })).toMatchObject({
+      earTags: [],
+      anomalies: [{ type: 'tag_duplicate' }],
+    });
   });
 
   test('releases the number of a voided tag', async () => {
@@ -237,7 +250,9 @@ describe.each([
     await sendWrites(collector, caseId, [buildArrival(2), ...buildEvidence(caseId), buildTransition(3, 'collected')]);
     await sendWrites(plant, caseId, [buildTransition(4, 'delivered'), buildReceipt(caseId, 5)]);
 
-    const actual = (await dispatcher.getCase(caseId)).events.map((event) => event.toStatus);
+    const actual = (await dispatcher.get('/cases/{id}', { path: { id: caseId } })).events.map(
+      (event) => event.toStatus,
+    );
     expect(actual).toEqual(['new', 'assigned', 'on_site', 'collected', 'delivered', 'disposed']);
   });
 
@@ -247,7 +262,7 @@ describe.each([
 
     await sendWrites(collector, caseId, [buildInspection(caseId), buildEarTag(caseId)]);
 
-    const actual = await collector.getCase(caseId);
+    const actual = await collector.get('/cases/{id}', { path: { id: caseId } });
     expect(actual).toMatchObject({ lateInspections: [{ isLate: true }], earTags: [{ isLate: true }] });
     expect(actual.inspection).toBeUndefined();
   });
@@ -269,10 +284,10 @@ describe.each([
 
   test('returns a case that was written since a sync cursor, whatever its status', async () => {
     const caseId = await createAssignedCase();
-    const { syncCursor } = await collector.listCases({ status: ['new', 'assigned'] });
+    const { syncCursor } = await collector.get('/cases', { query: { status: ['new', 'assigned'] } });
     await sendWrite(dispatcher, caseId, buildCancellation(2));
 
-    const actual = await collector.listCases({ since: syncCursor });
+    const actual = await collector.get('/cases', { query: { since: syncCursor } });
 
     expect(actual.items).toContainEqual(expect.objectContaining({ id: caseId, status: 'cancelled' }));
   });
@@ -290,7 +305,7 @@ describe.each([
 
   test('closes the event socket with 4401 for an ended session', async () => {
     const token = await createToken('collector2');
-    await createClient(token).signOut();
+    await createClient(token).post('/auth/logout');
 
     const [actual] = await once(openSocket(token).socket, 'close');
 

@@ -1,4 +1,4 @@
-import type { Case, ListedAnomaly, Report, Track } from '@/types/api';
+import type { AnomalyList, AnomalyQuery, Case, ListedAnomaly, Report, TraceList, Track } from '@/types/api';
 
 import { COUNTY_ID, listRegions, TOWNSHIP, VILLAGE } from '../../stand-ins/api/organisation';
 import type { TestPhone } from '../phone';
@@ -7,8 +7,16 @@ import { PIN } from '../writes';
 export const DATE_RANGE = { from: '2026-03-01', to: '2026-03-07' };
 const [START, END] = ['2026-03-01T01:00:00Z', '2026-03-01T01:20:00Z'];
 
+/** A test replaces one of these to change the next response. */
+export interface ReadResponses {
+  '/reports': () => Report;
+  '/tracks': () => Track;
+  '/anomalies': (query: AnomalyQuery) => AnomalyList;
+  '/trace': () => TraceList;
+}
+
 /** Answers the routes that the API stand-in lacks. The zeros would crash a screen that renders `count && …`. */
-export function stubReadRoutes(phone: TestPhone, record: Case): void {
+export function stubReadRoutes(phone: TestPhone, record: Case): ReadResponses {
   const county = listRegions(COUNTY_ID)[0]!;
   const figures = {
     caseCount: 1,
@@ -56,9 +64,18 @@ export function stubReadRoutes(phone: TestPhone, record: Case): void {
     county,
   };
 
+  const responses: ReadResponses = {
+    '/reports': () => report,
+    '/tracks': () => track,
+    '/anomalies': () => ({ items: [anomaly] }),
+    '/trace': () => ({ items: [{ case: record }], hasMore: false }),
+  };
   const { api } = phone.userServices;
-  jest.spyOn(api, 'getReport').mockResolvedValue(report);
-  jest.spyOn(api, 'getTrack').mockResolvedValue(track);
-  jest.spyOn(api, 'listAnomalies').mockResolvedValue({ items: [anomaly] });
-  jest.spyOn(api, 'traceCases').mockResolvedValue({ items: [{ case: record }], hasMore: false });
+  const { get } = api;
+  jest
+    .spyOn(api, 'get')
+    .mockImplementation(async (path, request) =>
+      path in responses ? responses[path as keyof ReadResponses](request?.query as AnomalyQuery) : get(path, request),
+    );
+  return responses;
 }

@@ -16,9 +16,9 @@ import { formatCaseSummary } from '@/format/caseText';
 import { formatNumber } from '@/format/numberText';
 import { IdentityRow } from '@/screens/shared/IdentityRow';
 import { LoadRow } from '@/screens/shared/LoadRow';
-import { useLoad } from '@/screens/shared/useLoad';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
-import { useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 
 import { useArrivals } from './useArrivals';
 import { VehicleLoadCard } from './VehicleLoadCard';
@@ -26,7 +26,7 @@ import { VehicleLoadCard } from './VehicleLoadCard';
 export function ArrivalsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const download = useLoad(useUserServices().caseSync.syncOpenCases);
+  const download = useRead(reads.refreshOpenCases, undefined);
   const refreshControl = usePullToRefresh(download.reload);
   const { loads, waitingDrafts, disposedToday } = useArrivals();
   const arrivingCases = loads.flatMap(({ cases }) => cases);

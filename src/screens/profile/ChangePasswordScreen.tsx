@@ -37,7 +37,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   async function changePassword({ currentPassword, newPassword }: z.output<typeof schema>): Promise<void> {
     try {
-      await api.changePassword({ currentPassword, newPassword });
+      await api.post('/auth/password', { body: { currentPassword, newPassword } });
     } catch (error) {
       const { field } = getFailure(error);
       if (field !== 'currentPassword' && field !== 'newPassword') throw error;

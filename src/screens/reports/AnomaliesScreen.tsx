@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,8 +12,8 @@ import { Screen } from '@/components/Screen';
 import { formatDateRange } from '@/format/timeText';
 import { anomalyIcons } from '@/screens/shared/AnomalyNotice';
 import { PagedList } from '@/screens/shared/PagedList';
-import { usePages } from '@/screens/shared/usePages';
-import { useUserServices } from '@/services/ServicesContext';
+import { usePagedRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import type { AnomalyState, AnomalyType } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -25,13 +25,10 @@ const TYPES = Object.keys(anomalyIcons) as AnomalyType[];
 export function AnomaliesScreen({ route }: ScreenProps<'Anomalies'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { api } = useUserServices();
   const { query } = route.params;
   const [state, setState] = useState<AnomalyState>('open');
   const [type, setType] = useState<AnomalyType>();
-  const pages = usePages(
-    useCallback((cursor) => api.listAnomalies({ ...query, state, type, cursor }), [api, query, state, type]),
-  );
+  const pages = usePagedRead(reads.listAnomalies, { ...query, state, type });
 
   return (
     <Screen

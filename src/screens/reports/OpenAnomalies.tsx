@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
@@ -8,28 +9,25 @@ import { RowCard } from '@/components/Card';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
-import { isArrivalNote } from '@/domain/anomalies';
 import { formatFailure } from '@/format/failureText';
-import { useLoad } from '@/screens/shared/useLoad';
+import { useRead } from '@/screens/shared/useRead';
+import { ANOMALY_PREVIEW_COUNT, reads } from '@/services/reads';
 import type { DatedReport } from '@/services/reports';
-import { useUserServices } from '@/services/ServicesContext';
 
 import { AnomalyRow } from './AnomalyRow';
-
-const PREVIEW_COUNT = 3;
 
 /** The newest open anomalies of a report. */
 export function OpenAnomalies({ datedReport: { query, report } }: { datedReport: DatedReport }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { api } = useUserServices();
-  const count = report.openAnomalyCount;
-  const { result, isLoading, failure } = useLoad(
-    useCallback(
-      async () => (count > 0 ? api.listAnomalies({ ...query, state: 'open' }) : undefined),
-      [api, count, query],
-    ),
-  );
+  const openCount = report.openAnomalyCount;
+  const {
+    result: anomalies,
+    isLoading,
+    failure,
+  } = useRead(reads.previewOpenAnomalies, openCount > 0 ? { query, openCount } : skipToken);
+  // The list is the later answer, so it stands if the last anomalies were resolved after the report was made.
+  const count = anomalies?.length === 0 ? 0 : openCount;
 
   return (
     <Section
@@ -37,16 +35,13 @@ export function OpenAnomalies({ datedReport: { query, report } }: { datedReport:
       accessory={count > 0 && <Badge icon="alert" tone="danger" label={t('reports.openCount', { count })} />}
     >
       {count === 0 && <Hint icon="check-circle-outline" color="success" text={t('reports.noOpenAnomalies')} />}
-      {count > 0 && isLoading && <Skeleton rowCount={Math.min(count, PREVIEW_COUNT)} />}
+      {isLoading && <Skeleton rowCount={Math.min(count, ANOMALY_PREVIEW_COUNT)} />}
       <ErrorHint text={failure && formatFailure(failure)} />
-      {result && (
+      {anomalies && count > 0 && (
         <RowCard>
-          {result.items
-            .filter((anomaly) => !isArrivalNote(anomaly))
-            .slice(0, PREVIEW_COUNT)
-            .map((anomaly) => (
-              <AnomalyRow key={anomaly.id} anomaly={anomaly} />
-            ))}
+          {anomalies.map((anomaly) => (
+            <AnomalyRow key={anomaly.id} anomaly={anomaly} />
+          ))}
         </RowCard>
       )}
       <Button

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -8,17 +8,16 @@ import { Screen } from '@/components/Screen';
 import { formatDateRange } from '@/format/timeText';
 import { CaseRow } from '@/screens/cases/list/CaseRow';
 import { PagedList } from '@/screens/shared/PagedList';
-import { usePages } from '@/screens/shared/usePages';
-import { useUserServices } from '@/services/ServicesContext';
+import { usePagedRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import type { ScreenProps } from '@/types/navigation';
 
 /** The cases behind one figure of a report. */
 export function ReportCasesScreen({ route }: ScreenProps<'ReportCases'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { caseCache } = useUserServices();
   const { title, query } = route.params;
-  const pages = usePages(useCallback((cursor) => caseCache.fetchCases({ ...query, cursor }), [caseCache, query]));
+  const pages = usePagedRead(reads.listReportCases, query);
 
   return (
     <Screen header={<Header title={title} subtitle={formatDateRange(query, now)} />} isScrollable={false}>

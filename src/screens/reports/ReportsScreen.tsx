@@ -55,14 +55,19 @@ export function ReportsScreen(): ReactNode {
             onBasisChange={setBasis}
             onDrillDown={(region) => setScopePath([...scopePath, region])}
           />
-          <ExportAction datedReport={load.result} />
+          <ExportAction datedReport={load.result} reloadReport={load.reload} />
         </>
       )}
     </Screen>
   );
 }
 
-function ExportAction({ datedReport: { query, report } }: { datedReport: DatedReport }): ReactNode {
+interface ExportActionProps {
+  datedReport: DatedReport;
+  reloadReport: () => Promise<void>;
+}
+
+function ExportAction({ datedReport: { query, report }, reloadReport }: ExportActionProps): ReactNode {
   const { t } = useTranslation();
   const { reports } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
@@ -70,14 +75,16 @@ function ExportAction({ datedReport: { query, report } }: { datedReport: DatedRe
     return <Hint text={t('reports.overLimit', { limit: formatNumber(report.exportRowLimit) })} />;
 
   const fileName = t('reports.fileName', { region: formatRegion(report.scope), from: query.from, to: query.to });
+
+  async function exportWorkbook(): Promise<void> {
+    // The server makes the workbook from its present data, which other users may have changed since the report.
+    if (await attemptAction(() => reports.shareWorkbook(query, fileName))) await reloadReport();
+  }
+
   return (
     <>
       <ErrorHint text={failureText} />
-      <Button
-        icon="tray-arrow-up"
-        label={t('reports.export')}
-        onPress={() => attemptAction(() => reports.shareWorkbook(query, fileName))}
-      />
+      <Button icon="tray-arrow-up" label={t('reports.export')} onPress={exportWorkbook} />
     </>
   );
 }

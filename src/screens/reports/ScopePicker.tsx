@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,8 +10,9 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { formatRegion } from '@/format/caseText';
-import { useLoad } from '@/screens/shared/useLoad';
-import { useUser, useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
+import { useUser } from '@/services/ServicesContext';
 import type { Region } from '@/types/api';
 
 interface ScopePickerProps {
@@ -24,13 +25,7 @@ interface ScopePickerProps {
 export function ScopePicker({ scopePath, onPick, onClose }: ScopePickerProps): ReactNode {
   const { t } = useTranslation();
   const { regionId } = useUser();
-  const { api } = useUserServices();
-  const {
-    result: regions,
-    isLoading,
-    failure,
-    reload,
-  } = useLoad(useCallback(() => api.listUpperRegions(regionId, 'county'), [api, regionId]));
+  const { result: regions, isLoading, failure, reload } = useRead(reads.listUpperRegions, regionId);
   const [path, setPath] = useState(scopePath.slice(0, 1));
   const parent = path.at(-1);
   const selectedId = scopePath.at(-1)?.id;

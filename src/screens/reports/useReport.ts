@@ -1,10 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useNow } from '@/components/NowContext';
 import { getRecentDays } from '@/domain/dateRange';
-import { type Load, useLoad } from '@/screens/shared/useLoad';
+import { type Read, useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import type { DatedReport } from '@/services/reports';
-import { useUser, useUserServices } from '@/services/ServicesContext';
+import { useUser } from '@/services/ServicesContext';
 import type { Region, ReportQuery } from '@/types/api';
 import type { DateRange } from '@/types/ranges';
 
@@ -18,18 +19,17 @@ interface ReportState {
   period: Period;
   setPeriod: (period: Period) => void;
   query: ReportQuery;
-  load: Load<DatedReport>;
+  load: Read<DatedReport>;
 }
 
 export function useReport(): ReportState {
   const user = useUser();
   const now = useNow();
-  const { reports } = useUserServices();
   const [scopePath, setScopePath] = useState(user.regionPath.slice(-1));
   const [period, setPeriod] = useState<Period>(7);
   const scope = scopePath.at(-1)?.id;
   const { from, to } = typeof period === 'number' ? getRecentDays(period, now) : period;
-  const query = useMemo(() => ({ scope, from, to }), [scope, from, to]);
-  const load = useLoad(useCallback(() => reports.fetchReport(query), [reports, query]));
+  const query = { scope, from, to };
+  const load = useRead(reads.getReport, query);
   return { scopePath, setScopePath, period, setPeriod, query, load };
 }

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Skeleton } from '@/components/Skeleton';
 
-import type { Pages } from './usePages';
+import type { PagedRead } from './useRead';
 
-export function NextPageFooter({ pages }: { pages: Pages<unknown> }): ReactNode {
+export function NextPageFooter({ pages }: { pages: PagedRead<unknown> }): ReactNode {
   const { t } = useTranslation();
   if (!pages.hasNextPage) return null;
   return (
     <View className="pt-2">
-      {pages.nextPageFailure ? (
+      {pages.hasNextPageFailed ? (
         <Button variant="outline" icon="refresh" label={t('caseList.moreFailed')} onPress={pages.loadNextPage} />
       ) : (
         <Skeleton rowCount={1} />

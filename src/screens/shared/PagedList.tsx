@@ -6,11 +6,11 @@ import { ErrorState } from '@/components/EmptyState';
 import { Skeleton } from '@/components/Skeleton';
 
 import { NextPageFooter } from './NextPageFooter';
-import type { Pages } from './usePages';
 import { usePullToRefresh } from './usePullToRefresh';
+import type { PagedRead } from './useRead';
 
 interface PagedListProps<Item> {
-  pages: Pages<Item>;
+  pages: PagedRead<Item>;
   renderItem: (item: Item) => ReactNode;
   emptyState: ReactNode;
 }

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { getFailure } from '@/api/ApiError';
 import type { Failure } from '@/domain/outbox/item';
 import { formatFailure } from '@/format/failureText';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
 
 export interface Attempt {
   /** Runs a user's action. Resolves to false if it rejects, and failureText then says why. */
@@ -12,6 +14,13 @@ export interface Attempt {
 
 export function useAttempt(): Attempt {
   const [failure, setFailure] = useState<Failure>();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  if (isOffline !== wasOffline) {
+    setWasOffline(isOffline);
+    // "No connection" stops being true when the server answers again.
+    if (!isOffline && failure?.code === 'unreachable') setFailure(undefined);
+  }
 
   async function attemptAction(action: () => Promise<unknown>): Promise<boolean> {
     setFailure(undefined);

@@ -1,16 +1,13 @@
-import { useCallback } from 'react';
-
-import { useUserServices } from '@/services/ServicesContext';
+import { reads } from '@/services/reads';
 import { selectCase } from '@/store/cases';
 import type { Case } from '@/types/api';
 
 import { useFocusedSelector } from './useFocusedSelector';
-import { type Load, useLoad } from './useLoad';
+import { type Read, useRead } from './useRead';
 
 /** Returns the phone's copy of a case at once, and fetches the server's behind it. */
-export function useCase(caseId: string): { record?: Case; load: Load<unknown> } {
-  const { caseCache } = useUserServices();
+export function useCase(caseId: string): { record?: Case; load: Read<unknown> } {
   const record = useFocusedSelector((state) => selectCase(state, caseId));
-  const load = useLoad(useCallback(() => caseCache.fetchCase(caseId), [caseCache, caseId]));
+  const load = useRead(reads.refreshCase, caseId);
   return { record, load };
 }

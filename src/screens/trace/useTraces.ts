@@ -1,8 +1,8 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { searchTraces } from '@/domain/traceSearch';
-import { type Load, useLoad } from '@/screens/shared/useLoad';
-import { useUserServices } from '@/services/ServicesContext';
+import { type Read, useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import type { Trace, TraceQuery } from '@/types/api';
@@ -10,20 +10,13 @@ import type { Trace, TraceQuery } from '@/types/api';
 interface Traces {
   traces: Trace[];
   hasMore: boolean;
-  load: Load<unknown>;
+  load: Read<unknown>;
 }
 
-/** The cases come from the cache, so that they stay current and work offline. query must be memoized. */
+/** The cases come from the cache, so that they stay current and work offline. */
 export function useTraces(query: TraceQuery): Traces {
-  const { api, caseCache } = useUserServices();
   const cases = useAppSelector(selectCases);
-  const load = useLoad(
-    useCallback(async () => {
-      const list = await api.traceCases(query);
-      await caseCache.storeCases(list.items.map((trace) => trace.case));
-      return list;
-    }, [api, caseCache, query]),
-  );
+  const load = useRead(reads.traceCases, query);
   const { result } = load;
 
   const traces = useMemo(

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,8 +13,8 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { getRecentDays, toDateRange, toTimeRange } from '@/domain/dateRange';
 import { formatDateRange } from '@/format/timeText';
-import { useLoad } from '@/screens/shared/useLoad';
-import { useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import type { ScreenProps } from '@/types/navigation';
 
 import { TrackPlayer } from './TrackPlayer';
@@ -26,17 +26,11 @@ const MAX_DAY_COUNT = 7;
 export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { api } = useUserServices();
   const vehicles = useVehicles();
   const [vehicleId, setVehicleId] = useState(route.params.vehicleId);
   const [range, setRange] = useState(route.params.range ?? toTimeRange(getRecentDays(1, now)));
   const [openPicker, setOpenPicker] = useState<'vehicle' | 'dates'>();
-  const {
-    result: track,
-    isLoading,
-    failure,
-    reload,
-  } = useLoad(useCallback(() => api.getTrack({ vehicleId, ...range }), [api, vehicleId, range]));
+  const { result: track, isLoading, failure, reload } = useRead(reads.getTrack, { vehicleId, ...range });
   const closePicker = (): void => setOpenPicker(undefined);
 
   return (

@@ -6,8 +6,9 @@ import type { MapMarker, MapState, MapVehicle, MapViewpoint } from '@/device/map
 import { getPosition } from '@/domain/distance';
 import { formatRegion } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
-import { type Load, useLoad } from '@/screens/shared/useLoad';
-import { useUser, useUserServices } from '@/services/ServicesContext';
+import { type Read, useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
+import { useUser } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Vehicle, VehicleStatus } from '@/types/api';
@@ -22,7 +23,7 @@ const VEHICLE_ZOOM = 13;
 const paddingPixels = { top: 96, bottom: 56 };
 
 interface VehicleMap {
-  download: Load<unknown>;
+  download: Read<unknown>;
   allVehicles: Vehicle[];
   /** Those of the chosen status. */
   vehicles: Vehicle[];
@@ -53,7 +54,7 @@ export function useVehicleMap(): VehicleMap {
   const { regionPath } = useUser();
   const { plants } = useAppSelector(selectReference);
   const allVehicles = useVehicles();
-  const download = useLoad(useUserServices().referenceCache.refreshVehicles);
+  const download = useRead(reads.refreshVehicles, undefined);
   const [status, setStatus] = useState<VehicleStatus>();
   const [selectedId, selectVehicle] = useState<string>();
   const [viewpoint, setViewpoint] = useState<MapViewpoint>();

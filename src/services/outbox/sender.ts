@@ -1,6 +1,7 @@
 import { ApiError, getFailure, ignoreNotFound } from '@/api/ApiError';
 import type { WrittenRecord } from '@/api/client';
 import type { CaseWrite, Failure, OutboxItem } from '@/domain/outbox/item';
+import { invalidateReads } from '@/store/reads';
 import type { Case, Transition } from '@/types/api';
 
 import type { CaseCache } from '../caseCache';
@@ -20,7 +21,7 @@ export interface Postponement {
  * failed or in conflict. Sending an item twice is harmless.
  */
 export function createSender(
-  { api, device, clock, trackRecorder }: UserContext,
+  { api, device, clock, dispatch, trackRecorder }: UserContext,
   items: ItemStore,
   cache: CaseCache,
 ): (item: OutboxItem) => Promise<Postponement | undefined> {
@@ -83,6 +84,7 @@ export function createSender(
     return items.runExclusively(async () => {
       if (responseVersion !== undefined) await items.passVersion(item, responseVersion);
       await items.removeItems([item]);
+      dispatch(invalidateReads());
     });
   }
 

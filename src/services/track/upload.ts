@@ -1,4 +1,4 @@
-import { getFailure } from '@/api/ApiError';
+import { ApiError, getFailure } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import type { Device } from '@/device/types';
 
@@ -18,7 +18,9 @@ export async function uploadBufferedPoints(apiUrl: string, device: Device, buffe
     const chunk = await buffer.loadChunk(userId, key);
     if (!chunk || refusedVehicleIds.has(chunk.vehicleId)) continue;
     try {
-      await api.uploadTrack(chunk);
+      const result: object = await api.post('/tracks', { body: chunk });
+      // The phone drops the points on success, so a Wi-Fi portal's JSON must not pass for it.
+      if (!('acceptedCount' in result)) throw new ApiError({ code: 'unreachable' });
     } catch (error) {
       if (!['forbidden', 'not_found'].includes(getFailure(error).code)) throw error;
       // The assignment of this vehicle may still be in the outbox. Its points wait, and hold up no other's.

@@ -6,8 +6,9 @@ import type { MapMarker } from '@/device/map/types';
 import { measureDistanceM } from '@/domain/distance';
 import { formatDistance } from '@/format/numberText';
 import { MapPreview } from '@/screens/shared/TiledMap';
-import { useLoad } from '@/screens/shared/useLoad';
-import { useUser, useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
+import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 
 import { RouteButton } from './RouteButton';
@@ -15,7 +16,7 @@ import { RouteButton } from './RouteButton';
 export function CaseMap({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const { result: fix } = useLoad(useUserServices().position.getRecentFix);
+  const { result: fix } = useRead(reads.getRecentFix, undefined);
   const center = { lat: record.lat, lng: record.lng };
   const markers: MapMarker[] = [{ kind: 'pin', ...center }];
   if (fix && record.collectorId === user.id) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,8 +10,8 @@ import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
 import { normalizePhone } from '@/domain/phone';
 import { formatCaseSummary, formatVillageWithTownship } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
-import { useLoad } from '@/screens/shared/useLoad';
-import { useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 
@@ -25,7 +26,6 @@ interface KnownFarmNoticeProps {
 export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { caseCache } = useUserServices();
   const [phoneText, reporterName, regionId] = useWatch({
     control: form.control,
     name: ['reporterPhone', 'reporterName', 'regionId'],
@@ -33,7 +33,7 @@ export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): Reac
   const phone = normalizePhone(phoneText);
   const earlierCases = useAppSelector(selectCases).filter(({ id }) => id !== newCaseId);
   // Offline, the cached cases still know the recent farms.
-  useLoad(useCallback(async () => phone && caseCache.fetchCases({ searchText: phone }), [caseCache, phone]));
+  useRead(reads.refreshCases, phone ? { searchText: phone } : skipToken);
 
   const farm = phone && findKnownFarm(earlierCases, phone);
   if (!farm) return null;

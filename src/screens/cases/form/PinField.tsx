@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,8 +13,9 @@ import { findLastArrival } from '@/domain/farmHistory';
 import { findNearestCentre } from '@/domain/regionTree';
 import { formatCoordinates } from '@/format/numberText';
 import { MapPreview } from '@/screens/shared/TiledMap';
-import { useLoad } from '@/screens/shared/useLoad';
-import { useUser, useUserServices } from '@/services/ServicesContext';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
+import { useUser } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
@@ -30,11 +32,10 @@ const WHOLE_COUNTRY: MapStart = { center: { lat: 34, lng: 108 }, zoom: 4 };
 /** Where the map opens without a pin: at the last arrival in the village, else at the nearest known centre. */
 function useMapStart(villageId: string): MapStart {
   const user = useUser();
-  const { caseCache } = useUserServices();
   const cases = useAppSelector(selectCases);
   const tree = useAppSelector(selectRegionTree);
   const { plants } = useAppSelector(selectReference);
-  useLoad(useCallback(async () => villageId && caseCache.fetchCases({ scope: villageId }), [caseCache, villageId]));
+  useRead(reads.refreshCases, villageId ? { scope: villageId } : skipToken);
 
   const lastArrival = findLastArrival(cases, villageId);
   if (lastArrival) return { center: lastArrival, zoom: FARM_ZOOM };

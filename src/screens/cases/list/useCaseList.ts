@@ -1,10 +1,10 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { type CaseFilter, filterCases } from '@/domain/caseSearch';
 import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
-import { type Pages, usePages } from '@/screens/shared/usePages';
-import { useUserServices } from '@/services/ServicesContext';
+import { type PagedRead, usePagedRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import { selectCases } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
@@ -17,21 +17,17 @@ export interface CaseListFilter extends CaseFilter {
 
 interface CaseListState {
   listedCases: Case[];
-  pages: Pages<Case>;
+  pages: PagedRead<Case>;
   /** True until the server has answered for the filter as it is now typed. */
   isLoading: boolean;
 }
 
 /** The cache answers a filter at once, and the server's pages fill it in. */
 export function useCaseList({ status, searchText, serverSearchText }: CaseListFilter): CaseListState {
-  const { caseCache } = useUserServices();
-  const pages = usePages(
-    useCallback(
-      (cursor) =>
-        caseCache.fetchCases({ status: status && [status], searchText: serverSearchText.trim() || undefined, cursor }),
-      [caseCache, status, serverSearchText],
-    ),
-  );
+  const pages = usePagedRead(reads.listCases, {
+    status: status && [status],
+    searchText: serverSearchText.trim() || undefined,
+  });
   const cases = useFocusedSelector(selectCases);
   const isOffline = useAppSelector(selectIsOffline);
   const isLoading = pages.isLoading || serverSearchText !== searchText;

@@ -32,7 +32,9 @@ export function useStatusCounts(searchText: string): StatusCounts | undefined {
     let isCurrent = true;
     async function fetchCounts(): Promise<void> {
       // The counts ignore the status filter, and new cases are the smallest page that can carry them.
-      const { statusCounts } = await api.listCases({ status: ['new'], searchText: searchText.trim() || undefined });
+      const { statusCounts } = await api.get('/cases', {
+        query: { status: ['new'], searchText: searchText.trim() || undefined },
+      });
       if (isCurrent) setFetched({ searchText, counts: statusCounts });
     }
     const timer = setTimeout(() => runInBackground(fetchCounts()), REFRESH_DELAY_MS);

@@ -1,9 +1,10 @@
-// Package migrations embeds the schema migrations in the server binary.
+// Package migrations embeds the database schema in the server binary.
 package migrations
 
 import "embed"
 
-// Files holds the migrations in golang-migrate's naming scheme.
+// Files holds the numbered migrations, in golang-migrate's naming scheme, and the directory "definitions".
+// That has the views, functions and triggers that change with the product, each once in its current form.
 //
-//go:embed *.sql
+//go:embed *.sql definitions/*.sql
 var Files embed.FS

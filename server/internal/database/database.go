@@ -3,16 +3,11 @@ package database
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
-	"github.com/golang-migrate/migrate/v4"
-	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
-	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/jackc/pgx/v5/stdlib"
 
 	"clearherd/server/migrations"
 )
@@ -21,7 +16,7 @@ import (
 // the cores idle while commits wait for the disk.
 const DefaultPoolSize = 16
 
-// Open connects to the database at url and applies the pending migrations.
+// Open connects to the database at url and brings its schema up to date.
 func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(url)
 	if err != nil {
@@ -36,29 +31,17 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	// An instance that freezes or loses its network in a transaction would keep its case locked for hours.
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "1min"
 
-	if err := applyMigrations(config.ConnConfig); err != nil {
+	if err := applySchema(ctx, config.ConnConfig); err != nil {
 		return nil, fmt.Errorf("migrate database %q: %w", config.ConnConfig.Database, err)
 	}
 	return pgxpool.NewWithConfig(ctx, config)
 }
 
-func applyMigrations(config *pgx.ConnConfig) error {
-	source, err := iofs.New(migrations.Files, ".")
+func applySchema(ctx context.Context, config *pgx.ConnConfig) error {
+	connection, err := pgx.ConnectConfig(ctx, config)
 	if err != nil {
 		return err
 	}
-	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*config), &migratepgx.Config{})
-	if err != nil {
-		return err
-	}
-	defer driver.Close()
-
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
-	if err != nil {
-		return err
-	}
-	if err := migrator.Up(); !errors.Is(err, migrate.ErrNoChange) {
-		return err
-	}
-	return nil
+	defer connection.Close(ctx)
+	return Migrate(ctx, connection, migrations.Files)
 }

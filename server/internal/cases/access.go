@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -10,24 +11,24 @@ import (
 	"clearherd/server/internal/problem"
 )
 
-func (w Writer) isAssignedCollector(lockedCase api.Case) bool {
-	return lockedCase.CollectorID != nil && *lockedCase.CollectorID == w.Actor.UserID
+func (w Writer) isAssignedCollector(header Header) bool {
+	return header.CollectorID != nil && *header.CollectorID == w.Actor.UserID
 }
 
-func (w Writer) requireAssignedCollector(lockedCase api.Case) error {
-	if !w.isAssignedCollector(lockedCase) {
-		return problem.New(api.ProblemCodeForbidden, "case %s is not assigned to this user", lockedCase.CaseNo)
+func (w Writer) requireAssignedCollector(header Header) error {
+	if !w.isAssignedCollector(header) {
+		return problem.New(api.ProblemCodeForbidden, "case %s is not assigned to this user", header.CaseNo)
 	}
 	return nil
 }
 
 // requireCollectorOrOperator admits the assigned collector, and the plant's operator once the load is collected.
-func (w Writer) requireCollectorOrOperator(lockedCase api.Case) error {
+func (w Writer) requireCollectorOrOperator(header Header) error {
 	if w.Actor.Role != api.RolePlant {
-		return w.requireAssignedCollector(lockedCase)
+		return w.requireAssignedCollector(header)
 	}
-	if !wasCollected(lockedCase) {
-		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", lockedCase.CaseNo)
+	if !wasCollected(header.Status) {
+		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", header.CaseNo)
 	}
 	return nil
 }
@@ -40,8 +41,8 @@ func (w Writer) requireAuthor(author api.Person) error {
 }
 
 // requireAuthorOrAssignedCollector lets a collector correct the records of the one that they replaced.
-func (w Writer) requireAuthorOrAssignedCollector(lockedCase api.Case, author api.Person) error {
-	if w.isAssignedCollector(lockedCase) {
+func (w Writer) requireAuthorOrAssignedCollector(header Header, author api.Person) error {
+	if w.isAssignedCollector(header) {
 		return nil
 	}
 	return w.requireAuthor(author)
@@ -55,37 +56,37 @@ func (w Writer) wasEverAssigned(ctx context.Context, caseID uuid.UUID) (bool, er
 
 // admitEvidence decides whether the actor may add a record to the case, and whether that record is late.
 // A collector who worked offline cannot know that the case was closed or reassigned, so their evidence is kept.
-func (w Writer) admitEvidence(ctx context.Context, lockedCase api.Case) (isLate bool, err error) {
-	accessError := w.requireCollectorOrOperator(lockedCase)
+func (w Writer) admitEvidence(ctx context.Context, header Header) (isLate bool, err error) {
+	accessError := w.requireCollectorOrOperator(header)
 	if accessError == nil {
-		return isClosed(lockedCase), nil
+		return isClosed(header.Status), nil
 	}
-	wasReplaced, err := w.wasEverAssigned(ctx, lockedCase.ID)
+	wasReplaced, err := w.wasEverAssigned(ctx, header.ID)
 	if wasReplaced {
 		return true, nil
 	}
-	return false, getFirstError(err, accessError)
+	return false, cmp.Or(err, accessError)
 }
 
-func isClosed(c api.Case) bool {
-	return c.Status == api.CaseStatusDisposed || c.Status == api.CaseStatusCancelled
+func isClosed(status api.CaseStatus) bool {
+	return status == api.CaseStatusDisposed || status == api.CaseStatusCancelled
 }
 
-func wasCollected(c api.Case) bool {
-	return c.Status == api.CaseStatusCollected || c.Status == api.CaseStatusDelivered || c.Status == api.CaseStatusDisposed
+func wasCollected(status api.CaseStatus) bool {
+	return status == api.CaseStatusCollected || status == api.CaseStatusDelivered || status == api.CaseStatusDisposed
 }
 
-func requireOpen(lockedCase api.Case) error {
-	if isClosed(lockedCase) {
-		return problem.New(api.ProblemCodeCaseClosed, "case %s is %s and read-only", lockedCase.CaseNo, lockedCase.Status)
+func requireOpen(header Header) error {
+	if isClosed(header.Status) {
+		return problem.New(api.ProblemCodeCaseClosed, "case %s is %s and read-only", header.CaseNo, header.Status)
 	}
 	return nil
 }
 
 // requireEditable lets the corrections that were queued behind a late record follow it into a closed case.
-func requireEditable(lockedCase api.Case, isRecordLate bool) error {
+func requireEditable(header Header, isRecordLate bool) error {
 	if isRecordLate {
 		return nil
 	}
-	return requireOpen(lockedCase)
+	return requireOpen(header)
 }

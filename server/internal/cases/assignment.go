@@ -37,14 +37,14 @@ func (w Writer) AcceptCase(ctx context.Context, caseID uuid.UUID, input api.Acce
 	if err != nil {
 		return api.Case{}, err
 	}
-	isLate, accessError := w.admitEvidence(ctx, lockedCase)
-	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError); err != nil {
+	isLate, accessError := w.admitEvidence(ctx, getHeader(lockedCase))
+	if err := cmp.Or(w.Actor.RequireRole(api.RoleCollector), accessError); err != nil {
 		return api.Case{}, err
 	}
 	if isLate || lockedCase.AcceptedAt != nil {
 		return lockedCase, nil
 	}
-	lockedCase.AcceptedAt = new(w.resolveTime(input.At))
+	lockedCase.AcceptedAt = new(w.ResolveTime(input.At))
 	if _, err := w.Tx.Exec(ctx, `UPDATE cases SET accepted_at = $2 WHERE id = $1`, caseID, lockedCase.AcceptedAt); err != nil {
 		return api.Case{}, fmt.Errorf("accept case %s: %w", caseID, err)
 	}

@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -16,7 +17,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	reporterPhone, reporterPhoneError := normalizePhone("reporterPhone", input.ReporterPhone)
 	sourceCallPhone, sourceCallPhoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
 	roleError := w.Actor.RequireRole(api.RoleDispatcher, api.RoleCollector)
-	if err := getFirstError(roleError, reporterPhoneError, sourceCallPhoneError); err != nil {
+	if err := cmp.Or(roleError, reporterPhoneError, sourceCallPhoneError); err != nil {
 		return api.Case{}, err
 	}
 	countyID, err := w.getCountyOfVillage(ctx, input.RegionID)
@@ -29,7 +30,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			return api.Case{}, err
 		}
 	}
-	createdAt := w.resolveTime(input.CreatedAt)
+	createdAt := w.ResolveTime(input.CreatedAt)
 	caseNo, err := w.allocateCaseNo(ctx, countyID, createdAt)
 	if err != nil {
 		return api.Case{}, err
@@ -46,7 +47,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID,
 			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
-			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
+			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
 			"is_epidemic_suspected": input.IsEpidemicSuspected,
 			"original_case_id":      input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
@@ -64,7 +65,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			return api.Case{}, err
 		}
 	}
-	w.OnCaseWritten(input.ID)
+	w.AnnounceCase(input.ID)
 	return w.getCase(ctx, input.ID)
 }
 

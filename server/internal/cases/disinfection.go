@@ -18,13 +18,13 @@ func (w Writer) CreateDisinfection(ctx context.Context, input api.NewDisinfectio
 		return nil, err
 	}
 	isLate, accessError := w.admitEvidence(ctx, header)
-	if err := getFirstError(accessError, w.requirePlaceOfRole(input.Place), w.requireValidPhoto(ctx, input.CaseID, input.PhotoID)); err != nil {
+	if err := cmp.Or(accessError, w.requirePlaceOfRole(input.Place), w.requireValidPhoto(ctx, input.CaseID, input.PhotoID)); err != nil {
 		return nil, err
 	}
 
 	created := api.Disinfection{
 		ID: input.ID, CaseID: input.CaseID, Place: input.Place, Method: input.Method, PhotoID: input.PhotoID,
-		At: w.resolveTime(input.At), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
+		At: w.ResolveTime(input.At), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
 	}
 	if err := w.Tx.QueryRow(ctx, `
 		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at,
@@ -44,10 +44,10 @@ func (w Writer) EditDisinfection(ctx context.Context, id uuid.UUID, edit api.Dis
 		return nil, err
 	}
 	before := findDisinfection(lockedCase, id)
-	if err := getFirstError(
+	if err := cmp.Or(
 		w.requireAuthor(before.By),
 		requireVersion(lockedCase, before.Version, edit.Version),
-		requireEditable(lockedCase, before.IsLate),
+		requireEditable(getHeader(lockedCase), before.IsLate),
 		w.requirePlaceOfRole(*cmp.Or(edit.Place, &before.Place)),
 		w.requireValidPhoto(ctx, lockedCase.ID, *cmp.Or(edit.PhotoID, &before.PhotoID)),
 	); err != nil {
@@ -62,7 +62,7 @@ func (w Writer) EditDisinfection(ctx context.Context, id uuid.UUID, edit api.Dis
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
 			"id": id, "place": edit.Place, "method": edit.Method, "agent": edit.Agent,
-			"area_m2": edit.AreaM2, "photo_id": edit.PhotoID, "at": w.resolveOptionalTime(edit.At),
+			"area_m2": edit.AreaM2, "photo_id": edit.PhotoID, "at": w.ResolveOptionalTime(edit.At),
 		}); err != nil {
 		return nil, fmt.Errorf("update disinfection %s: %w", id, err)
 	}

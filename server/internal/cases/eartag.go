@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -23,7 +24,7 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	var tagError error
 	input.TagNo, tagError = normalizeEarTag("tagNo", input.TagNo)
 	isLate, accessError := w.admitEvidence(ctx, header)
-	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
+	if err := cmp.Or(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return nil, err
 	}
 
@@ -40,7 +41,7 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	}
 	created := &api.EarTag{
 		ID: input.ID, CaseID: input.CaseID, TagNo: input.TagNo, Method: input.Method, IsSpare: input.IsSpare,
-		ScannedAt: w.resolveTime(input.ScannedAt), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
+		ScannedAt: w.ResolveTime(input.ScannedAt), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
 	}
 	if isLate {
 		return created, nil
@@ -66,7 +67,7 @@ func (w Writer) insertEarTag(ctx context.Context, tag api.NewEarTag, isLate bool
 		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
 		RETURNING case_id, xmax = 0`,
 		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare,
-		w.resolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate).Scan(&holder.caseID, &holder.isNew)
+		w.ResolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate).Scan(&holder.caseID, &holder.isNew)
 	if err != nil {
 		return tagHolder{}, fmt.Errorf("insert ear tag: %w", err)
 	}
@@ -98,7 +99,7 @@ func (w Writer) LogRefusedTag(ctx context.Context, input api.NewTagRefusal) (api
 	}
 	tagNo, tagError := normalizeEarTag("tagNo", input.TagNo)
 	_, accessError := w.admitEvidence(ctx, header)
-	if err := getFirstError(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
+	if err := cmp.Or(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return api.TagRefusal{}, err
 	}
 
@@ -122,10 +123,10 @@ func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding)
 		return nil, err
 	}
 	before := findEarTag(lockedCase, id)
-	if err := getFirstError(
-		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
+	if err := cmp.Or(
+		w.requireAuthorOrAssignedCollector(getHeader(lockedCase), before.By),
 		requireVersion(lockedCase, before.Version, input.Version),
-		requireEditable(lockedCase, before.IsLate),
+		requireEditable(getHeader(lockedCase), before.IsLate),
 	); err != nil {
 		return nil, err
 	}
@@ -136,7 +137,7 @@ func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding)
 		return nil, fmt.Errorf("void ear tag %s: %w", id, err)
 	}
 	if isValidEarTag(*before) {
-		if err := w.storeEditsAfterCollection(ctx, lockedCase, anomaly.NewVoidedTag(id, before.TagNo)); err != nil {
+		if err := w.storeEditsAfterCollection(ctx, getHeader(lockedCase), anomaly.NewVoidedTag(id, before.TagNo)); err != nil {
 			return nil, err
 		}
 	}

@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -18,10 +19,10 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	}
 	reporterPhone, reporterPhoneError := normalizeOptionalPhone("reporterPhone", edit.ReporterPhone)
 	sourceCallPhone, sourceCallPhoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
-	if err := getFirstError(
+	if err := cmp.Or(
 		w.requireCaseEditor(before),
 		requireVersion(before, before.Version, edit.Version),
-		requireOpen(before),
+		requireOpen(getHeader(before)),
 		requireWholePosition(edit.Lat, edit.Lng),
 		reporterPhoneError,
 		sourceCallPhoneError,
@@ -50,7 +51,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 		pgx.StrictNamedArgs{
 			"id": caseID, "region_id": edit.RegionID, "lat": edit.Lat, "lng": edit.Lng,
 			"reporter_name": edit.ReporterName, "reporter_phone": reporterPhone,
-			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
+			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
 			"species": edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
 			"is_epidemic_suspected": edit.IsEpidemicSuspected, "now": w.Now,
 		}); err != nil {
@@ -70,5 +71,5 @@ func (w Writer) requireCaseEditor(lockedCase api.Case) error {
 	if w.Actor.Role == api.RoleDispatcher {
 		return nil
 	}
-	return getFirstError(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(api.Person{ID: lockedCase.CreatedBy}))
+	return cmp.Or(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(api.Person{ID: lockedCase.CreatedBy}))
 }

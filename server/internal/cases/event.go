@@ -29,7 +29,7 @@ type event struct {
 // newEvent returns an event from the case's current status. It is never earlier than the actor's previous one,
 // even if their phone's clock was set back in between.
 func (w Writer) newEvent(lockedCase api.Case, toStatus api.CaseStatus, sentAt time.Time) event {
-	at := w.resolveTime(sentAt)
+	at := w.ResolveTime(sentAt)
 	for _, previous := range lockedCase.Events {
 		if previous.By.ID == w.Actor.UserID && previous.At.After(at) {
 			at = previous.At

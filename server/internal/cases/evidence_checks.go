@@ -30,18 +30,18 @@ func (w Writer) checkInspectionEdit(ctx context.Context, c api.Case, before, aft
 		return nil
 	}
 	if !after.IsLate {
-		if err := w.storeEditsAfterCollection(ctx, c, edits...); err != nil {
+		if err := w.storeEditsAfterCollection(ctx, getHeader(c), edits...); err != nil {
 			return err
 		}
 	}
 	return w.checkInspection(ctx, c, after)
 }
 
-func (w Writer) storeEditsAfterCollection(ctx context.Context, c api.Case, edits ...anomaly.Finding) error {
-	if !wasCollected(c) {
+func (w Writer) storeEditsAfterCollection(ctx context.Context, header Header, edits ...anomaly.Finding) error {
+	if !wasCollected(header.Status) {
 		return nil
 	}
-	return anomaly.Store(ctx, w.Tx, c.ID, w.Now, edits...)
+	return anomaly.Store(ctx, w.Tx, header.ID, w.Now, edits...)
 }
 
 // checkWeightPerHead lets only a correction before Collect resolve the anomaly, while the animals can be weighed again.
@@ -53,7 +53,7 @@ func (w Writer) checkWeightPerHead(ctx context.Context, c api.Case) error {
 		}
 	}
 	result := anomaly.CheckWeightPerHead(*c.Inspection, resolvedCount)
-	if !result.IsViolated && wasCollected(c) {
+	if !result.IsViolated && wasCollected(c.Status) {
 		return nil
 	}
 	_, err := anomaly.ApplyCheck(ctx, w.Tx, c.ID, w.Now, result)

@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -19,7 +20,7 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 	}
 	sourceCallPhone, phoneError := normalizePhone("sourceCallPhone", input.SourceCallPhone)
 	isLate, accessError := w.admitEvidence(ctx, header)
-	if err := getFirstError(
+	if err := cmp.Or(
 		w.Actor.RequireRole(api.RoleCollector),
 		accessError,
 		requireWholePosition(input.Lat, input.Lng),
@@ -37,8 +38,8 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
 			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes, "is_epidemic_suspected": input.IsEpidemicSuspected,
-			"source_call_phone": sourceCallPhone, "source_call_at": w.resolveTime(input.SourceCallAt),
-			"at": w.resolveTime(input.At), "sent_at": input.At, "now": w.Now,
+			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
+			"at": w.ResolveTime(input.At), "sent_at": input.At, "now": w.Now,
 			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
 		})
 	if err != nil {
@@ -63,10 +64,10 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 	}
 	before := findInspection(lockedCase, id)
 	sourceCallPhone, phoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
-	if err := getFirstError(
-		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
+	if err := cmp.Or(
+		w.requireAuthorOrAssignedCollector(getHeader(lockedCase), before.By),
 		requireVersion(lockedCase, before.Version, edit.Version),
-		requireEditable(lockedCase, before.IsLate),
+		requireEditable(getHeader(lockedCase), before.IsLate),
 		phoneError,
 	); err != nil {
 		return nil, err
@@ -82,7 +83,7 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
 			"id": id, "species": edit.Species, "head": edit.Head, "weight_kg": edit.WeightKg, "cause": edit.Cause,
-			"notes": edit.Notes, "source_call_phone": sourceCallPhone, "source_call_at": w.resolveOptionalTime(edit.SourceCallAt),
+			"notes": edit.Notes, "source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
 			"is_epidemic_suspected": edit.IsEpidemicSuspected,
 		}); err != nil {
 		return nil, fmt.Errorf("update inspection %s: %w", id, err)

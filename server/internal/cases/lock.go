@@ -4,53 +4,72 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"time"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
-	"clearherd/server/internal/auth"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
+	"clearherd/server/internal/write"
 )
 
 const markWrittenSQL = `UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id() `
 
-// Writer makes one write, as one user, inside the caller's transaction.
-type Writer struct {
-	Tx    pgx.Tx
-	Actor auth.Actor
-	// Now is the time at which the server received the write.
-	Now time.Time
-	// OnCaseWritten is called for each case that the write touches, so that the caller can announce it after the commit.
-	OnCaseWritten func(caseID uuid.UUID)
+// Writer has the writes to a case and its evidence.
+type Writer struct{ write.Context }
+
+// Header is the part of a case that decides who may write to it. Unlike the whole case, it is as quick to read
+// for the last tag of a large herd as for the first.
+type Header struct {
+	ID          uuid.UUID
+	CaseNo      string
+	Status      api.CaseStatus
+	CollectorID *string
 }
 
-// lockCase locks a case in the actor's scope, marks it as written and returns it. Every write takes this lock first:
-// it keeps the returned copy true until the commit, and orders concurrent writes so that they cannot deadlock.
-func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
-	if _, err := w.lockCaseHeader(ctx, caseID); err != nil {
-		return api.Case{}, err
+func getHeader(c api.Case) Header {
+	return Header{ID: c.ID, CaseNo: c.CaseNo, Status: c.Status, CollectorID: c.CollectorID}
+}
+
+// Lock locks cases in the actor's scope, marks them as written and returns their headers in id order. A write calls it once,
+// before it reads them: the locks keep what it reads true until the commit, and their order prevents a deadlock.
+func Lock(ctx context.Context, writeContext write.Context, caseIDs ...uuid.UUID) ([]Header, error) {
+	sortedIDs := slices.SortedFunc(slices.Values(caseIDs), func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	var headers []Header
+	for _, caseID := range slices.Compact(sortedIDs) {
+		header, err := Writer{writeContext}.lockCaseHeader(ctx, caseID)
+		if err != nil {
+			return nil, err
+		}
+		headers = append(headers, header)
 	}
-	return w.getCase(ctx, caseID)
+	return headers, nil
 }
 
-// lockCaseHeader is lockCase with only the fields that access.go reads: ID, CaseNo, Status and CollectorID.
-// So the last tag of a large herd is stored as quickly as the first.
-func (w Writer) lockCaseHeader(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
-	header := api.Case{ID: caseID}
+// lockCaseHeader is Lock for one case.
+func (w Writer) lockCaseHeader(ctx context.Context, caseID uuid.UUID) (Header, error) {
+	header := Header{ID: caseID}
 	args := pgx.NamedArgs{"case_id": caseID}
 	err := w.Tx.QueryRow(ctx, markWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
 		RETURNING case_no, status, collector_id`, args).Scan(&header.CaseNo, &header.Status, &header.CollectorID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return api.Case{}, problem.NewNotFound("case", caseID)
+		return Header{}, problem.NewNotFound("case", caseID)
 	}
 	if err != nil {
-		return api.Case{}, fmt.Errorf("lock case %s: %w", caseID, err)
+		return Header{}, fmt.Errorf("lock case %s: %w", caseID, err)
 	}
-	w.OnCaseWritten(caseID)
+	w.AnnounceCase(caseID)
 	return header, nil
+}
+
+// lockCase locks a case, with any other cases that the write touches, and returns the whole of it.
+func (w Writer) lockCase(ctx context.Context, caseID uuid.UUID, otherCaseIDs ...uuid.UUID) (api.Case, error) {
+	if _, err := Lock(ctx, w.Context, append(otherCaseIDs, caseID)...); err != nil {
+		return api.Case{}, err
+	}
+	return w.getCase(ctx, caseID)
 }
 
 // lockCaseOfRecord is lockCase for the case that owns recordID in table.
@@ -77,19 +96,12 @@ func requireVersion(lockedCase api.Case, currentVersion, sentVersion int) error 
 	if sentVersion == currentVersion {
 		return nil
 	}
-	refusal := problem.New(api.ProblemCodeStaleVersion, "version is %d, not %d", currentVersion, sentVersion)
-	// The refusal rolls back the count that lockCase raised.
+	return addServerCopy(problem.New(api.ProblemCodeStaleVersion, "version is %d, not %d", currentVersion, sentVersion), lockedCase)
+}
+
+func addServerCopy(refusal *problem.Error, lockedCase api.Case) error {
+	// The refusal rolls back the count that the lock raised.
 	lockedCase.WriteCount--
 	refusal.ServerCopy = &lockedCase
 	return refusal
-}
-
-// getFirstError returns the first of a write's checks that failed.
-func getFirstError(checkResults ...error) error {
-	for _, err := range checkResults {
-		if err != nil {
-			return err
-		}
-	}
-	return nil
 }

@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -19,12 +20,12 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, image photo
 		return nil, err
 	}
 	isLate, accessError := w.admitEvidence(ctx, header)
-	if err := getFirstError(accessError, w.requirePhotoKindOfRole(input.Kind), requireWholePosition(input.Lat, input.Lng)); err != nil {
+	if err := cmp.Or(accessError, w.requirePhotoKindOfRole(input.Kind), requireWholePosition(input.Lat, input.Lng)); err != nil {
 		return nil, err
 	}
 
 	created := api.Photo{
-		ID: input.ID, CaseID: input.CaseID, Kind: input.Kind, RemoteKey: image.Key, TakenAt: w.resolveTime(input.TakenAt),
+		ID: input.ID, CaseID: input.CaseID, Kind: input.Kind, RemoteKey: image.Key, TakenAt: w.ResolveTime(input.TakenAt),
 		Lat: input.Lat, Lng: input.Lng, By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
 	}
 	if _, err := w.Tx.Exec(ctx, `
@@ -47,10 +48,10 @@ func (w Writer) VoidPhoto(ctx context.Context, id uuid.UUID, input api.Voiding) 
 		return nil, err
 	}
 	before := findPhoto(lockedCase, id)
-	if err := getFirstError(
-		w.requireAuthorOrAssignedCollector(lockedCase, before.By),
+	if err := cmp.Or(
+		w.requireAuthorOrAssignedCollector(getHeader(lockedCase), before.By),
 		requireVersion(lockedCase, before.Version, input.Version),
-		requireEditable(lockedCase, before.IsLate),
+		requireEditable(getHeader(lockedCase), before.IsLate),
 		w.requirePhotoKindOfRole(before.Kind),
 	); err != nil {
 		return nil, err

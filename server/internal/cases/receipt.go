@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -15,7 +16,7 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 		return nil, err
 	}
 	tagNos, tagError := normalizeEarTags("tagNos", input.TagNos)
-	if err := getFirstError(
+	if err := cmp.Or(
 		w.Actor.RequireRole(api.RolePlant),
 		requireVersion(lockedCase, lockedCase.Version, input.Version),
 		tagError,
@@ -31,7 +32,7 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 		                      disposal_method, disposed_at, by_user_id)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
 		input.ID, input.CaseID, lockedCase.PlantID, input.ReceivedHead, input.ReceivedWeightKg,
-		tagNos, countMatchingTags(lockedCase, tagNos), input.DisposalMethod, w.resolveTime(input.DisposedAt),
+		tagNos, countMatchingTags(lockedCase, tagNos), input.DisposalMethod, w.ResolveTime(input.DisposedAt),
 		w.Actor.UserID); err != nil {
 		return nil, fmt.Errorf("insert receipt: %w", err)
 	}

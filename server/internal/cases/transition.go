@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -18,7 +19,7 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 		return api.Case{}, err
 	}
 	// The version comes before the rules: a client whose case was changed under it needs the server copy.
-	if err := getFirstError(
+	if err := cmp.Or(
 		w.Actor.RequireRole(api.RoleDispatcher, api.RoleCollector, api.RolePlant),
 		requireVersion(lockedCase, lockedCase.Version, input.Version),
 		requireWholePosition(input.Lat, input.Lng),
@@ -54,7 +55,7 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 }
 
 func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, e event) error {
-	if err := w.requireAssignedCollector(lockedCase); err != nil {
+	if err := w.requireAssignedCollector(getHeader(lockedCase)); err != nil {
 		return err
 	}
 	if e.isMocked != nil && *e.isMocked {
@@ -77,7 +78,7 @@ func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, e event) 
 }
 
 func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) error {
-	if err := w.requireAssignedCollector(lockedCase); err != nil {
+	if err := w.requireAssignedCollector(getHeader(lockedCase)); err != nil {
 		return err
 	}
 	if missing := listMissingRequirements(lockedCase); len(missing) > 0 {
@@ -89,7 +90,7 @@ func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) e
 }
 
 func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *string, e event) error {
-	if err := w.requireCollectorOrOperator(lockedCase); err != nil {
+	if err := w.requireCollectorOrOperator(getHeader(lockedCase)); err != nil {
 		return err
 	}
 	// An operator confirms the arrival at their own plant and cannot send the load to another.

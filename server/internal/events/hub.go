@@ -59,13 +59,14 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 // PublishCaseChanges announces committed writes. It runs after the commit, because a NOTIFY inside the
 // transaction would serialise all commits. A lost announcement only delays phones until their next poll.
 func (h *Hub) PublishCaseChanges(ctx context.Context, caseIDs []uuid.UUID) {
-	for _, caseID := range caseIDs {
-		// The write is committed even if its client has disconnected.
-		if _, err := h.pool.Exec(context.WithoutCancel(ctx), `
-			SELECT pg_notify($1, json_build_object('caseId', id, 'countyId', county_id, 'plantId', plant_id)::text)
-			FROM cases WHERE id = $2`, caseChangeChannel, caseID); err != nil {
-			h.logger.ErrorContext(ctx, "publish case change", "error", err)
-		}
+	if len(caseIDs) == 0 {
+		return
+	}
+	// The write is committed even if its client has disconnected.
+	if _, err := h.pool.Exec(context.WithoutCancel(ctx), `
+		SELECT pg_notify($1, json_build_object('caseId', id, 'countyId', county_id, 'plantId', plant_id)::text)
+		FROM cases WHERE id = ANY($2)`, caseChangeChannel, caseIDs); err != nil {
+		h.logger.ErrorContext(ctx, "publish case changes", "error", err)
 	}
 }
 

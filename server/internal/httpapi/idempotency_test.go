@@ -94,3 +94,45 @@ func TestIdempotencyKeyOfAnotherRouteIsRefused(t *testing.T) {
 
 	server.Dispatcher.Send(withKey(server.BuildTransition(c, api.CaseStatusAssigned), "key")).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeIdempotencyKeyReused)
 }
+
+func TestIdempotencyKeyWithAnotherFieldValueIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	creation := withKey(server.BuildCase(), "creation")
+	server.Dispatcher.MustSend(creation)
+
+	server.Dispatcher.Send(creation.With(apitest.Fields{"reportedHead": 2})).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeIdempotencyKeyReused)
+}
+
+func TestIdempotencyKeyWithAnotherFileIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	upload := withKey(server.BuildPhoto(server.CreateCase(api.CaseStatusOnSite), api.PhotoKindSite), "upload")
+	server.Collector.MustSend(upload)
+
+	server.Collector.Send(upload.With(apitest.Fields{"file": encodePNG(t, 8, 8)})).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeIdempotencyKeyReused)
+}
+
+func TestReplayMatchesInAnyKeyOrderAndSpacing(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	edit := withKey(apitest.Patch("/cases", server.CreateCase(api.CaseStatusNew).ID, nil), "edit")
+	edit.Body = []byte(`{"version":1,"estimatedWeightKg":40}`)
+	expected := server.Dispatcher.MustSend(edit)
+
+	edit.Body = []byte(`{ "estimatedWeightKg": 40.0, "version": 1 }`)
+	actual := server.Dispatcher.Send(edit)
+
+	assert.Equal(t, expected.Body, actual.Body)
+}
+
+func TestKeyStoredWithoutAHashMatchesAnyBody(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := server.Dispatcher.MustSend(withKey(server.BuildCase(), "creation"))
+	server.ExecSQL(`UPDATE idempotency_keys SET body_hash = NULL`)
+
+	actual := server.Dispatcher.Send(withKey(server.BuildCase(), "creation"))
+
+	assert.Equal(t, expected.Body, actual.Body)
+}

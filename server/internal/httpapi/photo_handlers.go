@@ -9,6 +9,7 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/cases"
 	"clearherd/server/internal/photo"
+	"clearherd/server/internal/write"
 )
 
 func (s *server) CreatePhoto(w http.ResponseWriter, r *http.Request, params api.CreatePhotoParams) {
@@ -25,8 +26,9 @@ func (s *server) CreatePhoto(w http.ResponseWriter, r *http.Request, params api.
 		s.writeError(w, r, err)
 		return
 	}
-	s.serveWrite(w, r, params.IdempotencyKey, http.StatusCreated, func(writer cases.Writer) (any, error) {
-		return writer.CreatePhoto(r.Context(), form.input, image, s.photos)
+	body := []any{form.input, image.Key}
+	s.serveWrite(w, r, params.IdempotencyKey, body, http.StatusCreated, func(writeContext write.Context) (any, error) {
+		return cases.Writer{Context: writeContext}.CreatePhoto(r.Context(), form.input, image, s.photos)
 	})
 }
 

@@ -20,6 +20,7 @@ import (
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/problem"
+	"clearherd/server/internal/write"
 )
 
 const (
@@ -45,6 +46,7 @@ type Options struct {
 type server struct {
 	pool     *pgxpool.Pool
 	events   *events.Hub
+	writes   write.Runner
 	logger   *slog.Logger
 	now      func() time.Time
 	auth     auth.Service
@@ -68,6 +70,7 @@ func NewHandler(options Options) (http.Handler, error) {
 	s := &server{
 		pool:     options.Pool,
 		events:   options.Events,
+		writes:   write.Runner{Pool: options.Pool, Events: options.Events, Now: options.Now},
 		logger:   options.Logger,
 		now:      options.Now,
 		auth:     auth.Service{Pool: options.Pool, SigningKey: options.TokenSigningKey, Now: options.Now},

@@ -12,13 +12,19 @@ import type {
   TrackFix,
 } from '@/device/types';
 
+/** Android stores a larger value, and then fails every read that includes it. */
+export const MAX_READABLE_BYTE_COUNT = 2 * 1024 * 1024;
+
 /** What a phone keeps through a restart of the app. Tests read and change it directly. */
 export interface PhoneState {
   storage: Map<string, string>;
   /** A write is refused, as on a full disk, if one of its keys matches. */
   refusedWriteKeys?: RegExp;
   refusedReadKeys?: RegExp;
+  /** The app is killed just before the first write or removal with a matching key. The field is then cleared. */
+  fatalWriteKeys?: RegExp;
   token: string | null;
+  signedOutTokens: string[];
   /** The camera's output, by URI. The system may clear it at any time. */
   temporaryFiles: Map<string, Blob>;
   /** Durable files, by photo id. */
@@ -49,6 +55,7 @@ export function createPhoneState(): PhoneState {
   return {
     storage: new Map(),
     token: null,
+    signedOutTokens: [],
     temporaryFiles: new Map(),
     photoFiles: new Map(),
     notifications: [],
@@ -66,7 +73,7 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
   const grantedPermission = createPermission(() => 'granted');
 
   const device: Device = {
-    storage: createStorage(state, runCall),
+    storage: createStorage(state, runCall, () => (isKilled = true)),
     photoFiles: createPhotoFiles(state, runCall),
     secureStorage: {
       getToken: () =>
@@ -76,6 +83,8 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
         }),
       setToken: (token) => runCall(() => void (state.token = token)),
       deleteToken: () => runCall(() => void (state.token = null)),
+      getSignedOutTokens: () => runCall(() => state.signedOutTokens),
+      setSignedOutTokens: (tokens) => runCall(() => void (state.signedOutTokens = tokens)),
     },
     location: { ...createPermission(() => state.locationPermission), getFix: (timeoutMs) => state.getFix(timeoutMs) },
     notifications: {
@@ -124,22 +133,38 @@ function createPermission(getStatus: () => PermissionStatus): Permission {
   return { getPermission: async () => getStatus(), requestPermission: async () => getStatus() };
 }
 
-function createStorage(state: PhoneState, runCall: RunCall): KeyValueStorage {
+function createStorage(state: PhoneState, runCall: RunCall, kill: () => void): KeyValueStorage {
+  function runWrite(keys: readonly string[], write: () => void): Promise<void> {
+    if (keys.some((key) => state.fatalWriteKeys?.test(key))) {
+      state.fatalWriteKeys = undefined;
+      kill();
+    }
+    return runCall(write);
+  }
+
   return {
     getAllKeys: () => runCall(() => [...state.storage.keys()]),
-    multiRemove: (keys) => runCall(() => keys.forEach((key) => state.storage.delete(key))),
+    multiRemove: (keys) => runWrite(keys, () => keys.forEach((key) => state.storage.delete(key))),
 
     multiGet: (keys) =>
       runCall(() => {
         if (keys.some((key) => state.refusedReadKeys?.test(key))) throw new Error('storage refused the read');
-        return keys.map((key) => [key, state.storage.get(key) ?? null] as const);
+        const entries = keys.map((key) => [key, state.storage.get(key) ?? null] as const);
+        if (entries.some(([, value]) => Buffer.byteLength(value ?? '') > MAX_READABLE_BYTE_COUNT)) {
+          throw new Error('Row too big to fit into CursorWindow');
+        }
+        return entries;
       }),
 
     multiSet: (entries) =>
-      runCall(() => {
-        if (entries.some(([key]) => state.refusedWriteKeys?.test(key))) throw new Error('storage refused the write');
-        entries.forEach(([key, value]) => state.storage.set(key, value));
-      }),
+      runWrite(
+        entries.map(([key]) => key),
+        () => {
+          if (entries.some(([key]) => state.refusedWriteKeys?.test(key))) throw new Error('storage refused the write');
+          // The native side stores UTF-8.
+          entries.forEach(([key, value]) => state.storage.set(key, Buffer.from(value).toString()));
+        },
+      ),
   };
 }
 

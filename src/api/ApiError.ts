@@ -47,7 +47,7 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
 }
 
-function readProblem({ config, headers, data }: AxiosResponse<unknown>): Problem | undefined {
+export function readProblem({ config, headers, data }: AxiosResponse<unknown>): Problem | undefined {
   if (!String(headers['content-type']).startsWith('application/problem+json')) return undefined;
   // A download's error arrives as bytes, like the file that was asked for.
   const body: unknown =

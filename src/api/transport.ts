@@ -1,6 +1,6 @@
-import { type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
+import { type AxiosError, type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
 
-import { ApiError, toApiError } from './ApiError';
+import { ApiError, readProblem, toApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -8,7 +8,7 @@ export interface TransportOptions {
   baseUrl: string;
   getToken: () => string | undefined;
   /** The server has ended the session. */
-  onUnauthorized?: () => void;
+  onUnauthorized?: (isAfterRestore: boolean) => void;
   onReachabilityChange?: (isReachable: boolean) => void;
   onServerTime?: (epochMs: number) => void;
 }
@@ -23,16 +23,19 @@ export function createTransport(options: TransportOptions): SendRequest {
     validateStatus: (status) => status < 300 || status === 304,
   });
 
-  function reportError(error: ApiError): never {
+  function reportError(error: ApiError, response?: AxiosResponse<unknown>): never {
     options.onReachabilityChange?.(!error.isOffline);
-    if (error.failure.code === 'unauthenticated') options.onUnauthorized?.();
+    if (error.failure.code === 'unauthenticated')
+      options.onUnauthorized?.(response !== undefined && readProblem(response)?.isAfterRestore === true);
     throw error;
   }
 
   return async function sendRequest<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
     const token = options.getToken();
     const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await http.request<Body>({ ...config, headers }).catch((error) => reportError(toApiError(error)));
+    const response = await http
+      .request<Body>({ ...config, headers })
+      .catch((error: AxiosError) => reportError(toApiError(error), error.response));
     if (!isApiResponse(config, response)) reportError(new ApiError({ code: 'unreachable' }));
     // The phone's HTTP cache returns a photo without any request, and with the Date of its first download.
     if (String(response.headers['cache-control']).includes('max-age')) return response;

@@ -90,6 +90,9 @@ export interface SecureStorage {
   getToken: () => Promise<string | null>;
   setToken: (token: string) => Promise<void>;
   deleteToken: () => Promise<void>;
+  /** The tokens of sessions that the user has left and the server has yet to end. */
+  getSignedOutTokens: () => Promise<string[]>;
+  setSignedOutTokens: (tokens: string[]) => Promise<void>;
 }
 
 export interface Links {

@@ -28,8 +28,7 @@ export function Routes(): ReactNode {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (!signedIn)
-    return <SignInScreen expiredUsername={session.status === 'signedOut' ? session.expiredUsername : undefined} />;
+  if (!signedIn) return <SignInScreen sessionEnd={session.status === 'signedOut' ? session : {}} />;
   return (
     <SignedInContext value={signedIn}>
       <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

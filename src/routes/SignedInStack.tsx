@@ -18,6 +18,9 @@ import { ScanCaseCodeScreen } from '@/screens/plant/ScanCaseCodeScreen';
 import { ChangePasswordScreen } from '@/screens/profile/ChangePasswordScreen';
 import { AnomaliesScreen } from '@/screens/reports/AnomaliesScreen';
 import { ReportCasesScreen } from '@/screens/reports/ReportCasesScreen';
+import { LostCaseScreen } from '@/screens/restore/LostCaseScreen';
+import { LostWorkBanner } from '@/screens/restore/LostWorkBanner';
+import { LostWorkScreen } from '@/screens/restore/LostWorkScreen';
 import { SyncBanner } from '@/screens/shared/SyncBanner';
 import { SlipScreen } from '@/screens/slip/SlipScreen';
 import { ConflictScreen } from '@/screens/sync/ConflictScreen';
@@ -30,7 +33,12 @@ import type { RootStackParamList } from '@/types/navigation';
 import { HomeTabs } from './HomeTabs';
 
 const Stack = createStackNavigator<RootStackParamList>();
-const banner = <SyncBanner />;
+const banner = (
+  <>
+    <SyncBanner />
+    <LostWorkBanner />
+  </>
+);
 
 /** A role has only the routes that it can use. */
 export function SignedInStack(): ReactNode {
@@ -45,6 +53,8 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
         <Stack.Screen name="Conflict" component={ConflictScreen} />
+        <Stack.Screen name="LostWork" component={LostWorkScreen} />
+        <Stack.Screen name="LostCase" component={LostCaseScreen} />
         <Stack.Screen name="Slip" component={SlipScreen} />
         <Stack.Screen name="CaseTrace" component={CaseTraceScreen} />
         {user.role !== 'plant' && <Stack.Screen name="Playback" component={PlaybackScreen} />}

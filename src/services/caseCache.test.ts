@@ -65,6 +65,45 @@ test('an older copy does not replace a newer one', async () => {
   expect(phone.findCase(older.id)).toEqual(expected);
 });
 
+describe('a copy with the same write count', () => {
+  let cached: Case;
+
+  beforeEach(async () => {
+    cached = buildCase({ id: randomUUID(), status: 'disposed', schemaVersion: 5 });
+    scenario.api.setReachable(false);
+    await scenario.phone.userServices.caseCache.storeCases([cached]);
+  });
+
+  test.each([
+    ['a higher', 6],
+    ['the same', 5],
+  ])('and %s schema version replaces the cached one', async (_, schemaVersion) => {
+    const expected = { ...cached, schemaVersion, plantName: 'New plant' };
+
+    await scenario.phone.userServices.caseCache.storeCases([expected]);
+
+    expect(scenario.phone.findCase(cached.id)).toEqual(expected);
+  });
+
+  test('and a lower schema version, as a replayed write returns, is ignored', async () => {
+    await scenario.phone.userServices.caseCache.storeCases([{ ...cached, schemaVersion: 4 }]);
+
+    expect(scenario.phone.findCase(cached.id)).toBe(cached);
+  });
+
+  test('and the same content is neither rendered nor saved again', async () => {
+    const { phone } = scenario;
+    const expected = phone.select(selectCases);
+    phone.state.refusedWriteKeys = /\/cases\//;
+
+    await phone.userServices.caseCache.storeCases([
+      { ...cached, events: cached.events.map((event) => ({ ...event })) },
+    ]);
+
+    expect(phone.select(selectCases)).toBe(expected);
+  });
+});
+
 test('a case that the storage refused is stored by the next sync', async () => {
   const { api, phone, seedCase } = scenario;
   api.silenceSockets();

@@ -1,3 +1,5 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
 import { ApiError } from '@/api/ApiError';
 import { isOpen } from '@/domain/transitions';
 import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
@@ -22,16 +24,23 @@ export interface CaseCache {
   storeCases: (cases: Case[]) => Promise<void>;
   /** Removes the matching cases, except those with unsent work. */
   removeCases: (isMatch: (record: Case) => boolean) => Promise<void>;
+  /** Like removeCases, by id, and also for a case whose stored copy is unreadable. */
+  dropCases: (caseIds: string[]) => Promise<void>;
+  /** Returns the cases whose stored copy is unreadable, or is of a lower schema version than the server's. */
+  listOutdatedCaseIds: () => string[];
   /** Also notes which cases the next launch loads first. */
   evictOldCases: () => Promise<void>;
 }
 
 export function createCaseCache({ user, api, dispatch, getState, signal, openCache }: UserContext): CaseCache {
-  const stored = openCache<Case>('cases');
+  /** The sync cursor has passed these. Their values stay until they are replaced, so that a restart finds them again. */
+  const unreadableIds = new Set<string>();
+  const stored = openCache<Case>('cases', (caseId) => unreadableIds.add(caseId));
   const storedIndex = openCache<string[]>('caseIndex');
   /** Copies that the store has and the storage does not have yet. Each save includes them. */
   const unsavedCases = new Map<string, Case>();
   let remainingLoad: Promise<void> | undefined;
+  let serverSchemaVersion = 0;
 
   async function loadCases(caseIds: string[]): Promise<void> {
     const serverCopies = selectServerCopies(getState());
@@ -45,9 +54,8 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
 
   async function storeCases(cases: Case[]): Promise<void> {
     await loadRemainingCases();
-    // Responses can arrive out of order, and a replayed write returns its first response.
     const serverCopies = selectServerCopies(getState());
-    const newerCases = cases.filter((record) => record.writeCount > (serverCopies[record.id]?.writeCount ?? 0));
+    const newerCases = cases.filter((record) => isNewerCopy(record, serverCopies[record.id]));
     if (signal.aborted) return;
     newerCases.forEach((record) => unsavedCases.set(record.id, record));
     if (newerCases.length > 0) dispatch(casesStored(newerCases));
@@ -55,6 +63,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     const savedCases = [...unsavedCases.values()];
     await stored.save(keyById(savedCases));
     for (const record of savedCases) {
+      unreadableIds.delete(record.id);
       if (unsavedCases.get(record.id) === record) unsavedCases.delete(record.id);
     }
   }
@@ -77,9 +86,22 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     loadRemainingCases,
     load: async () => loadCases((await storedIndex.load('newest')) ?? []),
 
+    listOutdatedCaseIds() {
+      const olderCases = selectSortedServerCopies(getState()).filter(
+        ({ schemaVersion = 0 }) => schemaVersion < serverSchemaVersion,
+      );
+      return [...unreadableIds, ...olderCases.map(({ id }) => id)];
+    },
+
+    async dropCases(caseIds) {
+      await stored.remove(caseIds.filter((caseId) => unreadableIds.delete(caseId)));
+      await removeCases(({ id }) => caseIds.includes(id));
+    },
+
     async fetchCases(query) {
       await loadRemainingCases();
       const list = await api.get('/cases', { query });
+      serverSchemaVersion = list.schemaVersion ?? 0;
       await storeCases(list.items);
       return list;
     },
@@ -105,4 +127,11 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
       await storedIndex.save({ newest: newestFirst.slice(0, FIRST_SCREEN_CASE_COUNT).map(({ id }) => id) });
     },
   };
+}
+
+/** Responses can arrive out of order, and a replayed write returns its first response, which a migration may have outdated. */
+function isNewerCopy(copy: Case, cached: Case | undefined): boolean {
+  if (!cached || copy.writeCount !== cached.writeCount) return copy.writeCount > (cached?.writeCount ?? 0);
+  const isEqual = copyWithStructuralSharing(cached, copy) === cached;
+  return !isEqual && (copy.schemaVersion ?? 0) >= (cached.schemaVersion ?? 0);
 }

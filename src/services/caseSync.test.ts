@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ApiError } from '@/api/ApiError';
 import { selectCases } from '@/store/cases';
 
 import { buildCase } from '../../dev/testing/records';
@@ -36,6 +37,20 @@ describe('for a collector', () => {
     await phone.userServices.caseSync.syncChanges();
 
     expect(phone.select(selectCases)).toHaveLength(65);
+  });
+
+  test.each([
+    [503, new ApiError({ code: 'service_unavailable' }, 1)],
+    [408, new ApiError({ code: 'timeout' }, 1)],
+  ])('a sync that gets a %i waits for its Retry-After and tries again', async (_, error) => {
+    const { api, phone } = scenario;
+    api.silenceSockets();
+    createServerCases(1);
+    jest.spyOn(phone.userServices.api, 'get').mockRejectedValueOnce(error);
+
+    await phone.userServices.caseSync.syncChanges();
+
+    expect(phone.select(selectCases)).toHaveLength(1);
   });
 
   test('a sync of the open cases drops one that the server no longer lists', async () => {

@@ -1,14 +1,19 @@
 import { ApiError, ignoreNotFound } from '@/api/ApiError';
+import { splitIntoBatches } from '@/domain/batches';
 import { isOpen, OPEN_STATUSES } from '@/domain/transitions';
 import { selectServerCopies, selectSortedServerCopies } from '@/store/cases';
-import type { CaseList, CaseQuery } from '@/types/api';
+import type { Case, CaseList, CaseQuery } from '@/types/api';
 
+import { getBackoffDelayMs } from './backoff';
 import type { CaseCache } from './caseCache';
+import { coalesceCalls } from './taskQueue';
 import type { UserContext } from './userContext';
 
 /** After a long absence, fetching the open cases again is quicker than replaying more pages of changes than this. */
 const MAX_CHANGE_PAGE_COUNT = 10;
 const MAX_THROTTLED_RETRY_COUNT = 3;
+/** The most that one request may name. */
+export const MAX_CASE_ID_COUNT = 30;
 const REDIRECT_CHECK_INTERVAL_MS = 50_000;
 
 /** Keeps the case cache current. */
@@ -17,6 +22,10 @@ export interface CaseSync {
   syncChanges: () => Promise<void>;
   /** Fetches every open case, and drops the cached ones that have left the user's scope. */
   syncOpenCases: () => Promise<void>;
+  /** Fetches the cached cases that no list of changes has, and that a migration or a damaged value has outdated. */
+  syncOutdatedCases: () => Promise<void>;
+  /** Resolves to those of up to MAX_CASE_ID_COUNT cases that the server has in the user's scope. */
+  fetchCasesById: (caseIds: string[]) => Promise<Case[]>;
 }
 
 interface Pages {
@@ -28,16 +37,17 @@ interface Pages {
 
 export function createCaseSync({ user, getState, signal, openCache }: UserContext, cache: CaseCache): CaseSync {
   const stored = openCache<string>('sync');
-  let runningSync: Promise<void> = Promise.resolve();
-  let queuedSync: Promise<void> | undefined;
+  /** The server did not return these. Unsent work can keep one in the cache. */
+  const missingIds = new Set<string>();
   let lastRedirectCheckTime = -Infinity;
 
-  /** Waits out a 429, because a list with more pages than the rate limit allows at once would otherwise never load. */
+  /** Waits out a 429 or a 503, because a list with more pages than the rate limit allows at once would otherwise never load. */
   async function fetchPage(query: CaseQuery, retryCount = 0): Promise<CaseList> {
     try {
       return await cache.fetchCases(query);
     } catch (error) {
-      const delayMs = error instanceof ApiError && error.retryAfterMs;
+      const delayMs =
+        error instanceof ApiError && (error.retryAfterMs ?? (error.isThrottled && getBackoffDelayMs(retryCount + 1)));
       if (!delayMs || retryCount === MAX_THROTTLED_RETRY_COUNT) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
       if (signal.aborted) throw error;
@@ -90,16 +100,25 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
     if (user.role === 'plant') await dropRedirectedLoads();
   }
 
+  async function fetchCasesById(caseIds: string[]): Promise<Case[]> {
+    return (await fetchPage({ ids: caseIds })).items;
+  }
+
+  async function fetchOutdatedCases(): Promise<void> {
+    const outdatedIds = cache.listOutdatedCaseIds().filter((caseId) => !missingIds.has(caseId));
+    for (const caseIds of splitIntoBatches(outdatedIds, MAX_CASE_ID_COUNT)) {
+      const cases = await fetchCasesById(caseIds);
+      if (signal.aborted) return;
+      const droppedIds = caseIds.filter((caseId) => !cases.some(({ id }) => id === caseId));
+      droppedIds.forEach((caseId) => missingIds.add(caseId));
+      await cache.dropCases(droppedIds);
+    }
+  }
+
   return {
-    syncChanges() {
-      const startSync = (): Promise<void> => {
-        queuedSync = undefined;
-        runningSync = fetchChanges();
-        return runningSync;
-      };
-      queuedSync ??= runningSync.then(startSync, startSync);
-      return queuedSync;
-    },
+    fetchCasesById,
+    syncChanges: coalesceCalls(fetchChanges),
+    syncOutdatedCases: coalesceCalls(fetchOutdatedCases),
 
     async syncOpenCases() {
       await fetchOpenCases();

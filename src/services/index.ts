@@ -8,6 +8,7 @@ import { type Clock, createClock } from './clock';
 import { createCollection } from './collection';
 import type { ReadContext } from './reads';
 import { createSessionService, type SessionService } from './session';
+import { createSplitStorage } from './splitStorage';
 import { createTrackRecorder } from './track/recorder';
 
 export interface Adapters {
@@ -25,7 +26,8 @@ export interface Services {
   changeLanguage: (language: Language) => Promise<void>;
 }
 
-export function createServices({ apiUrl: configuredUrl, device }: Adapters): Services {
+export function createServices({ apiUrl: configuredUrl, device: adapters }: Adapters): Services {
+  const device = { ...adapters, storage: createSplitStorage(adapters.storage, adapters.system.createId) };
   const apiUrl = configuredUrl.replace(/\/$/, '');
   const readContext: ReadContext = { getUserServices: () => session.getUserServices() };
   const store = createStore(readContext);
@@ -58,7 +60,7 @@ export function createServices({ apiUrl: configuredUrl, device }: Adapters): Ser
         await clock.load();
         await session.restore();
       } catch (error) {
-        // Nothing stored is removed, so signing in again brings back the user's work.
+        // Signing in again brings back the user's work.
         store.dispatch(sessionEnded({}));
         restoreInForeground();
         throw error;

@@ -40,7 +40,10 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
         settings,
       };
       dispatch(referenceStored(lists));
-      await storedLists.save({ lists });
+      // The vehicles' cases grow with the county's work, and the case cache has them.
+      await storedLists.save({
+        lists: { ...lists, vehicles: lists.vehicles.map((vehicle) => ({ ...vehicle, currentCases: [] })) },
+      });
     },
 
     async refreshVehicles() {

@@ -1,18 +1,22 @@
+import { getFailure } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import type { Device } from '@/device/types';
 import type { AppStore } from '@/store';
 import { reachabilityChanged } from '@/store/connection';
-import { sessionEnded, userLoaded } from '@/store/session';
+import { type SessionEnd, sessionEnded, userLoaded } from '@/store/session';
 import type { Credentials, Session, User } from '@/types/api';
 
 import { runInBackground } from './background';
 import type { Clock } from './clock';
-import { createCollection } from './collection';
-import { openStoredProfile, readStoredSession } from './storedSession';
+import { createPendingSignOuts } from './pendingSignOuts';
+import { eraseHeldCases, holdCachedCases } from './restore/heldCases';
+import { readSessionEnd, readStoredSession, removeStoredSession, storeProfile, storeSession } from './storedSession';
 import { startSyncing } from './syncing';
+import { createTaskQueue } from './taskQueue';
 import type { TrackRecorder } from './track/recorder';
-import type { UserContext } from './userContext';
+import { createUserContext, type UserContext } from './userContext';
 import { loadUserServices, type UserServices } from './userServices';
+import { eraseCaches, getScopeKey } from './userStorage';
 
 export interface SessionDependencies {
   apiUrl: string;
@@ -26,7 +30,7 @@ export interface SessionService {
   /** Resumes the stored session, if there is one, without waiting for the server. */
   restore: () => Promise<void>;
   signIn: (credentials: Credentials) => Promise<void>;
-  /** Unsent work stays on the phone until the same user signs in again. */
+  /** Erases the caches. Unsent work stays on the phone until the same user signs in again. */
   signOut: () => Promise<void>;
   /** Stops all background work and leaves the session stored. */
   stop: () => void;
@@ -40,11 +44,13 @@ export function createSessionService({
   clock,
   trackRecorder,
 }: SessionDependencies): SessionService {
-  const storedProfile = openStoredProfile(device.storage);
+  const pendingSignOuts = createPendingSignOuts(apiUrl, device);
+  // The end of one session must be stored, and its caches erased, before the next one is stored.
+  const storeInOrder = createTaskQueue();
   let controller: AbortController | undefined;
-  let userServices: UserServices | undefined;
+  let active: { session: Session; services: UserServices } | undefined;
 
-  function createContext({ token, user }: Session, signal: AbortSignal): UserContext {
+  function createContext({ token, user, epoch = 0 }: Session, signal: AbortSignal): UserContext {
     const dispatch: UserContext['dispatch'] = (action) => {
       if (!signal.aborted) store.dispatch(action);
     };
@@ -53,12 +59,13 @@ export function createSessionService({
       getToken: () => token,
       onServerTime: clock.setServerTime,
       onReachabilityChange: (isReachable) => dispatch(reachabilityChanged(isReachable)),
-      onUnauthorized: () => {
-        if (!signal.aborted) runInBackground(endSession(user.username));
+      onUnauthorized: (isAfterRestore) => {
+        if (!signal.aborted) runInBackground(expireSession(user, isAfterRestore));
       },
     });
-    return {
+    return createUserContext({
       user,
+      epoch,
       api,
       device,
       clock,
@@ -66,9 +73,7 @@ export function createSessionService({
       dispatch,
       signal,
       getState: store.getState,
-      openWork: (name) => createCollection(device.storage, `users/${user.id}/${name}/`),
-      openCache: (name) => createCollection(device.storage, `users/${user.id}/cache/${getScopeKey(user)}/${name}/`),
-    };
+    });
   }
 
   async function startSession(session: Session): Promise<void> {
@@ -76,75 +81,100 @@ export function createSessionService({
     controller = new AbortController();
     const context = createContext(session, controller.signal);
     try {
-      const loadedServices = await loadUserServices(context);
+      const services = await loadUserServices(context);
       if (context.signal.aborted) return;
-      userServices = loadedServices;
+      active = { session, services };
       context.dispatch(userLoaded(session.user));
-      await loadedServices.caseCache.loadRemainingCases();
+      await services.caseCache.loadRemainingCases();
       if (context.signal.aborted) return;
-      startSyncing(context, loadedServices, { apiUrl, token: session.token, store });
+      startSyncing(context, services, { apiUrl, token: session.token, store });
     } catch (error) {
       // What did load must not stay in the store for the next user.
       if (!context.signal.aborted) clearSession();
       throw error;
     }
-    runInBackground(refreshProfile(context, session.token));
+    runInBackground(storeInOrder(() => eraseCaches(device.storage, session.user)));
+    runInBackground(refreshProfile(context, session));
   }
 
-  async function refreshProfile(context: UserContext, token: string): Promise<void> {
-    const { api, dispatch, signal } = context;
+  async function refreshProfile({ api, dispatch, signal }: UserContext, session: Session): Promise<void> {
     const user = await api.get('/auth/me');
-    if (!signal.aborted) await storedProfile.save({ user });
+    if (!signal.aborted) await storeProfile(device, user);
     if (signal.aborted) return;
-    if (getScopeKey(user) === getScopeKey(context.user)) return dispatch(userLoaded(user));
+    if (getScopeKey(user) === getScopeKey(session.user)) return dispatch(userLoaded(user));
     // The services and caches were made for the former role and region.
     clearSession();
-    await startSession({ token, user });
+    await startSession({ ...session, user });
   }
 
   /** Stops the user's services and empties the store. The storage is left as it is. */
-  function clearSession(expiredUsername?: string): void {
+  function clearSession(end: SessionEnd = {}): void {
     controller?.abort();
-    userServices = undefined;
-    store.dispatch(sessionEnded({ expiredUsername }));
+    active = undefined;
+    store.dispatch(sessionEnded(end));
   }
 
-  async function endSession(expiredUsername?: string): Promise<void> {
-    clearSession(expiredUsername);
-    await Promise.all([
-      device.secureStorage.deleteToken(),
-      storedProfile.remove(['user']),
-      trackRecorder.stopRecording(),
-    ]);
+  async function removeSession(end: SessionEnd): Promise<void> {
+    await Promise.all([removeStoredSession(device, end), trackRecorder.stopRecording()]).finally(() =>
+      eraseCaches(device.storage),
+    );
+  }
+
+  function expireSession(user: User, isAfterRestore: boolean): Promise<void> {
+    const end = { expiredUsername: user.username, ...(isAfterRestore && { isAfterRestore }) };
+    clearSession(end);
+    return storeInOrder(async () => {
+      // If this is cut short, the session stays stored, and the next launch gets the same 401.
+      if (isAfterRestore) await holdCachedCases(device.storage, user);
+      await removeSession(end);
+    });
+  }
+
+  async function requestSession(credentials: Credentials): Promise<Session> {
+    const api = createApiClient({ baseUrl: apiUrl, getToken: () => undefined, onServerTime: clock.setServerTime });
+    try {
+      return await api.post('/auth/login', { body: credentials });
+    } catch (error) {
+      if (getFailure(error).code === 'account_not_enabled') {
+        await storeInOrder(() => eraseHeldCases(device.storage, credentials.username));
+      }
+      throw error;
+    }
   }
 
   return {
-    stop: () => controller?.abort(),
-    getUserServices: () => userServices,
+    getUserServices: () => active?.services,
+
+    stop() {
+      controller?.abort();
+      pendingSignOuts.stop();
+    },
 
     async restore() {
       const session = await readStoredSession(device);
-      if (session) await startSession(session);
-      else store.dispatch(sessionEnded({}));
+      pendingSignOuts.send();
+      if (session) return startSession(session);
+      store.dispatch(sessionEnded(await readSessionEnd(device)));
+      // A crash can cut the erasure short, and the first release erased nothing.
+      await storeInOrder(() => eraseCaches(device.storage));
     },
 
     async signIn(credentials) {
-      const api = createApiClient({ baseUrl: apiUrl, getToken: () => undefined, onServerTime: clock.setServerTime });
-      const session = await api.post('/auth/login', { body: credentials });
-      // The profile goes last: without it a stored token is never used, so it cannot be paired with another user.
-      await storedProfile.remove(['user']);
-      await device.secureStorage.setToken(session.token);
-      await storedProfile.save({ user: session.user });
+      const session = await requestSession(credentials);
+      await storeInOrder(() => storeSession(device, session));
       await startSession(session);
     },
 
-    async signOut() {
-      if (userServices) runInBackground(userServices.api.post('/auth/logout'));
-      await endSession();
+    signOut() {
+      const token = active?.session.token;
+      clearSession();
+      return storeInOrder(async () => {
+        try {
+          if (token) await pendingSignOuts.add(token).then(pendingSignOuts.send);
+        } finally {
+          await removeSession({});
+        }
+      });
     },
   };
-}
-
-function getScopeKey({ role, regionId, plantId = '' }: User): string {
-  return [role, regionId, plantId].join(':');
 }

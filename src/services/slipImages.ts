@@ -4,7 +4,7 @@ import { selectCase } from '@/store/cases';
 
 import type { UserContext } from './userContext';
 
-interface StoredImage {
+export interface StoredSignature {
   caseId: string;
   photoId: string;
   dataUri: string;
@@ -15,13 +15,13 @@ export interface SlipImages {
   /** Removes the signatures of cases that have left the phone. */
   evictSignatures: () => Promise<void>;
   /** Keeps a signature on the phone after its upload, so that its slip prints without signal. */
-  keepSignature: (image: StoredImage) => Promise<void>;
+  keepSignature: (image: StoredSignature) => Promise<void>;
   /** Resolves to undefined for an uploaded photo while there is no signal. */
   loadImage: (photoId: string) => Promise<string | undefined>;
 }
 
 export function createSlipImages({ api, getState, openCache }: UserContext): SlipImages {
-  const stored = openCache<StoredImage>('signatures');
+  const stored = openCache<StoredSignature>('signatures');
   return {
     keepSignature: (image) => stored.save({ [image.photoId]: image }),
 

@@ -21,16 +21,20 @@ export function startSyncing(
   services: UserServices,
   { apiUrl, token, store }: Connection,
 ): void {
-  const { assignments, caseCache, caseSync, epidemicAlerts, outbox, referenceCache, slipImages, tracking } = services;
+  const { assignments, caseCache, caseSync, epidemicAlerts, lostWork, outbox, referenceCache, slipImages, tracking } =
+    services;
   let hasRefreshFailed = false;
   const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
 
   function syncChanges(): void {
-    // Repeating the refresh whenever the server answers again would loop: its own responses count as such answers.
-    const repeatFailedRefresh = (): void => {
-      if (hasRefreshFailed && !signal.aborted) refreshReference();
-    };
-    runInBackground(caseSync.syncChanges().then(repeatFailedRefresh));
+    runInBackground(caseSync.syncChanges().then(resumeDownloads));
+  }
+
+  /** Runs after a sync. Running whenever the server answers again would loop: its own responses count as such answers. */
+  async function resumeDownloads(): Promise<void> {
+    if (signal.aborted) return;
+    if (hasRefreshFailed) refreshReference();
+    await Promise.all([lostWork.compareHeldCases(), caseSync.syncOutdatedCases()]);
   }
 
   function refreshReference(): void {

@@ -9,3 +9,14 @@ export function createTaskQueue(): RunInOrder {
     return result;
   };
 }
+
+/** Returns a function that runs task. The calls that are made while it runs share one more run after it. */
+export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
+  const runInOrder = createTaskQueue();
+  let queuedRun: Promise<void> | undefined;
+  return () =>
+    (queuedRun ??= runInOrder(() => {
+      queuedRun = undefined;
+      return task();
+    }));
+}

@@ -11,6 +11,8 @@ import { createPositionReader, type PositionReader } from './position';
 import { createPreferences, type UserPreferences } from './preferences';
 import { createReferenceCache, type ReferenceCache } from './referenceCache';
 import { createReports, type Reports } from './reports';
+import { holdCachedCases, readEpoch, storeEpoch } from './restore/heldCases';
+import { createLostWork, type LostWork } from './restore/lostWork';
 import { createSlipImages, type SlipImages } from './slipImages';
 import { createTracking, type Tracking } from './track/tracking';
 import type { UserContext } from './userContext';
@@ -23,6 +25,7 @@ export interface UserServices {
   caseSync: CaseSync;
   drafts: Drafts;
   epidemicAlerts: EpidemicAlerts;
+  lostWork: LostWork;
   outbox: Outbox;
   photos: Photos;
   position: PositionReader;
@@ -35,7 +38,20 @@ export interface UserServices {
 
 /** Creates the services and fills the store from the phone's storage. It makes no request. */
 export async function loadUserServices(context: UserContext): Promise<UserServices> {
+  const { user, epoch, device } = context;
+  if ((await readEpoch(device.storage, user.id)) === epoch) return loadStoredServices(context);
+
+  // The server was restored. Each step can run twice, and the epoch is stored last, so a crash repeats them all.
+  await holdCachedCases(device.storage, user);
+  const services = await loadStoredServices(context);
+  await services.outbox.resetVersions();
+  await storeEpoch(device.storage, user, epoch);
+  return services;
+}
+
+async function loadStoredServices(context: UserContext): Promise<UserServices> {
   const caseCache = createCaseCache(context);
+  const caseSync = createCaseSync(context, caseCache);
   const outbox = createOutbox(context, caseCache);
   const position = createPositionReader(context);
   const stored = {
@@ -44,6 +60,7 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
     assignments: createAssignments(context),
     drafts: createDrafts(context),
     epidemicAlerts: createEpidemicAlerts(context),
+    lostWork: createLostWork(context, caseSync),
     preferences: createPreferences(context),
     referenceCache: createReferenceCache(context),
   };
@@ -52,7 +69,7 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
     ...stored,
     api: context.api,
     position,
-    caseSync: createCaseSync(context, caseCache),
+    caseSync,
     reports: createReports(context),
     slipImages: createSlipImages(context),
     tracking: createTracking(context),

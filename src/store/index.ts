@@ -10,12 +10,14 @@ import { assignmentsSlice } from './assignments';
 import { casesSlice } from './cases';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { lostWorkSlice } from './lostWork';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
 import { readsApi } from './reads';
 import { referenceSlice } from './reference';
 import { regionsSlice } from './regions';
 import { sessionEnded, sessionSlice } from './session';
+import { storageSlice } from './storage';
 import { trackingSlice } from './tracking';
 
 const reduceSlices = combineSlices(
@@ -23,12 +25,14 @@ const reduceSlices = combineSlices(
   casesSlice,
   connectionSlice,
   draftsSlice,
+  lostWorkSlice,
   outboxSlice,
   preferencesSlice,
   readsApi,
   referenceSlice,
   regionsSlice,
   sessionSlice,
+  storageSlice,
   trackingSlice,
 );
 

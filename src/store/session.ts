@@ -2,18 +2,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '@/types/api';
 
+/** Empty unless the server, and not the user, ended the session. */
+export interface SessionEnd {
+  expiredUsername?: string;
+  /** The server's database was restored from a backup. */
+  isAfterRestore?: boolean;
+}
+
 export type SessionState =
-  | { status: 'restoring' }
-  // expiredUsername is set when the server, and not the user, ended the session.
-  | { status: 'signedOut'; expiredUsername?: string }
-  | { status: 'signedIn'; user: User };
+  { status: 'restoring' } | ({ status: 'signedOut' } & SessionEnd) | { status: 'signedIn'; user: User };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { status: 'restoring' } as SessionState,
   reducers: {
     userLoaded: (_, { payload: user }: PayloadAction<User>): SessionState => ({ status: 'signedIn', user }),
-    sessionEnded: (_, { payload }: PayloadAction<{ expiredUsername?: string }>): SessionState => ({
+    sessionEnded: (_, { payload }: PayloadAction<SessionEnd>): SessionState => ({
       status: 'signedOut',
       ...payload,
     }),

@@ -37,6 +37,8 @@ export type RootStackParamList = {
   ReportCases: { title: string; query: CaseQuery & DateRange };
   Anomalies: { query: ReportQuery };
   ChangePassword: undefined;
+  LostWork: undefined;
+  LostCase: CaseParams;
   SyncQueue: undefined;
   Conflict: { itemId: string };
 };

@@ -84,7 +84,9 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
 
     listCases(user, query) {
       const statuses = query.get('status')?.split(',');
+      const ids = query.get('ids')?.split(',');
       const matches = [...casesById.values()]
+        .filter(({ id }) => ids?.includes(id) ?? true)
         .filter((record) => isInScope(user, record.countyId) && (statuses?.includes(record.status) ?? true))
         .filter(({ id }) => (transactionIdsByCaseId.get(id) ?? 0) > Number(query.get('since')))
         .sort(compareNewestFirst);

@@ -20,6 +20,7 @@ import { FramePageHost } from './FramePageHost';
 import { SignaturePad } from './SignaturePad';
 
 const TOKEN_KEY = 'dev/token';
+const SIGNED_OUT_TOKENS_KEY = 'dev/signedOutTokens';
 const FIX_INTERVAL_MS = 1_000;
 
 function createPermission(name: keyof PhoneState['permissions']): Permission {
@@ -124,6 +125,8 @@ export const previewDevice: Device = {
     getToken: async () => localStorage.getItem(TOKEN_KEY),
     setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    getSignedOutTokens: async () => JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]') as string[],
+    setSignedOutTokens: async (tokens) => localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
   },
   links: {
     async openUrl(url) {

@@ -27,3 +27,14 @@ test('the token is read and deleted under the key and options that stored it', a
   expect(SecureStore.getItemAsync).toHaveBeenCalledWith(key, options);
   expect(SecureStore.deleteItemAsync).toHaveBeenCalledWith(key, options);
 });
+
+test('signed-out tokens are read back as they were stored', async () => {
+  const expected = ['first', 'second'];
+  await secureStorage.setSignedOutTokens(expected);
+  const [storedKey, storedValue] = jest.mocked(SecureStore.setItemAsync).mock.calls[0]!;
+  jest.mocked(SecureStore.getItemAsync).mockImplementation(async (key) => (key === storedKey ? storedValue : null));
+
+  const actual = await secureStorage.getSignedOutTokens();
+
+  expect(actual).toEqual(expected);
+});

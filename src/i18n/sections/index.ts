@@ -16,6 +16,7 @@ export { epidemic } from './epidemic';
 export { failures } from './failures';
 export { history } from './history';
 export { inspection } from './inspection';
+export { lostWork } from './lostWork';
 export { map } from './map';
 export { permissions } from './permissions';
 export { photos } from './photos';

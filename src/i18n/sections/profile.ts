@@ -26,11 +26,14 @@ export const profile = defineSection({
     passwordChanged: 'Password changed',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
-    signOutDetail: 'You need signal to sign in again.',
+    signOutDetail: 'The cases on this phone are erased, and you need signal to sign in again.',
     signOutUnsent_one:
       '{{count}} change has not been sent. It stays on this phone, and is sent when you sign in again.',
     signOutUnsent_other:
       '{{count}} changes have not been sent. They stay on this phone, and are sent when you sign in again.',
+    unreadableWork_one: '{{count}} saved item on this phone cannot be read and was not sent. Check your recent cases.',
+    unreadableWork_other:
+      '{{count}} saved items on this phone cannot be read and were not sent. Check your recent cases.',
     version: 'ClearHerd {{version}}',
   },
   zh: {
@@ -58,8 +61,9 @@ export const profile = defineSection({
     passwordChanged: '密码已修改',
     signOut: '退出登录',
     signOutQuestion: '退出登录？',
-    signOutDetail: '再次登录时需要有网络信号。',
+    signOutDetail: '本机缓存的工单将被清除，再次登录时需要有网络信号。',
     signOutUnsent_other: '还有 {{count}} 项内容未发送。它们会保留在本机，您再次登录后自动发送。',
+    unreadableWork_other: '本机有 {{count}} 项已保存的内容无法读取，未能发送。请核对近期的工单。',
     version: '清牧 {{version}}',
   },
 });

@@ -14,6 +14,7 @@ import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { getLanguage, LANGUAGE_NAMES } from '@/i18n';
 import { useServices } from '@/services/ServicesContext';
+import type { SessionEnd } from '@/store/session';
 
 import { useSignInForm } from './useSignInForm';
 
@@ -21,7 +22,8 @@ const ILLUSTRATION_HEIGHT_RATIO = 0.28;
 const SMALL_ILLUSTRATION_HEIGHT = 88;
 const SMALL_PHONE_HEIGHT = 700;
 
-export function SignInScreen({ expiredUsername }: { expiredUsername?: string }): ReactNode {
+export function SignInScreen({ sessionEnd }: { sessionEnd: SessionEnd }): ReactNode {
+  const { expiredUsername, isAfterRestore } = sessionEnd;
   const { t } = useTranslation();
   const { control, failureText, submitForm } = useSignInForm(expiredUsername ?? '');
   const { height } = useWindowDimensions();
@@ -59,9 +61,9 @@ export function SignInScreen({ expiredUsername }: { expiredUsername?: string }):
       {expiredUsername !== undefined && (
         <Notice
           tone="warning"
-          icon="lock-clock"
-          title={t('signIn.sessionExpired')}
-          message={t('signIn.sessionExpiredDetail')}
+          icon={isAfterRestore ? 'backup-restore' : 'lock-clock'}
+          title={t(isAfterRestore ? 'signIn.restored' : 'signIn.sessionExpired')}
+          message={t(isAfterRestore ? 'signIn.restoredDetail' : 'signIn.sessionExpiredDetail')}
         />
       )}
       <TextField

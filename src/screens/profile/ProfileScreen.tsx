@@ -8,6 +8,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Header } from '@/components/Header';
+import { Hint } from '@/components/Hint';
 import { Icon, type IconName } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -18,8 +19,10 @@ import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
 import type { PermissionName } from '@/screens/shared/PermissionModal';
 import { useServices, useUser } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
+import { selectLostCaseCount } from '@/store/lostWork';
 import { selectItems } from '@/store/outbox';
 import { selectReference } from '@/store/reference';
+import { selectUnreadableWorkCount } from '@/store/storage';
 import type { Role } from '@/types/api';
 
 import { SettingRow } from './SettingRow';
@@ -37,6 +40,8 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
+  const lostCaseCount = useAppSelector(selectLostCaseCount);
+  const unreadableCount = useAppSelector(selectUnreadableWorkCount);
 
   return (
     <Screen header={<Header title={t('profile.title')} hasBackButton={false} />}>
@@ -54,7 +59,18 @@ export function ProfileScreen(): ReactNode {
       </View>
       <WorkplaceCard />
       <SyncQueuePill />
+      {unreadableCount > 0 && (
+        <Hint icon="alert-outline" color="warning" text={t('profile.unreadableWork', { count: unreadableCount })} />
+      )}
       <View>
+        {lostCaseCount > 0 && (
+          <SettingRow
+            icon="backup-restore"
+            title={t('lostWork.title')}
+            value={t('lostWork.caseCount', { count: lostCaseCount })}
+            onPress={() => navigation.navigate('LostWork')}
+          />
+        )}
         <LanguageRow />
         {permissionsByRole[user.role].map((name) => (
           <PermissionRow key={name} name={name} />

@@ -3,12 +3,15 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { useNow } from '@/components/NowContext';
 import type { MapMarker, MapState, MapVehicle, MapViewpoint } from '@/device/map/types';
+import { getLoad } from '@/domain/caseFacts';
 import { getPosition } from '@/domain/distance';
+import { isWithCollector } from '@/domain/transitions';
 import { formatRegion } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
 import { type Read, useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
+import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Vehicle, VehicleStatus } from '@/types/api';
@@ -49,6 +52,17 @@ function toMapVehicle(vehicle: Vehicle, isSelected: boolean, now: number): MapVe
   return position ? [{ id, status, headingDegrees, label, accessibilityLabel, isSelected, ...position }] : [];
 }
 
+/** The phone does not store a vehicle's cases, so until they are downloaded the case cache supplies them. */
+function useCachedCasesIfMissing(vehicle: Vehicle | undefined, download: Read<unknown>): Vehicle | undefined {
+  const isMissing = vehicle?.currentCases.length === 0 && (download.isLoading || download.failure !== undefined);
+  const cases = useAppSelector((state) => (isMissing ? selectCases(state) : undefined));
+  if (!vehicle || !cases) return vehicle;
+  const currentCases = cases
+    .filter(({ vehicleId, status }) => vehicleId === vehicle.id && isWithCollector(status))
+    .map((record) => ({ ...record, species: getLoad(record).species, head: getLoad(record).head }));
+  return { ...vehicle, currentCases };
+}
+
 export function useVehicleMap(): VehicleMap {
   const now = useNow();
   const { regionPath } = useUser();
@@ -75,7 +89,10 @@ export function useVehicleMap(): VehicleMap {
     () => vehicles.flatMap((vehicle) => toMapVehicle(vehicle, vehicle.id === selectedId, now)),
     [vehicles, selectedId, now],
   );
-  const selectedVehicle = vehicles.find(({ id }) => id === selectedId);
+  const selectedVehicle = useCachedCasesIfMissing(
+    vehicles.find(({ id }) => id === selectedId),
+    download,
+  );
   const markers: MapMarker[] = [
     ...plants.map(({ lat, lng }): MapMarker => ({ kind: 'plant', lat, lng })),
     ...(selectedVehicle?.currentCases ?? [])

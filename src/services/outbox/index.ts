@@ -23,6 +23,7 @@ export interface Outbox {
   retry: (itemId: string, version?: number) => Promise<void>;
   /** Removes unsent items, with the items that depend on them. */
   discard: (...itemIds: string[]) => Promise<void>;
+  resetVersions: () => Promise<void>;
   skipBackoff: OutboxWorker['skipBackoff'];
 }
 
@@ -67,6 +68,8 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
 
   return {
     load: items.load,
+    resetVersions: () =>
+      items.saveItems(selectItems(getState()).map((item) => ({ ...item, write: withVersion(item.write, 0) }))),
     skipBackoff: worker.skipBackoff,
 
     add: (caseId, ...writes) => changeItems(() => items.saveItems(buildItems(caseId, writes))),

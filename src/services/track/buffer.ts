@@ -4,6 +4,7 @@ import type { NewTrackPoint, TrackBatch } from '@/types/api';
 import type { Clock } from '../clock';
 import { type Collection, createCollection } from '../collection';
 import { createTaskQueue } from '../taskQueue';
+import { getWorkPrefix } from '../userStorage';
 
 const HOUR_MS = 3_600_000;
 const MAX_POINT_AGE_MS = 7 * 24 * HOUR_MS;
@@ -25,12 +26,8 @@ function formatHour(time: number): string {
 
 export function createTrackBuffer(storage: KeyValueStorage, clock: Clock): TrackBuffer {
   const changeInOrder = createTaskQueue();
-  const openChunks = (userId: string): Collection<TrackBatch> => createCollection(storage, `users/${userId}/track/`);
-
-  async function removeExpiredChunks(chunks: Collection<TrackBatch>): Promise<void> {
-    const oldestHour = formatHour(clock.getTime() - MAX_POINT_AGE_MS);
-    await chunks.remove((await chunks.listKeys()).filter((key) => key < oldestHour));
-  }
+  const openChunks = (userId: string): Collection<TrackBatch> =>
+    createCollection(storage, getWorkPrefix(userId, 'track'));
 
   return {
     listChunkKeys: async (userId) => (await openChunks(userId).listKeys()).sort(),
@@ -39,17 +36,25 @@ export function createTrackBuffer(storage: KeyValueStorage, clock: Clock): Track
     addPoint: (userId, vehicleId, point) =>
       changeInOrder(async () => {
         const chunks = openChunks(userId);
-        const key = `${formatHour(Date.parse(point.ts))}/${vehicleId}`;
-        const earlierPoints = (await chunks.load(key))?.points ?? [];
-        await chunks.save({ [key]: { vehicleId, points: [...earlierPoints, point] } });
-        await removeExpiredChunks(chunks);
+        const keys = await chunks.listKeys();
+        let key = `${formatHour(Date.parse(point.ts))}/${vehicleId}`;
+        let chunk = await chunks.load(key);
+        // An unreadable chunk is not overwritten. Its hour goes on under a longer key.
+        while (!chunk && keys.includes(key)) {
+          key += '+';
+          chunk = await chunks.load(key);
+        }
+        await chunks.save({ [key]: { vehicleId, points: [...(chunk?.points ?? []), point] } });
+        const oldestHour = formatHour(clock.getTime() - MAX_POINT_AGE_MS);
+        await chunks.remove(keys.filter((other) => other < oldestHour));
       }),
 
     removePoints: (userId, key, pointCount) =>
       changeInOrder(async () => {
         const chunks = openChunks(userId);
         const chunk = await chunks.load(key);
-        if (!chunk || chunk.points.length <= pointCount) await chunks.remove([key]);
+        if (!chunk) return;
+        if (chunk.points.length <= pointCount) await chunks.remove([key]);
         else await chunks.save({ [key]: { ...chunk, points: chunk.points.slice(pointCount) } });
       }),
   };

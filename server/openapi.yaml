@@ -241,6 +241,7 @@ paths:
   /inspections:
     post:
       operationId: createInspection
+      description: A case that has one gets 422 `inspection_exists` with `serverCopy`.
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
@@ -261,7 +262,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/InspectionEdit' } } }
       responses:
         '200':
-          description: The edited inspection.
+          description: The edited inspection, or a late copy with an id of its own if the case was closed or reassigned.
           content: { application/json: { schema: { $ref: '#/components/schemas/Inspection' } } }
         default: { $ref: '#/components/responses/Error' }
 
@@ -303,7 +304,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/Voiding' } } }
       responses:
         '200':
-          description: The voided tag. Its number is free again.
+          description: The voided tag, whose number is free again. Unchanged if the case was disposed or reassigned, and then kept as a late revision.
           content: { application/json: { schema: { $ref: '#/components/schemas/EarTag' } } }
         default: { $ref: '#/components/responses/Error' }
 
@@ -330,7 +331,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/DisinfectionEdit' } } }
       responses:
         '200':
-          description: The edited disinfection record.
+          description: The edited disinfection record, or a late copy with an id of its own if the case was closed or reassigned.
           content: { application/json: { schema: { $ref: '#/components/schemas/Disinfection' } } }
         default: { $ref: '#/components/responses/Error' }
 
@@ -368,7 +369,7 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/Voiding' } } }
       responses:
         '200':
-          description: The voided photo.
+          description: The voided photo. Unchanged if the case was disposed or reassigned, and then kept as a late revision.
           content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
         default: { $ref: '#/components/responses/Error' }
 
@@ -544,7 +545,7 @@ components:
     IdempotencyKey:
       name: Idempotency-Key
       in: header
-      description: A repeat of a successful write by the same user with the same key returns the first response.
+      description: A repeat of a successful write by the same user with the same key returns the first response. Other values get 422 `idempotency_key_reused`.
       schema: { $ref: '#/components/schemas/Key' }
     ReportScope:
       name: scope
@@ -605,7 +606,9 @@ components:
     TagText: { type: string, maxLength: 500, description: A typed or scanned ear tag. Stored in its normal form. }
     IsLate:
       type: boolean
-      description: The record arrived after its case was cancelled, disposed or reassigned. It is history and counts in no rule.
+      description: |
+        The record is history and counts in no rule: it arrived after its case was cancelled, disposed or reassigned,
+        a follow-up took it over, or a returning collector's record replaced it.
       x-go-type-skip-optional-pointer: true
     IsEpidemicSuspected:
       type: boolean
@@ -923,7 +926,7 @@ components:
         createdAt: { $ref: '#/components/schemas/Time' }
         updatedAt: { $ref: '#/components/schemas/Time' }
         version: { type: integer, description: 'Raised by an edit, an assignment or a transition.' }
-        writeCount: { type: integer, description: Raised by every write to the case or its records. The higher copy is the newer. }
+        writeCount: { type: integer, format: int64, x-go-type: int, description: 'Raised by every write to the case or its records, and by a restore. The higher copy is the newer.' }
         schemaVersion: { $ref: '#/components/schemas/SchemaVersion' }
         events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' } }
         inspection: { $ref: '#/components/schemas/Inspection' }
@@ -948,7 +951,9 @@ components:
           additionalProperties: { type: integer }
     NewCase:
       type: object
-      description: With `originalCaseId`, a follow-up to that cancelled case, which receives a copy of the user's evidence on it.
+      description: |
+        With `originalCaseId`, a follow-up by a collector from whom that case was taken by a cancellation or a reassignment.
+        It takes over their evidence and tag reservations. A second one needs evidence that no follow-up has taken.
       additionalProperties: false
       required:
         [id, regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
@@ -1054,7 +1059,7 @@ components:
         caseId: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/AnomalyType' }
         figures: { $ref: '#/components/schemas/AnomalyFigures' }
-        otherCaseNo: { type: string, description: The case that held a duplicate tag or a reused photo. Absent outside the user's scope. }
+        otherCaseNo: { type: string, description: The case that held a duplicate tag or a reused photo or that was also collected. Absent outside the user's scope. }
         createdAt: { $ref: '#/components/schemas/Time' }
         note: { type: string, description: The note of a manual_flag. }
         flaggedBy: { $ref: '#/components/schemas/Person' }

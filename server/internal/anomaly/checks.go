@@ -70,11 +70,11 @@ func CheckTrackGap(startedAt, endedAt time.Time, vehiclePlate string) CheckResul
 	}
 }
 
-// NewDistantArrival returns the note for an arrival away from the pin. distanceM is nil without a position.
-func NewDistantArrival(distanceM *int, reason string) Finding {
+// NewDistantArrival returns the note for a collector's arrival away from the pin. distanceM is nil without a position.
+func NewDistantArrival(collectorID string, distanceM *int, reason string) Finding {
 	return Finding{
 		Type:     api.AnomalyTypeRouteGap,
-		CauseKey: "arrival",
+		CauseKey: "arrival:" + collectorID,
 		Figures:  api.AnomalyFigures{ArrivalDistanceM: distanceM, ArrivalReason: &reason},
 	}
 }
@@ -87,6 +87,11 @@ func NewDuplicateTag(tagNo string, otherCaseID uuid.UUID) Finding {
 		Figures:     api.AnomalyFigures{TagNo: &tagNo},
 		OtherCaseID: &otherCaseID,
 	}
+}
+
+// NewDuplicateCollection returns the finding for a report that was also collected on otherCaseID.
+func NewDuplicateCollection(otherCaseID uuid.UUID) Finding {
+	return Finding{Type: api.AnomalyTypeDuplicateCollection, CauseKey: otherCaseID.String(), OtherCaseID: &otherCaseID}
 }
 
 // hasWeightGap compares whole hundredths of a kilogram, because binary fractions misjudge a gap of exactly 10%.

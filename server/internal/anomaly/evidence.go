@@ -123,6 +123,13 @@ func NewReusedPhoto(photo api.Photo, otherCaseID uuid.UUID) Finding {
 	}
 }
 
+// NewMockedArrival returns the finding for a collector's arrival at a position that the phone reported as mocked.
+func NewMockedArrival(collectorID string) Finding {
+	finding := NewMockedLocation(api.MockedStepArrival, 1)
+	finding.CauseKey += ":" + collectorID
+	return finding
+}
+
 // NewMockedLocation returns the finding for a step with mockedPointCount positions that the phone reported as mocked.
 func NewMockedLocation(step api.MockedStep, mockedPointCount int) Finding {
 	return Finding{

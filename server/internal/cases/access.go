@@ -33,19 +33,24 @@ func (w Writer) requireCollectorOrOperator(header Header) error {
 	return nil
 }
 
-func (w Writer) requireAuthor(author api.Person) error {
-	if author.ID != w.Actor.UserID {
+// canChangeCase reports whether the actor's writes to the case's evidence count.
+func (w Writer) canChangeCase(header Header) bool {
+	return !isClosed(header.Status) && w.requireCollectorOrOperator(header) == nil
+}
+
+func (w Writer) requireAuthor(authorID string) error {
+	if authorID != w.Actor.UserID {
 		return problem.New(api.ProblemCodeForbidden, "the record was created by another user")
 	}
 	return nil
 }
 
-// requireAuthorOrAssignedCollector lets a collector correct the records of the one that they replaced.
-func (w Writer) requireAuthorOrAssignedCollector(header Header, author api.Person) error {
-	if w.isAssignedCollector(header) {
+// requireAuthorOrCollector lets a present or former collector of the case correct the records of another.
+func (w Writer) requireAuthorOrCollector(c api.Case, authorID string) error {
+	if wasAssigned, _ := getAssignmentHistory(c, w.Actor.UserID); wasAssigned {
 		return nil
 	}
-	return w.requireAuthor(author)
+	return w.requireAuthor(authorID)
 }
 
 // wasEverAssigned reports whether the actor is the case's collector, or was before a reassignment.
@@ -81,12 +86,4 @@ func requireOpen(header Header) error {
 		return problem.New(api.ProblemCodeCaseClosed, "case %s is %s and read-only", header.CaseNo, header.Status)
 	}
 	return nil
-}
-
-// requireEditable lets the corrections that were queued behind a late record follow it into a closed case.
-func requireEditable(header Header, isRecordLate bool) error {
-	if isRecordLate {
-		return nil
-	}
-	return requireOpen(header)
 }

@@ -45,7 +45,9 @@ func (w Writer) AcceptCase(ctx context.Context, caseID uuid.UUID, input api.Acce
 		return lockedCase, nil
 	}
 	lockedCase.AcceptedAt = new(w.ResolveTime(input.At))
-	if _, err := w.Tx.Exec(ctx, `UPDATE cases SET accepted_at = $2 WHERE id = $1`, caseID, lockedCase.AcceptedAt); err != nil {
+	if err := w.Tx.QueryRow(ctx, `
+		UPDATE cases SET accepted_at = $2, acceptance_sent_at = $3 WHERE id = $1 RETURNING format_sent_at(acceptance_sent_at, accepted_at)`,
+		caseID, lockedCase.AcceptedAt, input.At).Scan(&lockedCase.AcceptanceSentAt); err != nil {
 		return api.Case{}, fmt.Errorf("accept case %s: %w", caseID, err)
 	}
 	return lockedCase, nil
@@ -64,15 +66,22 @@ func (w Writer) reassignCase(ctx context.Context, lockedCase api.Case, input api
 	e.collectorID = cmp.Or(input.CollectorID, lockedCase.CollectorID)
 	e.vehicleID = cmp.Or(input.VehicleID, lockedCase.VehicleID)
 	e.plantID = input.PlantID
-	if *e.collectorID != *lockedCase.CollectorID {
-		if lockedCase.Status == api.CaseStatusCollected {
-			return problem.NewInvalidField("collectorId", "cannot change after Collect")
-		}
-		if err := w.requireCollectorOfCounty(ctx, lockedCase.CountyID, e.collectorID); err != nil {
-			return err
-		}
+	if *e.collectorID == *lockedCase.CollectorID {
+		return w.applyAssignment(ctx, lockedCase, e)
 	}
-	return w.applyAssignment(ctx, lockedCase, e)
+	if lockedCase.Status == api.CaseStatusCollected {
+		return problem.NewInvalidField("collectorId", "cannot change after Collect")
+	}
+	if err := w.requireCollectorOfCounty(ctx, lockedCase.CountyID, e.collectorID); err != nil {
+		return err
+	}
+	if err := w.applyAssignment(ctx, lockedCase, e); err != nil {
+		return err
+	}
+	if err := w.storeSnapshot(ctx, lockedCase); err != nil {
+		return err
+	}
+	return w.restoreEvidence(ctx, lockedCase, *e.collectorID)
 }
 
 func (w Writer) applyAssignment(ctx context.Context, lockedCase api.Case, e event) error {

@@ -24,9 +24,9 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if err != nil {
 		return api.Case{}, err
 	}
-	var original api.Case
+	var evidenceTakeover takeover
 	if input.OriginalCaseID != nil {
-		if original, err = w.lockOriginalCase(ctx, *input.OriginalCaseID); err != nil {
+		if evidenceTakeover, err = w.prepareTakeover(ctx, *input.OriginalCaseID); err != nil {
 			return api.Case{}, err
 		}
 	}
@@ -38,10 +38,11 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone,
-		                   source_call_phone, source_call_at, species, reported_head, estimated_weight_kg,
+		                   source_call_phone, source_call_at, source_call_sent_at, species, reported_head, estimated_weight_kg,
 		                   is_epidemic_suspected, plant_id, original_case_id, created_by, created_at, updated_at)
 		VALUES (@id, @case_no, @county_id::text, @region_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
-		        @source_call_phone, @source_call_at, @species, @reported_head, @estimated_weight_kg, @is_epidemic_suspected,
+		        @source_call_phone, @source_call_at, @source_call_sent_at, @species, @reported_head, @estimated_weight_kg,
+		        @is_epidemic_suspected,
 		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
 		        @original_case_id, @user_id, @created_at, @now)`,
 		pgx.StrictNamedArgs{
@@ -49,8 +50,8 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
-			"is_epidemic_suspected": input.IsEpidemicSuspected,
-			"original_case_id":      input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
+			"is_epidemic_suspected": input.IsEpidemicSuspected, "source_call_sent_at": input.SourceCallAt,
+			"original_case_id": input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("insert case: %w", err)
 	}
@@ -58,10 +59,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 		return api.Case{}, err
 	}
 	if input.OriginalCaseID != nil {
-		if err := w.copyEvidence(ctx, original, input.ID); err != nil {
-			return api.Case{}, err
-		}
-		if err := w.checkFollowUp(ctx, original, input.ID); err != nil {
+		if err := w.completeTakeover(ctx, evidenceTakeover, input.ID); err != nil {
 			return api.Case{}, err
 		}
 	}

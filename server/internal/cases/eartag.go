@@ -16,6 +16,7 @@ import (
 )
 
 // CreateEarTag reserves a tag number for a case. A repeat within the case returns the existing tag.
+// A late tag reserves nothing and is always stored.
 func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.EarTag, error) {
 	header, err := w.lockCaseHeader(ctx, input.CaseID)
 	if err != nil {
@@ -28,64 +29,50 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 		return nil, err
 	}
 
-	holder, err := w.insertEarTag(ctx, input, isLate)
-	if err != nil {
-		return nil, err
-	}
-	if holder.caseID != input.CaseID {
-		return nil, w.refuseDuplicateTag(ctx, input.TagNo, holder.caseID)
-	}
-	if !holder.isNew {
-		lockedCase, err := w.getCase(ctx, input.CaseID)
-		return findValidEarTag(lockedCase, input.TagNo), err
-	}
-	created := &api.EarTag{
+	tag := &api.EarTag{
 		ID: input.ID, CaseID: input.CaseID, TagNo: input.TagNo, Method: input.Method, IsSpare: input.IsSpare,
 		ScannedAt: w.ResolveTime(input.ScannedAt), By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
 	}
-	if isLate {
-		return created, nil
-	}
-	return created, w.storeEditsAfterCollection(ctx, header, anomaly.NewAddedTag(input.ID, input.TagNo))
-}
-
-// tagHolder is the row of ear_tags that has a number.
-type tagHolder struct {
-	caseID uuid.UUID
-	isNew  bool
-}
-
-// insertEarTag stores a normalized tag unless its number is reserved, and returns the holder of the number.
-// If that is on another case, it logs the anomaly. A late tag reserves nothing and is always stored.
-func (w Writer) insertEarTag(ctx context.Context, tag api.NewEarTag, isLate bool) (holder tagHolder, err error) {
+	var holderCaseID uuid.UUID
+	var isInserted bool
 	// On a conflict the no-op update returns the row that holds the number. DO NOTHING would need a second
 	// query, by which time a concurrent cancellation could have released it. Only an inserted row has no xmax.
-	err = w.Tx.QueryRow(ctx, `
+	if err := w.Tx.QueryRow(ctx, `
 		INSERT INTO ear_tags (id, case_id, tag_no, method, is_spare, scanned_at, sent_at, received_at, by_user_id,
 		                      is_late, is_reserved)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, NOT $10)
 		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
-		RETURNING case_id, xmax = 0`,
-		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare,
-		w.ResolveTime(tag.ScannedAt), tag.ScannedAt, w.Now, w.Actor.UserID, isLate).Scan(&holder.caseID, &holder.isNew)
-	if err != nil {
-		return tagHolder{}, fmt.Errorf("insert ear tag: %w", err)
+		RETURNING case_id, xmax = 0, format_sent_at(sent_at, scanned_at), format_received_at(received_at, scanned_at)`,
+		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare, tag.ScannedAt, input.ScannedAt, w.Now, w.Actor.UserID, isLate,
+	).Scan(&holderCaseID, &isInserted, &tag.SentAt, &tag.ReceivedAt); err != nil {
+		return nil, fmt.Errorf("insert ear tag: %w", err)
 	}
-	if holder.caseID != tag.CaseID {
-		err = anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holder.caseID))
+
+	switch {
+	case holderCaseID != input.CaseID:
+		return nil, w.refuseDuplicateTag(ctx, input, holderCaseID)
+	case !isInserted:
+		lockedCase, err := w.getCase(ctx, input.CaseID)
+		return findValidEarTag(lockedCase, input.TagNo), err
+	case isLate:
+		return tag, nil
+	default:
+		return tag, w.storeEditsAfterCollection(ctx, header, anomaly.NewAddedTag(input.ID, input.TagNo))
 	}
-	return holder, err
 }
 
-// refuseDuplicateTag returns a refusal that commits the logged anomaly.
-func (w Writer) refuseDuplicateTag(ctx context.Context, tagNo string, holderCaseID uuid.UUID) error {
+// refuseDuplicateTag logs the anomaly, and returns a refusal that commits it.
+func (w Writer) refuseDuplicateTag(ctx context.Context, tag api.NewEarTag, holderCaseID uuid.UUID) error {
+	if err := anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holderCaseID)); err != nil {
+		return err
+	}
 	args := pgx.NamedArgs{"case_id": holderCaseID}
 	visibleCaseNo, err := database.SelectValue[*string](ctx, w.Tx,
 		`SELECT case_no FROM cases WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read case %s: %w", holderCaseID, err)
 	}
-	refusal := problem.New(api.ProblemCodeTagDuplicate, "tag %s belongs to another case", tagNo).WithField("tagNo")
+	refusal := problem.New(api.ProblemCodeTagDuplicate, "tag %s belongs to another case", tag.TagNo).WithField("tagNo")
 	refusal.OtherCaseNo = visibleCaseNo
 	refusal.CommitsTransaction = true
 	return refusal
@@ -103,45 +90,53 @@ func (w Writer) LogRefusedTag(ctx context.Context, input api.NewTagRefusal) (api
 		return api.TagRefusal{}, err
 	}
 
-	refusal := api.TagRefusal{ID: input.ID, CaseID: input.CaseID, TagNo: tagNo}
-	holderCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx,
-		`SELECT case_id FROM ear_tags WHERE tag_no = $1 AND is_reserved AND case_id <> $2`, tagNo, input.CaseID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return refusal, nil
-	}
-	if err != nil {
-		return api.TagRefusal{}, fmt.Errorf("read holder of tag %s: %w", tagNo, err)
-	}
-	refusal.IsLogged = true
-	return refusal, anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, anomaly.NewDuplicateTag(tagNo, holderCaseID))
+	isLogged, err := w.logDuplicateTags(ctx, input.CaseID, []string{tagNo})
+	return api.TagRefusal{ID: input.ID, CaseID: input.CaseID, TagNo: tagNo, IsLogged: isLogged}, err
 }
 
-// VoidEarTag marks a wrong tag and releases its number.
+// logDuplicateTags raises tag_duplicate on a case for each of tagNos that another case holds.
+func (w Writer) logDuplicateTags(ctx context.Context, caseID uuid.UUID, tagNos []string) (isLogged bool, err error) {
+	type holder struct {
+		TagNo  string
+		CaseID uuid.UUID
+	}
+	holders, err := database.SelectRows[holder](ctx, w.Tx,
+		`SELECT tag_no, case_id FROM ear_tags WHERE tag_no = ANY($1) AND is_reserved AND case_id <> $2 ORDER BY tag_no`, tagNos, caseID)
+	if err != nil {
+		return false, fmt.Errorf("select holders of ear tags: %w", err)
+	}
+	findings := make([]anomaly.Finding, len(holders))
+	for index, h := range holders {
+		findings[index] = anomaly.NewDuplicateTag(h.TagNo, h.CaseID)
+	}
+	return len(findings) > 0, anomaly.Store(ctx, w.Tx, caseID, w.Now, findings...)
+}
+
+// VoidEarTag marks a wrong tag and releases its number. A late voiding returns the tag unchanged.
 func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding) (*api.EarTag, error) {
-	lockedCase, err := w.lockCaseOfRecord(ctx, "ear_tags", id)
+	lockedCase, err := w.lockCaseOfRecord(ctx, earTagTable, id)
 	if err != nil {
 		return nil, err
 	}
 	before := findEarTag(lockedCase, id)
-	if err := cmp.Or(
-		w.requireAuthorOrAssignedCollector(getHeader(lockedCase), before.By),
-		requireVersion(lockedCase, before.Version, input.Version),
-		requireEditable(getHeader(lockedCase), before.IsLate),
-	); err != nil {
+	isApplied, err := w.admitVoiding(lockedCase, recordState{id, before.By.ID, before.Version, before.IsLate}, before.VoidReason != nil, input.Version)
+	if err != nil {
 		return nil, err
 	}
 
+	after := *before
+	after.VoidReason, after.Version = &input.VoidReason, before.Version+1
+	voiding := revision{lockedCase.ID, api.RecordTypeEarTag, id, before, after, before.IsLate || !isApplied}
+	if err := w.storeEvidenceRevision(ctx, voiding, columns{"void_reason": input.VoidReason}); err != nil || !isApplied {
+		return before, err
+	}
 	if _, err := w.Tx.Exec(ctx,
 		`UPDATE ear_tags SET void_reason = $2, is_reserved = false, version = version + 1 WHERE id = $1`,
 		id, input.VoidReason); err != nil {
 		return nil, fmt.Errorf("void ear tag %s: %w", id, err)
 	}
-	if isValidEarTag(*before) {
-		if err := w.storeEditsAfterCollection(ctx, getHeader(lockedCase), anomaly.NewVoidedTag(id, before.TagNo)); err != nil {
-			return nil, err
-		}
+	if !isValidEarTag(*before) {
+		return &after, nil
 	}
-	after := *before
-	after.VoidReason, after.Version = &input.VoidReason, before.Version+1
-	return &after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeEarTag, id, before, after})
+	return &after, w.storeEditsAfterCollection(ctx, getHeader(lockedCase), anomaly.NewVoidedTag(id, before.TagNo))
 }

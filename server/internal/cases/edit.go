@@ -43,6 +43,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			reporter_phone = coalesce(@reporter_phone, reporter_phone),
 			source_call_phone = coalesce(@source_call_phone, source_call_phone),
 			source_call_at = coalesce(@source_call_at, source_call_at),
+			source_call_sent_at = coalesce(@source_call_sent_at, source_call_sent_at),
 			species = coalesce(@species, species), reported_head = coalesce(@reported_head, reported_head),
 			estimated_weight_kg = coalesce(@estimated_weight_kg, estimated_weight_kg),
 			is_epidemic_suspected = coalesce(@is_epidemic_suspected, is_epidemic_suspected),
@@ -52,7 +53,8 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			"id": caseID, "region_id": edit.RegionID, "lat": edit.Lat, "lng": edit.Lng,
 			"reporter_name": edit.ReporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
-			"species": edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
+			"source_call_sent_at": edit.SourceCallAt,
+			"species":             edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
 			"is_epidemic_suspected": edit.IsEpidemicSuspected, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("update case %s: %w", caseID, err)
@@ -61,7 +63,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	if err != nil {
 		return api.Case{}, err
 	}
-	if err := w.storeRevision(ctx, revision{caseID, api.RecordTypeCase, caseID, before, after}); err != nil {
+	if err := w.storeRevision(ctx, revision{caseID, api.RecordTypeCase, caseID, before, after, false}); err != nil {
 		return api.Case{}, err
 	}
 	return w.getCase(ctx, caseID)
@@ -71,5 +73,5 @@ func (w Writer) requireCaseEditor(lockedCase api.Case) error {
 	if w.Actor.Role == api.RoleDispatcher {
 		return nil
 	}
-	return cmp.Or(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(api.Person{ID: lockedCase.CreatedBy}))
+	return cmp.Or(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(lockedCase.CreatedBy))
 }

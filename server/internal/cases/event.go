@@ -24,14 +24,17 @@ type event struct {
 	collectorID *string
 	vehicleID   *string
 	plantID     *string
+	// seenVehicleID is the vehicle that a collector's own move names.
+	seenVehicleID *string
 }
 
 // newEvent returns an event from the case's current status. It is never earlier than the actor's previous one,
-// even if their phone's clock was set back in between.
+// even if their phone's clock was set back in between. A follow-up's moves were made before it was created and assigned.
 func (w Writer) newEvent(lockedCase api.Case, toStatus api.CaseStatus, sentAt time.Time) event {
 	at := w.ResolveTime(sentAt)
 	for _, previous := range lockedCase.Events {
-		if previous.By.ID == w.Actor.UserID && previous.At.After(at) {
+		isFollowUpSetup := lockedCase.OriginalCase != nil && (previous.ToStatus == api.CaseStatusNew || previous.CollectorID != nil)
+		if previous.By.ID == w.Actor.UserID && previous.At.After(at) && !isFollowUpSetup {
 			at = previous.At
 		}
 	}
@@ -52,6 +55,7 @@ func (w Writer) applyEvent(ctx context.Context, caseID uuid.UUID, e event) error
 			accepted_at = CASE WHEN @user_id = coalesce(@collector_id, collector_id) THEN coalesce(accepted_at, @at)
 			                   WHEN @collector_id <> collector_id THEN NULL
 			                   ELSE accepted_at END,
+			acceptance_sent_at = CASE WHEN collector_id = coalesce(@collector_id, collector_id) THEN acceptance_sent_at END,
 			cancel_reason = CASE WHEN @status = 'cancelled'::case_status THEN @reason END,
 			version = version + 1, updated_at = @now
 		WHERE id = @case_id`,
@@ -67,10 +71,10 @@ func (w Writer) applyEvent(ctx context.Context, caseID uuid.UUID, e event) error
 func (w Writer) insertEvent(ctx context.Context, caseID uuid.UUID, e event) error {
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO case_events (case_id, from_status, to_status, by_user_id, at, sent_at, received_at,
-		                         lat, lng, is_mocked, distance_m, reason, collector_id, vehicle_id)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)`,
+		                         lat, lng, is_mocked, distance_m, reason, collector_id, vehicle_id, seen_vehicle_id)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
 		caseID, e.fromStatus, e.toStatus, w.Actor.UserID, e.at, e.sentAt, w.Now,
-		e.lat, e.lng, e.isMocked, e.distanceM, e.reason, e.collectorID, e.vehicleID); err != nil {
+		e.lat, e.lng, e.isMocked, e.distanceM, e.reason, e.collectorID, e.vehicleID, e.seenVehicleID); err != nil {
 		return fmt.Errorf("insert %s event: %w", e.toStatus, err)
 	}
 	return nil

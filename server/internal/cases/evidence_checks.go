@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -18,7 +19,7 @@ import (
 // checkInspection runs on a new inspection. c is the case with it.
 func (w Writer) checkInspection(ctx context.Context, c api.Case, inspection api.Inspection) error {
 	if inspection.IsLate {
-		return w.checkLateInspection(ctx, c)
+		return w.checkIfCancelled(ctx, c)
 	}
 	return w.checkWeightPerHead(ctx, c)
 }
@@ -60,7 +61,7 @@ func (w Writer) checkWeightPerHead(ctx context.Context, c api.Case) error {
 	return err
 }
 
-func (w Writer) checkLateInspection(ctx context.Context, c api.Case) error {
+func (w Writer) checkIfCancelled(ctx context.Context, c api.Case) error {
 	if c.Status != api.CaseStatusCancelled {
 		return nil
 	}
@@ -85,24 +86,24 @@ func (w Writer) checkCancellation(ctx context.Context, c api.Case) error {
 	return err
 }
 
-// checkFollowUp checks the evidence that copyEvidence gave a case, since a late record has passed no check yet.
-func (w Writer) checkFollowUp(ctx context.Context, original api.Case, followUpID uuid.UUID) error {
-	followUp, err := w.getCase(ctx, followUpID)
+// checkFormerlyLateEvidence checks the records that have just begun to count on a case, since a late record passes no check.
+func (w Writer) checkFormerlyLateEvidence(ctx context.Context, caseID uuid.UUID, recordIDs []uuid.UUID) error {
+	c, err := w.getCase(ctx, caseID)
 	if err != nil {
 		return err
 	}
-	for _, photo := range followUp.Photos {
+	for _, photo := range c.Photos {
+		if !slices.Contains(recordIDs, photo.ID) {
+			continue
+		}
 		if err := w.checkPhotoReuse(ctx, photo); err != nil {
 			return err
 		}
 	}
-	if followUp.Inspection == nil {
+	if c.Inspection == nil || !slices.Contains(recordIDs, c.Inspection.ID) {
 		return nil
 	}
-	if err := w.checkWeightPerHead(ctx, followUp); err != nil {
-		return err
-	}
-	return w.checkCancellation(ctx, original)
+	return w.checkWeightPerHead(ctx, c)
 }
 
 // checkPhotoReuse looks for the file of a carcass photo on every case in the province, except those that its own case follows up.

@@ -2,73 +2,157 @@ package cases
 
 import (
 	"context"
+	"crypto/md5"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
+	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
 
-// A follow-up case takes the animals that a collector loaded offline, after their case was cancelled, on to the plant.
+// A follow-up case takes the animals that a collector loaded, although their case was cancelled or reassigned, on to the plant.
 
-func (w Writer) lockOriginalCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
-	original, err := w.lockCase(ctx, caseID)
-	if err != nil {
-		return api.Case{}, err
-	}
-	wasAssigned, err := w.wasEverAssigned(ctx, caseID)
-	switch {
-	case err != nil:
-		return api.Case{}, err
-	case !wasAssigned:
-		return api.Case{}, problem.New(api.ProblemCodeForbidden, "case %s was never assigned to this user", original.CaseNo)
-	case original.Status != api.CaseStatusCancelled:
-		return api.Case{}, problem.NewInvalidField("originalCaseId", "case %s is not cancelled", original.CaseNo)
-	case original.FollowUpCase != nil:
-		return api.Case{}, problem.NewInvalidField("originalCaseId", "case %s already has a follow-up", original.CaseNo)
-	default:
-		return original, nil
-	}
+// takeover is the original of a new follow-up, and the actor's evidence on it.
+type takeover struct {
+	original api.Case
+	records  evidenceList
 }
 
-// copyEvidence gives the follow-up case the original's evidence that is not voided: what counted there, and the
-// actor's late records. A tag that another case has reserved since is logged as a duplicate and left out.
-func (w Writer) copyEvidence(ctx context.Context, original api.Case, followUpID uuid.UUID) error {
-	// A copy's id is derived from its source's, so that a disinfection can name the copy of its photo.
-	if _, err := w.Tx.Exec(ctx, `
-		WITH copied_inspection AS (
-			INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-			                         is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id)
-			SELECT md5(@follow_up_id::uuid::text || id)::uuid, @follow_up_id, species, head, weight_kg, cause, notes,
-			       source_call_phone, source_call_at, is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id
-			FROM inspections WHERE case_id = @original_id AND (NOT is_late OR by_user_id = @user_id)
-			ORDER BY received_at DESC LIMIT 1
-		), copied_photos AS (
-			INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id)
-			SELECT md5(@follow_up_id::uuid::text || id)::uuid, @follow_up_id, kind, remote_key,
-			       taken_at, sent_at, received_at, lat, lng, by_user_id
-			FROM photos WHERE case_id = @original_id AND (NOT is_late OR by_user_id = @user_id) AND void_reason IS NULL
-			RETURNING id
-		)
-		INSERT INTO disinfections (id, case_id, place, method, agent, area_m2, photo_id, at, sent_at, received_at, by_user_id)
-		SELECT md5(@follow_up_id::uuid::text || d.id)::uuid, @follow_up_id, place, method, agent, area_m2,
-		       copied_photos.id, at, sent_at, received_at, by_user_id
-		FROM disinfections d JOIN copied_photos ON copied_photos.id = md5(@follow_up_id::uuid::text || photo_id)::uuid
-		WHERE case_id = @original_id AND (NOT is_late OR by_user_id = @user_id)`,
-		pgx.StrictNamedArgs{"original_id": original.ID, "follow_up_id": followUpID, "user_id": w.Actor.UserID}); err != nil {
-		return fmt.Errorf("copy evidence of case %s: %w", original.ID, err)
+// prepareTakeover locks the original, and refuses an actor who may not follow it up.
+func (w Writer) prepareTakeover(ctx context.Context, originalID uuid.UUID) (takeover, error) {
+	original, err := w.lockCase(ctx, originalID)
+	if err != nil {
+		return takeover{}, err
 	}
+	wasAssigned, wasTakenAway := getAssignmentHistory(original, w.Actor.UserID)
+	if !wasAssigned {
+		return takeover{}, problem.New(api.ProblemCodeForbidden, "case %s was never assigned to this user", original.CaseNo)
+	}
+	if !wasTakenAway {
+		return takeover{}, problem.NewInvalidField("originalCaseId", "case %s was neither cancelled nor reassigned", original.CaseNo)
+	}
+	stored, err := w.listEvidence(ctx, originalID, w.Actor.UserID)
+	if err != nil {
+		return takeover{}, err
+	}
+	records := stored.filter(func(r evidenceRecord) bool { return !r.IsTakenByOwn }).filterByCollector()
+	hasNewEvidence := slices.ContainsFunc(records, func(r evidenceRecord) bool { return r.IsOwn && !r.IsTaken })
+	if hasFollowUp(original, w.Actor.UserID) && !hasNewEvidence {
+		return takeover{}, problem.NewInvalidField("originalCaseId", "case %s already has a follow-up with this user's evidence", original.CaseNo)
+	}
+	return takeover{original, records}, nil
+}
 
-	for _, tag := range original.EarTags {
-		if tag.VoidReason != nil || (tag.IsLate && tag.By.ID != w.Actor.UserID) {
+// getAssignmentHistory reports whether the collector ever had the case, and whether a cancellation or a reassignment took it from them.
+func getAssignmentHistory(c api.Case, collectorID string) (wasAssigned, wasTakenAway bool) {
+	for _, event := range c.Events {
+		switch {
+		case event.CollectorID != nil && *event.CollectorID == collectorID:
+			wasAssigned = true
+		case wasAssigned && (event.CollectorID != nil || event.ToStatus == api.CaseStatusCancelled):
+			wasTakenAway = true
+		}
+	}
+	return wasAssigned, wasTakenAway
+}
+
+func hasFollowUp(c api.Case, collectorID string) bool {
+	return slices.ContainsFunc(*c.FollowUpCases, func(link api.CaseLink) bool { return *link.CreatedBy == collectorID })
+}
+
+// completeTakeover moves the evidence to the follow-up. A tag that another case has reserved is logged and left out.
+func (w Writer) completeTakeover(ctx context.Context, t takeover, followUpID uuid.UUID) error {
+	if _, err := w.Tx.Exec(ctx, `INSERT INTO taken_evidence (record_id, follow_up_id) SELECT unnest($1::uuid[]), $2`,
+		t.records.listIDs(), followUpID); err != nil {
+		return fmt.Errorf("take evidence of case %s: %w", t.original.ID, err)
+	}
+	// The plant cannot receive a load without an inspection.
+	keepsInspection := wasCollected(t.original.Status)
+	if err := w.markLate(ctx, t.records.filter(func(r evidenceRecord) bool { return r.TableName != inspectionTable || !keepsInspection })); err != nil {
+		return err
+	}
+	copyIDs, err := w.copyEvidence(ctx, t.records.filterNewest(), followUpID)
+	if err != nil {
+		return err
+	}
+	if _, err := w.logDuplicateTags(ctx, followUpID, t.records.listTagNos()); err != nil {
+		return err
+	}
+	if err := w.checkFormerlyLateEvidence(ctx, followUpID, copyIDs); err != nil {
+		return err
+	}
+	return w.checkIfCancelled(ctx, t.original)
+}
+
+// copyEvidence leaves out a disinfection whose photo is not among records.
+func (w Writer) copyEvidence(ctx context.Context, records evidenceList, followUpID uuid.UUID) (copyIDs []uuid.UUID, err error) {
+	// A copy's id is derived from its source's, so that a disinfection can name the copy of its photo.
+	deriveID := func(sourceID any) uuid.UUID { return md5.Sum(fmt.Append(nil, followUpID.String(), sourceID)) }
+	for _, tableName := range evidenceTables {
+		var rows []columns
+		for _, r := range records.filterByTable(tableName) {
+			// Each table ignores the columns that it lacks.
+			row := r.copyFields(columns{
+				"id": deriveID(r.FirstID), "case_id": followUpID, "is_late": false, "is_reserved": true, "corrected_id": nil, "version": 1,
+			})
+			if tableName == disinfectionTable {
+				photoID := deriveID(r.Fields["photo_id"])
+				if !slices.Contains(copyIDs, photoID) {
+					continue
+				}
+				row["photo_id"] = photoID
+			}
+			rows, copyIDs = append(rows, row), append(copyIDs, deriveID(r.FirstID))
+		}
+		if err := w.insertEvidence(ctx, tableName, rows...); err != nil {
+			return nil, err
+		}
+	}
+	return copyIDs, nil
+}
+
+type relatedCase struct {
+	ID     uuid.UUID
+	Status api.CaseStatus
+}
+
+// listRelatedCases returns the other cases that stem from the same report: its first case, and all follow-ups of any of them.
+func (w Writer) listRelatedCases(ctx context.Context, caseID uuid.UUID) ([]relatedCase, error) {
+	related, err := database.SelectRows[relatedCase](ctx, w.Tx, `
+		WITH RECURSIVE related AS (
+			SELECT id, original_case_id, status FROM cases WHERE id = $1
+			UNION
+			SELECT linked.* FROM related, LATERAL (
+				SELECT id, original_case_id, status FROM cases WHERE id = related.original_case_id
+				UNION ALL SELECT id, original_case_id, status FROM cases WHERE original_case_id = related.id) linked)
+		SELECT id, status FROM related WHERE id <> $1 ORDER BY id`, caseID)
+	if err != nil {
+		return nil, fmt.Errorf("select cases related to %s: %w", caseID, err)
+	}
+	return related, nil
+}
+
+// checkDuplicateCollection runs at Collect, and raises the anomaly on both cases for each related case that was collected too.
+func (w Writer) checkDuplicateCollection(ctx context.Context, lockedCase api.Case) error {
+	if lockedCase.OriginalCase == nil && lockedCase.FollowUpCase == nil {
+		return nil
+	}
+	related, err := w.listRelatedCases(ctx, lockedCase.ID)
+	if err != nil {
+		return err
+	}
+	for _, other := range related {
+		if !wasCollected(other.Status) {
 			continue
 		}
-		copiedTag := api.NewEarTag{
-			ID: uuid.New(), CaseID: followUpID, TagNo: tag.TagNo, Method: tag.Method, IsSpare: tag.IsSpare, ScannedAt: tag.ScannedAt,
+		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDuplicateCollection(other.ID)); err != nil {
+			return err
 		}
-		if _, err := w.insertEarTag(ctx, copiedTag, false); err != nil {
+		if err := anomaly.Store(ctx, w.Tx, other.ID, w.Now, anomaly.NewDuplicateCollection(lockedCase.ID)); err != nil {
 			return err
 		}
 	}

@@ -31,47 +31,47 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 
 	commandTag, err := w.Tx.Exec(ctx, `
 		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-		                         is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late)
+		                         source_call_sent_at, is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late)
 		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
-		        @source_call_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)
+		        @source_call_at, @source_call_sent_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)
 		ON CONFLICT (case_id) WHERE NOT is_late DO NOTHING`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
 			"weight_kg": input.WeightKg, "cause": input.Cause, "notes": input.Notes, "is_epidemic_suspected": input.IsEpidemicSuspected,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
-			"at": w.ResolveTime(input.At), "sent_at": input.At, "now": w.Now,
+			"at": w.ResolveTime(input.At), "sent_at": input.At, "source_call_sent_at": input.SourceCallAt, "now": w.Now,
 			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
 		})
 	if err != nil {
 		return nil, fmt.Errorf("insert inspection: %w", err)
 	}
-	if commandTag.RowsAffected() == 0 {
-		return nil, problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", header.CaseNo)
-	}
 	updatedCase, err := w.getCase(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
+	}
+	if commandTag.RowsAffected() == 0 {
+		return nil, addServerCopy(problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", header.CaseNo), updatedCase)
 	}
 	inspection := findInspection(updatedCase, input.ID)
 	return inspection, w.checkInspection(ctx, updatedCase, *inspection)
 }
 
-// EditInspection changes an inspection and keeps its earlier values.
+// EditInspection changes an inspection and keeps its earlier values. It returns the row that it changed, which may be a late copy.
 func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.InspectionEdit) (*api.Inspection, error) {
-	lockedCase, err := w.lockCaseOfRecord(ctx, "inspections", id)
+	lockedCase, err := w.lockCaseOfRecord(ctx, inspectionTable, id)
+	if err != nil {
+		return nil, err
+	}
+	addressed := findInspection(lockedCase, id)
+	sourceCallPhone, phoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
+	if err := cmp.Or(w.requireAuthorOrCollector(lockedCase, addressed.By.ID), phoneError); err != nil {
+		return nil, err
+	}
+	lockedCase, id, err = w.prepareEdit(ctx, lockedCase, recordState{id, addressed.By.ID, addressed.Version, addressed.IsLate}, edit.Version)
 	if err != nil {
 		return nil, err
 	}
 	before := findInspection(lockedCase, id)
-	sourceCallPhone, phoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
-	if err := cmp.Or(
-		w.requireAuthorOrAssignedCollector(getHeader(lockedCase), before.By),
-		requireVersion(lockedCase, before.Version, edit.Version),
-		requireEditable(getHeader(lockedCase), before.IsLate),
-		phoneError,
-	); err != nil {
-		return nil, err
-	}
 
 	if _, err := w.Tx.Exec(ctx, `
 		UPDATE inspections SET
@@ -79,12 +79,13 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 			weight_kg = coalesce(@weight_kg, weight_kg), cause = coalesce(trim(@cause), cause),
 			notes = coalesce(@notes, notes), source_call_phone = coalesce(@source_call_phone, source_call_phone),
 			source_call_at = coalesce(@source_call_at, source_call_at),
+			source_call_sent_at = coalesce(@source_call_sent_at, source_call_sent_at),
 			is_epidemic_suspected = coalesce(@is_epidemic_suspected, is_epidemic_suspected), version = version + 1
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
 			"id": id, "species": edit.Species, "head": edit.Head, "weight_kg": edit.WeightKg, "cause": edit.Cause,
 			"notes": edit.Notes, "source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
-			"is_epidemic_suspected": edit.IsEpidemicSuspected,
+			"source_call_sent_at": edit.SourceCallAt, "is_epidemic_suspected": edit.IsEpidemicSuspected,
 		}); err != nil {
 		return nil, fmt.Errorf("update inspection %s: %w", id, err)
 	}
@@ -96,5 +97,5 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 	if err := w.checkInspectionEdit(ctx, updatedCase, *before, *after); err != nil {
 		return nil, err
 	}
-	return after, w.storeRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after})
+	return after, w.storeEvidenceRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after, after.IsLate}, columns{})
 }

@@ -21,7 +21,7 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 	if err != nil {
 		return api.CaseList{}, err
 	}
-	list := api.CaseList{SyncCursor: syncCursor}
+	list := api.CaseList{SyncCursor: syncCursor, SchemaVersion: new(database.SchemaVersion)}
 
 	source := chooseSource(actor, params)
 	caseFilter, err := buildFilter(ctx, db, actor, source, params)

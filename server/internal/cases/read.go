@@ -57,5 +57,9 @@ func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, con
 	if err != nil {
 		return nil, fmt.Errorf("select cases: %w", err)
 	}
-	return pgx.CollectRows(rows, pgx.RowTo[api.Case])
+	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.Case, error) {
+		c, err := pgx.RowTo[api.Case](row)
+		c.SchemaVersion = new(database.SchemaVersion)
+		return c, err
+	})
 }

@@ -17,22 +17,33 @@ type revision struct {
 	recordID   uuid.UUID
 	before     any
 	after      any
+	// isLate marks an edit that changed nothing that counts.
+	isLate bool
 }
 
 // storeRevision keeps the earlier and the new value of each field that differs. It stores nothing if none does.
 func (w Writer) storeRevision(ctx context.Context, edit revision) error {
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO revisions (case_id, record_type, record_id, previous_values, new_values, by_user_id, at)
+		INSERT INTO revisions (case_id, record_type, record_id, previous_values, new_values, by_user_id, at, is_late)
 		SELECT @case_id, @record_type, @record_id,
-		       jsonb_object_agg(key, before.value), jsonb_object_agg(key, after.value), @user_id, @now
+		       jsonb_object_agg(key, before.value), jsonb_object_agg(key, after.value), @user_id, @now, @is_late
 		FROM jsonb_each(@before) before FULL JOIN jsonb_each(@after) after USING (key)
-		WHERE before.value IS DISTINCT FROM after.value AND key NOT IN ('version', 'updatedAt')
+		WHERE before.value IS DISTINCT FROM after.value AND key NOT IN ('version', 'updatedAt', 'sentAt', 'receivedAt', 'sourceCallSentAt')
 		HAVING count(*) > 0`,
 		pgx.StrictNamedArgs{
 			"case_id": edit.caseID, "record_type": edit.recordType, "record_id": edit.recordID,
-			"before": edit.before, "after": edit.after, "user_id": w.Actor.UserID, "now": w.Now,
+			"before": edit.before, "after": edit.after, "user_id": w.Actor.UserID, "now": w.Now, "is_late": edit.isLate,
 		}); err != nil {
 		return fmt.Errorf("insert revision of %s %s: %w", edit.recordType, edit.recordID, err)
 	}
 	return nil
+}
+
+// storeEvidenceRevision is storeRevision for evidence, which the actor's snapshot may hold too. changes are the columns that
+// the stored row does not show.
+func (w Writer) storeEvidenceRevision(ctx context.Context, edit revision, changes columns) error {
+	if err := w.updateSnapshot(ctx, edit.caseID, edit.recordID, changes); err != nil {
+		return err
+	}
+	return w.storeRevision(ctx, edit)
 }

@@ -30,6 +30,9 @@ func isArrivalReasonRequired(distanceM *int) bool {
 // listMissingRequirements returns what a case lacks for Collect. Inspected values replace the reported ones.
 func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	missing := []api.CollectRequirement{}
+	if isArrivalMissing(c) {
+		missing = append(missing, api.CollectRequirementArrival)
+	}
 	species, head := c.Species, c.ReportedHead
 	if c.Inspection == nil {
 		missing = append(missing, api.CollectRequirementInspection)
@@ -49,6 +52,13 @@ func listMissingRequirements(c api.Case) []api.CollectRequirement {
 		missing = append(missing, api.CollectRequirementSiteDisinfection)
 	}
 	return missing
+}
+
+// isArrivalMissing reports whether the case has a collector who has never arrived. An event with a collector is an assignment.
+func isArrivalMissing(c api.Case) bool {
+	return c.CollectorID != nil && !slices.ContainsFunc(c.Events, func(event api.CaseEvent) bool {
+		return event.ToStatus == api.CaseStatusOnSite && event.CollectorID == nil && event.By.ID == *c.CollectorID
+	})
 }
 
 func hasValidPhoto(c api.Case, kind api.PhotoKind) bool {

@@ -2,45 +2,54 @@
 -- A single statement reads the case and its records from one snapshot.
 -- The caller starts the WITH clause and defines "page", "visible_cases" and "anomaly_documents" in it.
 inspection_documents AS NOT MATERIALIZED (
-    SELECT case_id, is_late, at, json_build_object(
+    SELECT case_id, is_late, at, received_at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
         'notes', notes, 'sourceCallPhone', source_call_phone, 'sourceCallAt', source_call_at, 'at', at,
         'isEpidemicSuspected', is_epidemic_suspected, 'lat', lat, 'lng', lng, 'isLate', is_late, 'version', version,
+        'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
+        'sourceCallSentAt', format_sent_at(source_call_sent_at, source_call_at),
         'by', (SELECT person FROM people WHERE id = by_user_id)) AS document
-    FROM inspections)
+    FROM inspections),
+case_links AS NOT MATERIALIZED (
+    SELECT id, original_case_id, json_build_object('id', id, 'caseNo', case_no, 'createdBy', created_by) AS link FROM visible_cases)
 SELECT json_build_object(
     'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id,
     'village', village.region_name,
     'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
     'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,
     'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
+    'sourceCallSentAt', format_sent_at(c.source_call_sent_at, c.source_call_at),
     'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,
     'isEpidemicSuspected', c.is_epidemic_suspected,
-    'status', c.status, 'acceptedAt', c.accepted_at, 'cancelReason', c.cancel_reason,
-    'originalCase', (SELECT json_build_object('id', id, 'caseNo', case_no) FROM visible_cases WHERE id = c.original_case_id),
-    'followUpCase', (SELECT json_build_object('id', id, 'caseNo', case_no) FROM visible_cases WHERE original_case_id = c.id),
+    'status', c.status, 'cancelReason', c.cancel_reason,
+    'acceptedAt', c.accepted_at, 'acceptanceSentAt', format_sent_at(c.acceptance_sent_at, c.accepted_at),
+    'originalCase', (SELECT link FROM case_links WHERE id = c.original_case_id),
+    'followUpCase', follow_ups.links -> 0, 'followUpCases', coalesce(follow_ups.links, '[]'),
     'collectorId', c.collector_id, 'collectorName', (SELECT name FROM users WHERE id = c.collector_id),
     'vehicleId', c.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = c.vehicle_id),
     'plantId', c.plant_id, 'plantName', (SELECT name FROM plants WHERE id = c.plant_id),
     'createdBy', c.created_by, 'createdAt', c.created_at, 'updatedAt', c.updated_at,
-    'version', c.version, 'writeCount', c.write_count,
+    -- With the epoch, a restored case is newer than any copy that a phone holds from before the restore.
+    'version', c.version, 'writeCount', c.write_count + (SELECT epoch FROM database_epoch),
 
     'events', ARRAY(
         SELECT json_build_object(
             'id', e.id::text, 'fromStatus', from_status, 'toStatus', to_status, 'at', at, 'lat', lat, 'lng', lng,
             'distanceM', distance_m, 'reason', reason, 'collectorId', e.collector_id,
             'collectorName', (SELECT name FROM users WHERE id = e.collector_id),
-            'vehiclePlate', (SELECT plate FROM vehicles WHERE id = e.vehicle_id),
+            'vehicleId', e.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = e.vehicle_id),
+            'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM case_events e WHERE case_id = c.id ORDER BY e.id),
 
     'inspection', (SELECT document FROM inspection_documents WHERE case_id = c.id AND NOT is_late),
-    'lateInspections', ARRAY(SELECT document FROM inspection_documents WHERE case_id = c.id AND is_late ORDER BY at),
+    'lateInspections', ARRAY(SELECT document FROM inspection_documents WHERE case_id = c.id AND is_late ORDER BY at, received_at),
 
     'earTags', ARRAY(
         SELECT json_build_object(
             'id', id, 'caseId', case_id, 'tagNo', tag_no, 'method', method, 'isSpare', is_spare,
             'scannedAt', scanned_at, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
+            'sentAt', format_sent_at(sent_at, scanned_at), 'receivedAt', format_received_at(received_at, scanned_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM ear_tags WHERE case_id = c.id ORDER BY scanned_at, id),
 
@@ -48,6 +57,7 @@ SELECT json_build_object(
         SELECT json_build_object(
             'id', id, 'caseId', case_id, 'kind', kind, 'remoteKey', remote_key, 'takenAt', taken_at,
             'lat', lat, 'lng', lng, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
+            'sentAt', format_sent_at(sent_at, taken_at), 'receivedAt', format_received_at(received_at, taken_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM photos WHERE case_id = c.id ORDER BY taken_at, id),
 
@@ -55,6 +65,7 @@ SELECT json_build_object(
         SELECT json_build_object(
             'id', id, 'caseId', case_id, 'place', place, 'method', method, 'agent', agent, 'areaM2', area_m2,
             'photoId', photo_id, 'at', at, 'isLate', is_late, 'version', version,
+            'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM disinfections WHERE case_id = c.id ORDER BY at, id),
 
@@ -63,16 +74,23 @@ SELECT json_build_object(
             'id', id, 'caseId', case_id, 'plantId', plant_id, 'receivedHead', received_head,
             'receivedWeightKg', received_weight_kg, 'tagNos', tag_nos, 'tagsMatched', tags_matched,
             'disposalMethod', disposal_method, 'disposedAt', disposed_at,
+            'sentAt', format_sent_at(sent_at, disposed_at), 'receivedAt', format_received_at(received_at, disposed_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM receipts WHERE case_id = c.id),
+        FROM receipts
+        -- A receipt's other two times are those of the event that it wrote.
+        LEFT JOIN (SELECT sent_at, received_at FROM case_events WHERE case_id = c.id AND to_status = 'disposed') disposal ON true
+        WHERE case_id = c.id),
 
     'anomalies', ARRAY(SELECT document FROM anomaly_documents WHERE case_id = c.id ORDER BY sequence_no),
 
     'revisions', ARRAY(
         SELECT json_build_object(
             'id', r.id::text, 'recordType', record_type, 'recordId', record_id, 'previousValues', previous_values,
-            'newValues', new_values, 'at', at, 'by', (SELECT person FROM people WHERE id = by_user_id))
+            'newValues', new_values, 'at', at, 'isLate', is_late, 'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM revisions r WHERE case_id = c.id ORDER BY r.id)
 )
-FROM page c JOIN region_names village ON village.id = c.region_id
+FROM page c JOIN region_names village ON village.id = c.region_id,
+-- A follow-up can be dated before an earlier one, so their order is that of their first events.
+LATERAL (SELECT json_agg(link ORDER BY (SELECT min(id) FROM case_events WHERE case_id = f.id)) AS links
+         FROM case_links f WHERE original_case_id = c.id) follow_ups
 ORDER BY c.created_at DESC, c.id DESC

@@ -14,7 +14,7 @@ import (
 
 // TransitionCase moves a case to its next status, cancels it or reassigns it.
 func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.Transition) (api.Case, error) {
-	lockedCase, err := w.lockCase(ctx, caseID)
+	lockedCase, err := w.lockCaseForTransition(ctx, caseID, input.ToStatus)
 	if err != nil {
 		return api.Case{}, err
 	}
@@ -29,16 +29,21 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 
 	e := w.newEvent(lockedCase, input.ToStatus, input.At)
 	e.lat, e.lng, e.isMocked, e.reason = input.Lat, input.Lng, input.IsMocked, input.Reason
+	if w.Actor.Role == api.RoleCollector {
+		e.seenVehicleID = resolveVehicleID(lockedCase, input.SeenVehicleID)
+	}
 
 	switch {
 	case w.isReassignment(lockedCase, input):
 		err = w.reassignCase(ctx, lockedCase, input, e)
+	case w.isNewCollectorsArrival(lockedCase, input):
+		err = w.arriveAtSite(ctx, lockedCase, input.SeenPin, e)
 	case !canTransition(lockedCase.Status, input.ToStatus):
 		err = newInvalidTransition(lockedCase, input.ToStatus)
 	case input.ToStatus == api.CaseStatusAssigned:
 		err = w.assignCase(ctx, lockedCase, input, e)
 	case input.ToStatus == api.CaseStatusOnSite:
-		err = w.arriveAtSite(ctx, lockedCase, e)
+		err = w.arriveAtSite(ctx, lockedCase, input.SeenPin, e)
 	case input.ToStatus == api.CaseStatusCollected:
 		err = w.collectLoad(ctx, lockedCase, e)
 	case input.ToStatus == api.CaseStatusDelivered:
@@ -54,23 +59,45 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 	return w.getCase(ctx, caseID)
 }
 
-func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, e event) error {
+// lockCaseForTransition locks the related cases too for Collect, so that of two at the same time the second sees the first.
+func (w Writer) lockCaseForTransition(ctx context.Context, caseID uuid.UUID, toStatus api.CaseStatus) (api.Case, error) {
+	if toStatus != api.CaseStatusCollected || w.Actor.Role != api.RoleCollector {
+		return w.lockCase(ctx, caseID)
+	}
+	related, err := w.listRelatedCases(ctx, caseID)
+	if err != nil {
+		return api.Case{}, err
+	}
+	relatedIDs := make([]uuid.UUID, len(related))
+	for index, other := range related {
+		relatedIDs[index] = other.ID
+	}
+	return w.lockCase(ctx, caseID, relatedIDs...)
+}
+
+func (w Writer) isNewCollectorsArrival(lockedCase api.Case, input api.Transition) bool {
+	return input.ToStatus == api.CaseStatusOnSite && lockedCase.Status == api.CaseStatusOnSite &&
+		w.isAssignedCollector(getHeader(lockedCase)) && isArrivalMissing(lockedCase)
+}
+
+func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, seenPin *api.Position, e event) error {
 	if err := w.requireAssignedCollector(getHeader(lockedCase)); err != nil {
 		return err
 	}
 	if e.isMocked != nil && *e.isMocked {
-		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewMockedLocation(api.MockedStepArrival, 1)); err != nil {
+		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewMockedArrival(w.Actor.UserID)); err != nil {
 			return err
 		}
 	}
 	if e.lat != nil {
-		e.distanceM = new(measureDistanceM(*e.lat, *e.lng, lockedCase.Lat, lockedCase.Lng))
+		pin := resolvePin(lockedCase, seenPin)
+		e.distanceM = new(measureDistanceM(*e.lat, *e.lng, pin.Lat, pin.Lng))
 	}
 	if isArrivalReasonRequired(e.distanceM) {
 		if e.reason == nil {
 			return newReasonRequired(fmt.Sprintf("an arrival that is not within %d m of the pin", maxArrivalDistanceM))
 		}
-		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDistantArrival(e.distanceM, *e.reason)); err != nil {
+		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDistantArrival(w.Actor.UserID, e.distanceM, *e.reason)); err != nil {
 			return err
 		}
 	}
@@ -86,7 +113,10 @@ func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) e
 		refusal.MissingRequirements = missing
 		return refusal
 	}
-	return w.applyEvent(ctx, lockedCase.ID, e)
+	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
+		return err
+	}
+	return w.checkDuplicateCollection(ctx, lockedCase)
 }
 
 func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *string, e event) error {
@@ -118,6 +148,9 @@ func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) er
 	}
 	if e.reason == nil {
 		return newReasonRequired("a cancellation")
+	}
+	if err := w.storeSnapshot(ctx, lockedCase); err != nil {
+		return err
 	}
 	if _, err := w.Tx.Exec(ctx, `UPDATE ear_tags SET is_reserved = false WHERE case_id = $1`, lockedCase.ID); err != nil {
 		return fmt.Errorf("release ear tags: %w", err)

@@ -12,16 +12,18 @@ import (
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5"
+
+	"clearherd/server/migrations"
 )
+
+// SchemaVersion is this release's last migration. It is not read from the database, which during an upgrade can be
+// ahead of the fields that this instance returns.
+var SchemaVersion = getLatestVersion(migrations.Files)
 
 // Migrate brings the database to the schema in files, which has the layout of migrations.Files. It drops the definitions,
 // runs the pending migrations and applies the definitions again. That is one transaction, so no running instance
 // ever writes without the triggers. It changes nothing if the database is up to date.
 func Migrate(ctx context.Context, connection *pgx.Conn, files fs.FS) error {
-	latestVersion, err := GetLatestVersion(files)
-	if err != nil {
-		return err
-	}
 	currentDefinitions, err := readDefinitions(files)
 	if err != nil {
 		return err
@@ -36,7 +38,7 @@ func Migrate(ctx context.Context, connection *pgx.Conn, files fs.FS) error {
 		}
 		isUpToDate, err := SelectValue[bool](ctx, tx, `
 			SELECT EXISTS (SELECT FROM schema_migrations, schema_definitions WHERE version = $1 AND NOT dirty AND checksum = $2)`,
-			latestVersion, currentDefinitions.checksum)
+			getLatestVersion(files), currentDefinitions.checksum)
 		if isUpToDate || err != nil {
 			return err
 		}
@@ -50,21 +52,17 @@ func Migrate(ctx context.Context, connection *pgx.Conn, files fs.FS) error {
 	})
 }
 
-// GetLatestVersion returns the number of the last migration in files.
-func GetLatestVersion(files fs.FS) (int, error) {
-	fileNames, err := fs.Glob(files, "*.up.sql")
-	if err != nil {
-		return 0, err
-	}
+// getLatestVersion returns the highest number of a migration in files. Like golang-migrate, it ignores any other name.
+func getLatestVersion(files fs.FS) int {
+	// Glob fails only on a malformed pattern.
+	fileNames, _ := fs.Glob(files, "*.sql")
 	latestVersion := 0
 	for _, fileName := range fileNames {
-		migration, err := source.Parse(fileName)
-		if err != nil {
-			return 0, fmt.Errorf("parse migration name %q: %w", fileName, err)
+		if migration, err := source.Parse(fileName); err == nil {
+			latestVersion = max(latestVersion, int(migration.Version))
 		}
-		latestVersion = max(latestVersion, int(migration.Version))
 	}
-	return latestVersion, nil
+	return latestVersion
 }
 
 func runMigrations(ctx context.Context, tx pgx.Tx, files fs.FS) error {

@@ -38,3 +38,9 @@ func IsDuplicatePrimaryKey(err error) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && pgError.Code == pgerrcode.UniqueViolation && strings.HasSuffix(pgError.ConstraintName, "_pkey")
 }
+
+// IsUniqueViolation reports whether err is the refusal of a value that a unique index already has.
+func IsUniqueViolation(err error) bool {
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code == pgerrcode.UniqueViolation
+}

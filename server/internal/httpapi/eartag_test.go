@@ -129,3 +129,27 @@ func TestSpareTagIsMarked(t *testing.T) {
 
 	assert.True(t, actual.IsSpare)
 }
+
+func TestTagRefusedOfflineIsLoggedWhileAnotherCaseHoldsIt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createTaggedCase(server, sharedTagNo)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := apitest.Decode[api.TagRefusal](server.Collector.Send(server.BuildTagRefusal(c, sharedTagNo)))
+
+	assert.True(t, actual.IsLogged)
+	assert.Equal(t, figuresByType{api.AnomalyTypeTagDuplicate: {TagNo: new(sharedTagNo)}}, getAnomalyFigures(server.ReloadCase(c)))
+}
+
+func TestTagRefusedOfflineIsNotAddedOnceItsNumberIsFree(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.MoveCase(createTaggedCase(server, sharedTagNo), api.CaseStatusCancelled)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	actual := apitest.Decode[api.TagRefusal](server.Collector.Send(server.BuildTagRefusal(c, sharedTagNo)))
+
+	assert.False(t, actual.IsLogged)
+	assert.Empty(t, server.ReloadCase(c).EarTags)
+}

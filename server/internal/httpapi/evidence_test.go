@@ -97,13 +97,14 @@ func TestInspectionKeepsItsOwnSourceCall(t *testing.T) {
 	assert.Equal(t, c.SourceCallPhone, actual.SourceCallPhone)
 }
 
-func TestSecondInspectionIsRefused(t *testing.T) {
+func TestSecondInspectionIsRefusedWithTheServerCopy(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	c := server.CreateCase(api.CaseStatusOnSite)
-	server.Collector.MustSend(server.BuildInspection(c))
+	c := createInspectedCase(server, nil)
 
-	server.Collector.Send(server.BuildInspection(c)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeInspectionExists)
+	actual := server.Collector.Send(server.BuildInspection(c)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeInspectionExists)
+
+	assert.Equal(t, &c, actual.ServerCopy)
 }
 
 func TestDisinfectionRefusesThePhotoOfAnotherCase(t *testing.T) {

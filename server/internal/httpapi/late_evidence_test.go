@@ -10,10 +10,6 @@ import (
 	"clearherd/server/internal/httpapi/apitest"
 )
 
-func buildFollowUp(server *apitest.Server, original api.Case) apitest.Request {
-	return server.BuildCase().With(apitest.Fields{"originalCaseId": original.ID})
-}
-
 func TestEvidenceOnACancelledCaseIsStoredAsLate(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -46,7 +42,7 @@ func TestReplacedCollectorsEvidenceCountsInNoRule(t *testing.T) {
 	actual := server.SecondCollector.Send(server.BuildTransition(c, api.CaseStatusCollected)).
 		RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeCollectRequirementsMissing)
 
-	assert.Len(t, actual.MissingRequirements, 5)
+	assert.Len(t, actual.MissingRequirements, 6)
 }
 
 func TestLateTagReservesNoNumber(t *testing.T) {
@@ -68,72 +64,133 @@ func TestCorrectionFollowsALateRecordIntoAClosedCase(t *testing.T) {
 	assert.Equal(t, 2, actual.Head)
 }
 
-func TestFollowUpAndOriginalNameEachOther(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	original := server.CreateCase(api.CaseStatusCancelled)
-
-	followUp := apitest.Decode[api.Case](server.Collector.Send(buildFollowUp(server, original)))
-
-	assert.Equal(t, &api.CaseLink{ID: original.ID, CaseNo: original.CaseNo}, followUp.OriginalCase)
-	assert.Equal(t, &api.CaseLink{ID: followUp.ID, CaseNo: followUp.CaseNo}, server.ReloadCase(original).FollowUpCase)
-}
-
-func TestFollowUpReachesThePlantOnTheOriginalsEvidence(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	originals := map[string]api.Case{
-		"synced before the cancellation": server.MoveCase(server.AddEvidence(server.CreateCase(api.CaseStatusOnSite)), api.CaseStatusCancelled),
-		"synced after the cancellation":  server.AddEvidence(server.CreateCase(api.CaseStatusCancelled)),
-	}
-
-	for name, original := range originals {
-		server.RunSubtest(name, func(t *testing.T, server *apitest.Server) {
-			c := apitest.Decode[api.Case](server.Collector.Send(buildFollowUp(server, original)))
-			for _, status := range []api.CaseStatus{api.CaseStatusAssigned, api.CaseStatusOnSite, api.CaseStatusCollected, api.CaseStatusDelivered} {
-				c = apitest.Decode[api.Case](server.Collector.Send(server.BuildTransition(c, status)))
-			}
-
-			actual := server.MoveCase(c, api.CaseStatusDisposed)
-
-			assert.Equal(t, []string{original.EarTags[0].TagNo}, actual.Receipt.TagNos)
-			assert.Empty(t, actual.Anomalies)
-		})
+// createLostCases returns one case with evidence for each way in which its collector can lose it.
+func createLostCases(server *apitest.Server) map[string]api.Case {
+	return map[string]api.Case{
+		"disposed":   server.CreateCase(api.CaseStatusDisposed),
+		"cancelled":  server.MoveCase(createCaseWithEvidence(server), api.CaseStatusCancelled),
+		"reassigned": reassign(server, createCaseWithEvidence(server), server.SecondCollector),
 	}
 }
 
-func TestFollowUpLogsATagThatAnotherCaseHasReserved(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	original := server.CreateCase(api.CaseStatusCancelled)
-	server.Collector.MustSend(buildSharedTag(server, original))
-	server.Collector.MustSend(buildSharedTag(server, server.CreateCase(api.CaseStatusOnSite)))
-
-	actual := apitest.Decode[api.Case](server.Collector.Send(buildFollowUp(server, original)))
-
-	assert.Empty(t, actual.EarTags)
-	assert.Contains(t, getAnomalyFigures(actual), api.AnomalyTypeTagDuplicate)
+func correctInspection(client *apitest.Client, c api.Case, fields apitest.Fields) api.Inspection {
+	return apitest.Decode[api.Inspection](client.Send(apitest.Patch("/inspections", c.Inspection.ID, apitest.Fields{"version": 1}).With(fields)))
 }
 
-func TestFollowUpRequiresACancelledOriginal(t *testing.T) {
+func TestInspectionCorrectionAfterTheCaseMovedOnIsALateCopy(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.Collector.Send(buildFollowUp(server, server.CreateCase(api.CaseStatusOnSite))).RequireInvalidField("originalCaseId")
+	for name, c := range createLostCases(server) {
+		corrected := correctInspection(server.Collector, c, apitest.Fields{"weightKg": 480})
+
+		expected := *c.Inspection
+		expected.ID, expected.WeightKg, expected.IsLate, expected.Version = corrected.ID, 480, true, 2
+		actual := server.ReloadCase(c)
+		assert.Equal(t, []api.Inspection{expected}, actual.LateInspections, name)
+		assert.Equal(t, c.Inspection, actual.Inspection, name)
+	}
 }
 
-func TestSecondFollowUpIsRefused(t *testing.T) {
+func TestDisinfectionCorrectionAfterTheCaseMovedOnIsALateCopy(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	original := server.CreateCase(api.CaseStatusCancelled)
-	server.Collector.MustSend(buildFollowUp(server, original))
 
-	server.Collector.Send(buildFollowUp(server, original)).RequireInvalidField("originalCaseId")
+	for name, c := range createLostCases(server) {
+		edit := apitest.Patch("/disinfections", c.Disinfections[0].ID, apitest.Fields{"version": 1, "areaM2": 75})
+		corrected := apitest.Decode[api.Disinfection](server.Collector.Send(edit))
+
+		expected := c.Disinfections[0]
+		expected.ID, expected.AreaM2, expected.IsLate, expected.Version = corrected.ID, 75, true, 2
+		assert.ElementsMatch(t, []api.Disinfection{c.Disinfections[0], expected}, server.ReloadCase(c).Disinfections, name)
+	}
 }
 
-func TestFollowUpRequiresACollectorOfTheOriginal(t *testing.T) {
+func TestFurtherLateCorrectionBuildsOnTheFirstWithAnyVersion(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+	expected := correctInspection(server.Collector, c, apitest.Fields{"weightKg": 480})
+	expected.Head, expected.Version = 2, 3
 
-	server.SecondCollector.Send(buildFollowUp(server, server.CreateCase(api.CaseStatusCancelled))).RequireProblem(http.StatusForbidden, api.ProblemCodeForbidden)
+	correctInspection(server.Collector, c, apitest.Fields{"head": 2, "version": 9})
+
+	assert.Equal(t, []api.Inspection{expected}, server.ReloadCase(c).LateInspections)
+}
+
+func TestLateCorrectionLeavesOutTheNewCollectorsEdit(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := reassign(server, createCaseWithEvidence(server), server.SecondCollector)
+	correctInspection(server.SecondCollector, c, apitest.Fields{"head": 4})
+
+	actual := correctInspection(server.Collector, c, apitest.Fields{"weightKg": 480})
+
+	assert.Equal(t, 1, actual.Head)
+}
+
+func TestLateCorrectionOfAPredecessorsInspectionIsKept(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := reassign(server, reassign(server, createCaseWithEvidence(server), server.SecondCollector), server.Collector)
+
+	actual := correctInspection(server.SecondCollector, c, apitest.Fields{"weightKg": 480})
+
+	assert.True(t, actual.IsLate)
+	assert.Equal(t, "second-collector", actual.By.ID)
+}
+
+func TestVoidingAfterDisposalIsOnlyALateRevision(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+
+	server.Collector.MustSend(server.BuildVoiding("/eartags", c.EarTags[0].ID))
+	server.Collector.MustSend(server.BuildVoiding("/photos", findPhoto(c, api.PhotoKindSite).ID))
+
+	actual := server.ReloadCase(c)
+	assert.Equal(t, []bool{true, true}, apitest.Map(actual.Revisions, func(revision api.Revision) bool { return revision.IsLate }))
+	actual.Revisions, actual.WriteCount = c.Revisions, c.WriteCount
+	assert.Equal(t, c, actual)
+}
+
+func TestVoidingOnACancelledCaseIsApplied(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.MoveCase(createCaseWithEvidence(server), api.CaseStatusCancelled)
+
+	server.Collector.MustSend(server.BuildVoiding("/eartags", c.EarTags[0].ID))
+
+	assert.NotNil(t, server.ReloadCase(c).EarTags[0].VoidReason)
+}
+
+func TestReplacedCollectorsVoidingLeavesTheNewCollectorsTags(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := reassign(server, createCaseWithEvidence(server), server.SecondCollector)
+
+	server.Collector.MustSend(server.BuildVoiding("/eartags", c.EarTags[0].ID))
+
+	assert.Equal(t, c.EarTags, server.ReloadCase(c).EarTags)
+}
+
+func TestReplacedCollectorVoidsATagThatTheNewOneHasVoided(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := reassign(server, createCaseWithEvidence(server), server.SecondCollector)
+	voiding := server.BuildVoiding("/eartags", c.EarTags[0].ID)
+	server.SecondCollector.MustSend(voiding)
+
+	server.Collector.Send(voiding).RequireSuccess()
+}
+
+func TestLateDisinfectionNamesAPhotoThatTheNewCollectorHasVoided(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	disinfection := server.BuildDisinfection(c)
+	c = reassign(server, c, server.SecondCollector)
+	server.SecondCollector.MustSend(server.BuildVoiding("/photos", c.Photos[0].ID))
+
+	server.Collector.Send(disinfection).RequireSuccess()
 }

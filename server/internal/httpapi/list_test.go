@@ -8,8 +8,10 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 	"clearherd/server/internal/httpapi/apitest"
 )
 
@@ -157,4 +159,28 @@ func TestPagesCoverCasesOfOneInstantOnceWhileNewOnesArrive(t *testing.T) {
 	assert.Len(t, firstPage.Items, 30)
 	assert.Nil(t, secondPage.NextCursor)
 	assert.ElementsMatch(t, getCaseIDs(expected...), getCaseIDs(slices.Concat(firstPage.Items, secondPage.Items)...))
+}
+
+func TestListSelectsTheGivenIDsInScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusNew)
+	selected, outOfScope := server.CreateCase(api.CaseStatusNew), server.CreateOtherCase()
+
+	actual := listIDs(server.Dispatcher, "/cases?ids="+selected.ID.String()+","+outOfScope.ID.String())
+
+	assert.Equal(t, getCaseIDs(selected), actual)
+}
+
+func TestListAndItsCasesNameTheLastMigration(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusNew)
+	expected, err := database.SelectValue[*int](t.Context(), server.Pool, `SELECT version FROM schema_migrations`)
+	require.NoError(t, err)
+
+	actual := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases"))
+
+	assert.Equal(t, expected, actual.SchemaVersion)
+	assert.Equal(t, expected, actual.Items[0].SchemaVersion)
 }

@@ -27,9 +27,12 @@ LATERAL (
     SELECT count(*)::integer AS tag_count, string_agg(tag_no, ' ' ORDER BY tag_no) AS tag_nos
     FROM ear_tags WHERE case_id = c.id AND void_reason IS NULL AND NOT is_late) tags,
 LATERAL (
-    SELECT min(at) FILTER (WHERE to_status = 'assigned') AS assigned_at, min(at) FILTER (WHERE to_status = 'on_site') AS arrived_at,
+    SELECT min(at) FILTER (WHERE to_status = 'assigned') AS assigned_at,
+           -- After a reassignment on site, the arrival is the new collector's once they have made one.
+           coalesce(min(at) FILTER (WHERE to_status = 'on_site' AND by_user_id = c.collector_id),
+                    min(at) FILTER (WHERE to_status = 'on_site')) AS arrived_at,
            min(at) FILTER (WHERE to_status = 'collected') AS collected_at, min(at) FILTER (WHERE to_status = 'delivered') AS delivered_at
-    FROM case_events WHERE case_id = c.id AND from_status <> to_status) times,
+    FROM case_events WHERE case_id = c.id AND (from_status <> to_status OR case_events.collector_id IS NULL)) times,
 LATERAL (
     SELECT string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NULL) AS open_anomalies,
            string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NOT NULL) AS resolved_anomalies

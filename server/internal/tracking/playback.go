@@ -103,16 +103,16 @@ func selectVisits(ctx context.Context, db database.Querier, actor auth.Actor, le
 			       coalesce(e.lat, plant.lat, c.lat) AS lat, coalesce(e.lng, plant.lng, c.lng) AS lng,
 			       json_build_object('id', c.id, 'caseNo', c.case_no, 'village', (SELECT region_name FROM region_names WHERE id = c.region_id)) AS stop_case
 			FROM cases c
-			JOIN case_events e ON e.case_id = c.id AND e.to_status IN ('on_site', 'delivered') AND e.from_status <> e.to_status
+			JOIN case_events e ON e.case_id = c.id AND e.to_status IN ('on_site', 'delivered') AND e.collector_id IS NULL
 			LEFT JOIN plants plant ON plant.id = c.plant_id AND e.to_status = 'delivered',
 			LATERAL (SELECT greatest(e.at, min(at)) AS ended_at FROM case_events
-			         WHERE case_id = c.id AND to_status = 'collected' AND e.to_status = 'on_site') visit
+			         WHERE case_id = c.id AND to_status = 'collected' AND e.to_status = 'on_site' AND by_user_id = e.by_user_id) visit
 			WHERE c.id = ANY(ARRAY(SELECT case_id FROM case_events WHERE vehicle_id = @vehicle_id
 			                       AND at BETWEEN @from::timestamptz - @max_assignment_age::interval
 			                                  AND @to::timestamptz + @max_assignment_age::interval))
 			  AND `+actor.BuildCaseScope("c", args)+` AND e.at <= @to AND visit.ended_at >= @from
-			  AND @vehicle_id = (SELECT vehicle_id FROM case_events WHERE case_id = c.id AND id < e.id AND vehicle_id IS NOT NULL
-			                     ORDER BY id DESC LIMIT 1)
+			  AND @vehicle_id = coalesce(e.seen_vehicle_id, (
+			      SELECT vehicle_id FROM case_events WHERE case_id = c.id AND id < e.id AND vehicle_id IS NOT NULL ORDER BY id DESC LIMIT 1))
 			ORDER BY e.at, c.case_no`, args)
 		if err != nil {
 			return nil, fmt.Errorf("select visits of vehicle %s: %w", l.vehicleID, err)

@@ -32,59 +32,43 @@ type Gap struct {
 }
 
 type tripEvent struct {
-	ToStatus  api.CaseStatus
-	At        time.Time
-	VehicleID *string
+	ID       int64
+	ToStatus api.CaseStatus
+	At       time.Time
+	// VehicleID is set on an assignment, and SeenVehicleID on a collector's move that names its vehicle.
+	VehicleID, SeenVehicleID *string
 }
 
 // GetTrip returns the trip of a case, or nil if it has not been collected. An undelivered load's trip ends at now.
 func GetTrip(ctx context.Context, db database.Querier, caseID uuid.UUID, now time.Time) (*Trip, error) {
 	events, err := database.SelectRows[tripEvent](ctx, db,
-		`SELECT to_status, at, vehicle_id FROM case_events WHERE case_id = $1 ORDER BY id`, caseID)
+		`SELECT id, to_status, at, vehicle_id, seen_vehicle_id FROM case_events WHERE case_id = $1 ORDER BY id`, caseID)
 	if err != nil {
 		return nil, fmt.Errorf("read events of case %s: %w", caseID, err)
 	}
-	collectedAt, isCollected := findEventTime(events, api.CaseStatusCollected)
+	collection, isCollected := findEvent(events, api.CaseStatusCollected)
 	if !isCollected {
 		return nil, nil
 	}
-	endedAt, isDelivered := findEventTime(events, api.CaseStatusDelivered)
+	delivery, isDelivered := findEvent(events, api.CaseStatusDelivered)
 	if !isDelivered {
-		endedAt = now
+		delivery.At = now
 	}
+
 	// The collector's and the operator's clocks can disagree.
-	trip := Trip{from: collectedAt, to: pickLater(collectedAt, endedAt)}
-	for _, event := range events {
-		if event.VehicleID != nil {
-			trip.addAssignment(*event.VehicleID, event.At)
-		}
+	trip := Trip{from: collection.At, to: pickLater(collection.At, delivery.At)}
+	if err := trip.addLegs(ctx, db, listTripAssignments(events, collection, delivery), collection.SeenVehicleID != nil); err != nil {
+		return nil, err
 	}
 	return &trip, nil
 }
 
-func findEventTime(events []tripEvent, status api.CaseStatus) (at time.Time, isFound bool) {
+func findEvent(events []tripEvent, status api.CaseStatus) (event tripEvent, isFound bool) {
 	index := slices.IndexFunc(events, func(event tripEvent) bool { return event.ToStatus == status })
 	if index < 0 {
-		return time.Time{}, false
+		return tripEvent{}, false
 	}
-	return events[index].At, true
-}
-
-// addAssignment gives the rest of the trip, from assignedAt on, to vehicleID.
-func (t *Trip) addAssignment(vehicleID string, assignedAt time.Time) {
-	if len(t.legs) == 0 {
-		t.legs = []leg{{vehicleID, t.from, t.to}}
-		return
-	}
-	last := &t.legs[len(t.legs)-1]
-	switch {
-	case !assignedAt.After(last.from):
-		last.vehicleID = vehicleID
-	case assignedAt.Before(t.to):
-		// PostgreSQL stores microseconds, so the two legs share no point.
-		last.to = assignedAt.Add(-time.Microsecond)
-		t.legs = append(t.legs, leg{vehicleID, assignedAt, t.to})
-	}
+	return events[index], true
 }
 
 func (t *Trip) getVehicleID(at time.Time) string {

@@ -92,7 +92,12 @@ func (s *Server) BuildPhoto(c api.Case, kind api.PhotoKind) Request {
 // BuildDisinfection has the collector upload a photo, and returns POST /disinfections for the site with it.
 func (s *Server) BuildDisinfection(c api.Case) Request {
 	s.t.Helper()
-	photo := Decode[api.Photo](s.Collector.Send(s.BuildPhoto(c, api.PhotoKindDisinfection)))
+	return s.buildDisinfectionAs(s.Collector, c)
+}
+
+func (s *Server) buildDisinfectionAs(collector *Client, c api.Case) Request {
+	s.t.Helper()
+	photo := Decode[api.Photo](collector.Send(s.BuildPhoto(c, api.PhotoKindDisinfection)))
 	return s.buildDisinfectionWithPhoto(c, photo.ID)
 }
 
@@ -162,11 +167,17 @@ func (s *Server) MoveCase(c api.Case, toStatus api.CaseStatus) api.Case {
 // AddEvidence has the collector add all that Collect requires, and returns the case with it.
 func (s *Server) AddEvidence(c api.Case) api.Case {
 	s.t.Helper()
-	s.Collector.MustSend(s.BuildInspection(c))
-	s.Collector.MustSend(s.BuildPhoto(c, api.PhotoKindCarcass))
-	s.Collector.MustSend(s.BuildPhoto(c, api.PhotoKindSite))
-	s.Collector.MustSend(s.BuildEarTag(c))
-	s.Collector.MustSend(s.BuildDisinfection(c))
+	return s.AddEvidenceAs(s.Collector, c)
+}
+
+// AddEvidenceAs is AddEvidence for any collector.
+func (s *Server) AddEvidenceAs(collector *Client, c api.Case) api.Case {
+	s.t.Helper()
+	collector.MustSend(s.BuildInspection(c))
+	collector.MustSend(s.BuildPhoto(c, api.PhotoKindCarcass))
+	collector.MustSend(s.BuildPhoto(c, api.PhotoKindSite))
+	collector.MustSend(s.BuildEarTag(c))
+	collector.MustSend(s.buildDisinfectionAs(collector, c))
 	return s.ReloadCase(c)
 }
 

@@ -9,6 +9,7 @@ const LAYERS = [
   'screens',
   'services',
   'store',
+  'writes',
   'components',
   'api',
   'device',

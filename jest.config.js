@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
 
 /** @type {import('jest').Config} */
 module.exports = {
+  globalSetup: '<rootDir>/dev/testing/buildServerOnce.ts',
   projects: [
     // Rules and services import nothing from React Native, so they run in Node against a real loopback server.
     {

@@ -111,7 +111,7 @@ describe('screens', () => {
     await scenario.phone.addWrites(caseId, buildCaseEdit(version, { reportedHead: 5 }));
     await scenario.phone.drainOutbox();
 
-    await openRoute('Conflict', { itemId: scenario.phone.listItems()[0]!.id });
+    await openRoute('Conflict', { caseId });
 
     await screen.findByText(t('conflict.keepServerCopy'));
     await expectScreenWithoutError();

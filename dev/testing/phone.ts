@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import type { SystemEvent } from '@/device/types';
-import type { CaseWrite, OutboxItem } from '@/domain/outbox/item';
 import { createServices, type Services } from '@/services';
 import type { UserServices } from '@/services/userServices';
 import type { RootState } from '@/store';
 import { selectCase } from '@/store/cases';
 import { selectItems, selectSchedule } from '@/store/outbox';
 import type { Case, PhotoKind } from '@/types/api';
+import type { OutboxItem } from '@/writes/item';
+import type { Write } from '@/writes/kinds';
 
 import type { Username } from '../stand-ins/api/organisation';
 import { getCredentials } from './credentials';
@@ -53,9 +54,9 @@ export class TestPhone {
   }
 
   /** Adds writes to the outbox, with a file for each photo among them. */
-  addWrites(caseId: string, ...writes: CaseWrite[]): Promise<void> {
+  addWrites(caseId: string, ...writes: Write[]): Promise<string[]> {
     for (const write of writes) {
-      if (write.type === 'createPhoto') this.state.photoFiles.set(write.body.id, buildPhotoFile());
+      if (write.type === 'createPhoto') this.state.photoFiles.set(write.body.id, this.buildPhotoFile());
     }
     return this.userServices.outbox.add(caseId, ...writes);
   }
@@ -63,7 +64,7 @@ export class TestPhone {
   /** Resolves to the photo's id. */
   takePhoto(caseId: string, kind: PhotoKind): Promise<string> {
     const temporaryUri = `file:///cache/${randomUUID()}.jpg`;
-    this.state.temporaryFiles.set(temporaryUri, buildPhotoFile());
+    this.state.temporaryFiles.set(temporaryUri, this.buildPhotoFile());
     return this.userServices.photos.addPhoto(caseId, kind, temporaryUri);
   }
 
@@ -97,8 +98,8 @@ export class TestPhone {
     this.services = createServices({ apiUrl: this.apiUrl, device: this.process.device });
     await this.services.start();
   }
-}
 
-function buildPhotoFile(): Blob {
-  return new Blob([PHOTO_CONTENT], { type: 'image/jpeg' });
+  protected buildPhotoFile(): Blob {
+    return new Blob([PHOTO_CONTENT], { type: 'image/jpeg' });
+  }
 }

@@ -4,12 +4,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, withConnection } from '../environment/database';
-import { buildServer, type RunningServer, startServer } from '../environment/server';
+import { type RunningServer, startServer } from '../environment/server';
 import { seedOrganisation } from '../seed/organisation';
 
 /** Starts the Go server on a database of its own, with the seed's regions and accounts and no cases. */
 export async function startRealServer(): Promise<RunningServer> {
-  buildServer();
   const databaseUrl = getDatabaseUrl(`clearherd_contract_${randomUUID().replaceAll('-', '')}`);
   await createDatabaseIfMissing(databaseUrl);
   const photoDirectory = mkdtempSync(path.join(tmpdir(), 'clearherd-photos-'));

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CaseWrite } from '@/domain/outbox/item';
 import type { Case } from '@/types/api';
+import type { Write } from '@/writes/kinds';
 
 import { type ApiStandIn, startApiStandIn } from '../stand-ins/api';
 import { type Username, users } from '../stand-ins/api/organisation';
@@ -13,7 +13,7 @@ export interface Scenario {
   api: ApiStandIn;
   phone: TestPhone;
   getServerCase: (caseId: string) => Case;
-  writeAs: (username: Username, caseId: string, write: CaseWrite) => Case;
+  writeAs: (username: Username, caseId: string, write: Write) => Case;
   /** Creates a case on the server, for `collector`, and waits until the phone has it. */
   seedCase: (status: 'new' | 'assigned' | 'on_site' | 'collected') => Promise<Case>;
   /** Returns the status of each request on route so far, and undefined for one that was lost. */

@@ -1,13 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import type { CaseWrite } from '@/domain/outbox/item';
 import type { CaseEdit, CaseStatus, InspectionEdit, NewCase, NewInspection, PhotoKind, Transition } from '@/types/api';
+import type { Write, WriteOf } from '@/writes/kinds';
 
 import { TOWNSHIP, VILLAGE } from '../stand-ins/api/organisation';
 
 // Valid writes for a case of one pig, for the stand-in and for the seeded server alike.
-
-type WriteOf<Type extends CaseWrite['type']> = Extract<CaseWrite, { type: Type }>;
 
 export const PIN = { lat: 30.0126, lng: 115.6893 };
 const PHONE = '13871932057';
@@ -78,6 +76,10 @@ export function buildEarTag(caseId: string, tagNo = createTagNo()): WriteOf<'cre
   return { type: 'createEarTag', body: { id: randomUUID(), caseId, tagNo, method: 'scan', scannedAt: getTimestamp() } };
 }
 
+export function buildTagRefusal(caseId: string, tagNo = createTagNo()): WriteOf<'logRefusedTag'> {
+  return { type: 'logRefusedTag', body: { id: randomUUID(), caseId, tagNo, scannedAt: getTimestamp() } };
+}
+
 export function buildTagVoiding(recordId: string, version: number): WriteOf<'voidEarTag'> {
   return { type: 'voidEarTag', recordId, body: { version, voidReason: 'Typo' } };
 }
@@ -97,7 +99,7 @@ export function buildReceipt(caseId: string, version: number): WriteOf<'createRe
 }
 
 /** Returns all that Collect requires. */
-export function buildEvidence(caseId: string, tagNo = createTagNo()): CaseWrite[] {
+export function buildEvidence(caseId: string, tagNo = createTagNo()): Write[] {
   const disinfectionPhoto = buildPhoto(caseId, 'disinfection');
   return [
     buildInspection(caseId),

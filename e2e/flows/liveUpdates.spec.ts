@@ -113,6 +113,8 @@ test.describe('two phones edit one case', () => {
     const phone = await saveConflictingEdits(openPhone);
 
     await phone.press('Keep server copy');
+    await phone.expectText('Case details');
+    await phone.press('Drop');
 
     await phone.expectText('Everything is sent');
   });

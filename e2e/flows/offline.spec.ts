@@ -145,6 +145,7 @@ test('a half-filled form comes back after a crash', async ({ openPhone }) => {
 
   await phone.restartApp();
   await phone.press('New case');
+  await phone.press(/^Unsaved case.*Hu Guoqing/);
 
   await expect(phone.getField('Reporter name')).toHaveValue('Hu Guoqing');
   await expect(phone.getField('Estimated weight')).toHaveValue('300');

@@ -1,6 +1,6 @@
 import { type AxiosResponse, isAxiosError } from 'axios';
 
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure, FailureCode } from '@/domain/failure';
 import type { Case, Problem } from '@/types/api';
 
 /** A misconfigured proxy must not stop the sync for hours. */
@@ -22,7 +22,7 @@ export class ApiError extends Error {
 
   /** The server, or a proxy, takes no request of any kind for a while. */
   get isThrottled(): boolean {
-    return this.failure.code === 'too_many_requests';
+    return this.failure.code === 'too_many_requests' || this.failure.code === 'service_unavailable';
   }
 }
 
@@ -41,10 +41,26 @@ export function toApiError(error: unknown): ApiError {
     const { code, field, otherCaseNo, missingRequirements, serverCopy } = problem;
     return new ApiError({ code, field, otherCaseNo, missingRequirements }, retryAfterMs, serverCopy);
   }
-  if (response.status === 413) return new ApiError({ code: 'request_too_large' });
-  if (response.status === 429) return new ApiError({ code: 'too_many_requests' }, retryAfterMs);
-  // 511 is a portal's request to sign in to the network.
-  return new ApiError({ code: response.status >= 500 && response.status !== 511 ? 'internal_error' : 'unreachable' });
+  return new ApiError({ code: getProxyFailureCode(response.status) }, retryAfterMs);
+}
+
+function getProxyFailureCode(status: number): FailureCode {
+  switch (status) {
+    case 408:
+      return 'timeout';
+    case 413:
+      return 'request_too_large';
+    case 429:
+      return 'too_many_requests';
+    // A proxy answers these while the server is down or restarts.
+    case 502:
+    case 503:
+    case 504:
+      return 'service_unavailable';
+    // 511 is a portal's request to sign in to the network.
+    default:
+      return status >= 500 && status !== 511 ? 'internal_error' : 'unreachable';
+  }
 }
 
 export function readProblem({ config, headers, data }: AxiosResponse<unknown>): Problem | undefined {

@@ -1,13 +1,11 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { UploadPart } from '@/device/types';
-import type { OutboxItem } from '@/domain/outbox/item';
 import type { PhotoSize } from '@/types/api';
 
 import { ApiError } from './ApiError';
 import type { ContentOf, Method, PathWith, RequestArguments, RequestOf, ResponseOf } from './operations';
 import { createTransport, type TransportOptions } from './transport';
-import { buildWriteRequest } from './writeRequest';
+import { buildWriteConfig, type WriteRequest } from './writeRequest';
 
 /** The case or record that a write created or changed. A receipt has no version. */
 export interface WrittenRecord {
@@ -42,7 +40,7 @@ export interface ApiClient {
     path: P,
     request: RequestOf<P, 'get'> & { mimeType: keyof ContentOf<P, 'get'>; timeoutMs?: number },
   ) => Promise<Uint8Array>;
-  sendItem: (item: OutboxItem, file?: UploadPart) => Promise<WrittenRecord>;
+  sendWrite: (request: WriteRequest) => Promise<WrittenRecord>;
   getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
 }
 
@@ -76,11 +74,7 @@ export function createApiClient(options: TransportOptions): ApiClient {
       return new Uint8Array(data);
     },
 
-    async sendItem({ id, caseId, write }, file) {
-      const request = buildWriteRequest(caseId, write, file);
-      return (await sendRequest<WrittenRecord>({ ...request, headers: { ...request.headers, 'Idempotency-Key': id } }))
-        .data;
-    },
+    sendWrite: async (request) => (await sendRequest<WrittenRecord>(buildWriteConfig(request))).data,
 
     getPhotoSource: (photoId, size) => ({
       uri: `${options.baseUrl}/photos/${photoId}?size=${size}`,

@@ -1,59 +1,50 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import type { UploadPart } from '@/device/types';
-import type { CaseWrite } from '@/domain/outbox/item';
-import type { NewPhoto } from '@/types/api';
+import type { paths } from '@/types/api.generated';
 
 /** A photo of 400 kB needs far longer than other requests on a 2G signal. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export function buildWriteRequest(caseId: string, write: CaseWrite, file?: UploadPart): AxiosRequestConfig {
-  const post = (url: string): AxiosRequestConfig => ({ method: 'POST', url, data: write.body });
-  const patch = (url: string): AxiosRequestConfig => ({ method: 'PATCH', url, data: write.body });
+type WriteMethod = 'post' | 'patch';
 
-  switch (write.type) {
-    case 'createCase':
-      return post('/cases');
-    case 'editCase':
-      return patch(`/cases/${caseId}`);
-    case 'transitionCase':
-      return post(`/cases/${caseId}/transition`);
-    case 'acceptCase':
-      return post(`/cases/${caseId}/acceptance`);
-    case 'createReceipt':
-      return post('/receipts');
-    case 'createInspection':
-      return post('/inspections');
-    case 'editInspection':
-      return patch(`/inspections/${write.recordId}`);
-    case 'createEarTag':
-      return post('/eartags');
-    case 'voidEarTag':
-      return patch(`/eartags/${write.recordId}`);
-    case 'createDisinfection':
-      return post('/disinfections');
-    case 'editDisinfection':
-      return patch(`/disinfections/${write.recordId}`);
-    case 'voidPhoto':
-      return patch(`/photos/${write.recordId}`);
-    case 'flagCase':
-      return post('/anomalies');
-    case 'resolveAnomaly':
-      return post(`/anomalies/${write.recordId}/resolution`);
-    case 'createPhoto':
-      return {
-        ...post('/photos'),
-        data: buildPhotoForm(write.body, file),
-        // Without this, axios in React Native labels the form as URL-encoded. The platform adds the boundary.
-        headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_TIMEOUT_MS,
-      };
-  }
+/** The routes of openapi.yaml that take Body, such as `POST /cases`. A file is no part of a body. */
+export type WriteRoute<Body> = {
+  [Path in keyof paths]: {
+    [Method in WriteMethod]: paths[Path][Method] extends { requestBody: { content: infer Content } }
+      ? Body extends Omit<Content[keyof Content], 'file'>
+        ? `${Uppercase<Method>} ${Path}`
+        : never
+      : never;
+  }[WriteMethod];
+}[keyof paths];
+
+export interface WriteRequest {
+  route: string;
+  /** The value of the route's `{id}`. */
+  pathId: string;
+  body: object;
+  idempotencyKey: string;
+  file?: UploadPart;
 }
 
-function buildPhotoForm(photo: NewPhoto, file: UploadPart | undefined): FormData {
+export function buildWriteConfig({ route, pathId, body, idempotencyKey, file }: WriteRequest): AxiosRequestConfig {
+  const [method, url] = route.replace('{id}', pathId).split(' ');
+  const headers = { 'Idempotency-Key': idempotencyKey };
+  if (!file) return { method, url, headers, data: body };
+  return {
+    method,
+    url,
+    data: buildUploadForm(body, file),
+    // Without this, axios in React Native labels the form as URL-encoded. The platform adds the boundary.
+    headers: { ...headers, 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+}
+
+function buildUploadForm(fields: object, file: UploadPart): FormData {
   const form = new FormData();
-  for (const [name, value] of Object.entries(photo)) {
+  for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) form.append(name, String(value));
   }
   // React Native's FormData also accepts a file descriptor, which the DOM types do not know.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import { formatFailure } from '@/format/failureText';
 
 import { Button } from './Button';

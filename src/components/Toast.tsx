@@ -81,7 +81,14 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SetBottomOffsetContext value={setBottomOffset}>
       {children}
-      <ToastMessage config={config} position="bottom" bottomOffset={insets.bottom + bottomOffset} />
+      {/* ToastMessage reads its own offset only when a toast appears. This view also moves one that is showing. */}
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 top-0"
+        style={{ bottom: insets.bottom + bottomOffset }}
+      >
+        <ToastMessage config={config} position="bottom" bottomOffset={0} />
+      </View>
     </SetBottomOffsetContext>
   );
 }

@@ -1,4 +1,5 @@
 import type { Disinfection, Photo } from '@/types/api';
+import { applyWrite } from '@/writes/applyItems';
 
 import { users } from '../../dev/stand-ins/api/organisation';
 import { buildCase } from '../../dev/testing/records';
@@ -23,9 +24,13 @@ test.each([
   ['collector2', {}],
   ['county', {}],
 ] as const)('the next steps of %s are %j', (username, expected) => {
-  const actual = CASE_STATUSES.map((status) => [status, getNextStep(users[username], { ...assignedCase, status })]);
+  const actual = CASE_STATUSES.map((status) => [status, getNextStep(users[username], { ...arrivedCase, status })]);
 
   expect(Object.fromEntries(actual)).toEqual(expected);
+});
+
+test('a collector who takes over on site must arrive first', () => {
+  expect(getNextStep(users.collector2, { ...arrivedCase, collectorId: 'collector2' })).toBe('arrive');
 });
 
 test('a collector can take their own walk-in', () => {
@@ -71,7 +76,9 @@ describe('voiding a photo', () => {
   const photo = { id: 'photo', kind: 'disinfection', by: { id: 'collector', name: 'Chen Wei' } } as Photo;
 
   test('a collector can void a photo of the collector whom they replaced', () => {
-    expect(canVoidPhoto(users.collector2, { ...arrivedCase, collectorId: 'collector2' }, photo)).toBe(true);
+    const takenOverCase = applyWrite({ ...arrivedCase, collectorId: 'collector2' }, buildArrival(1), users.collector2);
+
+    expect(canVoidPhoto(users.collector2, takenOverCase!, photo)).toBe(true);
   });
 
   test("a collector cannot void the plant's photo", () => {

@@ -1,6 +1,6 @@
 import type { Case, Person, Photo, User } from '@/types/api';
 
-import { findEvent, isValidRecord } from './caseFacts';
+import { findArrival, isValidRecord } from './caseFacts';
 import { canTransition, isOpen, isWithCollector } from './transitions';
 
 /** The action that moves a case forward. */
@@ -12,7 +12,8 @@ export function getNextStep(user: User, record: Case): CaseStep | undefined {
   if (user.role === 'plant' && (record.status === 'collected' || record.status === 'delivered')) return 'receive';
   if (record.collectorId !== user.id) return undefined;
   if (record.status === 'assigned') return 'arrive';
-  if (record.status === 'on_site') return 'collect';
+  // A collector who took over on site has yet to arrive.
+  if (record.status === 'on_site') return findArrival(record, user.id) ? 'collect' : 'arrive';
   if (record.status === 'collected') return 'deliver';
   return undefined;
 }
@@ -39,7 +40,12 @@ export function canCancel(user: User, record: Case): boolean {
 
 /** Reports whether user may add or correct the inspection, the ear tags and the site's photos. */
 export function canRecordEvidence(user: User, record: Case): boolean {
-  return isOpen(record.status) && record.collectorId === user.id && findEvent(record, 'on_site') !== undefined;
+  return isOpen(record.status) && record.collectorId === user.id && getNextStep(user, record) !== 'arrive';
+}
+
+/** Reports whether a user's records on a case are only history now, because it is closed or another collector's. */
+export function hasLostCase(user: User, { status, collectorId }: Case): boolean {
+  return !isOpen(status) || (user.role === 'collector' && collectorId !== undefined && collectorId !== user.id);
 }
 
 export function canRecordDisinfection(user: User, record: Case): boolean {

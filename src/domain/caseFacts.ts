@@ -1,4 +1,4 @@
-import type { Case, CaseEvent, CaseStatus, EarTag, Photo, Species } from '@/types/api';
+import type { Case, CaseEvent, CaseStatus, EarTag, Person, Photo, Species } from '@/types/api';
 
 export const SPECIES = ['pig', 'cattle', 'sheep', 'poultry', 'other'] as const satisfies Species[];
 
@@ -45,6 +45,18 @@ export function findEvent(record: Case, status: CaseStatus): CaseEvent | undefin
   return record.events.find((event) => event.toStatus === status);
 }
 
+/** Returns a collector's arrival. A reassignment on site is an event to the same status, and names the new collector. */
+export function findArrival(record: Case, collectorId: string | undefined): CaseEvent | undefined {
+  return record.events.find(
+    (event) => event.toStatus === 'on_site' && event.collectorId === undefined && event.by.id === collectorId,
+  );
+}
+
 export function compareNewestFirst(first: Case, second: Case): number {
   return Date.parse(second.createdAt) - Date.parse(first.createdAt) || (second.id < first.id ? -1 : 1);
+}
+
+/** Returns the latest event or edit. */
+export function findLastChange({ events, revisions }: Case): { by: Person; at: string } | undefined {
+  return [...events, ...revisions].sort((first, second) => Date.parse(second.at) - Date.parse(first.at))[0];
 }

@@ -4,7 +4,10 @@ import { findKnownFarm } from './farmHistory';
 
 const phone = buildCase().reporterPhone;
 const gate = { lat: 30.02, lng: 115.7 };
-const visitedCase = buildCase({ id: 'visited', status: 'assigned' }, buildTransition(1, 'on_site', gate));
+const visitedCase = buildCase(
+  { id: 'visited', status: 'assigned', collectorId: 'collector' },
+  buildTransition(1, 'on_site', gate),
+);
 
 test('an unknown phone number has no farm', () => {
   expect(findKnownFarm([visitedCase], '13800000000')).toBeUndefined();

@@ -1,4 +1,4 @@
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import { i18n } from '@/i18n';
 
 import { isFieldName } from './fieldText';

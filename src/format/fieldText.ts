@@ -11,6 +11,8 @@ import { formatDayAndTime } from './timeText';
 
 export type FieldName = keyof typeof terms.en.field;
 
+const TIME_FIELDS: FieldName[] = ['sourceCallAt', 'at', 'arrivedAt', 'disposedAt'];
+
 export function isFieldName(name: string | undefined): name is FieldName {
   return name !== undefined && name in terms.en.field;
 }
@@ -19,11 +21,20 @@ export function isFieldName(name: string | undefined): name is FieldName {
 export type FieldValues = Partial<Record<FieldName, unknown>> &
   Partial<Pick<Case, 'village' | 'township' | 'lat' | 'lng' | 'collectorName' | 'vehiclePlate' | 'plantName'>>;
 
+/** Reports whether a field has one value in both. An absent value equals an empty one, and a time has many spellings. */
+export function isSameField(field: FieldName, first: FieldValues, second: FieldValues): boolean {
+  const [firstValue, secondValue] = [first[field] || undefined, second[field] || undefined];
+  if (field === 'lat') return firstValue === secondValue && first.lng === second.lng;
+  if (firstValue === secondValue) return true;
+  return TIME_FIELDS.includes(field) && Date.parse(String(firstValue)) === Date.parse(String(secondValue));
+}
+
 /** Returns one field of values as the user reads it, or undefined if it has no value to show. */
 export function formatField(field: FieldName, values: FieldValues, now: number): string | undefined {
   const value = values[field];
   if (value === undefined || value === null || value === '') return undefined;
 
+  if (TIME_FIELDS.includes(field)) return formatDayAndTime(String(value), now);
   switch (field) {
     case 'regionId':
       return values.village && formatVillageWithTownship({ village: values.village, township: values.township });
@@ -42,16 +53,12 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
     case 'reporterPhone':
     case 'sourceCallPhone':
       return formatPhone(String(value));
-    case 'sourceCallAt':
-    case 'at':
-    case 'disposedAt':
-      return formatDayAndTime(String(value), now);
     case 'estimatedWeightKg':
     case 'weightKg':
     case 'receivedWeightKg':
-      return formatWeight(Number(value));
+      return typeof value === 'number' ? formatWeight(value) : String(value);
     case 'areaM2':
-      return formatArea(Number(value));
+      return typeof value === 'number' ? formatArea(value) : String(value);
     case 'tagNo':
       return formatEarTag(String(value));
     case 'isEpidemicSuspected':

@@ -4,9 +4,26 @@ import type { Case, CaseEvent, Disinfection, Revision } from '@/types/api';
 import { formatField, isFieldName } from './fieldText';
 import { joinDetails } from './listText';
 import { formatArea, formatDistance } from './numberText';
+import { formatDayAndTime } from './timeText';
 
-export function formatEventTitle({ fromStatus, toStatus }: CaseEvent): string {
-  return fromStatus === toStatus ? i18n.t('history.reassigned') : i18n.t(`terms.status.${toStatus}`);
+/** A reassignment keeps the status, as does the arrival of a collector who took over on site. */
+export function isReassignment({ fromStatus, toStatus, collectorId }: CaseEvent): boolean {
+  return fromStatus === toStatus && collectorId !== undefined;
+}
+
+export function formatEventTitle(event: CaseEvent): string {
+  return isReassignment(event) ? i18n.t('history.reassigned') : i18n.t(`terms.status.${event.toStatus}`);
+}
+
+/** The other times of a record that was dated by the server, or that reached it long after its own time. */
+export function listOtherTimes(
+  { sentAt, receivedAt }: Pick<CaseEvent, 'sentAt' | 'receivedAt'>,
+  now: number,
+): string[] {
+  return [
+    ...(sentAt ? [i18n.t('history.phoneTime', { time: formatDayAndTime(sentAt, now) })] : []),
+    ...(receivedAt ? [i18n.t('history.receivedTime', { time: formatDayAndTime(receivedAt, now) })] : []),
+  ];
 }
 
 export function formatArrivalDistance(distanceM: number | undefined): string {

@@ -5,38 +5,33 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { showToast } from '@/components/Toast';
 import { useDevice } from '@/device/DeviceContext';
-import { formatCaseSummary } from '@/format/caseText';
 import { usePermission } from '@/screens/shared/usePermission';
 import { useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferences';
 import type { Case } from '@/types/api';
 
-/** Shows new assignments and suspected epidemics as toasts, opens pressed notifications, and asks once to notify. */
+/** Shows assignments, changes and suspected epidemics as toasts, opens pressed notifications, and asks once to notify. */
 export function CaseAlerts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notifications } = useDevice();
-  const { assignments, epidemicAlerts, preferences } = useUserServices();
+  const { assignments, caseChangeAlerts, epidemicAlerts, preferences } = useUserServices();
   const { hasSeenNotificationPrompt } = useAppSelector(selectPreferences);
   const { status, ensurePermission, permissionModal } = usePermission('notifications');
 
   useEffect(() => {
     const openCase = (caseId: string): void => navigation.dispatch(StackActions.push('CaseDetail', { caseId }));
-    const showAlert = (record: Case, title: string, icon: IconName): void =>
-      showToast({
-        icon,
-        title,
-        message: formatCaseSummary(record),
-        action: { label: t('common.open'), onPress: () => openCase(record.id) },
-      });
+    const buildListener = (icon: IconName) => (record: Case, title: string, message: string) =>
+      showToast({ icon, title, message, action: { label: t('common.open'), onPress: () => openCase(record.id) } });
     const removeListeners = [
       notifications.addPressListener(openCase),
-      assignments.addListener((record) => showAlert(record, t('caseList.newAssignment'), 'bell-ring')),
-      epidemicAlerts.addListener((record) => showAlert(record, t('epidemic.title'), 'biohazard')),
+      assignments.addListener(buildListener('bell-ring')),
+      caseChangeAlerts.addListener(buildListener('bell-alert-outline')),
+      epidemicAlerts.addListener(buildListener('biohazard')),
     ];
     return () => removeListeners.forEach((removeListener) => removeListener());
-  }, [assignments, epidemicAlerts, navigation, notifications, t]);
+  }, [assignments, caseChangeAlerts, epidemicAlerts, navigation, notifications, t]);
 
   useEffect(() => {
     if (status !== 'askable' || hasSeenNotificationPrompt) return;

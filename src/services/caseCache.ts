@@ -3,7 +3,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { ApiError } from '@/api/ApiError';
 import { isOpen } from '@/domain/transitions';
 import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
-import { selectItemsByCaseId } from '@/store/outbox';
+import { selectItemsBySubjectId } from '@/store/outbox';
 import type { Case, CaseList, CaseQuery } from '@/types/api';
 
 import { keyById } from './collection';
@@ -70,7 +70,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
 
   async function removeCases(isMatch: (record: Case) => boolean): Promise<void> {
     await loadRemainingCases();
-    const itemsByCaseId = selectItemsByCaseId(getState());
+    const itemsByCaseId = selectItemsBySubjectId(getState());
     const caseIds = selectSortedServerCopies(getState())
       .filter((record) => isMatch(record) && !itemsByCaseId.has(record.id))
       .map((record) => record.id);

@@ -3,7 +3,7 @@ import type { InfiniteQueryConfigOptions } from '@reduxjs/toolkit/query';
 import { getFailure } from '@/api/ApiError';
 import type { Fix } from '@/device/types';
 import { isArrivalNote } from '@/domain/anomalies';
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import { readsApi, SERVER_DATA } from '@/store/reads';
 import type {
   AnomalyQuery,

@@ -71,6 +71,8 @@ export function startSyncing(
     if (selectServerCopies(after) !== selectServerCopies(before)) {
       assignments.announceNewAssignments();
       epidemicAlerts.announceNewSuspicions();
+      services.caseChangeAlerts.announceChanges(selectServerCopies(before), selectServerCopies(after));
+      runInBackground(outbox.reconcileConflicts());
     }
     if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
     if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();

@@ -2,6 +2,7 @@ import type { ApiClient } from '@/api/client';
 
 import { type Assignments, createAssignments } from './assignments';
 import { type CaseCache, createCaseCache } from './caseCache';
+import { type CaseChangeAlerts, createCaseChangeAlerts } from './caseChangeAlerts';
 import { type CaseSync, createCaseSync } from './caseSync';
 import { createDrafts, type Drafts } from './drafts';
 import { createEpidemicAlerts, type EpidemicAlerts } from './epidemicAlerts';
@@ -22,6 +23,7 @@ export interface UserServices {
   api: ApiClient;
   assignments: Assignments;
   caseCache: CaseCache;
+  caseChangeAlerts: CaseChangeAlerts;
   caseSync: CaseSync;
   drafts: Drafts;
   epidemicAlerts: EpidemicAlerts;
@@ -58,7 +60,7 @@ async function loadStoredServices(context: UserContext): Promise<UserServices> {
     caseCache,
     outbox,
     assignments: createAssignments(context),
-    drafts: createDrafts(context),
+    drafts: createDrafts(context, outbox),
     epidemicAlerts: createEpidemicAlerts(context),
     lostWork: createLostWork(context, caseSync),
     preferences: createPreferences(context),
@@ -69,6 +71,7 @@ async function loadStoredServices(context: UserContext): Promise<UserServices> {
     ...stored,
     api: context.api,
     position,
+    caseChangeAlerts: createCaseChangeAlerts(context),
     caseSync,
     reports: createReports(context),
     slipImages: createSlipImages(context),

@@ -1,11 +1,12 @@
 import { createSelector, createSlice, freeze, original, type PayloadAction, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { compareNewestFirst } from '@/domain/caseFacts';
-import { applyItems } from '@/domain/outbox/applyWrites';
-import type { OutboxItem } from '@/domain/outbox/item';
+import { parseDraftKey } from '@/domain/drafts';
 import type { Case, User } from '@/types/api';
+import { applyItems } from '@/writes/applyItems';
+import type { OutboxItem } from '@/writes/item';
 
-import { selectItemsByCaseId } from './outbox';
+import { selectItemsBySubjectId } from './outbox';
 import { selectUser } from './session';
 
 type CasesById = Record<string, Case>;
@@ -43,7 +44,7 @@ const applyItemsOnce = weakMapMemoize((user: User, serverCopy: Case | undefined,
 );
 
 const selectCasesWithItems = createSelector(
-  [selectServerCopies, selectItemsByCaseId, selectUser],
+  [selectServerCopies, selectItemsBySubjectId, selectUser],
   (serverCopies, itemsByCaseId, user) => {
     const casesById = new Map<string, Case>();
     for (const [caseId, items] of itemsByCaseId) {
@@ -66,6 +67,14 @@ export const selectCases = createSelector(
 
 export function selectCase(state: Parameters<typeof selectCasesWithItems>[0], caseId: string): Case | undefined {
   return selectCasesWithItems(state).get(caseId) ?? selectServerCopies(state)[caseId];
+}
+
+/** Returns the case that the draft with key belongs to, if it is on the phone. */
+export function selectDraftCase(state: Parameters<typeof selectCases>[0], key: string): Case | undefined {
+  const { formName, targetId = '' } = parseDraftKey(key);
+  const record = selectCase(state, targetId);
+  if (record || formName !== 'disinfection') return record;
+  return selectCases(state).find(({ disinfections }) => disinfections.some(({ id }) => id === targetId));
 }
 
 /** Parses each time once. compareNewestFirst alone would parse two in every comparison. */

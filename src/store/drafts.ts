@@ -1,10 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The typed values of a form that has not been saved. */
-export interface Draft {
-  key: string;
-  values: object;
-}
+import type { Draft } from '@/domain/drafts';
 
 export const draftsSlice = createSlice({
   name: 'drafts',

@@ -1,7 +1,7 @@
 import { createEntityAdapter, createSelector, createSlice, type EntityState } from '@reduxjs/toolkit';
 
-import { getWorstState, type OutboxItem } from '@/domain/outbox/item';
-import { scheduleItems } from '@/domain/outbox/ordering';
+import { getWorstState, type OutboxItem } from '@/writes/item';
+import { scheduleItems } from '@/writes/ordering';
 
 const adapter = createEntityAdapter<OutboxItem>({ sortComparer: (first, second) => first.sequence - second.sequence });
 
@@ -21,19 +21,23 @@ export const { selectAll: selectItems, selectById: selectItem } = adapter.getSel
 
 export const selectSchedule = createSelector([selectItems], scheduleItems);
 
-export const selectItemsByCaseId = createSelector([selectItems], (items) => {
-  const itemsByCaseId = new Map<string, OutboxItem[]>();
-  for (const item of items) itemsByCaseId.set(item.caseId, [...(itemsByCaseId.get(item.caseId) ?? []), item]);
-  return itemsByCaseId;
+export const selectItemsBySubjectId = createSelector([selectItems], (items) => {
+  const itemsBySubjectId = new Map<string, OutboxItem[]>();
+  for (const item of items) {
+    const subjectItems = itemsBySubjectId.get(item.subject.id) ?? [];
+    subjectItems.push(item);
+    itemsBySubjectId.set(item.subject.id, subjectItems);
+  }
+  return itemsBySubjectId;
 });
 
 const NO_ITEMS: OutboxItem[] = [];
 
-export function selectCaseItems(state: State, caseId: string): OutboxItem[] {
-  return selectItemsByCaseId(state).get(caseId) ?? NO_ITEMS;
+export function selectSubjectItems(state: State, subjectId: string): OutboxItem[] {
+  return selectItemsBySubjectId(state).get(subjectId) ?? NO_ITEMS;
 }
 
-/** Returns undefined for a case that has nothing unsent. */
-export function selectSyncState(state: State, caseId: string): OutboxItem['state'] | undefined {
-  return getWorstState(selectCaseItems(state, caseId));
+/** Returns undefined for a subject that has nothing unsent. */
+export function selectSyncState(state: State, subjectId: string): OutboxItem['state'] | undefined {
+  return getWorstState(selectSubjectItems(state, subjectId));
 }

@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 
 /** The tag of each read whose result a write can change. */
 export const SERVER_DATA: string = 'ServerData';

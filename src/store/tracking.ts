@@ -2,8 +2,11 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import { isWithCollector } from '@/domain/transitions';
 import type { TimeRange } from '@/types/ranges';
+import { findQueuedMove } from '@/writes/followUp';
+import { getWorstState, type OutboxItem } from '@/writes/item';
 
 import { selectCases } from './cases';
+import { selectItemsBySubjectId } from './outbox';
 import { selectUser } from './session';
 
 export interface TrackingState {
@@ -23,8 +26,22 @@ export const trackingSlice = createSlice({
 export const { trackingChanged } = trackingSlice.actions;
 export const { selectTracking } = trackingSlice.selectors;
 
+/** Returns the vehicle of a collection that is still on the road, while its case is cancelled or someone else's. */
+function findUnsettledLoadVehicleId(items: OutboxItem[]): string | undefined {
+  const collection = findQueuedMove(items, 'collected');
+  const isUnsettled = getWorstState(items) === 'conflict' && !findQueuedMove(items, 'delivered');
+  return isUnsettled ? collection?.body.seenVehicleId : undefined;
+}
+
 /** The vehicle on which the collector has open cases. One that carries a load comes first. */
-export const selectTrackedVehicleId = createSelector([selectCases, selectUser], (cases, user) => {
-  const ownCases = cases.filter(({ collectorId, status }) => isWithCollector(status) && collectorId === user?.id);
-  return (ownCases.find(({ status }) => status === 'collected') ?? ownCases.at(-1))?.vehicleId;
-});
+export const selectTrackedVehicleId = createSelector(
+  [selectCases, selectItemsBySubjectId, selectUser],
+  (cases, itemsBySubjectId, user) => {
+    const ownCases = cases.filter(({ collectorId, status }) => isWithCollector(status) && collectorId === user?.id);
+    return (
+      ownCases.find(({ status }) => status === 'collected')?.vehicleId ??
+      [...itemsBySubjectId.values()].map(findUnsettledLoadVehicleId).find(Boolean) ??
+      ownCases.at(-1)?.vehicleId
+    );
+  },
+);

@@ -33,6 +33,7 @@ export type NewFlag = Schemas['NewFlag'];
 export type NewInspection = Schemas['NewInspection'];
 export type NewReceipt = Schemas['NewReceipt'];
 export type NewResolution = Schemas['NewResolution'];
+export type NewTagRefusal = Schemas['NewTagRefusal'];
 export type NewTrackPoint = Schemas['NewTrackPoint'];
 export type Person = Schemas['Person'];
 export type Photo = Schemas['Photo'];

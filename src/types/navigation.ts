@@ -18,7 +18,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Home: undefined;
-  NewCase: undefined;
+  NewCase: { draftKey: string } | undefined;
   EditCase: CaseParams;
   Assign: CaseParams;
   CaseDetail: CaseParams;
@@ -40,7 +40,7 @@ export type RootStackParamList = {
   LostWork: undefined;
   LostCase: CaseParams;
   SyncQueue: undefined;
-  Conflict: { itemId: string };
+  Conflict: CaseParams;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<RootStackParamList, Name>;

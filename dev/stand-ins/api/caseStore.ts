@@ -5,8 +5,8 @@ import { format } from 'date-fns';
 import { toBusinessClock } from '@/domain/businessTime';
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { findTagHolder, normalizeEarTag } from '@/domain/earTag';
-import type { CaseWrite } from '@/domain/outbox/item';
 import type { Case, CaseList, NewEarTag, User } from '@/types/api';
+import type { Write } from '@/writes/kinds';
 
 import { isInScope, PLANT } from './organisation';
 import { findEvidence, isLateEvidence } from './records';
@@ -19,7 +19,7 @@ const PAGE_SIZE = 30;
 interface CommittedWrite {
   userId: string;
   caseId: string;
-  write: CaseWrite;
+  write: Write;
 }
 
 export interface CaseStore {
@@ -29,7 +29,7 @@ export interface CaseStore {
   listCases: (user: User, query: URLSearchParams) => CaseList;
   findCaseIdOfEvidence: (evidenceId: string) => string | undefined;
   /** Checks and applies write, and returns the case after it. */
-  commitWrite: (user: User, caseId: string, write: CaseWrite) => Case;
+  commitWrite: (user: User, caseId: string, write: Write) => Case;
 }
 
 export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStore {

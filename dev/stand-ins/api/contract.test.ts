@@ -4,14 +4,13 @@ import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
 import { type ApiClient, createApiClient } from '@/api/client';
-import type { CaseWrite } from '@/domain/outbox/item';
 import type { LiveEvent } from '@/types/api';
+import { getKind, type Write } from '@/writes/kinds';
 
 import type { RunningServer } from '../../environment/server';
 import { readSeedFile } from '../../seed/organisation';
 import { getCredentials } from '../../testing/credentials';
 import { startRealServer } from '../../testing/realServer';
-import { buildItem } from '../../testing/records';
 import { waitUntil } from '../../testing/waitUntil';
 import {
   buildAcceptance,
@@ -47,11 +46,13 @@ describe.each([
     (await createClient().post('/auth/login', { body: getCredentials(username) })).token;
   const signIn = async (username: Username) => createClient(await createToken(username));
 
-  function sendWrite(client: ApiClient, caseId: string, write: CaseWrite, id = randomUUID()) {
-    return client.sendItem(buildItem(write, { id, caseId }), photoFile);
+  function sendWrite(client: ApiClient, caseId: string, write: Write, id = randomUUID()) {
+    const { route, getFileId } = getKind(write);
+    const pathId = 'recordId' in write ? write.recordId : caseId;
+    return client.sendWrite({ route, pathId, body: write.body, idempotencyKey: id, file: getFileId && photoFile });
   }
 
-  async function sendWrites(client: ApiClient, caseId: string, writes: CaseWrite[]) {
+  async function sendWrites(client: ApiClient, caseId: string, writes: Write[]) {
     for (const write of writes) await sendWrite(client, caseId, write);
   }
 

@@ -1,5 +1,7 @@
 import { isOpen } from '@/domain/transitions';
 import type { Case, Disinfection, EarTag, Inspection, Photo, User } from '@/types/api';
+import { getTargetId } from '@/writes/item';
+import type { Write } from '@/writes/kinds';
 
 export type Evidence = Inspection | EarTag | Photo | Disinfection;
 
@@ -31,4 +33,13 @@ export function wasEverAssigned(record: Case, user: User): boolean {
 /** Reports whether evidence that user adds now is history only. */
 export function isLateEvidence(record: Case, user: User): boolean {
   return !isOpen(record.status) || (user.role === 'collector' && record.collectorId !== user.id);
+}
+
+export function getWriteTargetId(record: Case, write: Write): string {
+  return getTargetId({ subject: { type: 'case', id: record.id }, write });
+}
+
+/** Reports whether write changes the case's own row, and so raises the case's version. */
+export function isCaseLevelWrite(write: Write): boolean {
+  return ['createCase', 'editCase', 'transitionCase', 'createReceipt'].includes(write.type);
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { pickChangedFields } from '@/domain/changedFields';
-import { applyWrite } from '@/domain/outbox/applyWrites';
-import { type CaseWrite, getTargetId, isCaseLevelWrite, UNSYNCED_VERSION } from '@/domain/outbox/item';
 import type { Case, Revision, User } from '@/types/api';
+import { applyWrite } from '@/writes/applyItems';
+import { UNSYNCED_VERSION } from '@/writes/item';
+import type { Write } from '@/writes/kinds';
 
-import { findEvidence, isLateEvidence, mapEvidence } from './records';
+import { findEvidence, getWriteTargetId, isCaseLevelWrite, isLateEvidence, mapEvidence } from './records';
 
-const revisedRecordTypes: Partial<Record<CaseWrite['type'], Revision['recordType']>> = {
+const revisedRecordTypes: Partial<Record<Write['type'], Revision['recordType']>> = {
   editCase: 'case',
   editInspection: 'inspection',
   editDisinfection: 'disinfection',
@@ -16,14 +17,14 @@ const revisedRecordTypes: Partial<Record<CaseWrite['type'], Revision['recordType
 };
 
 /** Returns the case after an accepted write: what the app shows, plus the versions, revisions and late marks. */
-export function applyAcceptedWrite(before: Case | undefined, write: CaseWrite, user: User): Case {
+export function applyAcceptedWrite(before: Case | undefined, write: Write, user: User): Case {
   const isLate = before !== undefined && isLateEvidence(before, user);
   const after = before && isLate ? applyLateWrite(before, write, user) : applyWrite(before, write, user);
   if (!after) throw new Error(`write of type ${write.type} has no case`);
 
   const revised = { ...after, revisions: [...after.revisions, ...listRevisions(before, write, user)] };
   if (isCaseLevelWrite(write)) return { ...revised, version: after.version + 1 };
-  const targetId = getTargetId({ caseId: after.id, write });
+  const targetId = getWriteTargetId(after, write);
   return mapEvidence(revised, (evidence) => {
     if (evidence.id !== targetId) return evidence;
     const isNew = evidence.version === UNSYNCED_VERSION;
@@ -31,17 +32,17 @@ export function applyAcceptedWrite(before: Case | undefined, write: CaseWrite, u
   });
 }
 
-function applyLateWrite(record: Case, write: CaseWrite, user: User): Case | undefined {
+function applyLateWrite(record: Case, write: Write, user: User): Case | undefined {
   if (write.type === 'acceptCase') return record;
   if (write.type !== 'createInspection') return applyWrite(record, write, user);
   const inspection = applyWrite({ ...record, inspection: undefined }, write, user)?.inspection;
   return inspection && { ...record, lateInspections: [...record.lateInspections, inspection] };
 }
 
-function listRevisions(before: Case | undefined, write: CaseWrite, user: User): Revision[] {
+function listRevisions(before: Case | undefined, write: Write, user: User): Revision[] {
   const recordType = revisedRecordTypes[write.type];
   if (!before || !recordType) return [];
-  const recordId = getTargetId({ caseId: before.id, write });
+  const recordId = getWriteTargetId(before, write);
   const target: Record<string, unknown> = { ...(findEvidence(before, recordId) ?? before) };
   const newValues = pickChangedFields<Record<string, unknown>>(target, { ...write.body, version: target.version });
   const previousValues = Object.fromEntries(Object.keys(newValues).map((field) => [field, target[field]]));

@@ -3,30 +3,18 @@ import path from 'node:path';
 
 import { listValidTags } from '@/domain/caseFacts';
 import { normalizeEarTag } from '@/domain/earTag';
-import { type CaseWrite, getTargetId } from '@/domain/outbox/item';
 import type { Case, User } from '@/types/api';
+import { type Write, writeKinds } from '@/writes/kinds';
 
 import type { CaseStore } from './caseStore';
 import { TOWNSHIP, VILLAGE } from './organisation';
-import { findEvidence } from './records';
+import { findEvidence, getWriteTargetId } from './records';
 import { ProblemError, type Reply } from './reply';
 import type { ApiRequest } from './request';
 
-const writeTypesByRoute: Record<string, CaseWrite['type']> = {
-  'POST /cases': 'createCase',
-  'PATCH /cases/{id}': 'editCase',
-  'POST /cases/{id}/transition': 'transitionCase',
-  'POST /cases/{id}/acceptance': 'acceptCase',
-  'POST /receipts': 'createReceipt',
-  'POST /inspections': 'createInspection',
-  'PATCH /inspections/{id}': 'editInspection',
-  'POST /eartags': 'createEarTag',
-  'PATCH /eartags/{id}': 'voidEarTag',
-  'POST /photos': 'createPhoto',
-  'PATCH /photos/{id}': 'voidPhoto',
-  'POST /disinfections': 'createDisinfection',
-  'PATCH /disinfections/{id}': 'editDisinfection',
-};
+const writeTypesByRoute = Object.fromEntries(
+  Object.entries(writeKinds).map(([type, { route }]) => [route, type as Write['type']]),
+);
 
 export function isWriteRoute(route: string): boolean {
   return route in writeTypesByRoute;
@@ -39,7 +27,7 @@ export function createWriteHandler(
 ): (request: ApiRequest, user: User) => Reply {
   const storedReplies = new Map<string, Reply>();
 
-  function getCaseId({ pathId, body }: ApiRequest, write: CaseWrite): string {
+  function getCaseId({ pathId, body }: ApiRequest, write: Write): string {
     if ('recordId' in write) return cases.findCaseIdOfEvidence(write.recordId) ?? '';
     return pathId || String(body.caseId ?? body.id);
   }
@@ -65,7 +53,7 @@ export function createWriteHandler(
 }
 
 /** Bodies are taken as the typed client sends them. Only the real server validates them against openapi.yaml. */
-function parseWrite({ route, pathId, body }: ApiRequest): CaseWrite {
+function parseWrite({ route, pathId, body }: ApiRequest): Write {
   const type = writeTypesByRoute[route];
   const isEvidenceEdit = pathId !== '' && !route.includes('/cases/');
   return {
@@ -73,12 +61,13 @@ function parseWrite({ route, pathId, body }: ApiRequest): CaseWrite {
     body,
     ...(isEvidenceEdit && { recordId: pathId }),
     ...(type === 'createCase' && { names: { village: VILLAGE, township: TOWNSHIP } }),
-  } as CaseWrite;
+  } as Write;
 }
 
-function getWrittenRecord(record: Case, write: CaseWrite): object | undefined {
+function getWrittenRecord(record: Case, write: Write): object | undefined {
   if (write.type === 'createReceipt') return record.receipt;
-  const targetId = getTargetId({ caseId: record.id, write });
+  if (write.type === 'logRefusedTag') return write.body;
+  const targetId = getWriteTargetId(record, write);
   if (targetId === record.id) return record;
   const repeatedTagNo = write.type === 'createEarTag' ? normalizeEarTag(write.body.tagNo) : undefined;
   return findEvidence(record, targetId) ?? listValidTags(record).find(({ tagNo }) => tagNo === repeatedTagNo);

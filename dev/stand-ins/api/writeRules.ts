@@ -1,15 +1,15 @@
 import { canCancel, canCreateCase, canEditCase } from '@/domain/caseAccess';
 import { listMissingRequirements } from '@/domain/collectRequirements';
 import { getPosition, isArrivalReasonRequired, measureDistanceM } from '@/domain/distance';
-import type { CaseWrite } from '@/domain/outbox/item';
 import { canTransition, isWithCollector } from '@/domain/transitions';
 import type { Case, Transition, User } from '@/types/api';
+import type { Write } from '@/writes/kinds';
 
 import { findEvidence, isLateEvidence, wasEverAssigned } from './records';
 import { ProblemError } from './reply';
 
 /** Throws the problem with which the server refuses write. record is undefined only for a new case. */
-export function checkWrite(record: Case | undefined, write: CaseWrite, user: User): void {
+export function checkWrite(record: Case | undefined, write: Write, user: User): void {
   if (!record) return requireAccess(canCreateCase(user));
   requireAccess(user.role !== 'supervisor');
   // The version comes before the rules: a client whose case has changed needs the server copy.
@@ -34,7 +34,7 @@ export function checkWrite(record: Case | undefined, write: CaseWrite, user: Use
   }
 }
 
-function checkEvidence(record: Case, write: CaseWrite, user: User): void {
+function checkEvidence(record: Case, write: Write, user: User): void {
   requireAccess(user.role === 'plant' || wasEverAssigned(record, user));
   if ('id' in write.body && findEvidence(record, write.body.id)) throw new ProblemError('id_already_used');
   if (write.type === 'createInspection' && record.inspection && !isLateEvidence(record, user)) {

@@ -2,7 +2,7 @@ import { defineSection } from '../defineSection';
 
 export const disinfection = defineSection({
   en: {
-    retaken: 'Taken again',
+    unusedPhoto: 'Not used in a disinfection record',
     usualAgents: 'Usual disinfectants',
     title: 'Disinfection',
     save: 'Save disinfection',
@@ -14,7 +14,7 @@ export const disinfection = defineSection({
     },
   },
   zh: {
-    retaken: '已重拍',
+    unusedPhoto: '未用于消毒记录',
     usualAgents: '常用消毒剂',
     title: '消毒',
     save: '保存消毒记录',

@@ -18,6 +18,9 @@ export const history = defineSection({
     change: '{{field}}: {{before}} → {{after}}',
     noValue: 'none',
     replacedPhoto: 'Photo replaced',
+    lateRevision: 'Arrived after disposal, and changes nothing',
+    phoneTime: 'The phone dated it {{time}}',
+    receivedTime: 'Reached the server {{time}}',
   },
   zh: {
     call: '{{reporter}}来电 · {{name}}登记',
@@ -36,5 +39,8 @@ export const history = defineSection({
     change: '{{field}}：{{before}} → {{after}}',
     noValue: '无',
     replacedPhoto: '照片已更换',
+    lateRevision: '无害化处理后才送达，不改变记录',
+    phoneTime: '手机记录的时间为 {{time}}',
+    receivedTime: '{{time}} 传到服务器',
   },
 });

@@ -34,6 +34,7 @@ export const receipt = defineSection({
       'This load has not reached the server yet. Weigh and scan it now, and confirm it once the collector’s phone has synced.',
     cancelledDetail:
       'This case was cancelled. Ask the collector to create its follow-up case; this draft then moves to it.',
+    otherLoad: 'This code is also on a follow-up case',
     keepDraft: 'Keep as draft',
     viewCase: 'View case',
   },
@@ -61,6 +62,7 @@ export const receipt = defineSection({
     saved: '无害化处理已登记',
     waitingDetail: '服务器还没有收到这批病死畜禽的记录。请先称重、扫描耳标，待收集员手机同步后再确认。',
     cancelledDetail: '此工单已取消。请收集员创建续办工单，本草稿会自动转入。',
+    otherLoad: '此工单码还对应一个续办工单',
     keepDraft: '存为草稿',
     viewCase: '查看工单',
   },

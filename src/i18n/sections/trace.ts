@@ -36,6 +36,8 @@ export const trace = defineSection({
     trackNeedsSignal: 'The track loads with a connection',
     flag: 'Flag this case',
     flagDetail: 'The flag and your note stay on record.',
+    resolutionSaved: 'Anomaly resolved',
+    flagSaved: 'Case flagged',
     flagConfirm: 'Flag',
     flagNotes: {
       photos: 'Photos look wrong',
@@ -82,6 +84,8 @@ export const trace = defineSection({
     trackNeedsSignal: '联网后显示轨迹',
     flag: '标记此工单',
     flagDetail: '标记和说明将保留在记录中。',
+    resolutionSaved: '异常已核处',
+    flagSaved: '已标记',
     flagConfirm: '标记',
     flagNotes: {
       photos: '照片存疑',

@@ -1,16 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { ReasonField } from '@/components/fields/ReasonField';
 import { Header } from '@/components/Header';
-import { ErrorHint } from '@/components/Hint';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { canReassign, getNextStep } from '@/domain/caseAccess';
 import { formatCaseSummary } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
+import { FormScreen } from '@/screens/shared/FormScreen';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
@@ -41,17 +40,18 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
   const user = useUser();
   // The assignment applies to the case as the user saw it. If it changes meanwhile, the server reports the conflict.
   const [record] = useState(currentRecord);
-  const { form, failureText, submitForm } = useAssignForm(record);
+  const draftForm = useAssignForm(record);
+  const { form } = draftForm;
   const { collectors, vehicles } = useAppSelector(selectReference);
   const download = useRead(reads.refreshLists, undefined);
   const isReassignment = record.status !== 'new';
   const canChooseCollector = user.role === 'dispatcher' && record.status !== 'collected';
   const titleKey = canChooseCollector ? (isReassignment ? 'reassignTitle' : 'title') : 'vehicleTitle';
-  const header = <Header title={t(`assign.${titleKey}`)} subtitle={formatCaseSummary(record)} />;
+  const header = { title: t(`assign.${titleKey}`), subtitle: formatCaseSummary(record) };
 
   if (collectors.length === 0 || vehicles.length === 0) {
     return (
-      <Screen header={header}>
+      <Screen header={<Header {...header} />}>
         {download.isLoading && <Skeleton />}
         {download.failure && <ErrorState failure={download.failure} onRetry={download.reload} />}
         {!download.isLoading && !download.failure && (
@@ -67,14 +67,10 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
   }
 
   return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          <ErrorHint text={failureText} />
-          <Button label={t(isReassignment ? 'common.saveChanges' : 'assign.confirm')} onPress={submitForm} />
-        </>
-      }
+    <FormScreen
+      {...header}
+      saveLabel={t(isReassignment ? 'common.saveChanges' : 'assign.confirm')}
+      draftForm={draftForm}
     >
       {canChooseCollector && <CollectorField control={form.control} onSelect={selectVehicleOf} />}
       <VehicleField control={form.control} />
@@ -86,6 +82,6 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
           suggestions={Object.values(t('assign.reasons', { returnObjects: true }))}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

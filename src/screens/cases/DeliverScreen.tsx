@@ -12,21 +12,21 @@ import { ErrorHint } from '@/components/Hint';
 import { IconCircle } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/Toast';
 import { TotalsCard } from '@/components/TotalsCard';
 import { getNextStep } from '@/domain/caseAccess';
 import { sumLoads } from '@/domain/caseFacts';
-import { getPosition } from '@/domain/distance';
 import { formatNumber } from '@/format/numberText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { LoadRow } from '@/screens/shared/LoadRow';
 import { useAttempt } from '@/screens/shared/useAttempt';
+import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Case, User } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { buildMoveWrite, toMovePosition } from '@/writes/kinds/moves';
 
 function canDeliver(user: User, record: Case): boolean {
   return getNextStep(user, record) === 'deliver';
@@ -48,6 +48,7 @@ function DeliverForm({ record }: { record: Case }): ReactNode {
   const { clock } = useServices();
   const { outbox, position } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
+  const showSaveToast = useSaveToast();
   const { plants } = useAppSelector(selectReference);
   const otherCases = useAppSelector(selectCases).filter(
     (other) => other.id !== record.id && other.vehicleId === record.vehicleId && canDeliver(user, other),
@@ -60,12 +61,15 @@ function DeliverForm({ record }: { record: Case }): ReactNode {
   const { head, weightKg } = sumLoads(deliveredCases);
 
   async function deliverCases(): Promise<void> {
-    const handover = { at: clock.getTimestamp(), plantId: plant?.id, ...getPosition(await position.getRecentFix()) };
-    for (const { id, version, plantName } of deliveredCases) {
-      const body = { version, toStatus: 'delivered' as const, ...handover };
-      await outbox.add(id, { type: 'transitionCase', body, names: { plantName: plant?.name ?? plantName } });
+    const handover = { at: clock.getTimestamp(), plantId: plant?.id, ...toMovePosition(await position.getRecentFix()) };
+    const itemIds: string[] = [];
+    for (const delivered of deliveredCases) {
+      const names = { plantName: plant?.name ?? delivered.plantName };
+      itemIds.push(
+        ...(await outbox.add(delivered.id, buildMoveWrite(delivered, { toStatus: 'delivered', ...handover }, names))),
+      );
     }
-    showToast({ title: t('deliver.saved') });
+    showSaveToast(itemIds, t('deliver.saved'));
     navigation.goBack();
   }
 

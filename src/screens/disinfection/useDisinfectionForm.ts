@@ -3,17 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { showToast } from '@/components/Toast';
-import { listValidPhotos } from '@/domain/caseFacts';
 import { pickChangedFields } from '@/domain/changedFields';
 import { listMissingRequirements } from '@/domain/collectRequirements';
+import { buildDraftKey } from '@/domain/drafts';
 import { buildChoiceSchema, measurementSchema, shortTextSchema, timeSchema } from '@/domain/fieldSchemas';
-import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
+import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferences';
-import type { Case, Disinfection, DisinfectionPlace, Photo, User } from '@/types/api';
+import type { Case, Disinfection, DisinfectionPlace, User } from '@/types/api';
+import type { Write } from '@/writes/kinds';
+import { buildDisinfectionEditWrite } from '@/writes/kinds/disinfection';
 
 export const PLACES = ['site', 'vehicle', 'plant'] as const;
 export const METHODS = ['spray', 'lime', 'other'] as const;
@@ -25,8 +26,6 @@ const schema = z.object({
   areaM2: measurementSchema,
   at: timeSchema,
   photoId: z.string().min(1, 'photoRequired'),
-  /** The version that an edit started from. */
-  version: z.number(),
 });
 
 export type DisinfectionInput = z.input<typeof schema>;
@@ -37,20 +36,9 @@ function getLikelyPlace(user: User, record: Case): DisinfectionPlace {
   return listMissingRequirements(record).includes('site_disinfection') ? 'site' : 'vehicle';
 }
 
-/** The user's disinfection photos that no record uses once this one is saved: those that were taken again. */
-function listReplacedPhotos(user: User, record: Case, photoId: string, edited?: Disinfection): Photo[] {
-  const usedIds = [
-    photoId,
-    ...record.disinfections.filter(({ id }) => id !== edited?.id).map((other) => other.photoId),
-  ];
-  return listValidPhotos(record).filter(
-    ({ id, kind, by }) => kind === 'disinfection' && by.id === user.id && !usedIds.includes(id),
-  );
-}
-
 export function useDisinfectionForm(
   record: Case,
-  edited?: Disinfection,
+  currentEdited?: Disinfection,
 ): DraftForm<DisinfectionInput, DisinfectionOutput> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -59,36 +47,25 @@ export function useDisinfectionForm(
   const { outbox, preferences } = useUserServices();
   const { lastDisinfection } = useAppSelector(selectPreferences);
   const [newId] = useState(device.system.createId);
+  const showSaveToast = useSaveToast();
+  // The edit applies to the record as the user saw it. If it changes meanwhile, the server reports the conflict.
+  const [edited] = useState(currentEdited);
   const source = edited ?? lastDisinfection;
 
-  async function saveDisinfection(
-    { version, ...values }: DisinfectionOutput,
-    initialValues: DisinfectionInput,
-  ): Promise<void> {
-    await outbox.add(
-      record.id,
-      edited
-        ? {
-            type: 'editDisinfection',
-            recordId: edited.id,
-            body: { ...pickChangedFields(schema.parse(initialValues), values), version },
-          }
-        : {
-            type: 'createDisinfection',
-            body: { ...values, id: newId, caseId: record.id, at: values.at || clock.getTimestamp() },
-          },
-    );
-    for (const { id, version: photoVersion } of listReplacedPhotos(user, record, values.photoId, edited)) {
-      const body = { version: photoVersion, voidReason: t('disinfection.retaken') };
-      await outbox.add(record.id, { type: 'voidPhoto', recordId: id, body });
-    }
+  async function saveDisinfection(values: DisinfectionOutput, initialValues: DisinfectionInput): Promise<void> {
+    const write: Write = edited
+      ? buildDisinfectionEditWrite(edited, pickChangedFields(schema.parse(initialValues), values))
+      : {
+          type: 'createDisinfection',
+          body: { ...values, id: newId, caseId: record.id, at: values.at || clock.getTimestamp() },
+        };
+    showSaveToast(await outbox.add(record.id, write), t('disinfection.saved'));
     preferences.update({ lastDisinfection: { method: values.method, agent: values.agent, areaM2: values.areaM2 } });
-    showToast({ title: t('disinfection.saved') });
     navigation.goBack();
   }
 
   return useDraftForm({
-    draftKey: `disinfection:${edited?.id ?? record.id}`,
+    draftKey: buildDraftKey('disinfection', edited?.id ?? record.id),
     schema,
     defaultValues: {
       place: edited?.place ?? getLikelyPlace(user, record),
@@ -97,8 +74,8 @@ export function useDisinfectionForm(
       areaM2: String(source?.areaM2 ?? ''),
       at: edited?.at ?? '',
       photoId: edited?.photoId ?? '',
-      version: edited?.version ?? UNSYNCED_VERSION,
     },
+    restoration: edited ? 'offer' : 'changes',
     onSave: saveDisinfection,
   });
 }

@@ -9,8 +9,8 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { getLoad } from '@/domain/caseFacts';
+import { buildDraftKey } from '@/domain/drafts';
 import { formatEarTag, getTagSpecies } from '@/domain/earTag';
-import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { formatFailure } from '@/format/failureText';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
@@ -20,6 +20,7 @@ import { useUserServices } from '@/services/ServicesContext';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import type { Case, EarTag } from '@/types/api';
+import { UNSYNCED_VERSION } from '@/writes/item';
 
 import type { RefusedTag } from './useEarTags';
 
@@ -103,6 +104,7 @@ export function EarTagRow({ record, tag }: { record: Case; tag: EarTag }): React
       )}
       {isVoiding && (
         <ReasonDialog
+          draftKey={buildDraftKey('reason', record.id, tag.id)}
           tone="danger"
           title={voidLabel}
           message={t('earTags.voidDetail')}

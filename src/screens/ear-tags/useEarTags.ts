@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { listValidTags } from '@/domain/caseFacts';
 import { findTagHolder, formatEarTag, normalizeEarTag } from '@/domain/earTag';
-import { type Failure, isRefusedTag } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
-import { selectCaseItems } from '@/store/outbox';
+import { selectSubjectItems } from '@/store/outbox';
 import type { Case, TagMethod } from '@/types/api';
+import type { Write } from '@/writes/kinds';
+import { isRefusedTag } from '@/writes/kinds/earTags';
 
 export interface RefusedTag {
   tagNo: string;
@@ -34,7 +36,7 @@ export function useEarTags(record: Case): EarTags {
   const { clock, device, store } = useServices();
   const { outbox } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
-  const items = useAppSelector((state) => selectCaseItems(state, record.id));
+  const items = useAppSelector((state) => selectSubjectItems(state, record.id));
   const [isSpare, setIsSpare] = useState(false);
   const [warningText, setWarningText] = useState<string>();
   const [phoneRefusal, setPhoneRefusal] = useState<Omit<RefusedTag, 'dismiss'>>();
@@ -51,17 +53,11 @@ export function useEarTags(record: Case): EarTags {
     setWarningText(undefined);
 
     const holder = findTagHolder(selectCases(store.getState()), tagNo);
-    const body = {
-      id: device.system.createId(),
-      caseId: record.id,
-      tagNo,
-      method,
-      isSpare,
-      scannedAt: clock.getTimestamp(),
-    };
-    const isStored = await attemptAction(() =>
-      outbox.add(record.id, { type: 'createEarTag', body, isRefusedByPhone: holder !== undefined }),
-    );
+    const scan = { id: device.system.createId(), caseId: record.id, tagNo, scannedAt: clock.getTimestamp() };
+    const write: Write = holder
+      ? { type: 'logRefusedTag', body: scan }
+      : { type: 'createEarTag', body: { ...scan, method, isSpare } };
+    const isStored = await attemptAction(() => outbox.add(record.id, write));
     vibrateForScan(isStored && !holder ? 'accepted' : 'refused');
     if (holder) setPhoneRefusal({ tagNo, failure: { code: 'tag_duplicate', otherCaseNo: holder.caseNo } });
     else if (isStored) setIsSpare(false);
@@ -75,10 +71,7 @@ export function useEarTags(record: Case): EarTags {
         ? [{ tagNo: write.body.tagNo, failure: lastError, dismiss: () => attemptAction(() => outbox.discard(id)) }]
         : [],
     );
-  // The phone's copy of the other case can be out of date, and then the server accepts the tag after all.
-  const isPhoneRefusalCurrent =
-    phoneRefusal && !listValidTags(record).some(({ tagNo }) => tagNo === phoneRefusal.tagNo);
-  const phoneRefusals = isPhoneRefusalCurrent ? [{ ...phoneRefusal, dismiss: () => setPhoneRefusal(undefined) }] : [];
+  const phoneRefusals = phoneRefusal ? [{ ...phoneRefusal, dismiss: () => setPhoneRefusal(undefined) }] : [];
 
   return { refusedTags: [...phoneRefusals, ...serverRefusals], warningText, failureText, isSpare, setIsSpare, addTag };
 }

@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { showToast } from '@/components/Toast';
 import { getLoad } from '@/domain/caseFacts';
 import { pickChangedFields } from '@/domain/changedFields';
 import { getPosition } from '@/domain/distance';
+import { buildDraftKey } from '@/domain/drafts';
 import {
   headSchema,
   measurementSchema,
@@ -14,13 +15,15 @@ import {
   speciesSchema,
   timeSchema,
 } from '@/domain/fieldSchemas';
-import type { CaseWrite } from '@/domain/outbox/item';
 import { formatPhone } from '@/domain/phone';
 import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
+import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCase } from '@/store/cases';
 import type { Case } from '@/types/api';
+import type { Write } from '@/writes/kinds';
+import { buildInspectionEditWrite } from '@/writes/kinds/inspection';
 
 const schema = z.object({
   species: speciesSchema,
@@ -31,8 +34,6 @@ const schema = z.object({
   sourceCallAt: timeSchema,
   notes: notesSchema,
   isEpidemicSuspected: z.boolean(),
-  /** The version that an edit started from. Null for a first inspection. */
-  version: z.number().nullable(),
 });
 
 export type InspectionInput = z.input<typeof schema>;
@@ -51,7 +52,6 @@ function toInspectionInput(record: Case): InspectionInput {
     sourceCallAt: (inspection ?? record).sourceCallAt,
     notes: inspection?.notes ?? '',
     isEpidemicSuspected: inspection?.isEpidemicSuspected ?? false,
-    version: inspection?.version ?? null,
   };
 }
 
@@ -60,36 +60,29 @@ export function useInspectionForm(record: Case): DraftForm<InspectionInput, Insp
   const navigation = useNavigation();
   const { clock, device, store } = useServices();
   const { outbox, position } = useUserServices();
+  const showSaveToast = useSaveToast();
+  // An inspection that another phone saves while the form is open is not the one that this user is editing.
+  const [seenInspection] = useState(record.inspection);
+  const [newId] = useState(device.system.createId);
 
-  async function buildWrite(
-    { version, ...values }: InspectionOutput,
-    initialValues: InspectionInput,
-  ): Promise<CaseWrite> {
-    const { inspection } = record;
-    if (!inspection) {
-      const coordinates = getPosition(await position.getRecentFix());
-      return {
-        type: 'createInspection',
-        body: { ...values, ...coordinates, id: device.system.createId(), caseId: record.id, at: clock.getTimestamp() },
-      };
-    }
-    const changedFields = pickChangedFields(version === null ? inspection : schema.parse(initialValues), values);
+  async function buildWrite(values: InspectionOutput, initialValues: InspectionInput): Promise<Write> {
+    if (seenInspection)
+      return buildInspectionEditWrite(seenInspection, pickChangedFields(schema.parse(initialValues), values));
+    const coordinates = getPosition(await position.getRecentFix());
     return {
-      type: 'editInspection',
-      recordId: inspection.id,
-      body: { ...changedFields, version: version ?? inspection.version },
+      type: 'createInspection',
+      body: { ...values, ...coordinates, id: newId, caseId: record.id, at: clock.getTimestamp() },
     };
   }
 
   return useDraftForm({
-    draftKey: `inspection:${record.id}`,
+    draftKey: buildDraftKey('inspection', record.id),
     schema,
     defaultValues: toInspectionInput(record),
+    restoration: seenInspection ? 'offer' : 'changes',
     async onSave(values, initialValues) {
-      await outbox.add(record.id, await buildWrite(values, initialValues));
-      showToast({ title: t('inspection.saved') });
-      const nextScreen =
-        initialValues.version === null && getNextEvidenceScreen(selectCase(store.getState(), record.id));
+      showSaveToast(await outbox.add(record.id, await buildWrite(values, initialValues)), t('inspection.saved'));
+      const nextScreen = !seenInspection && getNextEvidenceScreen(selectCase(store.getState(), record.id));
       if (nextScreen) navigation.dispatch(StackActions.replace(nextScreen, { caseId: record.id }));
       else navigation.goBack();
     },

@@ -12,6 +12,7 @@ import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
 import { canVoidPhoto } from '@/domain/caseAccess';
 import { getPosition } from '@/domain/distance';
+import { buildDraftKey } from '@/domain/drafts';
 import { formatCaseNo } from '@/format/caseText';
 import { formatCoordinates } from '@/format/numberText';
 import { formatDayAndTime } from '@/format/timeText';
@@ -20,6 +21,7 @@ import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import type { Case, Photo } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { buildPhotoVoidingWrite } from '@/writes/kinds/photos';
 
 import { PhotoImage } from './PhotoImage';
 
@@ -89,18 +91,13 @@ function PhotoViewer({ record, firstPhotoId }: { record: Case; firstPhotoId: str
       </View>
       {isVoiding && (
         <ReasonDialog
+          draftKey={buildDraftKey('reason', record.id, photo.id)}
           tone="danger"
           title={t('photos.voidQuestion')}
           message={t('photos.voidDetail')}
           suggestions={Object.values(t('photos.voidReasons', { returnObjects: true }))}
           confirmLabel={t('photos.void')}
-          onConfirm={(voidReason) =>
-            outbox.add(record.id, {
-              type: 'voidPhoto',
-              recordId: photo.id,
-              body: { version: photo.version, voidReason },
-            })
-          }
+          onConfirm={(voidReason) => outbox.add(record.id, buildPhotoVoidingWrite(photo, voidReason))}
           onClose={() => setIsVoiding(false)}
         />
       )}

@@ -10,12 +10,16 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { sumLoads } from '@/domain/caseFacts';
+import { getDraftChanges } from '@/domain/drafts';
 import { formatCaseSummary } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { formatNumber } from '@/format/numberText';
 import { IdentityRow } from '@/screens/shared/IdentityRow';
 import { LoadRow } from '@/screens/shared/LoadRow';
+import { useDraftText } from '@/screens/shared/useDraftText';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
@@ -29,6 +33,7 @@ export function ArrivalsScreen(): ReactNode {
   const download = useRead(reads.refreshOpenCases, undefined);
   const refreshControl = usePullToRefresh(download.reload);
   const { loads, waitingDrafts, disposedToday } = useArrivals();
+  const listDraftLines = useDraftText();
   const arrivingCases = loads.flatMap(({ cases }) => cases);
   const { head, weightKg } = sumLoads(arrivingCases);
   const count = arrivingCases.length;
@@ -73,14 +78,18 @@ export function ArrivalsScreen(): ReactNode {
       {waitingDrafts.length > 0 && (
         <Section title={t('arrivals.waiting')}>
           <RowCard>
-            {waitingDrafts.map(({ caseId, record }) => (
+            {waitingDrafts.map(({ caseId, record, draft }) => (
               <Row
                 key={caseId}
                 leading={<IconCircle name="cellphone-arrow-down" tone="warning" />}
                 title={record ? formatCaseSummary(record) : t('arrivals.unknownCase')}
                 subtitle={t('arrivals.draftDetail')}
                 onPress={() => navigation.navigate('Receipt', { caseId })}
-              />
+              >
+                <Text variant="caption" color="secondary">
+                  {joinDetails(...listDraftLines(getDraftChanges(draft.values)))}
+                </Text>
+              </Row>
             ))}
           </RowCard>
         </Section>

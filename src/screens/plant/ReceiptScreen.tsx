@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { Header } from '@/components/Header';
@@ -20,12 +21,14 @@ import { FormScreen } from '@/screens/shared/FormScreen';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useCase } from '@/screens/shared/useCase';
+import { selectServerCopies } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
 import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { PlantEvidence } from './PlantEvidence';
 import { ReceiptConfirmation } from './ReceiptConfirmation';
-import { isReceivable } from './receiptDraft';
+import { getReceivedCaseId, isReceivable } from './receiptDraft';
 import { ReceivedLoadFields } from './ReceivedLoadFields';
 import { RescannedTagsField } from './RescannedTagsField';
 import { DISPOSAL_METHODS, type ReceiptOutput, useReceiptForm } from './useReceiptForm';
@@ -35,14 +38,16 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
   const { caseId } = route.params;
   const { record, load } = useCase(caseId);
   const isFocused = useIsFocused();
-  const followUpId = record?.followUpCase?.id;
+  const receivedCaseId = useAppSelector((state) =>
+    record ? getReceivedCaseId(record, selectServerCopies(state)) : caseId,
+  );
   const isDisposed = record?.status === 'disposed';
 
   useEffect(() => {
     if (!isFocused) return;
-    if (followUpId) navigation.setParams({ caseId: followUpId });
-    if (isDisposed) navigation.replace('CaseDetail', { caseId });
-  }, [caseId, followUpId, isDisposed, isFocused, navigation]);
+    if (receivedCaseId !== caseId) navigation.setParams({ caseId: receivedCaseId });
+    else if (isDisposed) navigation.replace('CaseDetail', { caseId });
+  }, [caseId, receivedCaseId, isDisposed, isFocused, navigation]);
 
   if (!record && load.isLoading) {
     return (
@@ -58,15 +63,21 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftForm = useReceiptForm(caseId, record);
-  const { control, handleSubmit } = draftForm.form;
+  const { control, handleSubmit, trigger } = draftForm.form;
   const draftAttempt = useAttempt();
   const [unconfirmedValues, setUnconfirmedValues] = useState<ReceiptOutput>();
   const expectedCase = isReceivable(record) || record?.status === 'disposed' ? record : undefined;
 
+  /** A draft needs its head count and weight, which are all that tells one unknown load from another. */
+  async function keepWeighedDraft(): Promise<void> {
+    if (!(await trigger(['receivedHead', 'receivedWeightKg'], { shouldFocus: true }))) return;
+    await draftAttempt.attemptAction(() => draftForm.keepDraft().then(navigation.goBack));
+  }
+
   const mainAction = expectedCase
     ? { submitForm: handleSubmit(setUnconfirmedValues) }
     : {
-        submitForm: () => draftAttempt.attemptAction(() => draftForm.keepDraft().then(navigation.goBack)),
+        submitForm: keepWeighedDraft,
         failureText: draftAttempt.failureText,
       };
 
@@ -87,6 +98,23 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
           message={t(record?.status === 'cancelled' ? 'receipt.cancelledDetail' : 'receipt.waitingDetail')}
         />
       )}
+      {expectedCase?.followUpCases?.map(({ id, caseNo }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          icon="link-variant"
+          title={t('receipt.otherLoad')}
+          message={caseNo}
+          action={
+            <Button
+              isCompact
+              variant="outline"
+              label={t('common.open')}
+              onPress={() => navigation.navigate('Receipt', { caseId: id })}
+            />
+          }
+        />
+      ))}
       <ReceivedLoadFields control={control} expected={expectedCase && getLoad(expectedCase)} />
       <RescannedTagsField
         control={control}
@@ -98,6 +126,9 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
         label={t('terms.field.disposalMethod')}
         choices={DISPOSAL_METHODS.map((value) => ({ value, label: t(`terms.disposalMethod.${value}`) }))}
       />
+      {record?.status !== 'delivered' && (
+        <DateTimeField control={control} name="arrivedAt" label={t('terms.field.arrivedAt')} />
+      )}
       <DateTimeField control={control} name="disposedAt" label={t('terms.field.disposedAt')} />
       {expectedCase && <PlantEvidence record={expectedCase} />}
       {expectedCase && unconfirmedValues && (

@@ -15,8 +15,10 @@ import { formatTime } from '@/format/timeText';
 import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
 import { LoadRow } from '@/screens/shared/LoadRow';
 import { useServices, useUserServices } from '@/services/ServicesContext';
+import { selectServerCopies } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
 import { useAppSelector } from '@/store/hooks';
+import { buildMoveWrite } from '@/writes/kinds/moves';
 
 import { getReceiptDraftKey } from './receiptDraft';
 import type { VehicleLoad } from './useArrivals';
@@ -27,17 +29,15 @@ export function VehicleLoadCard({ load: { cases, isAtPlant, latestAt } }: { load
   const now = useNow();
   const { clock } = useServices();
   const { outbox } = useUserServices();
+  const serverCopies = useAppSelector(selectServerCopies);
   const drafts = useAppSelector(selectDrafts);
   const [isConfirming, setIsConfirming] = useState(false);
   const { vehiclePlate: plate, collectorName } = cases[0] ?? {};
   const { head, weightKg } = sumLoads(cases);
 
   async function confirmArrival(): Promise<void> {
-    for (const { id, version } of cases) {
-      await outbox.add(id, {
-        type: 'transitionCase',
-        body: { version, toStatus: 'delivered', at: clock.getTimestamp() },
-      });
+    for (const record of cases) {
+      await outbox.add(record.id, buildMoveWrite(record, { toStatus: 'delivered', at: clock.getTimestamp() }));
     }
   }
 
@@ -72,7 +72,7 @@ export function VehicleLoadCard({ load: { cases, isAtPlant, latestAt } }: { load
             record={record}
             onPress={() => navigation.navigate('Receipt', { caseId: record.id })}
           >
-            {getReceiptDraftKey(record.id, record) in drafts && (
+            {getReceiptDraftKey(record.id, serverCopies, drafts) in drafts && (
               <InlineStatus icon="pencil-outline" tone="info" label={t('arrivals.draftReady')} />
             )}
           </LoadRow>

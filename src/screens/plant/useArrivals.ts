@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 import { useNow } from '@/components/NowContext';
 import { countBusinessDaysAgo } from '@/domain/businessTime';
 import { findEvent } from '@/domain/caseFacts';
-import { selectCases } from '@/store/cases';
+import { type Draft, parseDraftKey } from '@/domain/drafts';
+import { selectCases, selectServerCopies } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
 import { useAppSelector } from '@/store/hooks';
 import type { Case } from '@/types/api';
 
-import { isReceivable, listDraftedCaseIds } from './receiptDraft';
+import { getReceiptDraftKey, isReceivable } from './receiptDraft';
 
 /** The cases on one vehicle that are all at the plant, or all still on the way. */
 export interface VehicleLoad {
@@ -22,7 +23,7 @@ export interface VehicleLoad {
 interface Arrivals {
   loads: VehicleLoad[];
   /** Drafts for loads that the collector's phone has not reported yet. */
-  waitingDrafts: { caseId: string; record?: Case }[];
+  waitingDrafts: { caseId: string; record?: Case; draft: Draft }[];
   disposedToday: Case[];
 }
 
@@ -44,18 +45,22 @@ function groupByVehicle(cases: Case[]): VehicleLoad[] {
 
 export function useArrivals(): Arrivals {
   const cases = useAppSelector(selectCases);
+  const serverCopies = useAppSelector(selectServerCopies);
   const drafts = useAppSelector(selectDrafts);
   const now = useNow();
 
   return useMemo(() => {
-    const findCase = (caseId: string): Case | undefined =>
-      cases.find(({ originalCase }) => originalCase?.id === caseId) ?? cases.find(({ id }) => id === caseId);
+    const receivableCases = cases.filter(isReceivable);
+    const readyKeys = receivableCases.map(({ id }) => getReceiptDraftKey(id, serverCopies, drafts));
     return {
-      loads: groupByVehicle(cases.filter(isReceivable)),
-      waitingDrafts: listDraftedCaseIds(Object.keys(drafts))
-        .map((caseId) => ({ caseId, record: findCase(caseId) }))
-        .filter(({ record }) => record?.status !== 'disposed' && !isReceivable(record)),
+      loads: groupByVehicle(receivableCases),
+      waitingDrafts: Object.values(drafts).flatMap((draft) => {
+        const { formName, targetId: caseId = '' } = parseDraftKey(draft.key);
+        const record = cases.find(({ id }) => id === caseId);
+        const isWaiting = formName === 'receipt' && !readyKeys.includes(draft.key) && record?.status !== 'disposed';
+        return isWaiting ? [{ caseId, record, draft }] : [];
+      }),
       disposedToday: cases.filter(({ receipt }) => receipt && countBusinessDaysAgo(receipt.disposedAt, now) <= 0),
     };
-  }, [cases, drafts, now]);
+  }, [cases, drafts, now, serverCopies]);
 }

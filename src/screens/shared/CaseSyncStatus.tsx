@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InlineStatus } from '@/components/Badge';
-import type { OutboxItem } from '@/domain/outbox/item';
+import type { OutboxItem } from '@/writes/item';
 
 import { syncStyles } from './syncStyles';
 

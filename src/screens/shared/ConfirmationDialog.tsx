@@ -8,7 +8,7 @@ import { useAttempt } from './useAttempt';
 interface ConfirmationDialogProps extends Omit<DialogProps, 'confirmation'> {
   confirmLabel: string;
   /** The dialog closes when this resolves, and shows the error when it rejects. */
-  onConfirm: () => Promise<void>;
+  onConfirm: () => Promise<unknown>;
 }
 
 export function ConfirmationDialog({

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,18 +8,21 @@ import { ErrorHint } from '@/components/Hint';
 import { reasonSchema } from '@/domain/fieldSchemas';
 
 import { DiscardDialog } from './DiscardDialog';
-import { useAttempt } from './useAttempt';
+import { useDraftForm } from './useDraftForm';
 
 const schema = z.object({ reason: reasonSchema });
 
 interface ReasonDialogProps extends Omit<DialogProps, 'confirmation'> {
+  /** From buildDraftKey, with what the reason is for. */
+  draftKey: string;
   suggestions: string[];
   confirmLabel: string;
   /** The dialog closes when this resolves, and shows the error when it rejects. */
-  onConfirm: (reason: string) => Promise<void>;
+  onConfirm: (reason: string) => Promise<unknown>;
 }
 
 export function ReasonDialog({
+  draftKey,
   suggestions,
   confirmLabel,
   onConfirm,
@@ -29,25 +30,28 @@ export function ReasonDialog({
   ...dialogProps
 }: ReasonDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { attemptAction, failureText } = useAttempt();
-  const { control, getValues, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
+  const { form, failureText, submitForm, discardDraft } = useDraftForm({
+    draftKey,
+    schema,
     defaultValues: { reason: '' },
+    restoration: 'whole',
+    onSave: ({ reason }) => onConfirm(reason).then(dialogProps.onClose),
   });
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const submitReason = handleSubmit(({ reason }) => attemptAction(() => onConfirm(reason).then(dialogProps.onClose)));
+
+  const discardAndClose = (): Promise<void> => discardDraft().then(dialogProps.onClose);
 
   function requestClose(): void {
-    const reason = getValues('reason').trim();
+    const reason = form.getValues('reason').trim();
     const hasTypedText = reason !== '' && !suggestions.includes(reason);
     if (hasTypedText) setIsDiscarding(true);
-    else dialogProps.onClose();
+    else void discardAndClose();
   }
 
-  if (isDiscarding) return <DiscardDialog onDiscard={dialogProps.onClose} onKeep={() => setIsDiscarding(false)} />;
+  if (isDiscarding) return <DiscardDialog onDiscard={discardAndClose} onKeep={() => setIsDiscarding(false)} />;
   return (
-    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: submitReason }} onClose={requestClose}>
-      <ReasonField control={control} name="reason" label={t('common.reason')} suggestions={suggestions} />
+    <Dialog {...dialogProps} confirmation={{ label: confirmLabel, onPress: submitForm }} onClose={requestClose}>
+      <ReasonField control={form.control} name="reason" label={t('common.reason')} suggestions={suggestions} />
       {children}
       <ErrorHint text={failureText} />
     </Dialog>

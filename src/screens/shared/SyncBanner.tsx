@@ -6,13 +6,14 @@ import { Banner } from '@/components/Banner';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/outbox';
+import { needsAttention } from '@/writes/item';
 
 /** Says that the phone is offline, or that a change needs the user, and leads to the sync queue. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);
-  const refusedCount = useAppSelector((state) => selectItems(state).filter((item) => item.state !== 'pending').length);
+  const refusedCount = useAppSelector((state) => selectItems(state).filter(needsAttention).length);
   if (!isOffline && refusedCount === 0) return null;
 
   const hasRefusedItems = refusedCount > 0;

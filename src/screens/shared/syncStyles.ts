@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
-import type { OutboxItem } from '@/domain/outbox/item';
 import type { Tone } from '@/theme';
+import type { OutboxItem } from '@/writes/item';
 
 export const SYNC_STATES: OutboxItem['state'][] = ['pending', 'failed', 'conflict'];
 

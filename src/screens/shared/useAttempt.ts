@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getFailure } from '@/api/ApiError';
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import { formatFailure } from '@/format/failureText';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';

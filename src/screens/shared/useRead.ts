@@ -10,7 +10,7 @@ import {
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'react-redux';
 
-import type { Failure } from '@/domain/outbox/item';
+import type { Failure } from '@/domain/failure';
 import type { Page } from '@/services/reads';
 import type { RootState } from '@/store';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/device/DeviceContext';
 import { readThumbnailDataUri, shrinkPhoto } from '@/device/shrinkPhoto';
-import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { formatCaseNo } from '@/format/caseText';
 import { findSignature, listSlipPhotos } from '@/format/slipContent';
 import { buildSlipHtml } from '@/format/slipHtml';
 import { useUserServices } from '@/services/ServicesContext';
 import type { Case, Photo } from '@/types/api';
+import { UNSYNCED_VERSION } from '@/writes/item';
 
 interface Slip {
   saveSignature: (dataUri: string) => Promise<void>;

@@ -8,78 +8,29 @@ import { RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
-import { findServerRecord } from '@/domain/outbox/conflict';
-import type { CaseWrite, OutboxItem } from '@/domain/outbox/item';
-import { type FieldName, type FieldValues, formatField } from '@/format/fieldText';
+import { findLastChange } from '@/domain/caseFacts';
+import { type FieldName, type FieldValues, formatField, isSameField } from '@/format/fieldText';
+import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
+import type { TargetComparison } from '@/writes/conflict';
 
-import { findLastChange } from './itemText';
-
-const comparedFields: Partial<Record<CaseWrite['type'], FieldName[]>> = {
-  editCase: [
-    'species',
-    'reportedHead',
-    'estimatedWeightKg',
-    'reporterName',
-    'reporterPhone',
-    'sourceCallAt',
-    'regionId',
-    'lat',
-    'isEpidemicSuspected',
-  ],
-  transitionCase: ['toStatus', 'collectorId', 'vehicleId', 'plantId', 'reason'],
-  createReceipt: ['toStatus', 'receivedHead', 'receivedWeightKg', 'disposalMethod', 'disposedAt'],
-  editInspection: [
-    'species',
-    'head',
-    'weightKg',
-    'cause',
-    'sourceCallPhone',
-    'sourceCallAt',
-    'notes',
-    'isEpidemicSuspected',
-  ],
-  editDisinfection: ['place', 'method', 'agent', 'areaM2', 'at'],
-  voidEarTag: ['tagNo', 'voidReason'],
-  voidPhoto: ['voidReason'],
-};
-
-/** Returns each field as it would be with write applied and as it is on the server, the differing ones first. */
-function compareFields(
-  write: CaseWrite,
-  serverCopy: Case,
-  now: number,
-): { field: FieldName; mine?: string; theirs?: string }[] {
-  const record = findServerRecord(serverCopy, write);
-  const theirs: FieldValues = {
-    ...serverCopy.receipt,
-    ...record,
-    toStatus: serverCopy.status,
-    reason: serverCopy.cancelReason,
-  };
-  const changedValues = Object.entries({ ...write.body, ...('names' in write && write.names) }).filter(
-    ([, value]) => value !== undefined,
-  );
-  const mine: FieldValues = {
-    ...theirs,
-    reason: undefined,
-    ...(write.type === 'createReceipt' && { toStatus: 'disposed' }),
-    ...Object.fromEntries(changedValues),
-  };
-  return (comparedFields[write.type] ?? [])
-    .map((field) => ({ field, mine: formatField(field, mine, now), theirs: formatField(field, theirs, now) }))
-    .filter((row) => row.mine ?? row.theirs)
-    .sort((first, second) => Number(first.mine === first.theirs) - Number(second.mine === second.theirs));
+interface ComparisonCardProps {
+  comparison: TargetComparison;
+  serverCopy: Case;
 }
 
-export function ComparisonCard({ item, serverCopy }: { item: OutboxItem; serverCopy: Case }): ReactNode {
+/** The user's values beside the server's, with the earlier value of each field. The differing fields come first. */
+export function ComparisonCard({ comparison, serverCopy }: ComparisonCardProps): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const now = useNow();
+  const { items, fields, mine, theirs } = comparison;
+  const isDifferent = (field: FieldName): boolean => field in mine && !isSameField(field, mine, theirs);
+  const ownChange = { by: user, at: items.at(-1)?.createdAt ?? serverCopy.updatedAt };
   const columns = [
-    { title: t('conflict.yours'), icon: 'cellphone', tone: 'brand', change: { name: user.name, at: item.createdAt } },
+    { title: t('conflict.yours'), icon: 'cellphone', tone: 'brand', change: ownChange },
     { title: t('conflict.server'), icon: 'cloud-outline', tone: 'neutral', change: findLastChange(serverCopy) },
   ] as const;
 
@@ -92,52 +43,59 @@ export function ComparisonCard({ item, serverCopy }: { item: OutboxItem; serverC
             <View className="flex-1">
               <Text variant="bodyStrong">{title}</Text>
               <Text variant="caption" color="secondary">
-                {change && `${change.name} · ${formatTime(change.at, now)}`}
+                {change && joinDetails(change.by.name, formatTime(change.at, now))}
               </Text>
             </View>
           </View>
         ))}
       </View>
-      {compareFields(item.write, serverCopy, now).map(({ field, mine, theirs }) => (
-        <ComparisonRow
-          key={field}
-          label={t(`terms.field.${field}`)}
-          mine={mine ?? t('history.noValue')}
-          theirs={theirs ?? t('history.noValue')}
-        />
+      {[...fields.filter(isDifferent), ...fields.filter((field) => !isDifferent(field))].map((field) => (
+        <ComparisonRow key={field} field={field} comparison={comparison} isDifferent={isDifferent(field)} />
       ))}
     </RowCard>
   );
 }
 
-function ComparisonRow({ label, mine, theirs }: { label: string; mine: string; theirs: string }): ReactNode {
+interface ComparisonRowProps {
+  field: FieldName;
+  comparison: TargetComparison;
+  isDifferent: boolean;
+}
+
+function ComparisonRow({ field, comparison: { earlier, mine, theirs }, isDifferent }: ComparisonRowProps): ReactNode {
   const { t } = useTranslation();
-  const isDifferent = mine !== theirs;
-  const variant = isDifferent ? 'bodyStrong' : 'body';
+  const now = useNow();
+  const isMine = field in mine;
+  const earlierText = earlier && field !== 'photoId' ? formatField(field, earlier, now) : undefined;
+
+  function formatValue(values: FieldValues): string {
+    if (field !== 'photoId') return formatField(field, values, now) ?? t('history.noValue');
+    return t(earlier && isSameField(field, earlier, values) ? 'conflict.unchanged' : 'drafts.newPhoto');
+  }
+
   return (
     <View accessible className="gap-1 px-3 py-2">
-      <View className="flex-row justify-between">
-        <Text variant="caption" color="secondary">
-          {label}
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Text variant="captionStrong" color="secondary">
+          {t(`terms.field.${field}`)}
         </Text>
         {isDifferent && <InlineStatus icon="not-equal-variant" tone="warning" label={t('conflict.different')} />}
       </View>
       <View className="flex-row gap-2">
-        <View className="flex-1">
-          <Text
-            variant={variant}
-            color={isDifferent ? 'brand' : 'ink'}
-            className={clsx('grow', isDifferent && 'rounded-xl bg-brand-tint p-3')}
-          >
-            {mine}
+        <View className={clsx('flex-1 justify-center rounded-xl p-3', isMine ? 'bg-brand-tint' : 'bg-mist')}>
+          <Text variant={isMine ? 'bodyStrong' : 'label'} color={isMine ? 'brand' : 'secondary'}>
+            {isMine ? formatValue(mine) : t('conflict.unchanged')}
           </Text>
         </View>
-        <View className="flex-1">
-          <Text variant={variant} className={clsx('grow', isDifferent && 'rounded-xl bg-panel p-3')}>
-            {theirs}
-          </Text>
+        <View className="flex-1 justify-center rounded-xl bg-panel p-3">
+          <Text variant="bodyStrong">{formatValue(theirs)}</Text>
         </View>
       </View>
+      {earlierText !== undefined && (
+        <Text variant="caption" color="secondary">
+          {t('conflict.earlierValue', { value: earlierText })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -5,29 +5,14 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorHint } from '@/components/Hint';
-import { getTargetId, type OutboxItem } from '@/domain/outbox/item';
-import { listDependentItems } from '@/domain/outbox/ordering';
 import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
-import { selectCaseItems } from '@/store/outbox';
-
-import { formatWriteTitle } from './itemText';
-
-/** The screen on which saving again corrects a failed item in place. */
-const fixScreens: Partial<
-  Record<OutboxItem['write']['type'], 'EditCase' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection'>
-> = {
-  createCase: 'EditCase',
-  editCase: 'EditCase',
-  transitionCase: 'CaseDetail',
-  createInspection: 'Inspection',
-  editInspection: 'Inspection',
-  createEarTag: 'EarTags',
-  createDisinfection: 'Disinfection',
-  editDisinfection: 'Disinfection',
-};
+import { selectSubjectItems } from '@/store/outbox';
+import { getTargetId, type OutboxItem } from '@/writes/item';
+import { getKind } from '@/writes/kinds';
+import { listDependentItems } from '@/writes/ordering';
 
 export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
@@ -35,12 +20,12 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   const { outbox } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
   const dependentCount = useAppSelector(
-    (state) => listDependentItems(selectCaseItems(state, item.caseId), item).length,
+    (state) => listDependentItems(selectSubjectItems(state, item.subject.id), [item]).length,
   );
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const fixScreen = fixScreens[item.write.type];
+  const { fixScreen, formatLabel } = getKind(item.write);
   const discardDetails = [
-    t('sync.discardDetail', { title: formatWriteTitle(item.write) }),
+    t('sync.discardDetail', { title: formatLabel(item.write) }),
     dependentCount > 0 && t('sync.discardDependents', { count: dependentCount }),
   ];
 
@@ -55,7 +40,7 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
             label={t('sync.fix')}
             onPress={() =>
               navigation.dispatch(
-                CommonActions.navigate(fixScreen, { caseId: item.caseId, disinfectionId: getTargetId(item) }),
+                CommonActions.navigate(fixScreen, { caseId: item.subject.id, disinfectionId: getTargetId(item) }),
               )
             }
             className="grow"

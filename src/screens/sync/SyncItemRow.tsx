@@ -9,16 +9,16 @@ import { Icon } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import type { OutboxItem } from '@/domain/outbox/item';
 import { formatFailure } from '@/format/failureText';
 import { formatTime } from '@/format/timeText';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { syncStyles } from '@/screens/shared/syncStyles';
 import { useAppSelector } from '@/store/hooks';
 import { selectSchedule } from '@/store/outbox';
+import type { OutboxItem } from '@/writes/item';
+import { getKind } from '@/writes/kinds';
 
 import { FailedItemActions } from './FailedItemActions';
-import { formatWriteTitle, writeIcons } from './itemText';
 
 export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxItem }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,10 @@ export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxIte
   const now = useNow();
   const isHeld = useAppSelector((state) => selectSchedule(state).heldItemIds.has(item.id));
   const { write, state, lastError } = item;
-  const explanation = lastError ? formatFailure(lastError) : isHeld && t('sync.held');
+  const kind = getKind(write);
+  const refusal = state === 'pending' ? undefined : lastError;
+  const delayText = isHeld ? t('sync.held') : lastError && t('sync.retrying', { count: item.attempts });
+  const explanation = refusal ? formatFailure(refusal) : delayText;
 
   return (
     <View>
@@ -39,27 +42,24 @@ export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxIte
                 <PhotoImage photo={write.body} size="thumbnail" />
               </View>
             ) : (
-              <Icon name={writeIcons[write.type]} size={24} />
+              <Icon name={kind.icon} size={24} />
             )}
           </View>
         }
-        title={formatWriteTitle(write)}
+        title={kind.formatLabel(write)}
         trailing={
           state === 'conflict' && (
             <Button
               isCompact
               variant="outline"
               label={t('sync.review')}
-              onPress={() => navigation.navigate('Conflict', { itemId: item.id })}
+              onPress={() => navigation.navigate('Conflict', { caseId: item.subject.id })}
             />
           )
         }
       >
-        {lastError ? (
-          <InlineStatus
-            {...syncStyles[state]}
-            label={`${t(`sync.state.${state}`)} · ${formatTime(lastError.at, now)}`}
-          />
+        {refusal ? (
+          <InlineStatus {...syncStyles[state]} label={`${t(`sync.state.${state}`)} · ${formatTime(refusal.at, now)}`} />
         ) : (
           <InlineStatus
             icon="clock-outline"

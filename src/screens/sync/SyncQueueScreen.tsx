@@ -11,16 +11,18 @@ import { Hint } from '@/components/Hint';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
-import { getWorstState, type OutboxItem } from '@/domain/outbox/item';
 import { formatCaseNo, formatVillageWithTownship } from '@/format/caseText';
 import { formatClockTime } from '@/format/timeText';
+import { DraftList } from '@/screens/shared/DraftList';
 import { SYNC_STATES, syncStyles } from '@/screens/shared/syncStyles';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCase } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
+import { selectDrafts } from '@/store/drafts';
 import { useAppSelector } from '@/store/hooks';
-import { selectItems, selectItemsByCaseId } from '@/store/outbox';
+import { selectItems, selectItemsBySubjectId } from '@/store/outbox';
+import { getWorstState, type OutboxItem } from '@/writes/item';
 
 import { SyncItemRow } from './SyncItemRow';
 
@@ -31,7 +33,8 @@ function rankByUrgency(items: OutboxItem[]): number {
 export function SyncQueueScreen(): ReactNode {
   const { t } = useTranslation();
   const items = useAppSelector(selectItems);
-  const itemsByCaseId = useAppSelector(selectItemsByCaseId);
+  const itemsByCaseId = useAppSelector(selectItemsBySubjectId);
+  const draftList = <DraftList drafts={Object.values(useAppSelector(selectDrafts))} />;
   const groups = [...itemsByCaseId].sort(([, first], [, second]) => rankByUrgency(second) - rankByUrgency(first));
   const totals = SYNC_STATES.map((state) => ({
     icon: syncStyles[state].icon,
@@ -52,13 +55,17 @@ export function SyncQueueScreen(): ReactNode {
       isScrollable={items.length === 0}
     >
       {items.length === 0 ? (
-        <EmptyState title={t('sync.allSent')} message={t('sync.allSentDetail')} />
+        <>
+          {draftList}
+          <EmptyState title={t('sync.allSent')} message={t('sync.allSentDetail')} />
+        </>
       ) : (
         <FlashList
           data={groups}
           keyExtractor={([caseId]) => caseId}
           renderItem={({ item: [caseId, caseItems] }) => <CaseGroup caseId={caseId} items={caseItems} />}
           ListHeaderComponent={<TotalsCard totals={totals} />}
+          ListFooterComponent={<View className="pt-3">{draftList}</View>}
           contentContainerStyle={{ padding: 16, paddingTop: 4 }}
         />
       )}

@@ -10,6 +10,7 @@ import {
   buildCaseCreation,
   buildEarTag,
   buildInspection,
+  buildTagRefusal,
   buildTransition,
   createTagNo,
 } from '../../../dev/testing/writes';
@@ -60,12 +61,14 @@ test('two saves of a new inspection store one item, although their ids differ', 
   expect(phone.listItems()).toHaveLength(1);
 });
 
-test.each([false, true])('30 scans of one tag store one item (isRefusedByPhone: %s)', async (isRefusedByPhone) => {
+test.each([
+  ['accepted', buildEarTag],
+  ['refused', buildTagRefusal],
+])('30 scans of one %s tag store one item', async (_, buildScan) => {
   const { phone, seedCase } = scenario;
   const [{ id }, tagNo] = [await seedCase('on_site'), createTagNo()];
-  const scanTag = () => phone.addWrites(id, { ...buildEarTag(id, tagNo), isRefusedByPhone });
 
-  await Promise.all(Array.from({ length: 30 }, scanTag));
+  await Promise.all(Array.from({ length: 30 }, () => phone.addWrites(id, buildScan(id, tagNo))));
 
   expect(phone.listItems()).toHaveLength(1);
 });
@@ -73,7 +76,7 @@ test.each([false, true])('30 scans of one tag store one item (isRefusedByPhone: 
 test('a save that the storage refuses fails, queues nothing and keeps the draft', async () => {
   const { phone, seedCase } = scenario;
   const { id } = await seedCase('on_site');
-  await phone.userServices.drafts.save('inspection', { weightKg: '500' });
+  await phone.userServices.drafts.save('inspection', { values: { weightKg: '500' }, initialValues: {} });
   phone.state.refusedWriteKeys = /./;
 
   const actual = await phone.addWrites(id, buildInspection(id)).catch(getFailure);

@@ -1,9 +1,17 @@
-import { addItem } from '@/domain/outbox/adding';
-import { resetItem } from '@/domain/outbox/correction';
-import { type CaseWrite, getTargetId, OUTBOX_FORMAT_VERSION, type OutboxItem, withVersion } from '@/domain/outbox/item';
-import { listDependentItems } from '@/domain/outbox/ordering';
 import { selectServerCopies } from '@/store/cases';
-import { selectCaseItems, selectItem, selectItems } from '@/store/outbox';
+import { selectItem, selectItems, selectSubjectItems } from '@/store/outbox';
+import { addItem, listChangedItems, requeueItem } from '@/writes/adding';
+import { reconcileWrite, type Resolution } from '@/writes/conflict';
+import {
+  getVersion,
+  OUTBOX_FORMAT_VERSION,
+  type OutboxItem,
+  replaceVersion,
+  resetItem,
+  UNSYNCED_VERSION,
+} from '@/writes/item';
+import type { Write } from '@/writes/kinds';
+import { listDependentItems, listWithdrawnItems } from '@/writes/ordering';
 
 import type { CaseCache } from '../caseCache';
 import type { UserContext } from '../userContext';
@@ -15,14 +23,19 @@ import { createOutboxWorker, type OutboxWorker } from './worker';
 export interface Outbox {
   load: () => Promise<void>;
   /**
-   * Resolves once all writes are stored on the phone, and rejects with none stored. A write that the case
-   * already shows, such as a second tap on Save, is dropped. One that corrects a failed item replaces it.
+   * Resolves to the ids of the items once all writes are stored on the phone, and rejects with none stored. A write
+   * that the case already shows, such as a second tap on Save, is dropped. One that corrects a failed item replaces it.
    */
-  add: (caseId: string, ...writes: CaseWrite[]) => Promise<void>;
-  /** Sends a failed item again. With version, applies a conflicting item over that version of the server copy. */
-  retry: (itemId: string, version?: number) => Promise<void>;
+  add: (caseId: string, ...writes: Write[]) => Promise<string[]>;
+  /** Sends a failed item again. */
+  retry: (itemId: string) => Promise<void>;
   /** Removes unsent items, with the items that depend on them. */
   discard: (...itemIds: string[]) => Promise<void>;
+  /** Carries out the user's choice on the Conflict screen. */
+  resolveConflict: (resolution: Resolution) => Promise<void>;
+  /** Releases the conflicts that a newer server copy has settled, as when a case comes back to its collector. */
+  reconcileConflicts: () => Promise<void>;
+  /** After a restore a version can name other values than the user saw, so every versioned write must be reconciled. */
   resetVersions: () => Promise<void>;
   skipBackoff: OutboxWorker['skipBackoff'];
 }
@@ -32,33 +45,31 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
   const items = createItemStore(context);
   const worker = createOutboxWorker(context, createSender(context, items, cache));
 
-  async function changeItems(change: () => Promise<void>): Promise<void> {
-    await items.runExclusively(change);
+  async function changeItems<Result>(change: () => Promise<Result>): Promise<Result> {
+    const result = await items.runExclusively(change);
     worker.skipBackoff('offline');
+    return result;
   }
 
-  /** Returns the items that writes add or correct. */
-  function buildItems(caseId: string, writes: CaseWrite[]): OutboxItem[] {
-    const serverCopy = selectServerCopies(getState())[caseId];
-    const queuedItems = selectCaseItems(getState(), caseId);
-    const nextSequence = (selectItems(getState()).at(-1)?.sequence ?? 0) + 1;
-    return writes
-      .map((write, index) => buildItem(caseId, withCurrentVersion(caseId, write), nextSequence + index))
-      .reduce((caseItems, added) => addItem(serverCopy, caseItems, added, user), queuedItems)
-      .filter((item) => !queuedItems.includes(item));
+  /** Stores the items of a subject as rearrange returns them, and resolves to those that changed. */
+  async function rearrangeItems(
+    subjectId: string,
+    rearrange: (subjectItems: OutboxItem[]) => OutboxItem[],
+  ): Promise<OutboxItem[]> {
+    const before = selectSubjectItems(getState(), subjectId);
+    const changedItems = listChangedItems(before, rearrange(before), selectItems(getState()).at(-1)?.sequence ?? 0);
+    await items.saveItems(changedItems);
+    await items.removeItems(listWithdrawnItems(selectSubjectItems(getState(), subjectId)));
+    return changedItems;
   }
 
-  function withCurrentVersion(caseId: string, write: CaseWrite): CaseWrite {
-    if (!('version' in write.body)) return write;
-    return withVersion(write, items.resolveVersion(getTargetId({ caseId, write }), write.body.version));
-  }
-
-  function buildItem(caseId: string, write: CaseWrite, sequence: number): OutboxItem {
+  function buildItem(caseId: string, write: Write): OutboxItem {
     return {
       formatVersion: OUTBOX_FORMAT_VERSION,
       id: device.system.createId(),
-      sequence,
-      caseId,
+      // listChangedItems gives it the next one.
+      sequence: 0,
+      subject: { type: 'case', id: caseId },
       write,
       createdAt: clock.getTimestamp(),
       state: 'pending',
@@ -66,26 +77,63 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
     };
   }
 
+  function discardItems(itemIds: string[]): Promise<void> {
+    const queuedItems = selectItems(getState());
+    const discarded = queuedItems.filter(({ id }) => itemIds.includes(id));
+    return items.removeItems([...discarded, ...listDependentItems(queuedItems, discarded)]);
+  }
+
+  async function reconcileItem(item: OutboxItem): Promise<void> {
+    const serverCopy = selectServerCopies(getState())[item.subject.id];
+    const reconciliation = serverCopy && reconcileWrite(item.write, serverCopy, user);
+    if (reconciliation?.outcome === 'done') await items.removeItems([item]);
+    if (reconciliation?.outcome === 'resend') await items.saveItems([resetItem(item, reconciliation.write)]);
+  }
+
+  const listConflicts = (): OutboxItem[] => selectItems(getState()).filter(({ state }) => state === 'conflict');
+
   return {
     load: items.load,
-    resetVersions: () =>
-      items.saveItems(selectItems(getState()).map((item) => ({ ...item, write: withVersion(item.write, 0) }))),
     skipBackoff: worker.skipBackoff,
+    discard: (...itemIds) => changeItems(() => discardItems(itemIds)),
 
-    add: (caseId, ...writes) => changeItems(() => items.saveItems(buildItems(caseId, writes))),
-
-    retry: (itemId, version) =>
+    add: (caseId, ...writes) =>
       changeItems(async () => {
-        const item = selectItem(getState(), itemId);
-        if (!item || item.state === 'pending') return;
-        await items.saveItems([resetItem(item, version === undefined ? item.write : withVersion(item.write, version))]);
+        const serverCopy = selectServerCopies(getState())[caseId];
+        const changedItems = await rearrangeItems(caseId, (caseItems) =>
+          writes.reduce((current, write) => addItem(serverCopy, current, buildItem(caseId, write), user), caseItems),
+        );
+        return changedItems.map(({ id }) => id);
       }),
 
-    discard: (...itemIds) =>
-      changeItems(() => {
-        const queuedItems = selectItems(getState());
-        const discarded = queuedItems.filter(({ id }) => itemIds.includes(id));
-        return items.removeItems(discarded.flatMap((item) => [item, ...listDependentItems(queuedItems, item)]));
+    retry: (itemId) =>
+      changeItems(async () => {
+        const item = selectItem(getState(), itemId);
+        if (item?.state === 'failed') await rearrangeItems(item.subject.id, (current) => requeueItem(current, item));
+      }),
+
+    resolveConflict: ({ rebasedItems, droppedItems }) =>
+      changeItems(async () => {
+        // After a second tap, or a newer server copy, the items may already be on their way.
+        const shownIds = [...rebasedItems, ...droppedItems].map(({ id }) => id);
+        if (!listConflicts().some(({ id }) => shownIds.includes(id))) return;
+        await items.removeItems(droppedItems);
+        await items.saveItems(rebasedItems.filter(({ id }) => selectItem(getState(), id)));
+      }),
+
+    async reconcileConflicts() {
+      if (listConflicts().length === 0) return;
+      await changeItems(async () => {
+        for (const item of listConflicts()) await reconcileItem(item);
+      });
+    },
+
+    resetVersions: () =>
+      items.runExclusively(async () => {
+        const versionedItems = selectItems(getState()).filter(({ write }) => getVersion(write));
+        await items.saveItems(
+          versionedItems.map((item) => ({ ...item, write: replaceVersion(item.write, UNSYNCED_VERSION) })),
+        );
       }),
   };
 }

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import * as fc from 'fast-check';
 
-import { type CaseWrite, isCaseLevelWrite, withVersion } from '@/domain/outbox/item';
 import { selectSchedule } from '@/store/outbox';
+import { replaceVersion } from '@/writes/item';
+import type { Write } from '@/writes/kinds';
 
+import { isCaseLevelWrite } from '../../../dev/stand-ins/api/records';
 import { type Scenario, startScenario } from '../../../dev/testing/scenario';
 import {
   buildArrival,
@@ -36,7 +38,7 @@ type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 /** A walk-in from the call to Deliver. Its versions are replaced by the one that the phone shows. */
 function planCase() {
   const caseId = randomUUID();
-  const remainingWrites: CaseWrite[] = [
+  const remainingWrites: Write[] = [
     buildCaseCreation(caseId),
     buildAssignment(0),
     buildArrival(0),
@@ -44,7 +46,7 @@ function planCase() {
     buildTransition(0, 'collected'),
     buildTransition(0, 'delivered'),
   ];
-  return { caseId, remainingWrites, addedWrites: [] as CaseWrite[] };
+  return { caseId, remainingWrites, addedWrites: [] as Write[] };
 }
 type CasePlan = ReturnType<typeof planCase>;
 
@@ -68,7 +70,7 @@ async function runStep({ api, phone }: Scenario, plans: CasePlan[], current: Ste
   const write = takeNextWrite(plan, current.type);
   if (!write) return;
   plan.addedWrites.push(write);
-  await phone.addWrites(plan.caseId, withVersion(write, phone.findCase(plan.caseId)?.version ?? 0));
+  await phone.addWrites(plan.caseId, replaceVersion(write, phone.findCase(plan.caseId)?.version ?? 0));
 }
 
 /** A photo fails after its retries, and the user taps Retry. */
@@ -81,13 +83,13 @@ async function sendEverything({ phone }: Scenario) {
   }
 }
 
-function identifyWrite({ type, body }: CaseWrite) {
+function identifyWrite({ type, body }: Write) {
   const { id, toStatus, reporterName } = body as Record<string, unknown>;
   return `${type} ${id ?? toStatus ?? reporterName}`;
 }
 
 /** An edit or a transition follows every earlier write of its case. Evidence may be sent sooner. */
-function expectCaseOrder(addedWrites: CaseWrite[], committedNames: string[]) {
+function expectCaseOrder(addedWrites: Write[], committedNames: string[]) {
   addedWrites.forEach((write, index) => {
     if (!isCaseLevelWrite(write)) return;
     const committedBefore = committedNames.slice(0, committedNames.indexOf(identifyWrite(write)));

@@ -1,6 +1,6 @@
-import type { OutboxItem } from '@/domain/outbox/item';
 import { createStore } from '@/store';
 import { itemsRemoved, itemsStored } from '@/store/outbox';
+import type { OutboxItem } from '@/writes/item';
 
 import { buildItem } from '../../../dev/testing/records';
 import { buildAcceptance } from '../../../dev/testing/writes';
@@ -24,11 +24,13 @@ afterEach(() => {
 async function startWorker(caseCount: number, getPostponement: (item: OutboxItem) => Postponement | undefined) {
   const store = createStore();
   const caseIds = Array.from({ length: caseCount }, (_, index) => `case-${index}`);
-  store.dispatch(itemsStored(caseIds.map((caseId) => buildItem(buildAcceptance(), { caseId }))));
+  store.dispatch(
+    itemsStored(caseIds.map((caseId) => buildItem(buildAcceptance(), { subject: { type: 'case', id: caseId } }))),
+  );
   const attemptedCaseIds: string[] = [];
   const context = { getState: store.getState, signal: new AbortController().signal };
   const worker = createOutboxWorker(context, async (item) => {
-    attemptedCaseIds.push(item.caseId);
+    attemptedCaseIds.push(item.subject.id);
     const postponement = getPostponement(item);
     if (!postponement) store.dispatch(itemsRemoved([item.id]));
     return postponement;
@@ -48,8 +50,8 @@ test('without a connection, one item of a full outbox is tried after each delay'
 });
 
 test('items whose requests never get through do not hold the others', async () => {
-  const { attemptedCaseIds } = await startWorker(5, ({ caseId }) =>
-    caseId === 'case-4' ? undefined : { cause: 'offline' },
+  const { attemptedCaseIds } = await startWorker(5, ({ subject }) =>
+    subject.id === 'case-4' ? undefined : { cause: 'offline' },
   );
 
   await jest.advanceTimersByTimeAsync(FIRST_DELAY_MS);

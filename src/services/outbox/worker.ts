@@ -1,5 +1,6 @@
-import type { OutboxItem } from '@/domain/outbox/item';
 import { selectSchedule } from '@/store/outbox';
+import type { OutboxItem } from '@/writes/item';
+import { getKind } from '@/writes/kinds';
 
 import { getBackoffDelayMs } from '../backoff';
 import type { UserContext } from '../userContext';
@@ -12,10 +13,10 @@ interface Backoff {
   delay?: { cause: Postponement['cause']; timer: ReturnType<typeof setTimeout> };
 }
 
-/** Its backoff follows a failure that any item would have met, so that a full outbox waits as cheaply as one item. */
-interface Lane extends Backoff {
+/** Limits the requests in flight. Its backoff follows a failure that any item would meet, and delays all its items. */
+interface RequestPool extends Backoff {
   capacity: number;
-  sendingCaseIds: Set<string>;
+  sendingSubjectIds: Set<string>;
 }
 
 /** Decides when each item is sent. */
@@ -28,26 +29,26 @@ export function createOutboxWorker(
   { getState, signal }: Pick<UserContext, 'getState' | 'signal'>,
   sendItem: (item: OutboxItem) => Promise<Postponement | undefined>,
 ): OutboxWorker {
-  // Photos have a lane of their own, so that an ear tag never waits behind an upload.
-  const photoLane: Lane = { capacity: 1, sendingCaseIds: new Set(), failureCount: 0 };
-  const recordLane: Lane = { capacity: 4, sendingCaseIds: new Set(), failureCount: 0 };
+  // Photos have a pool of their own, so that an ear tag never waits behind an upload.
+  const uploadPool: RequestPool = { capacity: 1, sendingSubjectIds: new Set(), failureCount: 0 };
+  const recordPool: RequestPool = { capacity: 4, sendingSubjectIds: new Set(), failureCount: 0 };
   const itemBackoffs = new Map<string, Backoff>();
 
-  const getLane = ({ write }: OutboxItem): Lane => (write.type === 'createPhoto' ? photoLane : recordLane);
+  const getPool = ({ write }: OutboxItem): RequestPool => (getKind(write).getFileId ? uploadPool : recordPool);
   const countFailures = ({ id }: OutboxItem): number => itemBackoffs.get(id)?.failureCount ?? 0;
-  const listBackoffs = (): Backoff[] => [photoLane, recordLane, ...itemBackoffs.values()];
+  const listBackoffs = (): Backoff[] => [uploadPool, recordPool, ...itemBackoffs.values()];
 
   function canSend(item: OutboxItem): boolean {
-    const { capacity, delay, failureCount, sendingCaseIds } = getLane(item);
+    const { capacity, delay, failureCount, sendingSubjectIds } = getPool(item);
     const isDelayed = delay !== undefined || itemBackoffs.get(item.id)?.delay !== undefined;
-    // One request is enough to find out whether a failing lane works again.
-    const hasRoom = sendingCaseIds.size < (failureCount > 0 ? 1 : capacity);
-    return !isDelayed && hasRoom && !sendingCaseIds.has(item.caseId);
+    // One request is enough to find out whether a failing pool works again.
+    const hasCapacity = sendingSubjectIds.size < (failureCount > 0 ? 1 : capacity);
+    return !isDelayed && hasCapacity && !sendingSubjectIds.has(item.subject.id);
   }
 
   function sendReadyItems(): void {
     if (signal.aborted) return;
-    // The items take turns, so that one whose request never gets through cannot hold its lane.
+    // The items take turns, so that one whose request never gets through cannot hold its pool.
     const { readyItems } = selectSchedule(getState());
     for (const item of [...readyItems].sort((first, second) => countFailures(first) - countFailures(second))) {
       if (canSend(item)) void processItem(item);
@@ -55,10 +56,10 @@ export function createOutboxWorker(
   }
 
   async function processItem(item: OutboxItem): Promise<void> {
-    const lane = getLane(item);
-    lane.sendingCaseIds.add(item.caseId);
+    const pool = getPool(item);
+    pool.sendingSubjectIds.add(item.subject.id);
     const postponement = await sendItem(item);
-    lane.sendingCaseIds.delete(item.caseId);
+    pool.sendingSubjectIds.delete(item.subject.id);
     if (signal.aborted) return;
 
     if (postponement) {
@@ -68,8 +69,8 @@ export function createOutboxWorker(
     } else {
       itemBackoffs.delete(item.id);
     }
-    if (postponement && postponement.cause !== 'error') startDelay(lane, postponement);
-    else lane.failureCount = 0;
+    if (postponement && postponement.cause !== 'error') startDelay(pool, postponement);
+    else pool.failureCount = 0;
     sendReadyItems();
   }
 

@@ -1,9 +1,9 @@
 import { splitIntoBatches } from '@/domain/batches';
 import { findLostCase, type HeldCase, type LostCase } from '@/domain/lostWork';
-import { applyItems, applyWrite } from '@/domain/outbox/applyWrites';
 import { lostCasesRemoved, lostCasesStored, selectLostCase, selectLostCases } from '@/store/lostWork';
-import { selectCaseItems } from '@/store/outbox';
+import { selectSubjectItems } from '@/store/outbox';
 import type { Case } from '@/types/api';
+import { applyItems, applyWrite } from '@/writes/applyItems';
 
 import { type CaseSync, MAX_CASE_ID_COUNT } from '../caseSync';
 import { keyById } from '../collection';
@@ -44,7 +44,7 @@ export function createLostWork(context: UserContext, caseSync: CaseSync): LostWo
   }
 
   function compareCase(caseId: string, heldCases: HeldCase[], serverCopy: Case | undefined): LostCase | undefined {
-    const items = selectCaseItems(getState(), caseId);
+    const items = selectSubjectItems(getState(), caseId);
     const current = applyItems(serverCopy, items, user);
     // The server refuses the unsent writes of a case that it lacks, so they must be entered again too.
     const addUnsentWrites = (held: HeldCase): HeldCase => ({

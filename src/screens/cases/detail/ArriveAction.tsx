@@ -7,12 +7,14 @@ import { ErrorHint } from '@/components/Hint';
 import { useDevice } from '@/device/DeviceContext';
 import type { Fix } from '@/device/types';
 import { isArrivalReasonRequired, measureDistanceM } from '@/domain/distance';
+import { buildDraftKey } from '@/domain/drafts';
 import { formatDistance } from '@/format/numberText';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { usePermission } from '@/screens/shared/usePermission';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
+import { buildMoveWrite, toMovePosition } from '@/writes/kinds/moves';
 
 export function ArriveAction({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
@@ -22,12 +24,11 @@ export function ArriveAction({ record }: { record: Case }): ReactNode {
   const { attemptAction, failureText } = useAttempt();
   const { status, ensurePermission, permissionModal } = usePermission('location');
   const [isLocating, setIsLocating] = useState(false);
-  const [unexplained, setUnexplained] = useState<{ fix?: Fix; distanceM?: number }>();
+  const [distantArrival, setDistantArrival] = useState<{ fix?: Fix; distanceM?: number }>();
 
-  function saveArrival(fix: Fix | undefined, reason?: string): Promise<void> {
-    const where = fix && { lat: fix.lat, lng: fix.lng, isMocked: fix.isMocked };
-    const body = { version: record.version, toStatus: 'on_site' as const, at: clock.getTimestamp(), reason, ...where };
-    return outbox.add(record.id, { type: 'transitionCase', body });
+  function saveArrival(fix: Fix | undefined, reason?: string): Promise<unknown> {
+    const arrival = { toStatus: 'on_site', at: clock.getTimestamp(), reason, ...toMovePosition(fix) } as const;
+    return outbox.add(record.id, buildMoveWrite(record, arrival));
   }
 
   async function arriveAtSite(): Promise<void> {
@@ -36,11 +37,11 @@ export function ArriveAction({ record }: { record: Case }): ReactNode {
     setIsLocating(true);
     const fix = await position.getCurrentFix().finally(() => setIsLocating(false));
     const distanceM = fix && measureDistanceM(fix, record);
-    if (isArrivalReasonRequired(distanceM)) setUnexplained({ fix, distanceM });
+    if (isArrivalReasonRequired(distanceM)) setDistantArrival({ fix, distanceM });
     else await saveArrival(fix);
   }
 
-  const acceptCase = (): Promise<void> =>
+  const acceptCase = (): Promise<unknown> =>
     outbox.add(record.id, { type: 'acceptCase', body: { at: clock.getTimestamp() } });
 
   return (
@@ -64,20 +65,21 @@ export function ArriveAction({ record }: { record: Case }): ReactNode {
         />
       </View>
       {permissionModal}
-      {unexplained && (
+      {distantArrival && (
         <ReasonDialog
+          draftKey={buildDraftKey('reason', record.id, 'arrival')}
           icon="map-marker-alert-outline"
           tone="warning"
           title={
-            unexplained.distanceM === undefined
+            distantArrival.distanceM === undefined
               ? t('arrive.noPosition')
-              : t('arrive.distant', { distance: formatDistance(unexplained.distanceM) })
+              : t('arrive.distant', { distance: formatDistance(distantArrival.distanceM) })
           }
           message={t('arrive.reasonNeeded')}
           suggestions={Object.values(t('arrive.reasons', { returnObjects: true }))}
           confirmLabel={t('arrive.action')}
-          onConfirm={(reason) => saveArrival(unexplained.fix, reason)}
-          onClose={() => setUnexplained(undefined)}
+          onConfirm={(reason) => saveArrival(distantArrival.fix, reason)}
+          onClose={() => setDistantArrival(undefined)}
         >
           {status === 'blocked' && (
             <Button

@@ -16,6 +16,7 @@ import { Section } from '@/components/Section';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
 import { getNextStep } from '@/domain/caseAccess';
 import { findEvent } from '@/domain/caseFacts';
+import { parseDraftKey } from '@/domain/drafts';
 import { isOpen } from '@/domain/transitions';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { splitDuration } from '@/format/timeText';
@@ -24,11 +25,14 @@ import { AnomalyNotice } from '@/screens/shared/AnomalyNotice';
 import { CallDispatcherButton } from '@/screens/shared/CallDispatcherButton';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
+import { DraftList } from '@/screens/shared/DraftList';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
+import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
 import { TrackingWarning } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
+import { selectDrafts } from '@/store/drafts';
 import { useAppSelector } from '@/store/hooks';
 import { selectSyncState } from '@/store/outbox';
 import type { Case } from '@/types/api';
@@ -81,6 +85,16 @@ function hasLateEvidence({ lateInspections, earTags, photos, disinfections }: Ca
   return [...lateInspections, ...earTags, ...photos, ...disinfections].some(({ isLate }) => isLate);
 }
 
+function CaseDrafts({ record }: { record: Case }): ReactNode {
+  const targetIds = [record, ...record.disinfections].map(({ id }) => id);
+  // A reason's dialog opens over this screen, and shows its own draft.
+  const drafts = Object.values(useFocusedSelector(selectDrafts)).filter(({ key }) => {
+    const { formName, targetId = '' } = parseDraftKey(key);
+    return formName !== 'reason' && targetIds.includes(targetId);
+  });
+  return <DraftList drafts={drafts} />;
+}
+
 interface CaseDetailProps {
   record: Case;
   reload: () => Promise<void>;
@@ -121,6 +135,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
     >
       {record.status !== 'cancelled' && <ProgressSteps status={record.status} />}
       <CaseNotices record={record} />
+      <CaseDrafts record={record} />
       {record.collectorId === user.id && <TrackingWarning />}
       <TotalsCard totals={[...buildLoadTotals(record), buildDurationTotal(record, now)]} />
       <ReporterCard record={record} />

@@ -6,7 +6,13 @@ import { statusStyles } from '@/components/caseIcons';
 import { useNow } from '@/components/NowContext';
 import { Section } from '@/components/Section';
 import { TimelineEntry } from '@/components/Timeline';
-import { formatEventDetail, formatEventTitle, listRevisionChanges } from '@/format/historyText';
+import {
+  formatEventDetail,
+  formatEventTitle,
+  isReassignment,
+  listOtherTimes,
+  listRevisionChanges,
+} from '@/format/historyText';
 import { formatTime } from '@/format/timeText';
 import type { Case } from '@/types/api';
 
@@ -17,16 +23,20 @@ export function CaseTimeline({ record }: { record: Case }): ReactNode {
   const eventEntries = record.events.map((event) => ({
     key: `event:${event.id}`,
     at: event.at,
-    icon: event.fromStatus === event.toStatus ? ('swap-horizontal' as const) : statusStyles[event.toStatus].icon,
+    icon: isReassignment(event) ? ('swap-horizontal' as const) : statusStyles[event.toStatus].icon,
     title: formatEventTitle(event),
-    details: [formatEventDetail(event, record), ...(event.reason ? [event.reason] : [])],
+    details: [formatEventDetail(event, record), ...(event.reason ? [event.reason] : []), ...listOtherTimes(event, now)],
   }));
   const revisionEntries = record.revisions.map((revision) => ({
     key: `revision:${revision.id}`,
     at: revision.at,
     icon: 'pencil-outline' as const,
     title: t(`history.edited.${revision.recordType}`),
-    details: [revision.by.name, ...listRevisionChanges(revision, now)],
+    details: [
+      revision.by.name,
+      ...listRevisionChanges(revision, now),
+      ...(revision.isLate ? [t('history.lateRevision')] : []),
+    ],
   }));
   const entries = [...eventEntries, ...revisionEntries]
     .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))

@@ -5,35 +5,40 @@ import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { useNow } from '@/components/NowContext';
-import { showToast } from '@/components/Toast';
-import { getPosition } from '@/domain/distance';
-import { isRefusedTag } from '@/domain/outbox/item';
 import { useAttempt } from '@/screens/shared/useAttempt';
-import { useServices, useUserServices } from '@/services/ServicesContext';
+import { useSaveToast } from '@/screens/shared/useSaveToast';
+import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
-import { selectCaseItems } from '@/store/outbox';
+import { selectSubjectItems } from '@/store/outbox';
 import type { Case } from '@/types/api';
+import { isRefusedTag } from '@/writes/kinds/earTags';
+import { buildMoveWrite, toMovePosition } from '@/writes/kinds/moves';
 
 import { formatMissingRequirements, listChecklistSteps } from './checklist';
 import { ChecklistCard } from './CollectChecklist';
 
 export function CollectAction({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
+  const user = useUser();
   const now = useNow();
   const { clock } = useServices();
   const { outbox, position } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
-  const items = useAppSelector((state) => selectCaseItems(state, record.id));
+  const showSaveToast = useSaveToast();
+  const items = useAppSelector((state) => selectSubjectItems(state, record.id));
   const [isExplaining, setIsExplaining] = useState(false);
   const missingText = formatMissingRequirements(record);
 
   async function collectLoad(): Promise<void> {
     // The case is complete without its refused tags, and the server has logged them. Kept, they would hold Collect.
     await outbox.discard(...items.filter(isRefusedTag).map(({ id }) => id));
-    const where = getPosition(await position.getRecentFix());
-    const body = { version: record.version, toStatus: 'collected' as const, at: clock.getTimestamp(), ...where };
-    await outbox.add(record.id, { type: 'transitionCase', body });
-    showToast({ title: t('caseDetail.collected') });
+    const at = clock.getTimestamp();
+    const move = buildMoveWrite(record, {
+      toStatus: 'collected',
+      at,
+      ...toMovePosition(await position.getRecentFix()),
+    });
+    showSaveToast(await outbox.add(record.id, move), t('caseDetail.collected'));
   }
 
   return (
@@ -54,7 +59,7 @@ export function CollectAction({ record }: { record: Case }): ReactNode {
         >
           <ChecklistCard
             caseId={record.id}
-            steps={listChecklistSteps(record, now).filter(({ isDone }) => !isDone)}
+            steps={listChecklistSteps(record, user, now).filter(({ isDone }) => !isDone)}
             onLeave={() => setIsExplaining(false)}
           />
         </Dialog>

@@ -9,13 +9,14 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 
 import { type ChecklistStep, listChecklistSteps } from './checklist';
 
 export function CollectChecklist({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
-  const steps = listChecklistSteps(record, useNow());
+  const steps = listChecklistSteps(record, useUser(), useNow());
   const progress = t('caseDetail.checklist.progress', {
     done: steps.filter(({ isDone }) => isDone).length,
     total: steps.length,

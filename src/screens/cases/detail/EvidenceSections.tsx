@@ -15,7 +15,6 @@ import { canEditOwnRecord, canRecordDisinfection, canRecordEvidence } from '@/do
 import { isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
 import { formatEarTag } from '@/domain/earTag';
-import { UNSYNCED_VERSION } from '@/domain/outbox/item';
 import { formatAnimals, formatCause } from '@/format/caseText';
 import { formatDisinfection } from '@/format/historyText';
 import { formatWeight } from '@/format/numberText';
@@ -24,6 +23,7 @@ import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
 import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
+import { UNSYNCED_VERSION } from '@/writes/item';
 
 interface SectionProps {
   record: Case;

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { canCancel, canEditCase, canReassign } from '@/domain/caseAccess';
+import { buildDraftKey } from '@/domain/drafts';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
+import { buildMoveWrite } from '@/writes/kinds/moves';
 
 /** Edit, reassign and cancel, as far as the user may. */
 export function OtherActions({ record }: { record: Case }): ReactNode {
@@ -16,16 +18,13 @@ export function OtherActions({ record }: { record: Case }): ReactNode {
   const user = useUser();
   const { clock } = useServices();
   const { outbox } = useUserServices();
-  // The version on screen when the dialog opened. If the collector moves on meanwhile, the server reports the conflict.
-  const [versionToCancel, setVersionToCancel] = useState<number>();
+  // The case on screen when the dialog opened. If the collector moves on meanwhile, the server reports the conflict.
+  const [caseToCancel, setCaseToCancel] = useState<Case>();
   const params = { caseId: record.id };
   if (!canEditCase(user, record)) return null;
 
-  function cancelCase(version: number, reason: string): Promise<void> {
-    return outbox.add(record.id, {
-      type: 'transitionCase',
-      body: { version, toStatus: 'cancelled', at: clock.getTimestamp(), reason },
-    });
+  function cancelCase(seenCase: Case, reason: string): Promise<unknown> {
+    return outbox.add(record.id, buildMoveWrite(seenCase, { toStatus: 'cancelled', at: clock.getTimestamp(), reason }));
   }
 
   return (
@@ -54,12 +53,13 @@ export function OtherActions({ record }: { record: Case }): ReactNode {
           variant="dangerTint"
           icon="cancel"
           label={t('caseDetail.cancel')}
-          onPress={() => setVersionToCancel(record.version)}
+          onPress={() => setCaseToCancel(record)}
           className="grow"
         />
       )}
-      {versionToCancel !== undefined && (
+      {caseToCancel && (
         <ReasonDialog
+          draftKey={buildDraftKey('reason', record.id, 'cancellation')}
           icon="cancel"
           tone="danger"
           title={t('caseDetail.cancelQuestion')}
@@ -67,8 +67,8 @@ export function OtherActions({ record }: { record: Case }): ReactNode {
           suggestions={Object.values(t('caseDetail.cancelReasons', { returnObjects: true }))}
           confirmLabel={t('caseDetail.cancel')}
           closeLabel={t('caseDetail.keep')}
-          onConfirm={(reason) => cancelCase(versionToCancel, reason)}
-          onClose={() => setVersionToCancel(undefined)}
+          onConfirm={(reason) => cancelCase(caseToCancel, reason)}
+          onClose={() => setCaseToCancel(undefined)}
         />
       )}
     </View>

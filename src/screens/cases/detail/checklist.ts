@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon';
+import { canEditOwnRecord } from '@/domain/caseAccess';
 import { isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { countPhotos, getRequiredTagCount, listMissingRequirements } from '@/domain/collectRequirements';
 import { formatCause } from '@/format/caseText';
@@ -6,7 +7,7 @@ import { formatDisinfection } from '@/format/historyText';
 import { formatList } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import type { Case } from '@/types/api';
+import type { Case, User } from '@/types/api';
 
 export interface ChecklistStep {
   icon: IconName;
@@ -18,11 +19,13 @@ export interface ChecklistStep {
 }
 
 /** The work before Collect, in the order in which it is done. */
-export function listChecklistSteps(record: Case, now: number): ChecklistStep[] {
+export function listChecklistSteps(record: Case, user: User, now: number): ChecklistStep[] {
   const { t } = i18n;
   const missing = listMissingRequirements(record);
   const { inspection } = record;
-  const disinfection = record.disinfections.find((entry) => entry.place === 'site' && isValidRecord(entry));
+  const disinfection = record.disinfections.findLast((entry) => entry.place === 'site' && isValidRecord(entry));
+  // The record of the collector whom the user replaced counts. The user cannot edit it, and adds their own instead.
+  const ownDisinfection = disinfection && canEditOwnRecord(user, record, disinfection.by) ? disinfection : undefined;
 
   return [
     {
@@ -62,7 +65,7 @@ export function listChecklistSteps(record: Case, now: number): ChecklistStep[] {
       detail: disinfection ? formatDisinfection(disinfection) : t('caseDetail.checklist.notRecorded'),
       isDone: disinfection !== undefined,
       action: { icon: 'plus', label: t('common.add') },
-      target: { screen: 'Disinfection', disinfectionId: disinfection?.id },
+      target: { screen: 'Disinfection', disinfectionId: ownDisinfection?.id },
     },
   ];
 }

@@ -13,7 +13,6 @@ import { IconButton } from '@/components/IconButton';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { normalizePhone } from '@/domain/phone';
 import { useDialer } from '@/screens/shared/useDialer';
-import { useServices } from '@/services/ServicesContext';
 
 import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
 import { PinField } from './PinField';
@@ -23,11 +22,12 @@ interface CaseFieldsProps {
   form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
   /** Shown under the phone number. */
   phoneNotice?: ReactNode;
+  /** Called just before the reporter is dialled. */
+  onCall?: () => void;
 }
 
-export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
+export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const { dialPhone, dialerDialog } = useDialer();
   const isNarrow = useIsNarrow();
   const { control } = form;
@@ -36,7 +36,7 @@ export function CaseFields({ form, phoneNotice }: CaseFieldsProps): ReactNode {
     await form.trigger('reporterPhone', { shouldFocus: true });
     const phone = normalizePhone(form.getValues('reporterPhone'));
     if (!phone) return;
-    form.setValue('sourceCallAt', clock.getTimestamp());
+    onCall?.();
     await dialPhone(phone);
   }
 

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/Toast';
 import { canEditCase } from '@/domain/caseAccess';
 import { pickChangedFields } from '@/domain/changedFields';
+import { buildDraftKey } from '@/domain/drafts';
 import { formatCaseNo } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { useDraftForm } from '@/screens/shared/useDraftForm';
+import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useUserServices } from '@/services/ServicesContext';
 import type { Case, CaseEdit } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
+import { buildCaseEditWrite } from '@/writes/kinds/report';
 
 import { CaseFields } from './CaseFields';
 import { type CaseFormInput, type CaseFormOutput, caseFormSchema, toCaseFormInput } from './caseFormSchema';
@@ -27,7 +29,11 @@ export function EditCaseScreen({ route }: ScreenProps<'EditCase'>): ReactNode {
 }
 
 /** Returns only what the user changed, so that applying it over a conflict keeps the other user's fields. */
-function buildCaseEdit(record: Case, { pin, ...values }: CaseFormOutput, initialValues: CaseFormInput): CaseEdit {
+function getChanges(
+  record: Case,
+  { pin, ...values }: CaseFormOutput,
+  initialValues: CaseFormInput,
+): Omit<CaseEdit, 'version'> {
   const { pin: initialPin, ...initial } = caseFormSchema.parse(initialValues);
   const changedFields = pickChangedFields(initial, values);
   const hasPinMoved = pin.lat !== initialPin.lat || pin.lng !== initialPin.lng;
@@ -37,38 +43,37 @@ function buildCaseEdit(record: Case, { pin, ...values }: CaseFormOutput, initial
     ...changedFields,
     ...(hasPinMoved && pin),
     ...(isCallCorrected && { sourceCallPhone: values.reporterPhone }),
-    version: values.version,
   };
 }
 
-function EditCaseForm({ record }: { record: Case }): ReactNode {
+function EditCaseForm({ record: currentRecord }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useUserServices();
   const getVillageNames = useVillageNames();
+  const showSaveToast = useSaveToast();
+  // The edit applies to the case as the user saw it. If it changes meanwhile, the server reports the conflict.
+  const [record] = useState(currentRecord);
 
   async function saveEdit(values: CaseFormOutput, initialValues: CaseFormInput): Promise<void> {
-    const body = buildCaseEdit(record, values, initialValues);
-    await outbox.add(record.id, {
-      type: 'editCase',
-      body,
-      names: body.regionId ? getVillageNames(body.regionId) : undefined,
-    });
-    showToast({ title: t('caseForm.saved') });
+    const changes = getChanges(record, values, initialValues);
+    const names = changes.regionId ? getVillageNames(changes.regionId) : undefined;
+    showSaveToast(await outbox.add(record.id, buildCaseEditWrite(record, changes, names)), t('caseForm.saved'));
     navigation.goBack();
   }
 
   const draftForm = useDraftForm({
-    draftKey: `editCase:${record.id}`,
+    draftKey: buildDraftKey('editCase', record.id),
     schema: caseFormSchema,
     defaultValues: toCaseFormInput(record),
+    restoration: 'offer',
     onSave: saveEdit,
   });
 
   return (
     <FormScreen
       title={t('caseForm.editTitle')}
-      subtitle={formatCaseNo(record)}
+      subtitle={formatCaseNo(currentRecord)}
       saveLabel={t('common.saveChanges')}
       draftForm={draftForm}
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
@@ -20,12 +19,12 @@ import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
 interface KnownFarmNoticeProps {
   form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
   newCaseId: string;
+  onOpenCase: (caseId: string) => unknown;
 }
 
 /** Offers what earlier cases say about the typed phone number, and warns if one of them is still open. */
-export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): ReactNode {
+export function KnownFarmNotice({ form, newCaseId, onOpenCase }: KnownFarmNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [phoneText, reporterName, regionId] = useWatch({
     control: form.control,
     name: ['reporterPhone', 'reporterName', 'regionId'],
@@ -60,12 +59,7 @@ export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): Reac
           title={t('caseForm.openCase')}
           message={`${formatCaseSummary(openCase)} · ${t(`terms.status.${openCase.status}`)}`}
           action={
-            <Button
-              isCompact
-              variant="outline"
-              label={t('common.open')}
-              onPress={() => navigation.navigate('CaseDetail', { caseId: openCase.id })}
-            />
+            <Button isCompact variant="outline" label={t('common.open')} onPress={() => onOpenCase(openCase.id)} />
           }
         />
       )}

@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UNSYNCED_VERSION } from '@/domain/outbox/item';
+import { hasFields } from '@/domain/changedFields';
+import { buildDraftKey, parseDraftKey } from '@/domain/drafts';
+import { DraftList } from '@/screens/shared/DraftList';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { useDraftForm } from '@/screens/shared/useDraftForm';
 import { useServices, useUserServices } from '@/services/ServicesContext';
+import { selectDrafts } from '@/store/drafts';
+import { useAppSelector } from '@/store/hooks';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CaseFields } from './CaseFields';
@@ -12,15 +16,20 @@ import { type CaseFormOutput, caseFormSchema } from './caseFormSchema';
 import { KnownFarmNotice } from './KnownFarmNotice';
 import { useVillageNames } from './useVillageNames';
 
-export function NewCaseScreen({ navigation }: ScreenProps<'NewCase'>): ReactNode {
+export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): ReactNode {
   const { t } = useTranslation();
   const { clock, device } = useServices();
   const { outbox, preferences } = useUserServices();
   const getVillageNames = useVillageNames();
-  // One id for the life of the screen makes a second tap on Save the same case.
-  const [caseId] = useState(device.system.createId);
+  // Each caller has a draft of their own, so a blank form never starts with the values or the time of an earlier call.
+  const [draftKey] = useState(() => route.params?.draftKey ?? buildDraftKey('newCase', device.system.createId()));
+  // One id for the life of the draft makes a second tap on Save the same case.
+  const [caseId] = useState(() => parseDraftKey(draftKey).targetId ?? device.system.createId());
+  const otherDrafts = Object.values(useAppSelector(selectDrafts)).filter(
+    ({ key }) => parseDraftKey(key).formName === 'newCase' && key !== draftKey,
+  );
 
-  async function saveCase({ pin, version: _version, ...values }: CaseFormOutput): Promise<void> {
+  async function saveCase({ pin, ...values }: CaseFormOutput): Promise<void> {
     const body = {
       ...values,
       ...pin,
@@ -34,7 +43,7 @@ export function NewCaseScreen({ navigation }: ScreenProps<'NewCase'>): ReactNode
   }
 
   const draftForm = useDraftForm({
-    draftKey: 'newCase',
+    draftKey,
     schema: caseFormSchema,
     defaultValues: {
       reporterPhone: '',
@@ -46,14 +55,28 @@ export function NewCaseScreen({ navigation }: ScreenProps<'NewCase'>): ReactNode
       reportedHead: '1',
       estimatedWeightKg: '',
       isEpidemicSuspected: false,
-      version: UNSYNCED_VERSION,
     },
+    restoration: 'whole',
     onSave: saveCase,
   });
 
+  const { form } = draftForm;
+
+  /** Leaves the form, so that the next caller gets a blank one. A draft of only the phone number adds nothing to the case. */
+  async function openEarlierCase(earlierCaseId: string): Promise<void> {
+    const { reporterPhone: _phone, ...otherChanges } = draftForm.getChanges();
+    if (!hasFields(otherChanges)) await draftForm.discardDraft();
+    navigation.replace('CaseDetail', { caseId: earlierCaseId });
+  }
+
   return (
     <FormScreen title={t('caseForm.newTitle')} saveLabel={t('caseForm.save')} draftForm={draftForm}>
-      <CaseFields form={draftForm.form} phoneNotice={<KnownFarmNotice form={draftForm.form} newCaseId={caseId} />} />
+      {!route.params && <DraftList isReplacing drafts={otherDrafts} />}
+      <CaseFields
+        form={form}
+        onCall={() => form.setValue('sourceCallAt', clock.getTimestamp())}
+        phoneNotice={<KnownFarmNotice form={form} newCaseId={caseId} onOpenCase={openEarlierCase} />}
+      />
     </FormScreen>
   );
 }

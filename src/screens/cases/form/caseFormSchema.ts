@@ -23,8 +23,6 @@ export const caseFormSchema = z.object({
   reportedHead: headSchema,
   estimatedWeightKg: measurementSchema,
   isEpidemicSuspected: z.boolean(),
-  /** The version that an edit started from. */
-  version: z.number(),
 });
 
 export type CaseFormInput = z.input<typeof caseFormSchema>;
@@ -42,6 +40,5 @@ export function toCaseFormInput(record: Case): CaseFormInput {
     reportedHead: String(record.reportedHead),
     estimatedWeightKg: String(record.estimatedWeightKg),
     isEpidemicSuspected: record.isEpidemicSuspected ?? false,
-    version: record.version,
   };
 }

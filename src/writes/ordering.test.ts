@@ -1,4 +1,4 @@
-import { buildItem, CASE_ID } from '../../../dev/testing/records';
+import { buildItem, CASE_ID } from '../../dev/testing/records';
 import {
   buildArrival,
   buildCaseCreation,
@@ -9,9 +9,11 @@ import {
   buildPhoto,
   buildTagVoiding,
   buildTransition,
-} from '../../../dev/testing/writes';
+} from '../../dev/testing/writes';
 import type { OutboxItem } from './item';
-import { listDependentItems, scheduleItems } from './ordering';
+import { listDependentItems, listWithdrawnItems, scheduleItems } from './ordering';
+
+const OTHER_CASE = { type: 'case', id: 'case-b' } as const;
 
 const listReadyItems = (...items: OutboxItem[]) => scheduleItems(items).readyItems;
 
@@ -64,21 +66,21 @@ describe('scheduleItems', () => {
   });
 
   test('a failed item does not hold another case', () => {
-    const arrival = buildItem(buildArrival(2), { caseId: 'case-b' });
+    const arrival = buildItem(buildArrival(2), { subject: OTHER_CASE });
 
     expect(listReadyItems(buildItem(buildInspection(CASE_ID), { state: 'failed' }), arrival)).toEqual([arrival]);
   });
 
   test('a follow-up case waits for the evidence of its original', () => {
     const photo = buildItem(buildPhoto(CASE_ID, 'site'));
-    const followUp = buildItem(buildCaseCreation('case-b', { originalCaseId: CASE_ID }), { caseId: 'case-b' });
+    const followUp = buildItem(buildCaseCreation('case-b', { originalCaseId: CASE_ID }), { subject: OTHER_CASE });
 
     expect(listReadyItems(photo, followUp)).toEqual([photo]);
   });
 
   test('a tag waits for the same number on another case', () => {
     const first = buildItem(buildEarTag(CASE_ID, 'AB12'));
-    const second = buildItem(buildEarTag('case-b', 'AB12'), { caseId: 'case-b' });
+    const second = buildItem(buildEarTag('case-b', 'AB12'), { subject: OTHER_CASE });
 
     expect(listReadyItems(first, second)).toEqual([first]);
   });
@@ -86,12 +88,12 @@ describe('scheduleItems', () => {
   test('a tag waits for a voiding on another case, which may release its number', () => {
     const voiding = buildItem(buildTagVoiding('tag', 1));
 
-    expect(listReadyItems(voiding, buildItem(buildEarTag('case-b'), { caseId: 'case-b' }))).toEqual([voiding]);
+    expect(listReadyItems(voiding, buildItem(buildEarTag('case-b'), { subject: OTHER_CASE }))).toEqual([voiding]);
   });
 
   test('a tag is not held by a failed item of another case', () => {
     const failed = buildItem(buildEarTag(CASE_ID, 'AB12'), { state: 'failed' });
-    const tag = buildItem(buildEarTag('case-b', 'AB12'), { caseId: 'case-b' });
+    const tag = buildItem(buildEarTag('case-b', 'AB12'), { subject: OTHER_CASE });
 
     expect(listReadyItems(failed, tag)).toEqual([tag]);
   });
@@ -101,9 +103,9 @@ describe('listDependentItems', () => {
   test('every later item of a case depends on its creation', () => {
     const creation = buildItem(buildCaseCreation(CASE_ID));
     const expected = [buildItem(buildArrival(0)), buildItem(buildEarTag(CASE_ID))];
-    const unrelated = buildItem(buildArrival(2), { caseId: 'case-b' });
+    const unrelated = buildItem(buildArrival(2), { subject: OTHER_CASE });
 
-    expect(listDependentItems([creation, ...expected, unrelated], creation)).toEqual(expected);
+    expect(listDependentItems([creation, ...expected, unrelated], [creation])).toEqual(expected);
   });
 
   test('a disinfection depends on its photo', () => {
@@ -112,12 +114,30 @@ describe('listDependentItems', () => {
     const disinfection = buildItem(buildDisinfection(CASE_ID, photoWrite.body.id));
     const collection = buildItem(buildTransition(3, 'collected'));
 
-    expect(listDependentItems([photo, disinfection, collection], photo)).toEqual([disinfection]);
+    expect(listDependentItems([photo, disinfection, collection], [photo])).toEqual([disinfection]);
   });
 
   test('nothing depends on a transition', () => {
     const arrival = buildItem(buildArrival(2));
 
-    expect(listDependentItems([arrival, buildItem(buildTransition(2, 'collected'))], arrival)).toEqual([]);
+    expect(listDependentItems([arrival, buildItem(buildTransition(2, 'collected'))], [arrival])).toEqual([]);
+  });
+});
+
+describe('listWithdrawnItems', () => {
+  const tagWrite = buildEarTag(CASE_ID);
+
+  test('a refused tag and its voiding are withdrawn', () => {
+    const expected = [buildItem(tagWrite, { state: 'failed' }), buildItem(buildTagVoiding(tagWrite.body.id, 0))];
+
+    expect(listWithdrawnItems([...expected, buildItem(buildEarTag(CASE_ID))])).toEqual(expected);
+  });
+
+  test('a pending tag is sent with its voiding, since the server may have it', () => {
+    expect(listWithdrawnItems([buildItem(tagWrite), buildItem(buildTagVoiding(tagWrite.body.id, 0))])).toEqual([]);
+  });
+
+  test('a refused tag that is not voided stays', () => {
+    expect(listWithdrawnItems([buildItem(tagWrite, { state: 'failed' })])).toEqual([]);
   });
 });

@@ -1,5 +1,7 @@
-import { users } from '../../../dev/stand-ins/api/organisation';
-import { buildCase, buildItem, CASE_ID } from '../../../dev/testing/records';
+import { listValidTags } from '@/domain/caseFacts';
+
+import { users } from '../../dev/stand-ins/api/organisation';
+import { buildCase, buildItem, CASE_ID } from '../../dev/testing/records';
 import {
   buildArrival,
   buildAssignment,
@@ -10,11 +12,11 @@ import {
   buildInspection,
   buildInspectionEdit,
   buildReceipt,
+  buildTagRefusal,
   buildTagVoiding,
   buildTransition,
-} from '../../../dev/testing/writes';
-import { listValidTags } from '../caseFacts';
-import { applyItems, applyWrite } from './applyWrites';
+} from '../../dev/testing/writes';
+import { applyItems, applyWrite } from './applyItems';
 
 const { collector } = users;
 const assignedCase = buildCase({ status: 'assigned', collectorId: 'collector', version: 2 });
@@ -104,7 +106,7 @@ test('a refused inspection stays visible so that it can be corrected', () => {
 
 test.each([
   ['a refused tag', buildItem(buildEarTag(CASE_ID), { state: 'failed' })],
-  ['a tag that the phone refused', buildItem({ ...buildEarTag(CASE_ID), isRefusedByPhone: true })],
+  ['a tag that the phone refused', buildItem(buildTagRefusal(CASE_ID))],
   ['a refused transition', buildItem(buildArrival(2), { state: 'failed' })],
   ['a conflicting edit', buildItem(buildCaseEdit(1, { reportedHead: 2 }), { state: 'conflict' })],
 ])('%s is not shown', (_, item) => {

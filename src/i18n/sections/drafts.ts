@@ -1,0 +1,40 @@
+import { defineSection } from '../defineSection';
+
+export const drafts = defineSection({
+  en: {
+    title: 'Unsaved drafts',
+    value: '{{field}}: {{value}}',
+    newPhoto: 'New photo',
+    discard: 'Discard draft: {{title}}',
+    offerQuestion: 'Continue your unsaved changes?',
+    typedAt: 'Typed {{time}}, and not saved.',
+    continue: 'Continue',
+    form: {
+      newCase: 'Unsaved case',
+      editCase: 'Unsaved case edit',
+      assign: 'Unsaved assignment',
+      inspection: 'Unsaved inspection',
+      disinfection: 'Unsaved disinfection',
+      receipt: 'Unsaved receipt',
+      reason: 'Unsaved note',
+    },
+  },
+  zh: {
+    title: '未保存的草稿',
+    value: '{{field}}：{{value}}',
+    newPhoto: '新照片',
+    discard: '放弃草稿：{{title}}',
+    offerQuestion: '继续上次未保存的修改？',
+    typedAt: '{{time}} 填写，尚未保存。',
+    continue: '继续',
+    form: {
+      newCase: '工单草稿',
+      editCase: '工单修改草稿',
+      assign: '派单草稿',
+      inspection: '查勘草稿',
+      disinfection: '消毒草稿',
+      receipt: '接收草稿',
+      reason: '说明草稿',
+    },
+  },
+});

@@ -1,0 +1,62 @@
+import { isValidRecord } from '@/domain/caseFacts';
+import { formatEarTag } from '@/domain/earTag';
+import { i18n } from '@/i18n';
+import type { NewEarTag, NewTagRefusal, Voiding } from '@/types/api';
+
+import type { OutboxItem } from '../item';
+import type { WriteKinds } from '../kind';
+import { orderAsEvidence } from './order';
+import { addRecord, buildRecordFields, buildVoidingComparison, editRecord } from './records';
+
+export type EarTagWrite =
+  | { type: 'createEarTag'; body: NewEarTag }
+  | { type: 'voidEarTag'; recordId: string; body: Voiding }
+  | { type: 'logRefusedTag'; body: NewTagRefusal };
+
+// A tag number is unique across cases, so the writes that reserve or may release one keep their order across cases.
+const VOIDING_KEY = 'tagVoiding';
+const getReservationKey = (tagNo: string): string => `tagNo:${tagNo}`;
+
+export function isRefusedTag(item: OutboxItem): boolean {
+  return item.write.type === 'createEarTag' && item.lastError?.code === 'tag_duplicate';
+}
+
+export const earTagKinds: WriteKinds<EarTagWrite> = {
+  createEarTag: {
+    route: 'POST /eartags',
+    getOrder: ({ body: { tagNo } }, caseId) =>
+      orderAsEvidence(caseId, {
+        provides: [getReservationKey(tagNo)],
+        follows: [getReservationKey(tagNo), VOIDING_KEY],
+      }),
+    icon: 'tag-outline',
+    formatLabel: ({ body }) => i18n.t('sync.write.createEarTag', { tagNo: formatEarTag(body.tagNo) }),
+    apply: (record, { body }, user) =>
+      record.earTags.some((tag) => tag.tagNo === body.tagNo && isValidRecord(tag))
+        ? record
+        : addRecord(record, 'earTags', { isSpare: false, ...body, ...buildRecordFields(user) }),
+    whenRefused: 'hidden',
+    fixScreen: 'EarTags',
+    correct: (write, failedItem) => (isRefusedTag(failedItem) ? write : undefined),
+  },
+  voidEarTag: {
+    route: 'PATCH /eartags/{id}',
+    getOrder: (_, caseId) => orderAsEvidence(caseId, { provides: [VOIDING_KEY] }),
+    icon: 'tag-off-outline',
+    formatLabel: () => i18n.t('sync.write.voidEarTag'),
+    apply: (record, { recordId, body }) => editRecord(record, 'earTags', recordId, body),
+    whenRefused: 'shown',
+    comparison: buildVoidingComparison('earTags'),
+  },
+  // A tag that the phone has refused as a duplicate. The server logs the attempt, and never adds the tag.
+  logRefusedTag: {
+    route: 'POST /eartags/refusals',
+    getOrder: ({ body }, caseId) => orderAsEvidence(caseId, { follows: [getReservationKey(body.tagNo)] }),
+    icon: 'tag-multiple-outline',
+    formatLabel: ({ body }) => i18n.t('sync.write.logRefusedTag', { tagNo: formatEarTag(body.tagNo) }),
+    apply: (record) => record,
+    isRepeat: (write, { queuedWrites }) =>
+      queuedWrites.some((queued) => queued.type === write.type && queued.body.tagNo === write.body.tagNo),
+    whenRefused: 'dropped',
+  },
+};

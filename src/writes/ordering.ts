@@ -1,0 +1,66 @@
+import type { OutboxItem } from './item';
+import type { Order } from './kind';
+import { getKind } from './kinds';
+import { orderKeys } from './kinds/order';
+
+export interface Schedule {
+  /** Pending items that depend on nothing unsent. */
+  readyItems: OutboxItem[];
+  /** The ids of pending items that cannot be sent until the user acts on a failed or conflicting one. */
+  heldItemIds: Set<string>;
+}
+
+/** Every write needs its subject and the record that it changes to exist, and follows the earlier changes of that record. */
+function getItemOrder({ subject, write }: OutboxItem): Required<Order> {
+  const { provides = [], requires = [], follows = [] } = getKind(write).getOrder(write, subject.id);
+  const createdKeys = 'id' in write.body ? [orderKeys.creationOf(write.body.id)] : [];
+  const changedKeys = 'recordId' in write ? [orderKeys.changeOf(write.recordId)] : [];
+  const neededIds = 'recordId' in write ? [subject.id, write.recordId] : [subject.id];
+  return {
+    provides: [orderKeys.itemOf(subject.id), ...createdKeys, ...changedKeys, ...provides],
+    requires: [...neededIds.map(orderKeys.creationOf), ...changedKeys, ...requires],
+    follows,
+  };
+}
+
+/** Orders items, which are given in the order of their sequence. */
+export function scheduleItems(items: readonly OutboxItem[]): Schedule {
+  const schedule: Schedule = { readyItems: [], heldItemIds: new Set() };
+  const sendableKeys = new Set<string>();
+  const blockedKeys = new Set<string>();
+
+  for (const item of items) {
+    const { provides, requires, follows } = getItemOrder(item);
+    const isHeld = item.state === 'pending' && requires.some((key) => blockedKeys.has(key));
+    const isSendable = item.state === 'pending' && !isHeld;
+    if (isHeld) schedule.heldItemIds.add(item.id);
+    if (isSendable && ![...requires, ...follows].some((key) => sendableKeys.has(key))) schedule.readyItems.push(item);
+    provides.forEach((key) => (isSendable ? sendableKeys : blockedKeys).add(key));
+  }
+  return schedule;
+}
+
+/** Returns the items that can never succeed once removedItems are gone, because they need a record that those create. */
+export function listDependentItems(items: readonly OutboxItem[], removedItems: readonly OutboxItem[]): OutboxItem[] {
+  const removedIds = new Set(removedItems.map(({ id }) => id));
+  const missingKeys = new Set<string>();
+  const dependentItems: OutboxItem[] = [];
+  for (const item of items) {
+    const isRemoved = removedIds.has(item.id);
+    if (!isRemoved && !getItemOrder(item).requires.some((key) => missingKeys.has(key))) continue;
+    if (!isRemoved) dependentItems.push(item);
+    if ('id' in item.write.body) missingKeys.add(orderKeys.creationOf(item.write.body.id));
+  }
+  return dependentItems;
+}
+
+/** Returns each refused record that the user has voided, with its voiding. Neither needs to reach the server. */
+export function listWithdrawnItems(items: readonly OutboxItem[]): OutboxItem[] {
+  return items
+    .filter(({ state }) => state === 'failed')
+    .flatMap((failedItem) => {
+      const dependentItems = listDependentItems(items, [failedItem]);
+      const isVoided = dependentItems.length > 0 && dependentItems.every(({ write }) => 'voidReason' in write.body);
+      return isVoided ? [failedItem, ...dependentItems] : [];
+    });
+}

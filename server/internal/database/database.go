@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -30,6 +31,9 @@ func Open(ctx context.Context, url string) (*pgxpool.Pool, error) {
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	// An instance that freezes or loses its network in a transaction would keep its case locked for hours.
 	config.ConnConfig.RuntimeParams["idle_in_transaction_session_timeout"] = "1min"
+	// An attempt to connect outlives the request that began it, and holds one of the pool's slots.
+	config.ConnConfig.ConnectTimeout = cmp.Or(config.ConnConfig.ConnectTimeout, acquireTimeout)
+	config.ConnConfig.Tracer = acquireLimiter{}
 
 	if err := applySchema(ctx, config.ConnConfig); err != nil {
 		return nil, fmt.Errorf("migrate database %q: %w", config.ConnConfig.Database, err)

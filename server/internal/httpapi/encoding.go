@@ -3,12 +3,15 @@ package httpapi
 import (
 	"encoding/json"
 	"errors"
+	"io"
 	"net/http"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
+
+const outageRetrySeconds = "5"
 
 // decodeJSON reads a body that the request validator has accepted.
 func decodeJSON[T any](r *http.Request) (T, error) {
@@ -49,6 +52,12 @@ func (s *server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	case isRefusal:
 	case database.IsDuplicatePrimaryKey(err):
 		refusal = problem.New(api.ProblemCodeIDAlreadyUsed, "a record with this id exists").WithField("id")
+	case database.IsUnavailable(err):
+		s.logger.WarnContext(r.Context(), "database unavailable", "route", r.Pattern, "error", err)
+		// A client or proxy that is still sending a photo would see a broken connection, and not this response.
+		_, _ = io.CopyN(io.Discard, r.Body, maxMultipartBodyBytes)
+		w.Header().Set("Retry-After", outageRetrySeconds)
+		refusal = problem.New(api.ProblemCodeServiceUnavailable, "the server cannot reach its database")
 	default:
 		if r.Context().Err() == nil {
 			s.logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)

@@ -116,6 +116,14 @@ func Open(t testing.TB, address *url.URL) *pgxpool.Pool {
 	return pool
 }
 
+// RefuseConnections has PostgreSQL answer each new connection to the pool's database with a fatal error, as it does
+// while it starts up or has no free slot, and closes the pool's open ones.
+func RefuseConnections(t testing.TB, pool *pgxpool.Pool) {
+	t.Helper()
+	require.NoError(t, runMaintenanceStatement("ALTER DATABASE "+pool.Config().ConnConfig.Database+" ALLOW_CONNECTIONS false"))
+	pool.Reset()
+}
+
 func generateName() string {
 	return "clearherd_test_" + strings.ToLower(rand.Text())
 }

@@ -79,7 +79,7 @@ func validateResponse(request *http.Request, response Response) error {
 	}
 	route, _, err := router.FindRoute(request)
 	switch {
-	case response.Status >= http.StatusInternalServerError:
+	case response.Status == http.StatusInternalServerError:
 		return fmt.Errorf("status %d: %s", response.Status, response.Body)
 	case err != nil && (response.Status == http.StatusNotFound || request.Method == http.MethodOptions):
 		// An unknown route and a CORS preflight have no operation.

@@ -1,11 +1,18 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"net/url"
+	"os"
+	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"clearherd/server/internal/api"
+	"clearherd/server/internal/httpapi"
 	"clearherd/server/internal/httpapi/apitest"
 )
 
@@ -38,4 +45,115 @@ func TestUpgradeFromSchemaVersion6(t *testing.T) {
 	server.RunSubtest("lists the stored anomalies in their county", func(t *testing.T, server *apitest.Server) {
 		assert.Len(t, listIDs(server.Dispatcher, "/anomalies?state=resolved"), 1)
 	})
+}
+
+// version7Responses is what the release with schema 7 answered for the rows of testdata/schema7.
+type version7Responses struct {
+	Token                                      string
+	Cases, Report, Anomalies, CreationResponse map[string]any
+	CreationRequest                            apitest.Fields
+}
+
+func upgradeFromVersion7(t *testing.T) (*apitest.Server, version7Responses) {
+	t.Helper()
+	rows, err := os.ReadFile("testdata/schema7/rows.sql")
+	require.NoError(t, err)
+	responsesJSON, err := os.ReadFile("testdata/schema7/responses.json")
+	require.NoError(t, err)
+	var responses version7Responses
+	require.NoError(t, json.Unmarshal(responsesJSON, &responses))
+
+	server := apitest.NewUpgradedServer(t, 7, string(rows), func(options *httpapi.Options) {
+		require.NoError(t, os.CopyFS(options.PhotoDirectory, os.DirFS("testdata/schema7/photos")))
+	})
+	server.Clock.Advance(2 * time.Hour)
+	return server, responses
+}
+
+// removeNewFields returns the JSON value actual without the fields that expected lacks, at any depth.
+func removeNewFields(expected, actual any) any {
+	switch actual := actual.(type) {
+	case map[string]any:
+		expectedFields, _ := expected.(map[string]any)
+		kept := map[string]any{}
+		for name, expectedValue := range expectedFields {
+			kept[name] = removeNewFields(expectedValue, actual[name])
+		}
+		return kept
+	case []any:
+		expectedItems, _ := expected.([]any)
+		for index := range min(len(expectedItems), len(actual)) {
+			actual[index] = removeNewFields(expectedItems[index], actual[index])
+		}
+	}
+	return actual
+}
+
+func listStoredCases(server *apitest.Server) []api.Case {
+	return apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).Items
+}
+
+func findStoredCase(server *apitest.Server, reporterName string) api.Case {
+	stored := listStoredCases(server)
+	return stored[slices.IndexFunc(stored, func(c api.Case) bool { return c.ReporterName == reporterName })]
+}
+
+func TestSchemaVersion7OpensWhole(t *testing.T) {
+	t.Parallel()
+
+	server, stored := upgradeFromVersion7(t)
+
+	server.RunSubtest("with the same cases, totals and anomalies", func(t *testing.T, server *apitest.Server) {
+		delete(stored.Cases, "syncCursor")
+		for path, expected := range map[string]any{"/cases": stored.Cases, "/reports?" + todayQuery: stored.Report, "/anomalies": stored.Anomalies} {
+			assert.Equal(t, expected, removeNewFields(expected, apitest.Decode[any](server.Dispatcher.Get(path))), path)
+		}
+	})
+	server.RunSubtest("with no time shown as replaced", func(t *testing.T, server *apitest.Server) {
+		assert.NotRegexp(t, `(?i)sentAt`, string(server.Dispatcher.Get("/cases").Body))
+	})
+	server.RunSubtest("with every photo", func(t *testing.T, server *apitest.Server) {
+		for _, c := range listStoredCases(server) {
+			for _, photo := range c.Photos {
+				assert.Equal(t, photo.RemoteKey, hashFile(server.Dispatcher.Get("/photos/"+photo.ID.String()).Body))
+				server.Dispatcher.Get("/photos/" + photo.ID.String() + "?size=thumbnail").RequireSuccess()
+			}
+		}
+	})
+	server.RunSubtest("with its session", func(_ *testing.T, server *apitest.Server) {
+		server.NewClientWithToken(stored.Token).Get("/auth/me").RequireSuccess()
+	})
+	server.RunSubtest("with its stored response", func(t *testing.T, server *apitest.Server) {
+		actual := server.Dispatcher.Send(withKey(apitest.Post("/cases", stored.CreationRequest), "stored-key"))
+		assert.Equal(t, stored.CreationResponse, apitest.Decode[map[string]any](actual))
+	})
+	server.RunSubtest("with its case numbers", func(t *testing.T, server *apitest.Server) {
+		assert.Equal(t, "421182-20270110-010", server.CreateCase(api.CaseStatusNew).CaseNo)
+	})
+}
+
+func TestFollowUpOfACaseReassignedInVersion7TakesTheEvidenceAsItsCollectorHadIt(t *testing.T) {
+	t.Parallel()
+	server, _ := upgradeFromVersion7(t)
+
+	actual := collectFollowUp(server, server.Collector, findStoredCase(server, "Reassigned"))
+
+	assert.Equal(t, 500.0, actual.Inspection.WeightKg)
+	assert.Len(t, listCountedTags(actual), 1)
+}
+
+func TestLateEvidenceFromVersion7CountsWhenItsCaseComesBack(t *testing.T) {
+	t.Parallel()
+	server, _ := upgradeFromVersion7(t)
+
+	c := reassign(server, findStoredCase(server, "Reassigned with late evidence"), server.Collector)
+
+	server.Collector.Send(server.BuildTransition(c, api.CaseStatusCollected)).RequireSuccess()
+}
+
+func TestEvidenceThatAFollowUpTookInVersion7IsNotTakenAgain(t *testing.T) {
+	t.Parallel()
+	server, _ := upgradeFromVersion7(t)
+
+	server.Collector.Send(buildFollowUp(server, findStoredCase(server, "Cancelled"))).RequireInvalidField("originalCaseId")
 }

@@ -68,9 +68,9 @@ func NewEmptyServer(t testing.TB, configure ...func(*httpapi.Options)) *Server {
 }
 
 // NewUpgradedServer is NewServer on a database that had the schema of version, and the rows of dataSQL, before it started.
-func NewUpgradedServer(t testing.TB, version int, dataSQL string) *Server {
+func NewUpgradedServer(t testing.TB, version int, dataSQL string, configure ...func(*httpapi.Options)) *Server {
 	t.Helper()
-	return startServer(t, databasetest.CreateAtVersion(t, version, organisationSQL+dataSQL))
+	return startServer(t, databasetest.CreateAtVersion(t, version, organisationSQL+dataSQL), configure...)
 }
 
 func startServer(t testing.TB, databaseURL *url.URL, configure ...func(*httpapi.Options)) *Server {

@@ -1,4 +1,4 @@
-// Command clearherd migrates the database and serves the ClearHerd API.
+// Command clearherd migrates the database and serves the ClearHerd API. "clearherd finish-restore" ends the restore of a backup.
 package main
 
 import (
@@ -10,13 +10,17 @@ import (
 	"os"
 	"os/signal"
 	"runtime/debug"
+	"strings"
 	"syscall"
 	"time"
+
+	"github.com/caarlos0/env/v11"
 
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
 	"clearherd/server/internal/jobs"
+	"clearherd/server/internal/restore"
 )
 
 const (
@@ -36,16 +40,48 @@ func main() {
 	debug.SetGCPercent(gcPercent)
 	debug.SetMemoryLimit(softMemoryLimitBytes)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	if err := runServer(logger); err != nil {
+	if err := runCommand(logger, os.Args[1:]); err != nil {
 		logger.Error("server stopped", "error", err)
 		os.Exit(1)
 	}
 }
 
-func runServer(logger *slog.Logger) error {
+func runCommand(logger *slog.Logger, args []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
+	switch command := strings.Join(args, " "); command {
+	case "":
+		return runServer(ctx, logger)
+	case "finish-restore":
+		return finishRestore(ctx, logger)
+	default:
+		return fmt.Errorf("unknown command %q; usage: clearherd [finish-restore]", command)
+	}
+}
+
+// finishRestore migrates first, because the backup may be of an earlier release.
+func finishRestore(ctx context.Context, logger *slog.Logger) error {
+	settings, err := env.ParseAs[struct {
+		DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+	}]()
+	if err != nil {
+		return err
+	}
+	pool, err := database.Open(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	epoch, err := restore.Finish(ctx, pool, time.Now())
+	if err != nil {
+		return err
+	}
+	logger.Info("restore finished", "epoch", epoch)
+	return nil
+}
+
+func runServer(ctx context.Context, logger *slog.Logger) error {
 	settings, err := loadConfig()
 	if err != nil {
 		return err

@@ -52,8 +52,7 @@ func (s Service) SignIn(ctx context.Context, credentials api.Credentials) (api.S
 	if err != nil {
 		return api.Session{}, err
 	}
-	token, err := s.startSession(ctx, found.userID)
-	return api.Session{Token: token, User: user}, err
+	return s.startSession(ctx, user)
 }
 
 // ChangePassword replaces the actor's password and ends their other sessions.

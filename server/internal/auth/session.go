@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
 
@@ -29,9 +30,15 @@ type Service struct {
 	Now        func() time.Time
 }
 
+// tokenClaims has no epoch in a token of an earlier release, which makes it 0.
+type tokenClaims struct {
+	jwt.RegisteredClaims
+	Epoch int64 `json:"epoch"`
+}
+
 // Authenticate returns the actor of token's session and extends that session.
 func (s Service) Authenticate(ctx context.Context, token string) (Actor, error) {
-	var claims jwt.RegisteredClaims
+	var claims tokenClaims
 	getKey := func(*jwt.Token) (any, error) { return s.SigningKey, nil }
 	if _, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{"HS256"})); err != nil {
 		return Actor{}, problem.New(api.ProblemCodeUnauthenticated, "the bearer token is missing or invalid")
@@ -50,7 +57,7 @@ func (s Service) Authenticate(ctx context.Context, token string) (Actor, error) 
 		claims.ID, now.Add(-sessionIdleTimeout),
 	).Scan(&actor.SessionID, &lastUsedAt, &actor.UserID, &actor.Name, &actor.Role, &actor.RegionID, &actor.PlantID, &actor.CountyIDs)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return Actor{}, problem.New(api.ProblemCodeUnauthenticated, "the session has ended")
+		return Actor{}, s.refuseEndedSession(ctx, claims.Epoch)
 	}
 	if err != nil {
 		return Actor{}, fmt.Errorf("read session: %w", err)
@@ -64,6 +71,16 @@ func (s Service) Authenticate(ctx context.Context, token string) (Actor, error) 
 	return actor, nil
 }
 
+func (s Service) refuseEndedSession(ctx context.Context, tokenEpoch int64) error {
+	epoch, err := database.SelectValue[int64](ctx, s.Pool, `SELECT epoch FROM database_epoch`)
+	if err != nil {
+		return fmt.Errorf("read epoch: %w", err)
+	}
+	refusal := problem.New(api.ProblemCodeUnauthenticated, "the session has ended")
+	refusal.IsAfterRestore = tokenEpoch != epoch
+	return refusal
+}
+
 // EndSession signs the actor out on the device that made the request.
 func (s Service) EndSession(ctx context.Context, actor Actor) error {
 	if _, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, actor.SessionID); err != nil {
@@ -72,12 +89,15 @@ func (s Service) EndSession(ctx context.Context, actor Actor) error {
 	return nil
 }
 
-func (s Service) startSession(ctx context.Context, userID string) (token string, err error) {
+func (s Service) startSession(ctx context.Context, user api.User) (api.Session, error) {
 	sessionID := uuid.New()
-	if _, err := s.Pool.Exec(ctx, `INSERT INTO sessions (id, user_id, last_used_at) VALUES ($1, $2, $3)`,
-		sessionID, userID, s.Now()); err != nil {
-		return "", fmt.Errorf("insert session: %w", err)
+	epoch, err := database.SelectValue[int64](ctx, s.Pool, `
+		INSERT INTO sessions (id, user_id, last_used_at) VALUES ($1, $2, $3) RETURNING (SELECT epoch FROM database_epoch)`,
+		sessionID, user.ID, s.Now())
+	if err != nil {
+		return api.Session{}, fmt.Errorf("insert session: %w", err)
 	}
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: userID}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.SigningKey)
+	claims := tokenClaims{jwt.RegisteredClaims{ID: sessionID.String(), Subject: user.ID}, epoch}
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.SigningKey)
+	return api.Session{Token: token, User: user, Epoch: &epoch}, err
 }

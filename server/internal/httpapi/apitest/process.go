@@ -67,6 +67,14 @@ func (d Deployment) StartProcess(t testing.TB) *Process {
 	return process
 }
 
+// RunCommand runs the server's command with args and only DATABASE_URL, and returns its output.
+func (d Deployment) RunCommand(t testing.TB, args ...string) (output string, err error) {
+	command := exec.CommandContext(t.Context(), d.binaryPath, args...)
+	command.Env = append(os.Environ(), "DATABASE_URL="+d.DatabaseURL.String())
+	outputBytes, err := command.CombinedOutput()
+	return string(outputBytes), err
+}
+
 // KillAndRestart ends the process with SIGKILL, and starts another on the same port.
 func (p *Process) KillAndRestart() {
 	p.t.Helper()

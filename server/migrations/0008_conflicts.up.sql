@@ -69,7 +69,8 @@ WITH losses AS (
     FROM case_events loss,
     LATERAL (SELECT collector_id FROM case_events WHERE case_id = loss.case_id AND id < loss.id AND collector_id IS NOT NULL
              ORDER BY id DESC LIMIT 1) assignment
-    WHERE loss.to_status = 'cancelled' OR (loss.from_status = loss.to_status AND loss.collector_id <> assignment.collector_id)
+    WHERE (loss.to_status = 'cancelled' OR loss.from_status = loss.to_status)
+      AND loss.collector_id IS DISTINCT FROM assignment.collector_id
     GROUP BY 1, 2)
 INSERT INTO evidence_snapshots
 SELECT case_id, collector_id, e.id, e.fields || coalesce((

@@ -12,7 +12,7 @@ const BLOCKED = {
 } as const;
 
 function failRequest(route: Route) {
-  return route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } });
+  return route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
 }
 
 test('loading and failed lists', async ({ openPhone }) => {
@@ -106,6 +106,8 @@ test('a load whose case was cancelled offline', async ({ openPhone, api }) => {
   await operator.press('Scan case code');
   await operator.scanCode(record.id);
   await inspectScreen(operator, 'plant-receipt-waiting', 'Keep as draft');
+  await operator.fill('Received head', '3');
+  await operator.fill('Received weight', '280');
   await operator.press('Keep as draft');
   await inspectScreen(operator, 'plant-arrivals-waiting', 'Receipt kept as a draft');
 

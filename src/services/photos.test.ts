@@ -82,9 +82,9 @@ test('a photo arrives whole after the server has had a full disk through several
   expect(readFileSync(path.join(api.photoDirectory, photoId), 'utf8')).toBe(PHOTO_CONTENT);
 });
 
-test("a 429 uses none of a photo's retries", async () => {
+test.each(['throttling', 'outage'] as const)("%s uses none of a photo's retries", async (fault) => {
   const { api, phone, getServerCase } = scenario;
-  api.addFault('throttling', { route: UPLOAD_ROUTE, count: 10 });
+  api.addFault(fault, { route: UPLOAD_ROUTE, count: 10 });
 
   const photoId = await phone.takePhoto(caseId, 'site');
   await phone.drainOutbox();

@@ -3,10 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { selectCases } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
+import { planResolution } from '@/writes/conflict';
 
+import { users } from '../../dev/stand-ins/api/organisation';
+import { PHOTO_CONTENT } from '../../dev/testing/phone';
 import { buildCase } from '../../dev/testing/records';
 import { type Scenario, startScenario } from '../../dev/testing/scenario';
 import { waitUntil } from '../../dev/testing/waitUntil';
+import { buildArrival, buildCaseEdit, buildEarTag, buildEvidence, buildTransition } from '../../dev/testing/writes';
 
 let scenario: Scenario;
 beforeEach(async () => {
@@ -69,4 +73,52 @@ test('a stored track chunk is uploaded', async () => {
   await waitUntil(() => api.trackBatches.length > 0);
 
   expect(api.trackBatches).toEqual([JSON.parse(chunk)]);
+});
+
+describe('items of format 1', () => {
+  function storeItem(caseId: string, sequence: number, state: string, write: object) {
+    const id = randomUUID();
+    const item = {
+      formatVersion: 1,
+      id,
+      sequence,
+      caseId,
+      write,
+      createdAt: '2027-01-10T02:00:00.000Z',
+      state,
+      attempts: 0,
+    };
+    scenario.phone.state.storage.set(`users/collector/outbox/${id}`, JSON.stringify(item));
+  }
+
+  test('in conflict can be applied, with the moves behind them', async () => {
+    const { phone, seedCase, writeAs, getServerCase } = scenario;
+    const { id } = await seedCase('assigned');
+    const serverCopy = writeAs('dispatcher', id, buildCaseEdit(2, { reportedHead: 2 }));
+    storeItem(id, 1, 'conflict', buildArrival(2));
+    for (const [index, write] of buildEvidence(id).entries()) {
+      storeItem(id, 2 + index, 'pending', write);
+      if (write.type === 'createPhoto') phone.state.photoFiles.set(write.body.id, new Blob([PHOTO_CONTENT]));
+    }
+    storeItem(id, 8, 'pending', buildTransition(2, 'collected'));
+    await phone.restart();
+
+    await phone.userServices.outbox.resolveConflict(
+      planResolution('mine', serverCopy, phone.listItems(), users.collector),
+    );
+    await phone.drainOutbox();
+
+    expect(getServerCase(id).status).toBe('collected');
+  });
+
+  test('with a tag that the phone refused only log it', async () => {
+    const { api, phone, seedCase } = scenario;
+    const { id } = await seedCase('on_site');
+    storeItem(id, 1, 'pending', { ...buildEarTag(id), isRefusedByPhone: true });
+
+    await phone.restart();
+    await phone.drainOutbox();
+
+    expect(api.cases.committedWrites.at(-1)?.write.type).toBe('logRefusedTag');
+  });
 });

@@ -2,7 +2,7 @@ import { buildProblemReply, ProblemError, type Reply } from './reply';
 import { isWriteRoute } from './writeRoutes';
 
 /** Only `lostResponse` lets the request take effect. */
-type Fault = 'lostRequest' | 'lostResponse' | 'serverError' | 'throttling' | 'portalPage' | 'refusal';
+type Fault = 'lostRequest' | 'lostResponse' | 'serverError' | 'throttling' | 'outage' | 'portalPage' | 'refusal';
 
 interface FaultOptions {
   /** Such as `POST /cases/{id}/transition`. The default is every write. */
@@ -25,6 +25,7 @@ export interface Faults {
 const faultReplies: Partial<Record<Fault, Reply>> = {
   serverError: buildProblemReply(new ProblemError('internal_error')),
   throttling: buildProblemReply(new ProblemError('too_many_requests')),
+  outage: buildProblemReply(new ProblemError('service_unavailable')),
   refusal: buildProblemReply(new ProblemError('invalid_field')),
   portalPage: { status: 200, headers: { 'Content-Type': 'text/html' }, body: '<html>Sign in to Wi-Fi</html>' },
 };

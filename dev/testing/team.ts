@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { ApiError } from '@/api/ApiError';
 import { listValidTags } from '@/domain/caseFacts';
 import { getPosition } from '@/domain/distance';
 import { selectServerCopies } from '@/store/cases';
@@ -55,9 +56,17 @@ export class TeamPhone extends TestPhone {
   async sync() {
     this.signal.setState('on');
     await this.drainOutbox();
-    await this.userServices.caseSync.syncChanges();
+    await this.fetchChanges();
     await this.userServices.outbox.reconcileConflicts();
     await this.drainOutbox();
+  }
+
+  /** A request fails if it takes a connection that the proxy cut while the phone had no signal. */
+  private fetchChanges(): Promise<void> {
+    return this.userServices.caseSync.syncChanges().catch((error: unknown) => {
+      if (error instanceof ApiError && error.isOffline) return this.fetchChanges();
+      throw error;
+    });
   }
 
   editReport(caseId: string, changes: Omit<CaseEdit, 'version'>) {

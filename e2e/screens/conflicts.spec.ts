@@ -30,7 +30,7 @@ test('an edit and a cancellation that meet an inspected case', async ({ openPhon
   await phone.press('Review');
   await inspectScreen(phone, 'conflict-several', 'Before: 3');
   await scrollDown(phone, 2000);
-  await inspectScreen(phone, 'conflict-several-scrolled', 'Recorded on site');
+  await inspectScreen(phone, 'conflict-several-scrolled', 'Your unsent work');
   await phone.press('Keep server copy');
   await inspectScreen(phone, 'conflict-drop', 'Drop this work?');
 });

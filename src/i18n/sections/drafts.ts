@@ -7,7 +7,7 @@ export const drafts = defineSection({
     newPhoto: 'New photo',
     discard: 'Discard draft: {{title}}',
     offerQuestion: 'Continue your unsaved changes?',
-    typedAt: 'Typed {{time}}, and not saved.',
+    typedAt: 'Last typed: {{time}}',
     continue: 'Continue',
     form: {
       newCase: 'Unsaved case',
@@ -25,7 +25,7 @@ export const drafts = defineSection({
     newPhoto: '新照片',
     discard: '放弃草稿：{{title}}',
     offerQuestion: '继续上次未保存的修改？',
-    typedAt: '{{time}} 填写，尚未保存。',
+    typedAt: '上次填写：{{time}}',
     continue: '继续',
     form: {
       newCase: '工单草稿',

@@ -116,10 +116,10 @@ function ConflictReview({ serverCopy, items }: { serverCopy: Case; items: Outbox
         title={t('conflict.notSaved')}
         message={explanations.filter(Boolean).join(' ')}
       />
+      {user.role === 'dispatcher' && <EvidenceSummary record={serverCopy} />}
       {comparisons.map((comparison) => (
         <ComparisonCard key={comparison.items[0]?.id} comparison={comparison} serverCopy={serverCopy} />
       ))}
-      {user.role === 'dispatcher' && <EvidenceSummary record={serverCopy} />}
       <Section title={t('conflict.queuedWork')}>
         <ItemList items={items} />
       </Section>

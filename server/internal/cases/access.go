@@ -47,16 +47,17 @@ func (w Writer) requireAuthor(authorID string) error {
 
 // requireAuthorOrCollector lets a present or former collector of the case correct the records of another.
 func (w Writer) requireAuthorOrCollector(c api.Case, authorID string) error {
-	if wasAssigned, _ := getAssignmentHistory(c, w.Actor.UserID); wasAssigned {
+	if wasAssigned, _ := w.getAssignmentHistory(c); wasAssigned {
 		return nil
 	}
 	return w.requireAuthor(authorID)
 }
 
-// wasEverAssigned reports whether the actor is the case's collector, or was before a reassignment.
+// wasEverAssigned reports whether the actor is the case's collector or was before a reassignment, or created it as a walk-in.
 func (w Writer) wasEverAssigned(ctx context.Context, caseID uuid.UUID) (bool, error) {
-	return database.SelectValue[bool](ctx, w.Tx,
-		`SELECT EXISTS (SELECT FROM case_events WHERE case_id = $1 AND collector_id = $2)`, caseID, w.Actor.UserID)
+	return database.SelectValue[bool](ctx, w.Tx, `
+		SELECT EXISTS (SELECT FROM case_events WHERE case_id = $1 AND (collector_id = $2 OR ($3 AND to_status = 'new' AND by_user_id = $2)))`,
+		caseID, w.Actor.UserID, w.Actor.Role == api.RoleCollector)
 }
 
 // admitEvidence decides whether the actor may add a record to the case, and whether that record is late.

@@ -28,7 +28,11 @@ func (w Writer) assignCase(ctx context.Context, lockedCase api.Case, input api.T
 		return err
 	}
 	e.collectorID, e.vehicleID, e.plantID = input.CollectorID, input.VehicleID, input.PlantID
-	return w.applyAssignment(ctx, lockedCase, e)
+	if err := w.applyAssignment(ctx, lockedCase, e); err != nil || *input.CollectorID != lockedCase.CreatedBy {
+		return err
+	}
+	// A walk-in's evidence can have arrived, as late, before its creator's assignment.
+	return w.restoreEvidence(ctx, lockedCase, lockedCase.CreatedBy)
 }
 
 // AcceptCase records that the collector has seen the assignment. A late acceptance changes nothing.

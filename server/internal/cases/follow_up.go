@@ -28,7 +28,7 @@ func (w Writer) prepareTakeover(ctx context.Context, originalID uuid.UUID) (take
 	if err != nil {
 		return takeover{}, err
 	}
-	wasAssigned, wasTakenAway := getAssignmentHistory(original, w.Actor.UserID)
+	wasAssigned, wasTakenAway := w.getAssignmentHistory(original)
 	if !wasAssigned {
 		return takeover{}, problem.New(api.ProblemCodeForbidden, "case %s was never assigned to this user", original.CaseNo)
 	}
@@ -47,11 +47,13 @@ func (w Writer) prepareTakeover(ctx context.Context, originalID uuid.UUID) (take
 	return takeover{original, records}, nil
 }
 
-// getAssignmentHistory reports whether the collector ever had the case, and whether a cancellation or a reassignment took it from them.
-func getAssignmentHistory(c api.Case, collectorID string) (wasAssigned, wasTakenAway bool) {
+// getAssignmentHistory reports whether the actor ever had the case, and whether a cancellation or an assignment took it from them.
+// A collector has their own walk-in from its creation, because they can have taken it while offline.
+func (w Writer) getAssignmentHistory(c api.Case) (wasAssigned, wasTakenAway bool) {
+	wasAssigned = w.Actor.Role == api.RoleCollector && c.CreatedBy == w.Actor.UserID
 	for _, event := range c.Events {
 		switch {
-		case event.CollectorID != nil && *event.CollectorID == collectorID:
+		case event.CollectorID != nil && *event.CollectorID == w.Actor.UserID:
 			wasAssigned = true
 		case wasAssigned && (event.CollectorID != nil || event.ToStatus == api.CaseStatusCancelled):
 			wasTakenAway = true

@@ -194,3 +194,25 @@ func TestLateDisinfectionNamesAPhotoThatTheNewCollectorHasVoided(t *testing.T) {
 
 	server.Collector.Send(disinfection).RequireSuccess()
 }
+
+func TestWalkInCreatorsEvidenceIsLateWhileTheCaseIsAnotherCollectors(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	walkIn := apitest.Decode[api.Case](server.SecondCollector.Send(server.BuildCase()))
+	server.MoveCase(walkIn, api.CaseStatusAssigned)
+
+	actual := apitest.Decode[api.Inspection](server.SecondCollector.Send(server.BuildInspection(walkIn)))
+
+	assert.True(t, actual.IsLate)
+}
+
+func TestWalkInCreatorsEvidenceCountsOnceTheCaseIsAssignedToThem(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	walkIn := apitest.Decode[api.Case](server.Collector.Send(server.BuildCase()))
+	server.Collector.MustSend(server.BuildInspection(walkIn))
+
+	actual := server.MoveCase(walkIn, api.CaseStatusAssigned)
+
+	assert.NotNil(t, actual.Inspection)
+}

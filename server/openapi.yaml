@@ -634,8 +634,11 @@ components:
     MockedStep: { type: string, enum: [arrival, trip] }
     Verification:
       type: string
-      description: A disposed case needs review while it has an open anomaly other than an arrival note.
-      enum: [verified, review]
+      description: |
+        Only a disposed case has one: `rejected` with a rejected anomaly, else `review` with an open one, else `pending` while
+        a check or a photo job has yet to run, else `verified`. An arrival note does not count. For a collector or an operator,
+        neither does a flag.
+      enum: [verified, pending, review, rejected]
     AnomalyState: { type: string, enum: [open, resolved] }
     VehicleStatus:
       type: string
@@ -935,6 +938,7 @@ components:
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         disinfections: { type: array, items: { $ref: '#/components/schemas/Disinfection' } }
         receipt: { $ref: '#/components/schemas/Receipt' }
+        verification: { $ref: '#/components/schemas/Verification' }
         anomalies: { type: array, items: { $ref: '#/components/schemas/Anomaly' } }
         revisions: { type: array, items: { $ref: '#/components/schemas/Revision' } }
     CaseList:

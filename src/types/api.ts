@@ -64,6 +64,7 @@ export type TripTrack = Schemas['TripTrack'];
 export type User = Schemas['User'];
 export type Vehicle = Schemas['Vehicle'];
 export type VehicleStatus = Schemas['VehicleStatus'];
+export type Verification = Schemas['Verification'];
 export type Voiding = Schemas['Voiding'];
 
 /** The parts of a photo upload other than the file. */

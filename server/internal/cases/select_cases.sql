@@ -81,6 +81,7 @@ SELECT json_build_object(
         LEFT JOIN (SELECT sent_at, received_at FROM case_events WHERE case_id = c.id AND to_status = 'disposed') disposal ON true
         WHERE case_id = c.id),
 
+    'verification', CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END,
     'anomalies', ARRAY(SELECT document FROM anomaly_documents WHERE case_id = c.id ORDER BY sequence_no),
 
     'revisions', ARRAY(

@@ -9,6 +9,14 @@ import (
 	"clearherd/server/internal/httpapi/apitest"
 )
 
+func TestOnlyADisposedCaseHasAVerification(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	assert.Nil(t, server.CreateCase(api.CaseStatusDelivered).Verification)
+	assert.Equal(t, new(api.VerificationVerified), server.CreateCase(api.CaseStatusDisposed).Verification)
+}
+
 func TestFlagPutsADisposedCaseUnderReview(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

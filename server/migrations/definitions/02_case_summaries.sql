@@ -1,5 +1,12 @@
 -- Keeps case_summaries, the narrow row per case that reports and searches read.
 
+-- The verification of a disposed case. PostgreSQL inlines a function that returns a table, but no scalar one with a subquery.
+CREATE FUNCTION decide_verification(disposed_case_id uuid, includes_flags boolean) RETURNS TABLE (verification text) STABLE
+LANGUAGE sql AS $$
+    SELECT CASE WHEN bool_or(resolved_at IS NULL) THEN 'review' ELSE 'verified' END
+    FROM anomalies WHERE case_id = disposed_case_id AND NOT figures ? 'arrivalReason' AND (includes_flags OR type <> 'manual_flag')
+$$;
+
 -- What case_summaries must hold, in the order of its columns.
 -- A search_text has one value per line. A search has no line break, so it cannot match across two.
 CREATE VIEW computed_case_summaries AS

@@ -5,7 +5,9 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, Modal, RefreshControl, StatusBar, StyleSheet, Text } from 'react-native';
 import { getWarnings } from 'react-native-css-interop/test';
 
+import { findLostCase } from '@/domain/lostWork';
 import { i18n } from '@/i18n';
+import { lostCasesStored } from '@/store/lostWork';
 import type { Case } from '@/types/api';
 import type { RootStackParamList, TabParamList } from '@/types/navigation';
 
@@ -115,6 +117,26 @@ describe('screens', () => {
 
     await screen.findByText(t('conflict.keepServerCopy'));
     await expectScreenWithoutError();
+  });
+
+  test.each(['LostWork', 'LostCase'] as const)('%s renders without an error', async (name) => {
+    const record = await startApp('collector');
+    const lostCase = findLostCase({ heldCases: [{ record, signatures: {} }], epoch: 1 });
+    scenario.phone.services.store.dispatch(lostCasesStored([lostCase!]));
+
+    await openRoute(name, { caseId: record.id });
+
+    await screen.findByRole('heading', { name: t('lostWork.title') });
+    await expectScreenWithoutError();
+  });
+
+  test('Profile has no "Lost in a restore" while nothing is lost', async () => {
+    await startApp('collector');
+
+    openTab('Profile');
+
+    await screen.findByText(t('profile.signOut'));
+    expect(screen.queryByText(t('lostWork.title'))).toBeNull();
   });
 
   test('the check of each screen detects a string outside Text', async () => {

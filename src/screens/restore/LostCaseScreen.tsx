@@ -7,22 +7,24 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Header } from '@/components/Header';
+import { Hint } from '@/components/Hint';
 import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { TimelineEntry } from '@/components/Timeline';
+import { canCreateCase } from '@/domain/caseAccess';
 import type { LostCase } from '@/domain/lostWork';
 import { type FieldName, formatField } from '@/format/fieldText';
 import { formatTime } from '@/format/timeText';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
-import { useUserServices } from '@/services/ServicesContext';
+import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectCase } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectLostCase } from '@/store/lostWork';
-import type { Case } from '@/types/api';
+import type { Case, Photo } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { listTimelineRows, type TimelineRow } from './timelineRows';
@@ -43,6 +45,7 @@ const REPORT_FIELDS: FieldName[] = [
 export function LostCaseScreen({ route, navigation }: ScreenProps<'LostCase'>): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const user = useUser();
   const { lostWork } = useUserServices();
   const { caseId } = route.params;
   // A removed entry stays on the screen while that slides away.
@@ -54,14 +57,18 @@ export function LostCaseScreen({ route, navigation }: ScreenProps<'LostCase'>): 
   if (!lostCase) return null;
   const rows = listTimelineRows(lostCase, now);
 
+  function renderMainAction({ isWholeCase }: LostCase): ReactNode {
+    if (!isWholeCase)
+      return <Button label={t('lostWork.openCase')} onPress={() => navigation.push('CaseDetail', { caseId })} />;
+    return (
+      canCreateCase(user) && <Button label={t('caseList.newCase')} onPress={() => navigation.navigate('NewCase')} />
+    );
+  }
+
   return (
     <Screen
       header={<Header title={t('lostWork.title')} subtitle={lostCase.heldCopy.caseNo} />}
-      footer={
-        !lostCase.isWholeCase && (
-          <Button label={t('lostWork.openCase')} onPress={() => navigation.push('CaseDetail', { caseId })} />
-        )
-      }
+      footer={renderMainAction(lostCase)}
       isScrollable={false}
       hasBanner={false}
     >
@@ -156,16 +163,23 @@ function RecordEntry({
   const now = useNow();
   return (
     <TimelineEntry isProminent {...entry} time={formatTime(at, now)} isLast={isLast}>
-      {picture && (
-        // The phone has the picture if it is a signature, is unsent, or is still in the image cache.
-        <View key={key} className="mt-1 size-20 overflow-hidden rounded-xl bg-mist">
-          {picture.dataUri ? (
-            <Image accessibilityLabel={entry.title} source={picture.dataUri} contentFit="contain" style={{ flex: 1 }} />
-          ) : (
-            <PhotoImage photo={picture.photo} size="thumbnail" />
-          )}
-        </View>
-      )}
+      {picture && <LostPicture key={key} {...picture} label={entry.title} />}
     </TimelineEntry>
+  );
+}
+
+/** The phone has the picture if it is a signature, is unsent, or is still in the image cache. */
+function LostPicture({ photo, dataUri, label }: { photo: Photo; dataUri?: string; label: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isMissing, setIsMissing] = useState(false);
+  if (isMissing) return <Hint icon="image-off-outline" text={t('lostWork.noPicture')} />;
+  return (
+    <View className="mt-1 size-28 overflow-hidden rounded-xl bg-mist">
+      {dataUri ? (
+        <Image accessibilityLabel={label} source={dataUri} contentFit="contain" style={{ flex: 1 }} />
+      ) : (
+        <PhotoImage photo={photo} size="thumbnail" onError={() => setIsMissing(true)} />
+      )}
+    </View>
   );
 }

@@ -1,7 +1,8 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 import { BUILD_DIRECTORY, PROJECT_ROOT } from './paths';
 import { findGo } from './prerequisites';
@@ -20,17 +21,26 @@ export function buildServer(): void {
   });
 }
 
+function buildEnvironment(settings: Record<string, string>): NodeJS.ProcessEnv {
+  return {
+    ...process.env,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    REQUEST_LOG_LEVEL: 'warn',
+    TOKEN_SIGNING_KEY: 'development-only-token-signing-key',
+    ...settings,
+  };
+}
+
+/** Runs a subcommand of the built server, and rejects with its output if it fails. */
+export async function runServerCommand(commandArguments: string[], settings: Record<string, string>): Promise<void> {
+  await promisify(execFile)(SERVER_BINARY, commandArguments, { env: buildEnvironment(settings) });
+}
+
 /** Starts the built server with settings as its environment, by default on a free loopback port. */
 export async function startServer(settings: Record<string, string>): Promise<RunningServer> {
   const child = spawn(SERVER_BINARY, {
-    env: {
-      ...process.env,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      REQUEST_LOG_LEVEL: 'warn',
-      TOKEN_SIGNING_KEY: 'development-only-token-signing-key',
-      ...settings,
-    },
+    env: buildEnvironment(settings),
     stdio: ['ignore', 'inherit', 'pipe'],
   });
   const exited = once(child, 'exit');

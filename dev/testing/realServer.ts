@@ -4,15 +4,22 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl, withConnection } from '../environment/database';
-import { type RunningServer, startServer } from '../environment/server';
 import { seedOrganisation } from '../seed/organisation';
+import { type RestorableServer, startRestorableServer } from './restorableServer';
+
+/** A start migrates the database and loads a province's regions. */
+export const SERVER_START_TIMEOUT_MS = 180_000;
+
+export interface RealServer extends RestorableServer {
+  databaseUrl: string;
+}
 
 /** Starts the Go server on a database of its own, with the seed's regions and accounts and no cases. */
-export async function startRealServer(): Promise<RunningServer> {
+export async function startRealServer(): Promise<RealServer> {
   const databaseUrl = getDatabaseUrl(`clearherd_contract_${randomUUID().replaceAll('-', '')}`);
   await createDatabaseIfMissing(databaseUrl);
   const photoDirectory = mkdtempSync(path.join(tmpdir(), 'clearherd-photos-'));
-  let server: RunningServer | undefined;
+  let server: RestorableServer | undefined;
 
   async function stop(): Promise<void> {
     await server?.stop();
@@ -21,9 +28,9 @@ export async function startRealServer(): Promise<RunningServer> {
   }
 
   try {
-    server = await startServer({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory });
+    server = await startRestorableServer({ DATABASE_URL: databaseUrl, PHOTO_DIRECTORY: photoDirectory });
     await withConnection(databaseUrl, seedOrganisation);
-    return { url: server.url, stop };
+    return { ...server, databaseUrl, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -70,6 +70,20 @@ test('tapping a vehicle shows its driver and its current cases', async ({ openPh
   await expect(phone.getButton(/^Yangxigang Pig × 3 · Huaqiao Assigned/)).toBeVisible();
 });
 
+test("a vehicle's current cases show after a restart without signal", async ({ openPhone, api }) => {
+  await api.buildCase({ status: 'assigned' });
+  await postPoint(api, 0);
+  const phone = await openPhone('dispatcher');
+  await phone.expectText('Yangxigang village');
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.openTab('Map');
+
+  await phone.getMap().getByRole('button', { name: PLATE }).click();
+
+  await expect(phone.getButton(/^Yangxigang Pig × 3 · Huaqiao Assigned/)).toBeVisible();
+});
+
 test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone, server }) => {
   await withConnection(server.databaseUrl, (client) =>
     client.query(`

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { type BrowserContext, expect, test as base } from '@playwright/test';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/environment/database';
-import { startServer } from '../../dev/environment/server';
 import { type CaseBuilder, createCaseBuilder } from '../../dev/seed/caseBuilder';
 import type { PhoneState } from '../../dev/stand-ins/device/controls';
 import { buildTileSettings } from '../../dev/stand-ins/tiles';
+import { type RestorableServer, startRestorableServer } from '../../dev/testing/restorableServer';
 import { Phone } from './phone';
 
 /** Opens the app in a browser context of its own, signed in as username if that is given. */
@@ -14,7 +14,7 @@ export type OpenPhone = (username?: string, state?: Partial<PhoneState>) => Prom
 
 interface Fixtures {
   /** The real server, on a database of this test's own. */
-  server: { url: string; databaseUrl: string };
+  server: Omit<RestorableServer, 'stop'> & { databaseUrl: string };
   /** Sets cases up, and reads them back, through the API. */
   api: CaseBuilder;
   openPhone: OpenPhone;
@@ -28,13 +28,13 @@ export const test = base.extend<Fixtures>({
   server: async ({}, provide) => {
     const databaseUrl = getDatabaseUrl(`clearherd_e2e_${randomUUID().slice(0, 8)}`);
     await createDatabaseIfMissing(databaseUrl, process.env.E2E_TEMPLATE_URL);
-    const server = await startServer({
+    const server = await startRestorableServer({
       DATABASE_URL: databaseUrl,
       PHOTO_DIRECTORY: process.env.E2E_DIRECTORY!,
       CORS_ORIGINS: process.env.PREVIEW_URL!,
       ...buildTileSettings('127.0.0.1', Number(process.env.E2E_TILE_PORT)),
     });
-    await provide({ url: server.url, databaseUrl });
+    await provide({ ...server, databaseUrl });
     await server.stop();
     await dropDatabase(databaseUrl);
   },

@@ -10,7 +10,7 @@ import { getKind, type Write } from '@/writes/kinds';
 import type { RunningServer } from '../../environment/server';
 import { readSeedFile } from '../../seed/organisation';
 import { getCredentials } from '../../testing/credentials';
-import { startRealServer } from '../../testing/realServer';
+import { SERVER_START_TIMEOUT_MS, startRealServer } from '../../testing/realServer';
 import { waitUntil } from '../../testing/waitUntil';
 import {
   buildAcceptance,
@@ -31,7 +31,6 @@ import {
 import { startApiStandIn } from '.';
 import { COUNTY_ID, type Username, VILLAGE } from './organisation';
 
-const SERVER_START_TIMEOUT_MS = 180_000;
 const photoFile = new Blob([new Uint8Array(readSeedFile('pictures/site.jpg'))], { type: 'image/jpeg' });
 
 describe.each([

@@ -615,6 +615,13 @@ components:
       description: False when absent. A case is suspected when its own value or that of its `inspection` is true.
       x-go-type-skip-optional-pointer: true
       x-omitempty: false
+    IsBroughtInByKeeper:
+      type: boolean
+      description: |
+        The keeper took the animals to the plant, so the case's site may be there. False when absent. Only a dispatcher
+        may change it, and a follow-up has its original's value.
+      x-go-type-skip-optional-pointer: true
+      x-omitempty: false
     Role: { type: string, enum: [collector, dispatcher, plant, supervisor] }
     RegionLevel: { type: string, enum: [province, city, county, township, village] }
     Species: { type: string, enum: [pig, cattle, sheep, poultry, other] }
@@ -629,8 +636,47 @@ components:
       type: string
       enum:
         [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag, tag_mismatch, edited_after_collection,
-         cancelled_after_inspection, photo_reuse, mock_location, implausible_weight, duplicate_collection]
-    EditedField: { type: string, enum: [species, head, weightKg, earTags] }
+         cancelled_after_inspection, photo_reuse, mock_location, implausible_weight, duplicate_collection,
+         site_unconfirmed, plant_unconfirmed, unexplained_stop, time_conflict, conflict_of_interest, species_mismatch,
+         tag_similar, uncollected_load]
+    AnomalyCause:
+      type: string
+      description: |
+        Which rule of its type an anomaly broke, and the figures that it then has.
+
+        site_unconfirmed:
+        - `no_position`: none.
+        - `evidence_elsewhere`: `observations` (the site, the record) and `distanceM`.
+        - `track_elsewhere`: `observations` (the site, the track's nearest point), `distanceM` and `vehiclePlate`.
+        - `no_stop`: `observations` (the site) and `vehiclePlate`.
+        - `at_plant`: `observations` (the site, the plant), `distanceM` and `plantName`.
+        - `far_from_pin`: `observations` (the site, the pin) and `distanceM`.
+
+        time_conflict:
+        - `out_of_order`: `observations` (the step that must be first, the one dated before it) and `durationMinutes`.
+        - `too_fast`: `observations` (from, to), `distanceM` and `durationMinutes`.
+        - `time_replaced`: `observations` (the step as stored, the same step as sent) and `durationMinutes`.
+        - `two_places`: `observations` (the track, the other position) and `distanceM`.
+
+        species_mismatch:
+        - `tag_species`: `species` and `tagNos`.
+        - `untagged_species`: `species`, `reportedSpecies` and `inspectedHead`.
+
+        uncollected_load:
+        - `not_collected`: `inspectedHead` and `inspectedWeightKg`.
+        - `fewer_collected`: `staffName`, `inspectedHead`, `inspectedWeightKg` and `collectedHead`.
+      enum:
+        [no_position, evidence_elsewhere, track_elsewhere, no_stop, at_plant, far_from_pin, out_of_order, too_fast,
+         time_replaced, two_places, tag_species, untagged_species, not_collected, fewer_collected]
+    CheckedStep:
+      type: string
+      enum:
+        [call, pin, arrival, inspection, carcass_photo, site_photo, ear_tag, disinfection, collection, track, other_case,
+         approved_place, plant, delivery, disposal]
+    EditedField:
+      type: string
+      description: The last three have no values. They mean that the case has lost that evidence.
+      enum: [species, head, weightKg, earTags, reporterName, reporterPhone, carcassPhoto, sitePhoto, siteDisinfection]
     MockedStep: { type: string, enum: [arrival, trip] }
     Verification:
       type: string
@@ -909,6 +955,7 @@ components:
         reportedHead: { type: integer }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
         isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
+        isBroughtInByKeeper: { $ref: '#/components/schemas/IsBroughtInByKeeper' }
         status: { $ref: '#/components/schemas/CaseStatus' }
         collectorId: { type: string }
         collectorName: { type: string }
@@ -975,6 +1022,7 @@ components:
         reportedHead: { $ref: '#/components/schemas/HeadCount' }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
         isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
+        isBroughtInByKeeper: { $ref: '#/components/schemas/IsBroughtInByKeeper' }
         createdAt: { $ref: '#/components/schemas/Time' }
         originalCaseId: { $ref: '#/components/schemas/Id' }
     Acceptance:
@@ -1000,6 +1048,7 @@ components:
         reportedHead: { $ref: '#/components/schemas/HeadCount' }
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
         isEpidemicSuspected: { type: boolean }
+        isBroughtInByKeeper: { type: boolean, description: Only a dispatcher may change it. }
     Transition:
       type: object
       description: |
@@ -1077,8 +1126,24 @@ components:
         note: { type: string }
         by: { $ref: '#/components/schemas/Person' }
         at: { $ref: '#/components/schemas/Time' }
+    Observation:
+      type: object
+      description: When and where one record places a step of the case. A record may give only one of the two.
+      required: [step]
+      properties:
+        step: { $ref: '#/components/schemas/CheckedStep' }
+        at: { $ref: '#/components/schemas/Time' }
+        position: { $ref: '#/components/schemas/Position' }
     AnomalyFigures:
       type: object
+      description: |
+        `AnomalyCause` lists the figures of the types that have a `cause`. Of the others:
+        - plant_unconfirmed has `observations` (the plant, the track's nearest point), `distanceM`, `plantName` and
+          `vehiclePlate`. Without any point it lacks the second observation and the distance.
+        - unexplained_stop has the three `stop` figures, `durationMinutes`, `distanceM` (off its way), `vehicleId`,
+          `vehiclePlate` and `observations` (the places before and after the stop).
+        - conflict_of_interest has `keeperPhone`, `staffName` and `staffRole`.
+        - tag_similar has `tagNo` and `otherTagNo`.
       properties:
         inspectedWeightKg: { type: number, format: double }
         receivedWeightKg: { type: number, format: double }
@@ -1104,6 +1169,22 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         minKgPerHead: { type: number, format: double }
         maxKgPerHead: { type: number, format: double }
+        cause: { $ref: '#/components/schemas/AnomalyCause' }
+        observations: { type: array, description: The records that disagree., items: { $ref: '#/components/schemas/Observation' } }
+        distanceM: { type: integer }
+        durationMinutes: { type: integer }
+        plantName: { type: string }
+        vehicleId: { type: string }
+        stopPosition: { $ref: '#/components/schemas/Position' }
+        stopStartedAt: { $ref: '#/components/schemas/Time' }
+        stopEndedAt: { $ref: '#/components/schemas/Time' }
+        keeperPhone: { type: string }
+        staffName: { type: string }
+        staffRole: { $ref: '#/components/schemas/Role' }
+        reportedSpecies: { $ref: '#/components/schemas/Species' }
+        tagNos: { type: array, description: The first 20 tags of another species., items: { type: string } }
+        otherTagNo: { type: string, description: The tag of another case that `tagNo` resembles. }
+        collectedHead: { type: integer }
 
     # Evidence
     Inspection:

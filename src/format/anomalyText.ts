@@ -7,10 +7,18 @@ import { i18n } from '@/i18n';
 import type { Anomaly } from '@/types/api';
 
 import { formatAnimals } from './caseText';
+import {
+  formatCauseDetail,
+  formatMinutes,
+  formatSimilarTag,
+  formatStaffPhone,
+  formatTagList,
+  formatUnconfirmedPlant,
+  formatUnexplainedStop,
+} from './checkText';
 import { formatField } from './fieldText';
 import { formatArrivalDistance } from './historyText';
 import { formatNumber, formatPercent, formatWeight } from './numberText';
-import { formatDuration } from './timeText';
 
 export function formatAnomalyTitle(anomaly: Anomaly): string {
   return isArrivalNote(anomaly) ? i18n.t('anomalies.distantArrival') : i18n.t(`anomalies.type.${anomaly.type}`);
@@ -40,10 +48,9 @@ export function formatWeightPerHead(load: Load): string {
 }
 
 function formatTagMismatch({ missingTagNos = [], extraTagNos = [] }: Anomaly['figures']): string {
-  const formatTags = (tagNos: string[]): string => tagNos.map(formatEarTag).join(i18n.t('common.listSeparator'));
   return [
-    missingTagNos.length > 0 && i18n.t('anomalies.missingTags', { tags: formatTags(missingTagNos) }),
-    extraTagNos.length > 0 && i18n.t('anomalies.extraTags', { tags: formatTags(extraTagNos) }),
+    missingTagNos.length > 0 && i18n.t('anomalies.missingTags', { tags: formatTagList(missingTagNos) }),
+    extraTagNos.length > 0 && i18n.t('anomalies.extraTags', { tags: formatTagList(extraTagNos) }),
   ]
     .filter(Boolean)
     .join('\n');
@@ -54,6 +61,9 @@ function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: An
     return i18n.t(newValue ? 'anomalies.tagAdded' : 'anomalies.tagVoided', {
       tagNo: formatEarTag(newValue ?? previousValue ?? ''),
     });
+  }
+  if (editedField === 'carcassPhoto' || editedField === 'sitePhoto' || editedField === 'siteDisinfection') {
+    return i18n.t(`checks.removed.${editedField}`);
   }
   // None of these fields is a time, so the argument now is unused.
   const [before, after] = [previousValue, newValue].map((value) =>
@@ -74,14 +84,14 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
       return i18n.t(otherCaseNo ? 'anomalies.duplicateTagOfCase' : 'anomalies.duplicateTag', values);
     }
     case 'late_delivery': {
-      const duration = formatDuration((figures.transitMinutes ?? 0) * 60_000);
+      const duration = formatMinutes(figures.transitMinutes);
       return i18n.t(figures.isUndelivered ? 'anomalies.undelivered' : 'anomalies.transit', { duration });
     }
     case 'route_gap':
       return figures.arrivalReason === undefined
         ? i18n.t('anomalies.routeGap', {
             plate: figures.vehiclePlate,
-            duration: formatDuration((figures.gapMinutes ?? 0) * 60_000),
+            duration: formatMinutes(figures.gapMinutes),
           })
         : `${figures.arrivalReason} · ${formatArrivalDistance(figures.arrivalDistanceM)}`;
     case 'tag_mismatch':
@@ -109,6 +119,19 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
         head: figures.inspectedHead ?? 1,
         weightKg: figures.inspectedWeightKg ?? 0,
       });
+    case 'site_unconfirmed':
+    case 'time_conflict':
+    case 'species_mismatch':
+    case 'uncollected_load':
+      return formatCauseDetail(figures);
+    case 'plant_unconfirmed':
+      return formatUnconfirmedPlant(figures);
+    case 'unexplained_stop':
+      return formatUnexplainedStop(figures);
+    case 'conflict_of_interest':
+      return formatStaffPhone(figures);
+    case 'tag_similar':
+      return formatSimilarTag(figures, otherCaseNo);
     case 'manual_flag':
       return `${note} · ${flaggedBy?.name}`;
   }

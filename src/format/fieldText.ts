@@ -62,6 +62,7 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
     case 'tagNo':
       return formatEarTag(String(value));
     case 'isEpidemicSuspected':
+    case 'isBroughtInByKeeper':
       return i18n.t(value ? 'common.yes' : 'common.no');
     case 'cause':
       return formatCause(String(value));

@@ -30,6 +30,11 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			return api.Case{}, err
 		}
 	}
+	if input.IsBroughtInByKeeper && !evidenceTakeover.original.IsBroughtInByKeeper {
+		if err := w.Actor.RequireRole(api.RoleDispatcher); err != nil {
+			return api.Case{}, err
+		}
+	}
 	createdAt := w.ResolveTime(input.CreatedAt)
 	caseNo, err := w.allocateCaseNo(ctx, countyID, createdAt)
 	if err != nil {
@@ -39,10 +44,10 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone,
 		                   source_call_phone, source_call_at, source_call_sent_at, species, reported_head, estimated_weight_kg,
-		                   is_epidemic_suspected, plant_id, original_case_id, created_by, created_at, updated_at)
+		                   is_epidemic_suspected, is_brought_in_by_keeper, plant_id, original_case_id, created_by, created_at, updated_at)
 		VALUES (@id, @case_no, @county_id::text, @region_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
 		        @source_call_phone, @source_call_at, @source_call_sent_at, @species, @reported_head, @estimated_weight_kg,
-		        @is_epidemic_suspected,
+		        @is_epidemic_suspected, @is_brought_in_by_keeper,
 		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
 		        @original_case_id, @user_id, @created_at, @now)`,
 		pgx.StrictNamedArgs{
@@ -51,7 +56,8 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
 			"is_epidemic_suspected": input.IsEpidemicSuspected, "source_call_sent_at": input.SourceCallAt,
-			"original_case_id": input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
+			"is_brought_in_by_keeper": input.IsBroughtInByKeeper || evidenceTakeover.original.IsBroughtInByKeeper,
+			"original_case_id":        input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("insert case: %w", err)
 	}

@@ -20,7 +20,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	reporterPhone, reporterPhoneError := normalizeOptionalPhone("reporterPhone", edit.ReporterPhone)
 	sourceCallPhone, sourceCallPhoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
 	if err := cmp.Or(
-		w.requireCaseEditor(before),
+		w.requireCaseEditor(before, edit),
 		requireVersion(before, before.Version, edit.Version),
 		requireOpen(getHeader(before)),
 		requireWholePosition(edit.Lat, edit.Lng),
@@ -47,6 +47,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			species = coalesce(@species, species), reported_head = coalesce(@reported_head, reported_head),
 			estimated_weight_kg = coalesce(@estimated_weight_kg, estimated_weight_kg),
 			is_epidemic_suspected = coalesce(@is_epidemic_suspected, is_epidemic_suspected),
+			is_brought_in_by_keeper = coalesce(@is_brought_in_by_keeper, is_brought_in_by_keeper),
 			version = version + 1, updated_at = @now
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
@@ -55,7 +56,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
 			"source_call_sent_at": edit.SourceCallAt,
 			"species":             edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
-			"is_epidemic_suspected": edit.IsEpidemicSuspected, "now": w.Now,
+			"is_epidemic_suspected": edit.IsEpidemicSuspected, "is_brought_in_by_keeper": edit.IsBroughtInByKeeper, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("update case %s: %w", caseID, err)
 	}
@@ -69,9 +70,10 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	return w.getCase(ctx, caseID)
 }
 
-func (w Writer) requireCaseEditor(lockedCase api.Case) error {
-	if w.Actor.Role == api.RoleDispatcher {
-		return nil
+func (w Writer) requireCaseEditor(lockedCase api.Case, edit api.CaseEdit) error {
+	changesBroughtIn := edit.IsBroughtInByKeeper != nil && *edit.IsBroughtInByKeeper != lockedCase.IsBroughtInByKeeper
+	if w.Actor.Role == api.RoleDispatcher || changesBroughtIn {
+		return w.Actor.RequireRole(api.RoleDispatcher)
 	}
 	return cmp.Or(w.Actor.RequireRole(api.RoleCollector), w.requireAuthor(lockedCase.CreatedBy))
 }

@@ -20,7 +20,7 @@ SELECT json_build_object(
     'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
     'sourceCallSentAt', format_sent_at(c.source_call_sent_at, c.source_call_at),
     'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,
-    'isEpidemicSuspected', c.is_epidemic_suspected,
+    'isEpidemicSuspected', c.is_epidemic_suspected, 'isBroughtInByKeeper', c.is_brought_in_by_keeper,
     'status', c.status, 'cancelReason', c.cancel_reason,
     'acceptedAt', c.accepted_at, 'acceptanceSentAt', format_sent_at(c.acceptance_sent_at, c.accepted_at),
     'originalCase', (SELECT link FROM case_links WHERE id = c.original_case_id),

@@ -97,6 +97,14 @@ var labels = map[string]label{
 	"mock_location":              {"Faked position", "虚拟定位"},
 	"implausible_weight":         {"Implausible weight", "重量异常"},
 	"duplicate_collection":       {"Collected twice", "重复收集"},
+	"site_unconfirmed":           {"Site not confirmed", "现场未证实"},
+	"plant_unconfirmed":          {"Plant not reached", "未证实到厂"},
+	"unexplained_stop":           {"Unexplained stop", "异常停留"},
+	"time_conflict":              {"Impossible times", "时间矛盾"},
+	"conflict_of_interest":       {"Keeper is staff", "养殖户为工作人员"},
+	"species_mismatch":           {"Species mismatch", "畜种不符"},
+	"tag_similar":                {"Similar tag", "耳标近似"},
+	"uncollected_load":           {"Inspected, not collected", "查勘后未收集"},
 }
 
 func (b *workbook) translate(key string) string {

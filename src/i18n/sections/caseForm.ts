@@ -11,6 +11,7 @@ export const caseForm = defineSection({
     confirmedPosition: 'position confirmed on site',
     useFarm: 'Use',
     openCase: 'This number has an open case',
+    broughtInHint: 'The animals are inspected at the plant',
   },
   zh: {
     newTitle: '新建工单',
@@ -22,5 +23,6 @@ export const caseForm = defineSection({
     confirmedPosition: '位置已现场核实',
     useFarm: '填入',
     openCase: '此号码已有未结工单',
+    broughtInHint: '在处理厂查勘',
   },
 });

@@ -7,6 +7,7 @@ export { caseCode } from './caseCode';
 export { caseDetail } from './caseDetail';
 export { caseForm } from './caseForm';
 export { caseList } from './caseList';
+export { checks } from './checks';
 export { common } from './common';
 export { conflict } from './conflict';
 export { crash } from './crash';

@@ -21,6 +21,14 @@ export const anomalyIcons: Record<AnomalyType, IconName> = {
   mock_location: 'map-marker-question-outline',
   implausible_weight: 'weight-kilogram',
   duplicate_collection: 'truck-alert-outline',
+  site_unconfirmed: 'map-marker-remove-outline',
+  plant_unconfirmed: 'factory',
+  unexplained_stop: 'parking',
+  time_conflict: 'clock-remove-outline',
+  conflict_of_interest: 'account-alert-outline',
+  species_mismatch: 'swap-horizontal',
+  tag_similar: 'tag-search-outline',
+  uncollected_load: 'truck-remove-outline',
   manual_flag: 'flag-outline',
 };
 

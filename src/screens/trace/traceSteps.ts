@@ -52,6 +52,14 @@ const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
   weight_gap: 'receipt',
   head_gap: 'receipt',
   tag_mismatch: 'receipt',
+  site_unconfirmed: 'inspection',
+  plant_unconfirmed: 'track',
+  unexplained_stop: 'track',
+  time_conflict: 'collection',
+  conflict_of_interest: 'call',
+  species_mismatch: 'inspection',
+  tag_similar: 'collection',
+  uncollected_load: 'inspection',
   // A supervisor's flag is about the whole case.
   manual_flag: undefined,
 };

@@ -14,6 +14,7 @@ const REPORT_FIELDS = [
   'regionId',
   'lat',
   'isEpidemicSuspected',
+  'isBroughtInByKeeper',
 ] as const satisfies FieldName[];
 
 /** The fields that say who has the case and how far it is. */

@@ -26,6 +26,7 @@ export function CaseNotices({ record }: { record: Case }): ReactNode {
           message={isOpen(record.status) ? t('epidemic.caseNotice') : undefined}
         />
       )}
+      {record.isBroughtInByKeeper && <Notice tone="info" icon="factory" title={t('terms.field.isBroughtInByKeeper')} />}
       {record.status === 'cancelled' && (
         <Notice tone="danger" icon="cancel" title={t('terms.status.cancelled')} message={record.cancelReason} />
       )}

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/IconButton';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { normalizePhone } from '@/domain/phone';
 import { useDialer } from '@/screens/shared/useDialer';
+import { useUser } from '@/services/ServicesContext';
 
 import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
 import { PinField } from './PinField';
@@ -29,6 +30,7 @@ interface CaseFieldsProps {
 export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { dialPhone, dialerDialog } = useDialer();
+  const user = useUser();
   const isNarrow = useIsNarrow();
   const { control } = form;
 
@@ -82,6 +84,16 @@ export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): Reac
         hint={t('epidemic.switchHint')}
         icon="biohazard"
       />
+      {user.role === 'dispatcher' && (
+        <SwitchField
+          control={control}
+          name="isBroughtInByKeeper"
+          label={t('terms.field.isBroughtInByKeeper')}
+          hint={t('caseForm.broughtInHint')}
+          icon="factory"
+          tone="info"
+        />
+      )}
       {dialerDialog}
     </>
   );

@@ -55,6 +55,7 @@ export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): Re
       reportedHead: '1',
       estimatedWeightKg: '',
       isEpidemicSuspected: false,
+      isBroughtInByKeeper: false,
     },
     restoration: 'whole',
     onSave: saveCase,

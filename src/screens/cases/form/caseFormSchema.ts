@@ -23,6 +23,7 @@ export const caseFormSchema = z.object({
   reportedHead: headSchema,
   estimatedWeightKg: measurementSchema,
   isEpidemicSuspected: z.boolean(),
+  isBroughtInByKeeper: z.boolean(),
 });
 
 export type CaseFormInput = z.input<typeof caseFormSchema>;
@@ -40,5 +41,6 @@ export function toCaseFormInput(record: Case): CaseFormInput {
     reportedHead: String(record.reportedHead),
     estimatedWeightKg: String(record.estimatedWeightKg),
     isEpidemicSuspected: record.isEpidemicSuspected ?? false,
+    isBroughtInByKeeper: record.isBroughtInByKeeper ?? false,
   };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Case, Photo, PhotoKind } from '@/types/api';
 
 import type { ApiSession } from './apiSession';
+import { renderCarcassPicture } from './carcassPicture';
 import { readSeedFile } from './organisation';
 
 export const EVIDENCE_KINDS = ['inspection', 'earTags', 'disinfection'] as const;
@@ -60,12 +61,13 @@ export async function addEvidence(collector: ApiSession, record: Case, plan: Evi
   }
 }
 
-export function uploadPhoto(session: ApiSession, record: Case, kind: PhotoKind, takenAt: string): Promise<Photo> {
+export async function uploadPhoto(session: ApiSession, record: Case, kind: PhotoKind, takenAt: string): Promise<Photo> {
   const fields = { id: randomUUID(), caseId: record.id, kind, takenAt, lat: record.lat, lng: record.lng };
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-  const picture = new Uint8Array(readSeedFile(`pictures/${pictureNames[kind] ?? kind}.jpg`));
-  // Decoders ignore the id after the image. It makes each file distinct, so that none raises photo_reuse.
-  form.append('file', new Blob([picture, fields.id], { type: 'image/jpeg' }), 'photo.jpg');
+  // Only a carcass photo can raise photo_reuse, so the other kinds repeat their files.
+  const picture =
+    kind === 'carcass' ? await renderCarcassPicture() : readSeedFile(`pictures/${pictureNames[kind] ?? kind}.jpg`);
+  form.append('file', new Blob([new Uint8Array(picture)]), 'photo');
   return session.request('POST', '/photos', form);
 }

@@ -1,5 +1,7 @@
 import { Asset } from 'expo-asset';
 
+import { planShot } from '../shot';
+
 const PICTURE_WIDTH = 2400;
 const PICTURE_HEIGHT = 1800;
 
@@ -15,13 +17,23 @@ const pictureUris = [
 const pictures = pictureUris.map((uri) => Object.assign(new Image(), { src: uri }));
 let captureCount = 0;
 
-/** Draws the scene that the next capture will show. Each capture is framed a little differently. */
+/** Draws the scene that the next capture will show. Each call is another shot of it. */
 export function drawScene(canvas: HTMLCanvasElement): void {
   const picture = pictures[captureCount % pictures.length];
-  const edge = Math.max(canvas.width, canvas.height) * (1.02 + Math.random() * 0.12);
-  const getOffset = (length: number): number => (length - edge) * (0.4 + Math.random() * 0.2);
-  if (picture?.complete)
-    canvas.getContext('2d')?.drawImage(picture, getOffset(canvas.width), getOffset(canvas.height), edge, edge);
+  const context = canvas.getContext('2d');
+  if (!context) return;
+  const { matrix, leaves } = planShot();
+  const edge = Math.max(canvas.width, canvas.height);
+  const fitToFrame = (): void => context.setTransform(edge, 0, 0, edge, canvas.width / 2, canvas.height / 2);
+
+  fitToFrame();
+  context.transform(...matrix);
+  if (picture?.complete) context.drawImage(picture, -0.5, -0.5, 1, 1);
+  fitToFrame();
+  for (const { path, color } of leaves) {
+    context.fillStyle = color;
+    context.fill(new Path2D(path));
+  }
 }
 
 /** Returns a JPEG as large as a phone camera's, so that the app has to shrink it. */

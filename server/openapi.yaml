@@ -338,6 +338,9 @@ paths:
   /photos:
     post:
       operationId: createPhoto
+      description: |
+        For a collector or an operator; any other role gets 403 before the body is read. The response means that the file
+        is stored and is not truncated. Its pixels are decoded later, which can raise `photo_unreadable` or `photo_reuse`.
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
@@ -352,6 +355,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     get:
       operationId: getPhotoImage
+      description: The thumbnail of a file that does not decode is 422 `invalid_image`.
       parameters:
         - { name: size, in: query, schema: { $ref: '#/components/schemas/PhotoSize' } }
       responses:
@@ -638,7 +642,7 @@ components:
         [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag, tag_mismatch, edited_after_collection,
          cancelled_after_inspection, photo_reuse, mock_location, implausible_weight, duplicate_collection,
          site_unconfirmed, plant_unconfirmed, unexplained_stop, time_conflict, conflict_of_interest, species_mismatch,
-         tag_similar, uncollected_load]
+         tag_similar, uncollected_load, photo_unreadable]
     AnomalyCause:
       type: string
       description: |
@@ -1164,6 +1168,11 @@ components:
         previousValue: { type: string, description: 'The value before the edit, or the voided tag. Absent for an added tag.' }
         newValue: { type: string, description: 'The value after the edit, or the added tag. Absent for a voided tag.' }
         photoId: { $ref: '#/components/schemas/Id' }
+        otherPhotoId:
+          type: string
+          format: uuid
+          description: The earlier photo that `photoId` repeats. Absent when its case is outside the user's scope.
+        isIdenticalPhoto: { type: boolean, description: False when `photoId` is an altered copy and not the same file. }
         mockedStep: { $ref: '#/components/schemas/MockedStep' }
         mockedPointCount: { type: integer, description: 'The mocked points of the trip, or 1 for an arrival.' }
         species: { $ref: '#/components/schemas/Species' }

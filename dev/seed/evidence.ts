@@ -61,13 +61,21 @@ export async function addEvidence(collector: ApiSession, record: Case, plan: Evi
   }
 }
 
-export async function uploadPhoto(session: ApiSession, record: Case, kind: PhotoKind, takenAt: string): Promise<Photo> {
+export async function uploadPhoto(
+  session: ApiSession,
+  record: Case,
+  kind: PhotoKind,
+  takenAt: string,
+  file?: Uint8Array,
+): Promise<Photo> {
   const fields = { id: randomUUID(), caseId: record.id, kind, takenAt, lat: record.lat, lng: record.lng };
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
-  // Only a carcass photo can raise photo_reuse, so the other kinds repeat their files.
-  const picture =
-    kind === 'carcass' ? await renderCarcassPicture() : readSeedFile(`pictures/${pictureNames[kind] ?? kind}.jpg`);
-  form.append('file', new Blob([new Uint8Array(picture)]), 'photo');
+  form.append('file', new Blob([new Uint8Array(file ?? (await buildSampleFile(kind)))]), 'photo');
   return session.request('POST', '/photos', form);
+}
+
+/** Only a carcass photo can raise photo_reuse, so the other kinds repeat their files. */
+async function buildSampleFile(kind: PhotoKind): Promise<Uint8Array> {
+  return kind === 'carcass' ? renderCarcassPicture() : readSeedFile(`pictures/${pictureNames[kind] ?? kind}.jpg`);
 }

@@ -1,3 +1,5 @@
+import { renderCarcassPicture } from '../../dev/seed/carcassPicture';
+import { uploadPhoto } from '../../dev/seed/evidence';
 import { expect, test } from '../support/fixtures';
 import { openSlipPage, signSlip } from '../support/slip';
 import { confirmReceipt, fillNewCase, openCase, readCase } from '../support/steps';
@@ -44,6 +46,18 @@ test('a weight lowered after Collect is shown with its earlier value', async ({ 
   const phone = await openPhone('county');
 
   await expect(phone.getButton(/^Edited after collection Total weight: 285 kg → 200 kg/)).toBeVisible();
+});
+
+test('a carcass photo that is sent again as another file names the case that had it', async ({ openPhone, api }) => {
+  const [first, second] = [await api.buildCase({ status: 'on_site' }), await api.buildCase({ status: 'on_site' })];
+  const [file, takenAt] = [await renderCarcassPicture(), new Date().toISOString()];
+  await uploadPhoto(api.collector, first, 'carcass', takenAt, file);
+  await uploadPhoto(api.collector, second, 'carcass', takenAt, Buffer.concat([file, Buffer.from('padding')]));
+  await expect.poll(() => readCase(api, second.id)).toMatchObject({ anomalies: [{ type: 'photo_reuse' }] });
+
+  const phone = await openPhone('county');
+
+  await expect(phone.getButton(new RegExp(`looks like a copy of one on case ${first.caseNo}`))).toBeVisible();
 });
 
 test("a suspected epidemic alerts the county's supervisor live and heads the report", async ({ openPhone }) => {

@@ -104,7 +104,11 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
         weight: formatWeight(figures.inspectedWeightKg ?? 0),
       });
     case 'photo_reuse':
-      return i18n.t(otherCaseNo ? 'anomalies.reusedPhotoOfCase' : 'anomalies.reusedPhoto', { caseNo: otherCaseNo });
+      return figures.isIdenticalPhoto === false
+        ? i18n.t(otherCaseNo ? 'anomalies.copiedPhotoOfCase' : 'anomalies.copiedPhoto', { caseNo: otherCaseNo })
+        : i18n.t(otherCaseNo ? 'anomalies.reusedPhotoOfCase' : 'anomalies.reusedPhoto', { caseNo: otherCaseNo });
+    case 'photo_unreadable':
+      return i18n.t('anomalies.unreadablePhoto');
     case 'duplicate_collection':
       return i18n.t(otherCaseNo ? 'anomalies.duplicateCollectionOfCase' : 'anomalies.duplicateCollection', {
         caseNo: otherCaseNo,

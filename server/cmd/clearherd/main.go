@@ -20,6 +20,8 @@ import (
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
 	"clearherd/server/internal/jobs"
+	"clearherd/server/internal/photo"
+	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/restore"
 )
 
@@ -104,6 +106,9 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 	}
 	defer stopJobs()
 
+	photoWorker := photoqueue.NewWorker(pool, photo.Store{Directory: settings.PhotoDirectory}, hub, logger, time.Now)
+	go photoWorker.Run(ctx)
+
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Pool:            pool,
 		Events:          hub,
@@ -111,6 +116,7 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 		Now:             time.Now,
 		TokenSigningKey: []byte(settings.TokenSigningKey),
 		PhotoDirectory:  settings.PhotoDirectory,
+		PhotoWorker:     photoWorker,
 		Settings:        settings.buildSettings(),
 		CORSOrigins:     settings.CORSOrigins,
 	})

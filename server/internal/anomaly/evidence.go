@@ -113,14 +113,9 @@ func CheckCancellation(inspection api.Inspection, isCarriedByFollowUp bool) Chec
 	}
 }
 
-// NewReusedPhoto returns the finding for a carcass photo whose file otherCaseID also has.
-func NewReusedPhoto(photo api.Photo, otherCaseID uuid.UUID) Finding {
-	return Finding{
-		Type:        api.AnomalyTypePhotoReuse,
-		CauseKey:    photo.RemoteKey,
-		Figures:     api.AnomalyFigures{PhotoID: &photo.ID},
-		OtherCaseID: &otherCaseID,
-	}
+// NewUnreadablePhoto returns the finding for a photo whose file does not decode.
+func NewUnreadablePhoto(photoID uuid.UUID) Finding {
+	return Finding{Type: api.AnomalyTypePhotoUnreadable, CauseKey: photoID.String(), Figures: api.AnomalyFigures{PhotoID: &photoID}}
 }
 
 // NewMockedArrival returns the finding for a collector's arrival at a position that the phone reported as mocked.

@@ -2,12 +2,10 @@ package cases
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
@@ -96,7 +94,7 @@ func (w Writer) checkFormerlyLateEvidence(ctx context.Context, caseID uuid.UUID,
 		if !slices.Contains(recordIDs, photo.ID) {
 			continue
 		}
-		if err := w.checkPhotoReuse(ctx, photo); err != nil {
+		if err := w.checkPhoto(ctx, photo); err != nil {
 			return err
 		}
 	}
@@ -104,30 +102,4 @@ func (w Writer) checkFormerlyLateEvidence(ctx context.Context, caseID uuid.UUID,
 		return nil
 	}
 	return w.checkWeightPerHead(ctx, c)
-}
-
-// checkPhotoReuse looks for the file of a carcass photo on every case in the province, except those that its own case follows up.
-func (w Writer) checkPhotoReuse(ctx context.Context, photo api.Photo) error {
-	if photo.Kind != api.PhotoKindCarcass || photo.IsLate {
-		return nil
-	}
-	// Without this lock, two cases that upload one file at the same time would not see each other's row.
-	if _, err := w.Tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, photo.RemoteKey); err != nil {
-		return fmt.Errorf("lock photo key %s: %w", photo.RemoteKey, err)
-	}
-	otherCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
-		WITH RECURSIVE lineage AS (
-			SELECT id, original_case_id FROM cases WHERE id = $1
-			UNION ALL
-			SELECT c.id, c.original_case_id FROM cases c JOIN lineage ON c.id = lineage.original_case_id)
-		SELECT case_id FROM photos
-		WHERE remote_key = $2 AND kind <> 'signature' AND case_id NOT IN (SELECT id FROM lineage)
-		ORDER BY received_at LIMIT 1`, photo.CaseID, photo.RemoteKey)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("find other uses of photo %s: %w", photo.ID, err)
-	}
-	return anomaly.Store(ctx, w.Tx, photo.CaseID, w.Now, anomaly.NewReusedPhoto(photo, otherCaseID))
 }

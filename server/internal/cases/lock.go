@@ -15,8 +15,6 @@ import (
 	"clearherd/server/internal/write"
 )
 
-const markWrittenSQL = `UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id() `
-
 // Writer has the writes to a case and its evidence.
 type Writer struct{ write.Context }
 
@@ -52,7 +50,7 @@ func Lock(ctx context.Context, writeContext write.Context, caseIDs ...uuid.UUID)
 func (w Writer) lockCaseHeader(ctx context.Context, caseID uuid.UUID) (Header, error) {
 	header := Header{ID: caseID}
 	args := pgx.NamedArgs{"case_id": caseID}
-	err := w.Tx.QueryRow(ctx, markWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
+	err := w.Tx.QueryRow(ctx, write.MarkCaseWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
 		RETURNING case_no, status, collector_id`, args).Scan(&header.CaseNo, &header.Status, &header.CollectorID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Header{}, problem.NewNotFound("case", caseID)

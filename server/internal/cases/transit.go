@@ -12,6 +12,7 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/tracking"
+	"clearherd/server/internal/write"
 )
 
 // The checks on a load's time on the vehicle run at Deliver. Jobs repeat them as time passes and late points arrive.
@@ -67,7 +68,7 @@ func RecheckRoute(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Tim
 type tripCheck func(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, trip *tracking.Trip, now time.Time) (isChanged bool, err error)
 
 func recheckTrip(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time, check tripCheck) (isChanged bool, err error) {
-	return runScheduledCheck(ctx, tx, caseID, func(api.CaseStatus) (bool, error) {
+	return write.RunScheduledCheck(ctx, tx, caseID, func(api.CaseStatus) (bool, error) {
 		trip, err := tracking.GetTrip(ctx, tx, caseID, now)
 		if trip == nil {
 			return false, err
@@ -90,7 +91,7 @@ func ListOverdueCases(ctx context.Context, db database.Querier, now time.Time) (
 
 // RaiseLateDelivery raises late_delivery on a case from ListOverdueCases, unless it has been delivered since.
 func RaiseLateDelivery(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
-	return runScheduledCheck(ctx, tx, caseID, func(status api.CaseStatus) (bool, error) {
+	return write.RunScheduledCheck(ctx, tx, caseID, func(status api.CaseStatus) (bool, error) {
 		if status != api.CaseStatusCollected {
 			return false, nil
 		}
@@ -101,20 +102,4 @@ func RaiseLateDelivery(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, now tim
 		}
 		return anomaly.ApplyCheck(ctx, tx, caseID, now, anomaly.CheckUndeliveredLoad(collectedAt, now))
 	})
-}
-
-// runScheduledCheck runs check under the case's lock. Unlike lockCase, it marks the case as written only after
-// a change, so that a check that finds nothing makes no phone fetch the case.
-func runScheduledCheck(ctx context.Context, tx pgx.Tx, caseID uuid.UUID, check func(api.CaseStatus) (bool, error)) (bool, error) {
-	status, err := database.SelectValue[api.CaseStatus](ctx, tx, `SELECT status FROM cases WHERE id = $1 FOR NO KEY UPDATE`, caseID)
-	if err != nil {
-		return false, fmt.Errorf("lock case %s: %w", caseID, err)
-	}
-	if isChanged, err := check(status); !isChanged || err != nil {
-		return false, err
-	}
-	if _, err := tx.Exec(ctx, markWrittenSQL+`WHERE id = $1`, caseID); err != nil {
-		return false, fmt.Errorf("mark case %s as written: %w", caseID, err)
-	}
-	return true, nil
 }

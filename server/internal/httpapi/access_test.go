@@ -41,6 +41,10 @@ var (
 	reportUsersInScope        = statuses{403, 403, 200, 403, 200, 200, 200, 403, 404, 403, 404, 401}
 	supervisorCreates         = statuses{403, 403, 403, 403, 201, 201, 201, 404, 404, 404, 404, 401}
 	supervisorUpdates         = statuses{403, 403, 403, 403, 200, 200, 200, 404, 404, 404, 404, 401}
+	// The role of a photo's sender is checked before the body, which names the case, is read.
+	collectorUploads          = statuses{201, 403, 403, 403, 403, 403, 403, 404, 403, 404, 403, 401}
+	operatorUploads           = statuses{403, 403, 403, 201, 403, 403, 403, 404, 403, 404, 403, 401}
+	collectorOrOperatorUpload = statuses{201, 403, 403, 201, 403, 403, 403, 404, 403, 404, 403, 401}
 	// A dispatcher's transition to the current status is a reassignment. Another role's is an invalid move.
 	dispatcherReassigns = statuses{422, 422, 200, 422, 403, 403, 403, 404, 404, 404, 404, 401}
 	anyoneSignsIn       = statuses{200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200, 200}
@@ -118,9 +122,9 @@ var accessTable = map[string]struct {
 	"editDisinfection": {collectorUpdates, useEvidence(func(_ *apitest.Server, c api.Case) apitest.Request {
 		return apitest.Patch("/disinfections", c.Disinfections[0].ID, apitest.Fields{"version": 1, "areaM2": 50})
 	})},
-	"createPhoto carcass":      {collectorCreates, usePhotoKind(api.PhotoKindCarcass)},
-	"createPhoto disinfection": {collectorOrOperatorCreate, usePhotoKind(api.PhotoKindDisinfection)},
-	"createPhoto receipt":      {operatorCreates, usePhotoKind(api.PhotoKindReceipt)},
+	"createPhoto carcass":      {collectorUploads, usePhotoKind(api.PhotoKindCarcass)},
+	"createPhoto disinfection": {collectorOrOperatorUpload, usePhotoKind(api.PhotoKindDisinfection)},
+	"createPhoto receipt":      {operatorUploads, usePhotoKind(api.PhotoKindReceipt)},
 	"getPhotoImage": {usersInScope, useEvidence(func(_ *apitest.Server, c api.Case) apitest.Request {
 		return apitest.Get("/photos/" + c.Photos[0].ID.String())
 	})},

@@ -50,7 +50,10 @@ func runCrews(t *testing.T, server *apitest.Server, crews []*honestCrew) {
 		server.Clock.Advance(time.Hour)
 		var senders sync.WaitGroup
 		for _, crew := range crews {
-			senders.Go(func() { sendDueWrites(t, crew) })
+			senders.Go(func() {
+				sendDueWrites(t, crew)
+				server.RunPhotoJobs()
+			})
 		}
 		senders.Wait()
 		require.False(t, t.Failed(), "the server accepts every honest write")

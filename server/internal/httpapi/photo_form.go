@@ -2,91 +2,120 @@ package httpapi
 
 import (
 	"errors"
+	"io"
 	"io/fs"
 	"math"
 	"mime/multipart"
 	"net/http"
+	"net/url"
 	"slices"
 	"strconv"
 
 	"github.com/google/uuid"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/photo"
 	"clearherd/server/internal/problem"
 )
 
-var photoPartNames = []string{"id", "caseId", "kind", "takenAt", "lat", "lng", "file"}
+const (
+	photoFilePartName = "file"
+	maxTextPartBytes  = 100
+)
 
-// A larger file waits in TMPDIR, so that hundreds of slow uploads hold little memory.
-const maxInMemoryFileBytes = 32 << 10
+var photoTextPartNames = []string{"id", "caseId", "kind", "takenAt", "lat", "lng"}
 
-// photoForm is the multipart body of POST /photos.
+// photoForm is the multipart body of POST /photos, whose parts come in any order.
 type photoForm struct {
-	input         api.NewPhoto
-	file          multipart.File
-	fileByteCount int64
+	texts url.Values
+	// upload is nil until the file has been read.
+	upload *photo.Upload
 }
 
-// readPhotoForm leaves the file open. The caller closes it and calls removeFormFiles.
-func readPhotoForm(r *http.Request) (photoForm, error) {
-	err := r.ParseMultipartForm(maxInMemoryFileBytes)
-	// A full TMPDIR is the server's failure, after which the phone sends the photo again.
-	if _, isDiskError := errors.AsType[*fs.PathError](err); isDiskError {
-		return photoForm{}, err
-	}
-	if err != nil {
-		return photoForm{}, describeInvalidRequest(err)
-	}
-	input, err := decodeNewPhoto(r)
-	if err != nil {
-		return photoForm{}, err
-	}
-	fileParts := r.MultipartForm.File["file"]
-	if len(fileParts) == 0 {
-		return photoForm{}, problem.NewInvalidField("file", "is missing")
-	}
-	file, err := fileParts[0].Open()
-	return photoForm{input, file, fileParts[0].Size}, err
-}
-
-// removeFormFiles is needed because net/http cleans up only its own request, and a handler has a middleware's copy.
-func removeFormFiles(r *http.Request) {
-	if r.MultipartForm != nil {
-		_ = r.MultipartForm.RemoveAll()
-	}
-}
-
-// decodeNewPhoto returns every part of a parsed form but the file.
-func decodeNewPhoto(r *http.Request) (input api.NewPhoto, err error) {
-	for name := range r.PostForm {
-		if !slices.Contains(photoPartNames, name) {
-			return input, problem.NewInvalidField(name, "is not a field of this request")
+// read streams the file into store. The caller must call discardUpload, also after an error.
+func (f *photoForm) read(r *http.Request, store photo.Store) error {
+	parts, err := r.MultipartReader()
+	for err == nil {
+		var part *multipart.Part
+		// A truncated body gives an error that wraps io.EOF.
+		if part, err = parts.NextPart(); err == io.EOF { //nolint:errorlint
+			return nil
+		} else if err == nil {
+			err = f.readPart(part, store)
 		}
 	}
-	if input.ID, err = uuid.Parse(r.PostFormValue("id")); err != nil {
-		return input, problem.NewInvalidField("id", "is not a UUID")
+	// The sender of an invalid form would not receive the refusal while it is still writing.
+	_, _ = io.Copy(io.Discard, r.Body)
+
+	// A full disk is the server's failure, after which the phone sends the photo again.
+	_, isDiskError := errors.AsType[*fs.PathError](err)
+	if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal || isDiskError {
+		return err
 	}
-	if input.CaseID, err = uuid.Parse(r.PostFormValue("caseId")); err != nil {
-		return input, problem.NewInvalidField("caseId", "is not a UUID")
-	}
-	if input.Kind = api.PhotoKind(r.PostFormValue("kind")); !input.Kind.Valid() {
-		return input, problem.NewInvalidField("kind", "is not a photo kind")
-	}
-	if err := input.TakenAt.UnmarshalText([]byte(r.PostFormValue("takenAt"))); err != nil {
-		return input, problem.NewInvalidField("takenAt", "is not an RFC 3339 time")
-	}
-	if input.Lat, err = parseOptionalCoordinate(r, "lat", 90); err != nil {
-		return input, err
-	}
-	input.Lng, err = parseOptionalCoordinate(r, "lng", 180)
-	return input, err
+	return describeInvalidRequest(err)
 }
 
-func parseOptionalCoordinate(r *http.Request, field string, maxDegrees float64) (coordinate *float64, err error) {
-	if !r.PostForm.Has(field) {
+func (f *photoForm) readPart(part *multipart.Part, store photo.Store) error {
+	switch name := part.FormName(); {
+	case f.texts.Has(name), name == photoFilePartName && f.upload != nil:
+		return problem.NewInvalidField(name, "is repeated")
+	case name == photoFilePartName && part.FileName() == "":
+		return problem.NewInvalidField(name, "is not a file")
+	case name == photoFilePartName:
+		upload, err := store.Receive(part)
+		if err == nil {
+			f.upload = &upload
+		}
+		return err
+	case slices.Contains(photoTextPartNames, name):
+		text, err := io.ReadAll(io.LimitReader(part, maxTextPartBytes+1))
+		if len(text) > maxTextPartBytes {
+			return problem.NewInvalidField(name, "is over %d bytes", maxTextPartBytes)
+		}
+		f.texts.Set(name, string(text))
+		return err
+	default:
+		return problem.NewInvalidField(name, "is not a field of this request")
+	}
+}
+
+func (f *photoForm) discardUpload() {
+	if f.upload != nil {
+		f.upload.Discard()
+	}
+}
+
+// decodeInput returns every part but the file, and checks that the form has one.
+func (f *photoForm) decodeInput() (input api.NewPhoto, err error) {
+	if input.ID, err = uuid.Parse(f.texts.Get("id")); err != nil {
+		return input, problem.NewInvalidField("id", "is not a UUID")
+	}
+	if input.CaseID, err = uuid.Parse(f.texts.Get("caseId")); err != nil {
+		return input, problem.NewInvalidField("caseId", "is not a UUID")
+	}
+	if input.Kind = api.PhotoKind(f.texts.Get("kind")); !input.Kind.Valid() {
+		return input, problem.NewInvalidField("kind", "is not a photo kind")
+	}
+	if err := input.TakenAt.UnmarshalText([]byte(f.texts.Get("takenAt"))); err != nil {
+		return input, problem.NewInvalidField("takenAt", "is not an RFC 3339 time")
+	}
+	if input.Lat, err = f.parseOptionalCoordinate("lat", 90); err != nil {
+		return input, err
+	}
+	if input.Lng, err = f.parseOptionalCoordinate("lng", 180); err != nil {
+		return input, err
+	}
+	if f.upload == nil {
+		return input, problem.NewInvalidField(photoFilePartName, "is missing")
+	}
+	return input, nil
+}
+
+func (f *photoForm) parseOptionalCoordinate(field string, maxDegrees float64) (coordinate *float64, err error) {
+	if !f.texts.Has(field) {
 		return nil, nil
 	}
-	degrees, err := strconv.ParseFloat(r.PostFormValue(field), 64)
+	degrees, err := strconv.ParseFloat(f.texts.Get(field), 64)
 	if err != nil || math.IsNaN(degrees) || math.Abs(degrees) > maxDegrees {
 		return nil, problem.NewInvalidField(field, "is not a number from -%v to %v", maxDegrees, maxDegrees)
 	}

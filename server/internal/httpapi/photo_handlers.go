@@ -1,35 +1,37 @@
 package httpapi
 
 import (
-	"cmp"
-	"io"
 	"net/http"
+	"net/url"
+	"os"
 	"time"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/cases"
-	"clearherd/server/internal/photo"
 	"clearherd/server/internal/write"
 )
 
 func (s *server) CreatePhoto(w http.ResponseWriter, r *http.Request, params api.CreatePhotoParams) {
-	defer removeFormFiles(r)
-	form, err := readPhotoForm(r)
+	if err := getActor(r).RequireRole(api.RoleCollector, api.RolePlant); err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	form := photoForm{texts: url.Values{}}
+	defer form.discardUpload()
+	if err := form.read(r, s.photos); err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	input, err := form.decodeInput()
 	if err != nil {
 		s.writeError(w, r, err)
 		return
 	}
-	defer form.file.Close()
-	// Decoding an image is slow, so it happens before the transaction takes a connection and the case's lock.
-	image, err := photo.NewImage(r.Context(), io.NewSectionReader(form.file, 0, form.fileByteCount))
-	if err != nil {
-		s.writeError(w, r, err)
-		return
-	}
-	body := []any{form.input, image.Key}
+	body := []any{input, form.upload.Key}
 	s.serveWrite(w, r, params.IdempotencyKey, body, http.StatusCreated, func(writeContext write.Context) (any, error) {
-		return cases.Writer{Context: writeContext}.CreatePhoto(r.Context(), form.input, image, s.photos)
+		return cases.Writer{Context: writeContext}.CreatePhoto(r.Context(), input, *form.upload)
 	})
+	s.photoWorker.Wake()
 }
 
 func (s *server) VoidPhoto(w http.ResponseWriter, r *http.Request, id api.RecordID, params api.VoidPhotoParams) {
@@ -42,7 +44,12 @@ func (s *server) GetPhotoImage(w http.ResponseWriter, r *http.Request, id api.Re
 		s.writeError(w, r, err)
 		return
 	}
-	file, err := s.photos.Open(key, *cmp.Or(params.Size, new(api.PhotoSizeOriginal)))
+	var file *os.File
+	if params.Size != nil && *params.Size == api.PhotoSizeThumbnail {
+		file, err = s.photos.OpenThumbnail(r.Context(), key)
+	} else {
+		file, err = s.photos.OpenOriginal(key)
+	}
 	if err != nil {
 		s.writeError(w, r, err)
 		return

@@ -19,6 +19,7 @@ import (
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/photo"
+	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/problem"
 	"clearherd/server/internal/write"
 )
@@ -38,6 +39,7 @@ type Options struct {
 	Now             func() time.Time
 	TokenSigningKey []byte
 	PhotoDirectory  string
+	PhotoWorker     *photoqueue.Worker
 	Settings        api.Settings
 	CORSOrigins     []string
 }
@@ -53,6 +55,7 @@ type server struct {
 	photos   photo.Store
 	settings api.Settings
 
+	photoWorker     *photoqueue.Worker
 	exportSemaphore chan struct{}
 	rateLimiters    *rateLimiters
 }
@@ -77,6 +80,7 @@ func NewHandler(options Options) (http.Handler, error) {
 		photos:   photo.Store{Directory: options.PhotoDirectory},
 		settings: options.Settings,
 
+		photoWorker:     options.PhotoWorker,
 		exportSemaphore: make(chan struct{}, maxConcurrentExports),
 		rateLimiters:    limiters,
 	}

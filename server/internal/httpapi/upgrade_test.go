@@ -132,6 +132,17 @@ func TestSchemaVersion7OpensWhole(t *testing.T) {
 	})
 }
 
+func TestQueueTakesThePhotosOfVersion7AndChangesNoCase(t *testing.T) {
+	t.Parallel()
+	server, _ := upgradeFromVersion7(t)
+	expected := listStoredCases(server)
+	require.NotZero(t, server.CountRows("photo_jobs"))
+
+	server.RunPhotoJobs()
+
+	assert.Equal(t, expected, listStoredCases(server))
+}
+
 func TestFollowUpOfACaseReassignedInVersion7TakesTheEvidenceAsItsCollectorHadIt(t *testing.T) {
 	t.Parallel()
 	server, _ := upgradeFromVersion7(t)
@@ -156,4 +167,16 @@ func TestEvidenceThatAFollowUpTookInVersion7IsNotTakenAgain(t *testing.T) {
 	server, _ := upgradeFromVersion7(t)
 
 	server.Collector.Send(buildFollowUp(server, findStoredCase(server, "Cancelled"))).RequireInvalidField("originalCaseId")
+}
+
+func TestUpgradeNamesTheOtherPhotoOfAnOpenReuse(t *testing.T) {
+	t.Parallel()
+
+	server := apitest.NewUpgradedServer(t, 6, version6SQL+`;
+		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, by_user_id)
+		SELECT id, id, 'carcass', repeat('a', 64), created_at, created_at, created_at, 'collector' FROM cases;
+		INSERT INTO anomalies (case_id, type, cause_key, other_case_id, figures, created_at)
+		SELECT id, 'photo_reuse', repeat('a', 64), id, '{}', created_at FROM cases`)
+
+	assert.Equal(t, 1, server.CountRows(`anomalies WHERE figures = '{"isIdenticalPhoto": true, "otherPhotoId": "`+storedCaseID+`"}'`))
 }

@@ -94,6 +94,7 @@ var labels = map[string]label{
 	"edited_after_collection":    {"Edited after collection", "收集后修改"},
 	"cancelled_after_inspection": {"Cancelled after inspection", "查勘后取消"},
 	"photo_reuse":                {"Photo used twice", "照片重复"},
+	"photo_unreadable":           {"Unreadable photo", "照片无法读取"},
 	"mock_location":              {"Faked position", "虚拟定位"},
 	"implausible_weight":         {"Implausible weight", "重量异常"},
 	"duplicate_collection":       {"Collected twice", "重复收集"},

@@ -18,6 +18,7 @@ export const anomalyIcons: Record<AnomalyType, IconName> = {
   edited_after_collection: 'pencil-lock-outline',
   cancelled_after_inspection: 'clipboard-remove-outline',
   photo_reuse: 'image-multiple-outline',
+  photo_unreadable: 'image-broken-variant',
   mock_location: 'map-marker-question-outline',
   implausible_weight: 'weight-kilogram',
   duplicate_collection: 'truck-alert-outline',

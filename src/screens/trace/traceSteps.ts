@@ -42,6 +42,7 @@ const stepsOfRecords: Record<Revision['recordType'], StepName> = {
 const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
   implausible_weight: 'inspection',
   photo_reuse: 'inspection',
+  photo_unreadable: 'inspection',
   cancelled_after_inspection: 'inspection',
   tag_duplicate: 'collection',
   edited_after_collection: 'collection',

@@ -1,16 +1,12 @@
 package apitest
 
 import (
-	"bytes"
 	"fmt"
-	"image"
-	"image/jpeg"
 	"slices"
 	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/api"
 )
@@ -78,17 +74,6 @@ func (s *Server) BuildTagRefusal(c api.Case, tagNo string) Request {
 	return Post("/eartags/refusals", Fields{"id": uuid.New(), "caseId": c.ID, "tagNo": tagNo, "scannedAt": s.Clock.Now()})
 }
 
-// BuildPhoto returns POST /photos with a small JPEG that no other request has.
-func (s *Server) BuildPhoto(c api.Case, kind api.PhotoKind) Request {
-	var file bytes.Buffer
-	require.NoError(s.t, jpeg.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
-	// Bytes after the end of the image change its SHA-256, and decoders ignore them.
-	file.WriteString(uuid.NewString())
-	request := Post("/photos", Fields{"id": uuid.New(), "caseId": c.ID, "kind": kind, "takenAt": s.Clock.Now(), "file": file.Bytes()})
-	request.isMultipart = true
-	return request
-}
-
 // BuildDisinfection has the collector upload a photo, and returns POST /disinfections for the site with it.
 func (s *Server) BuildDisinfection(c api.Case) Request {
 	s.t.Helper()
@@ -98,10 +83,11 @@ func (s *Server) BuildDisinfection(c api.Case) Request {
 func (s *Server) buildDisinfectionAs(collector *Client, c api.Case) Request {
 	s.t.Helper()
 	photo := Decode[api.Photo](collector.Send(s.BuildPhoto(c, api.PhotoKindDisinfection)))
-	return s.buildDisinfectionWithPhoto(c, photo.ID)
+	return s.BuildDisinfectionWithPhoto(c, photo.ID)
 }
 
-func (s *Server) buildDisinfectionWithPhoto(c api.Case, photoID uuid.UUID) Request {
+// BuildDisinfectionWithPhoto returns POST /disinfections for the site with a stored photo.
+func (s *Server) BuildDisinfectionWithPhoto(c api.Case, photoID uuid.UUID) Request {
 	return Post("/disinfections", Fields{
 		"id": uuid.New(), "caseId": c.ID, "place": "site", "method": "spray", "agent": "Glutaraldehyde",
 		"areaM2": 40, "photoId": photoID, "at": s.Clock.Now(),

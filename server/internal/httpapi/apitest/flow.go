@@ -32,7 +32,7 @@ func (s *Server) RunCaseFlow(crew Crew, send func(*Client, Request) Response) {
 	send(crew.Collector, s.BuildPhoto(c, api.PhotoKindSite)).RequireSuccess()
 	send(crew.Collector, s.BuildEarTag(c)).RequireSuccess()
 	photo := Decode[api.Photo](send(crew.Collector, s.BuildPhoto(c, api.PhotoKindDisinfection)))
-	send(crew.Collector, s.buildDisinfectionWithPhoto(c, photo.ID)).RequireSuccess()
+	send(crew.Collector, s.BuildDisinfectionWithPhoto(c, photo.ID)).RequireSuccess()
 
 	c = Decode[api.Case](send(crew.Collector, s.BuildTransition(c, api.CaseStatusCollected)))
 	c = Decode[api.Case](send(crew.Collector, s.BuildTransition(c, api.CaseStatusDelivered)))

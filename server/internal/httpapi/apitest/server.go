@@ -20,6 +20,8 @@ import (
 	"clearherd/server/internal/database/databasetest"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
+	"clearherd/server/internal/photo"
+	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/tracking"
 )
 
@@ -96,6 +98,8 @@ func (s *Server) StartInstance() *Server {
 	s.t.Helper()
 	instance := *s
 	instance.options.Events = events.NewHub(s.Pool, s.options.Logger)
+	instance.options.PhotoWorker = photoqueue.NewWorker(
+		s.Pool, photo.Store{Directory: s.options.PhotoDirectory}, instance.options.Events, s.options.Logger, s.Clock.Now)
 	var listener sync.WaitGroup
 	listener.Go(func() { instance.options.Events.Listen(s.t.Context()) })
 	s.t.Cleanup(listener.Wait)

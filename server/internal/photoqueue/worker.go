@@ -1,0 +1,96 @@
+package photoqueue
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"runtime/debug"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"clearherd/server/internal/events"
+	"clearherd/server/internal/photo"
+)
+
+const (
+	// pollInterval is how soon an idle worker finds a retry, or a job that it was not woken for.
+	pollInterval = 5 * time.Second
+	// While requests are in progress, the worker pauses for this multiple of each job's time. It then takes a fifth of
+	// one core, and no load stops the queue.
+	pauseFactor = 4
+
+	cleanupInterval = time.Hour
+)
+
+// Worker runs the jobs of one server instance, one at a time.
+type Worker struct {
+	pool   *pgxpool.Pool
+	store  photo.Store
+	events *events.Hub
+	logger *slog.Logger
+	now    func() time.Time
+
+	wakeups chan struct{}
+}
+
+// NewWorker returns a worker that does nothing until Run or RunNextJob is called.
+func NewWorker(pool *pgxpool.Pool, store photo.Store, hub *events.Hub, logger *slog.Logger, now func() time.Time) *Worker {
+	return &Worker{pool, store, hub, logger, now, make(chan struct{}, 1)}
+}
+
+// Wake tells an idle worker that a job has been committed. It never blocks.
+func (w *Worker) Wake() {
+	select {
+	case w.wakeups <- struct{}{}:
+	default:
+	}
+}
+
+// Run runs jobs, and deletes the files of interrupted uploads, until ctx is cancelled.
+func (w *Worker) Run(ctx context.Context) {
+	var cleanedAt time.Time
+	for ctx.Err() == nil {
+		if time.Since(cleanedAt) > cleanupInterval {
+			cleanedAt = time.Now()
+			if err := w.store.DeleteAbandonedFiles(cleanedAt); err != nil {
+				w.logger.ErrorContext(ctx, "photo cleanup failed", "error", err)
+			}
+		}
+		start := time.Now()
+		hasRun, err := w.RunNextJob(ctx)
+		if err != nil && ctx.Err() == nil {
+			w.logger.ErrorContext(ctx, "photo job failed", "error", err)
+		}
+		switch {
+		case !hasRun:
+			waitForSignal(ctx, w.wakeups, pollInterval)
+		// Between jobs the worker holds no connection, so one in use is a request's.
+		case w.pool.Stat().AcquiredConns() > 0:
+			waitForSignal(ctx, nil, min(pauseFactor*time.Since(start), pollInterval))
+		}
+	}
+}
+
+func waitForSignal(ctx context.Context, signal <-chan struct{}, timeout time.Duration) {
+	select {
+	case <-signal:
+	case <-time.After(timeout):
+	case <-ctx.Done():
+	}
+}
+
+// RunNextJob runs one job, and reports whether one was due. A job that returns an error is retried later.
+func (w *Worker) RunNextJob(ctx context.Context) (hasRun bool, err error) {
+	claimed, err := claimJob(ctx, w.pool, w.now())
+	if claimed == nil {
+		return false, err
+	}
+	// A file that makes a decoder panic must not end the server, and again at each retry.
+	defer func() {
+		if value := recover(); value != nil {
+			hasRun, err = true, fmt.Errorf("panic on photo %s: %v\n%s", claimed.ID, value, debug.Stack())
+		}
+	}()
+	return true, w.runJob(ctx, *claimed)
+}

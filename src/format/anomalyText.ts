@@ -67,7 +67,7 @@ function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: An
   }
   // None of these fields is a time, so the argument now is unused.
   const [before, after] = [previousValue, newValue].map((value) =>
-    formatField(editedField, { [editedField]: value }, 0),
+    formatField(editedField, { [editedField]: editedField === 'weightKg' ? Number(value) : value }, 0),
   );
   return i18n.t('history.change', { field: i18n.t(`terms.field.${editedField}`), before, after });
 }

@@ -269,7 +269,10 @@ paths:
   /eartags:
     post:
       operationId: createEarTag
-      description: A tag of another non-cancelled case is refused with `tag_duplicate` and logged as an anomaly.
+      description: |
+        A tag of another non-cancelled case is refused with `tag_duplicate` and logged as an anomaly. These are refused and
+        not logged: `tag_is_case_code`, a case's code or number; `tag_is_range`, such as B0001-B0040; `tag_digit_count`, a
+        national number without exactly 15 digits; `tag_near_duplicate`, another case's number with a digit added or dropped.
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
@@ -723,6 +726,10 @@ components:
         - collect_requirements_missing
         - inspection_exists
         - tag_duplicate
+        - tag_near_duplicate
+        - tag_digit_count
+        - tag_is_case_code
+        - tag_is_range
         - invalid_image
         - photo_in_use
         - range_too_long
@@ -745,7 +752,8 @@ components:
           type: array
           items: { $ref: '#/components/schemas/CollectRequirement' }
           x-go-type-skip-optional-pointer: true
-        otherCaseNo: { type: string, description: The case that holds a duplicate tag. Absent outside the user's scope. }
+        otherCaseNo: { type: string, description: The case that holds a duplicate or near-duplicate tag. Absent outside the user's scope. }
+        digitCount: { type: integer, description: The number of digits that `tag_digit_count` found., x-go-type-skip-optional-pointer: true }
         isAfterRestore:
           type: boolean
           description: True on `unauthenticated` when the token was issued before the database was last restored.

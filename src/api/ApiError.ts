@@ -38,8 +38,8 @@ export function toApiError(error: unknown): ApiError {
   const retryAfterMs = Math.min(Number(response.headers['retry-after']) * 1000, MAX_RETRY_AFTER_MS) || undefined;
   const problem = readProblem(response);
   if (problem) {
-    const { code, field, otherCaseNo, missingRequirements, serverCopy } = problem;
-    return new ApiError({ code, field, otherCaseNo, missingRequirements }, retryAfterMs, serverCopy);
+    const { code, field, otherCaseNo, digitCount, missingRequirements, serverCopy } = problem;
+    return new ApiError({ code, field, otherCaseNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);
   }
   return new ApiError({ code: getProxyFailureCode(response.status) }, retryAfterMs);
 }

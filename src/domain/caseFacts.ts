@@ -36,6 +36,10 @@ export function listValidTags(record: Case): EarTag[] {
   return record.earTags.filter(isValidRecord);
 }
 
+export function listValidTagNos(record: Case): string[] {
+  return listValidTags(record).map(({ tagNo }) => tagNo);
+}
+
 export function listValidPhotos(record: Case): Photo[] {
   return record.photos.filter(isValidRecord);
 }

@@ -8,15 +8,32 @@ import type { Load } from './caseFacts';
 import { listMissingRequirements } from './collectRequirements';
 import { isArrivalReasonRequired, measureDistanceM } from './distance';
 import { normalizeEarTag } from './earTag';
+import { listNearDuplicates, parseNewEarTag } from './earTagInput';
 import { normalizePhone } from './phone';
 import { isWeightPlausible } from './plausibleWeight';
 import { hasWeightGap } from './receiptGaps';
+import { getCaseNoDigits } from './traceSearch';
 import { canTransition, CASE_STATUSES } from './transitions';
 
 // The server's tests run the same tables.
 
 test.each(examples.earTags)('the ear tag $text is normalized to $expected', ({ text, expected }) => {
   expect(normalizeEarTag(text) ?? null).toBe(expected);
+});
+
+test.each(examples.newEarTags)('the new ear tag $text is $expected, or refused as $refusal', (example) => {
+  const { text, expected: tagNo, refusal: code, digitCount } = example;
+  const expected = code ? { refusal: { code, digitCount } } : { tagNo };
+
+  expect(parseNewEarTag(text)).toEqual(expected);
+});
+
+test.each(examples.nearDuplicateTags)('$tagNo is a near duplicate of $heldTagNo: $expected', (example) => {
+  expect(listNearDuplicates(example.tagNo).includes(example.heldTagNo)).toBe(example.expected);
+});
+
+test.each(examples.caseNumbers)('the case number $text has the digits $expected', ({ text, expected }) => {
+  expect(getCaseNoDigits(text)).toBe(expected);
 });
 
 test.each(examples.phones)('the phone number $text is normalized to $expected', ({ text, expected }) => {

@@ -6,6 +6,8 @@ import { normalizeEarTag } from './earTag';
 import { compactText } from './text';
 
 const MIN_SEARCH_LENGTH = 4;
+const CASE_NO_PART_COUNT = 3;
+const MIN_SEQUENCE_LENGTH = 3;
 
 const caseCodeSchema = z.string().trim().toLowerCase().pipe(z.guid());
 
@@ -21,13 +23,23 @@ export function buildTraceQuery(text: string): TraceQuery | undefined {
   return compactText(text).length >= MIN_SEARCH_LENGTH ? { tag: text, caseNo: text } : undefined;
 }
 
+/** Returns a typed case number without its separators. Its last part may lack the leading zeros. */
+export function getCaseNoDigits(text: string): string {
+  const parts = text.normalize('NFKC').match(/\d+/g) ?? [];
+  const [county, date, sequence = ''] = parts;
+  return (
+    parts.length === CASE_NO_PART_COUNT ? [county, date, sequence.padStart(MIN_SEQUENCE_LENGTH, '0')] : parts
+  ).join('');
+}
+
 /** Returns those of cases that GET /trace would return. */
 export function searchTraces(cases: readonly Case[], { caseId, tag, caseNo }: TraceQuery): Case[] {
   const tagSuffix = tag && normalizeEarTag(tag);
+  const caseNoDigits = caseNo && getCaseNoDigits(caseNo);
   return cases.filter(
     (record) =>
       record.id === caseId ||
-      (caseNo !== undefined && compactText(record.caseNo) === compactText(caseNo)) ||
+      (caseNoDigits && getCaseNoDigits(record.caseNo) === caseNoDigits) ||
       (tagSuffix && record.earTags.some(({ tagNo }) => tagNo.endsWith(tagSuffix))),
   );
 }

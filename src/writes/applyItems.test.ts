@@ -112,3 +112,13 @@ test.each([
 ])('%s is not shown', (_, item) => {
   expect(applyItems(assignedCase, [item], collector)).toBe(assignedCase);
 });
+
+test('an inspection that the server has stored as late is not shown twice', () => {
+  const write = buildInspection(CASE_ID);
+  const lateInspection = { ...buildCase({}, write).inspection!, isLate: true };
+  const expected = buildCase({ status: 'cancelled', lateInspections: [lateInspection] });
+
+  const actual = applyItems(expected, [buildItem(write)], collector);
+
+  expect(actual).toBe(expected);
+});

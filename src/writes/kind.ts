@@ -1,5 +1,6 @@
 import type { WriteRoute } from '@/api/writeRequest';
 import type { IconName } from '@/components/Icon';
+import type { Failure } from '@/domain/failure';
 import type { FieldName, FieldValues } from '@/format/fieldText';
 import type { Case, User } from '@/types/api';
 
@@ -26,6 +27,8 @@ export interface WriteKind<OwnWrite extends Write> {
 
   /** `shown` keeps the effect on screen, so that the user can correct it. `dropped` removes the item unseen. */
   whenRefused: 'shown' | 'hidden' | 'dropped';
+  /** Replaces the general text of a refusal. */
+  formatRefusal?: (write: OwnWrite, failure: Failure) => string;
   /** The screen on which the user corrects a refused write. */
   fixScreen?: 'EditCase' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection';
   /** Returns the write of failedItem as write corrects it, or undefined if write is new work. */

@@ -4,7 +4,8 @@ import { format } from 'date-fns';
 
 import { toBusinessClock } from '@/domain/businessTime';
 import { compareNewestFirst } from '@/domain/caseFacts';
-import { findTagHolder, normalizeEarTag } from '@/domain/earTag';
+import { findTagHolder } from '@/domain/earTag';
+import { parseNewEarTag } from '@/domain/earTagInput';
 import type { Case, CaseList, NewEarTag, User } from '@/types/api';
 import type { Write } from '@/writes/kinds';
 
@@ -61,8 +62,8 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
 
   /** Returns the normalized tag. A duplicate is refused, and its anomaly is stored all the same. */
   function admitEarTag(user: User, record: Case, tag: NewEarTag): NewEarTag {
-    const tagNo = normalizeEarTag(tag.tagNo);
-    if (!tagNo) throw new ProblemError('invalid_field', { field: 'tagNo' });
+    const { tagNo, refusal } = parseNewEarTag(tag.tagNo);
+    if (refusal) throw new ProblemError(refusal.code, { field: 'tagNo', digitCount: refusal.digitCount });
     const holder = findTagHolder([...casesById.values()], tagNo);
     if (!holder || holder.id === record.id || isLateEvidence(record, user)) return { ...tag, tagNo };
 

@@ -9,7 +9,7 @@ export interface Reply {
   body?: object | string;
 }
 
-type ProblemDetails = Pick<Problem, 'field' | 'serverCopy' | 'missingRequirements' | 'otherCaseNo'>;
+type ProblemDetails = Pick<Problem, 'field' | 'serverCopy' | 'missingRequirements' | 'otherCaseNo' | 'digitCount'>;
 
 /** Every other code is a broken rule, which is 422. */
 const statusByCode: Partial<Record<ProblemCode, number>> = {

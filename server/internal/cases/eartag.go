@@ -23,10 +23,15 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 		return nil, err
 	}
 	var tagError error
-	input.TagNo, tagError = normalizeEarTag("tagNo", input.TagNo)
+	input.TagNo, tagError = parseNewEarTag("tagNo", input.TagNo)
 	isLate, accessError := w.admitEvidence(ctx, header)
 	if err := cmp.Or(w.Actor.RequireRole(api.RoleCollector), accessError, tagError); err != nil {
 		return nil, err
+	}
+	if !isLate {
+		if err := w.refuseNearDuplicateTag(ctx, input); err != nil {
+			return nil, err
+		}
 	}
 
 	tag := &api.EarTag{
@@ -66,16 +71,43 @@ func (w Writer) refuseDuplicateTag(ctx context.Context, tag api.NewEarTag, holde
 	if err := anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holderCaseID)); err != nil {
 		return err
 	}
+	refusal := problem.New(api.ProblemCodeTagDuplicate, "tag %s belongs to another case", tag.TagNo)
+	if !isNationalTag(tag.TagNo) {
+		refusal.Detail += "; use a spare tag"
+	}
+	refusal.CommitsTransaction = true
+	return w.nameTagHolder(ctx, refusal, holderCaseID)
+}
+
+// refuseNearDuplicateTag returns nil unless another case holds the number with a digit added or dropped.
+// A number that is itself reserved is left to the duplicate check.
+func (w Writer) refuseNearDuplicateTag(ctx context.Context, tag api.NewEarTag) error {
+	tagNos := listNearDuplicates(tag.TagNo)
+	if len(tagNos) == 0 {
+		return nil
+	}
+	holderCaseID, err := database.SelectValue[uuid.UUID](ctx, w.Tx, `
+		SELECT case_id FROM ear_tags WHERE tag_no = ANY($1) AND is_reserved AND case_id <> $2
+		AND NOT EXISTS (SELECT FROM ear_tags WHERE tag_no = $3 AND is_reserved) LIMIT 1`, tagNos, tag.CaseID, tag.TagNo)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
+	}
+	if err != nil {
+		return fmt.Errorf("select near duplicates of tag %s: %w", tag.TagNo, err)
+	}
+	refusal := problem.New(api.ProblemCodeTagNearDuplicate, "tag %s is another case's number with a digit added or dropped", tag.TagNo)
+	return w.nameTagHolder(ctx, refusal, holderCaseID)
+}
+
+// nameTagHolder returns refusal with the number of the holding case, if that is in the actor's scope.
+func (w Writer) nameTagHolder(ctx context.Context, refusal *problem.Error, holderCaseID uuid.UUID) (err error) {
 	args := pgx.NamedArgs{"case_id": holderCaseID}
-	visibleCaseNo, err := database.SelectValue[*string](ctx, w.Tx,
+	refusal.OtherCaseNo, err = database.SelectValue[*string](ctx, w.Tx,
 		`SELECT case_no FROM cases WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args), args)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read case %s: %w", holderCaseID, err)
 	}
-	refusal := problem.New(api.ProblemCodeTagDuplicate, "tag %s belongs to another case", tag.TagNo).WithField("tagNo")
-	refusal.OtherCaseNo = visibleCaseNo
-	refusal.CommitsTransaction = true
-	return refusal
+	return refusal.WithField("tagNo")
 }
 
 // LogRefusedTag logs a tag that the phone refused offline as a duplicate, if another case still holds its number.

@@ -13,14 +13,20 @@ import (
 
 const nationalTagLength = 15
 
-var plainTag = regexp.MustCompile(`^[A-Z0-9]{4,32}$`)
+var (
+	plainTag = regexp.MustCompile(`^[A-Z0-9]{4,32}$`)
+	// A keyboard-mode reader can frame its text in control characters, and start it with an AIM identifier such as "]C1".
+	readerFraming = regexp.MustCompile(`^[\x01-\x20]*(\][A-Za-z][0-9A-Za-z])?|[\x01-\x20]+$`)
+)
 
-// normalizeEarTag returns the stored form of a typed or scanned tag.
-func normalizeEarTag(field, text string) (string, error) {
+// normalizeEarTag returns the stored form of a typed or scanned tag. It also accepts what parseNewEarTag refuses, so that
+// every stored number can be searched and re-scanned.
+func normalizeEarTag(field, sentText string) (string, error) {
+	text := removeReaderFraming(sentText)
 	compact := strings.ToUpper(compactText(text))
 	// A scanned URL or label wraps the national number in other text. Its digit runs are read first as
 	// written, then without separators, because a separator can either end the number or group its digits.
-	for _, candidate := range []string{norm.NFKC.String(text), compact} {
+	for _, candidate := range []string{text, compact} {
 		if tagNo, ok := findNationalTag(candidate); ok && !isDigitsOnly(compact) {
 			return tagNo, nil
 		}
@@ -43,6 +49,14 @@ func normalizeEarTags(field string, texts []string) ([]string, error) {
 	}
 	slices.Sort(tagNos)
 	return slices.Compact(tagNos), nil
+}
+
+func removeReaderFraming(text string) string {
+	return readerFraming.ReplaceAllString(norm.NFKC.String(text), "")
+}
+
+func isNationalTag(tagNo string) bool {
+	return len(tagNo) == nationalTagLength && isDigitsOnly(tagNo)
 }
 
 func findNationalTag(text string) (tagNo string, isOnlyRun bool) {

@@ -1,12 +1,14 @@
 package cases
 
 import (
+	"errors"
 	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"clearherd/server/internal/problem"
 	"clearherd/server/internal/ruleexamples"
 )
 
@@ -27,6 +29,36 @@ func assertNormalization(t *testing.T, examples []ruleexamples.Text, normalize f
 func TestEarTagsNormalizeAsInTheSharedExamples(t *testing.T) {
 	t.Parallel()
 	assertNormalization(t, ruleexamples.Load(t).EarTags, normalizeEarTag)
+}
+
+func TestNewEarTagsAreJudgedAsInTheSharedExamples(t *testing.T) {
+	t.Parallel()
+	for _, expected := range ruleexamples.Load(t).NewEarTags {
+		tagNo, err := parseNewEarTag("tagNo", expected.Text)
+
+		actual := expected
+		actual.Expected, actual.Refusal, actual.DigitCount = tagNo, "", 0
+		if refusal, isRefused := errors.AsType[*problem.Error](err); isRefused {
+			actual.Refusal, actual.DigitCount = refusal.Code, refusal.DigitCount
+		}
+		assert.Equal(t, expected, actual)
+	}
+}
+
+func TestNearDuplicateTagsAreThoseOfTheSharedExamples(t *testing.T) {
+	t.Parallel()
+	for _, example := range ruleexamples.Load(t).NearDuplicateTags {
+		actual := slices.Contains(listNearDuplicates(example.TagNo), example.HeldTagNo)
+
+		assert.Equal(t, example.Expected, actual, "%s beside %s", example.TagNo, example.HeldTagNo)
+	}
+}
+
+func TestCaseNumbersHaveTheDigitsOfTheSharedExamples(t *testing.T) {
+	t.Parallel()
+	for _, example := range ruleexamples.Load(t).CaseNumbers {
+		assert.Equal(t, example.Expected, getCaseNoDigits(example.Text), example.Text)
+	}
 }
 
 func TestPhonesNormalizeAsInTheSharedExamples(t *testing.T) {

@@ -153,3 +153,95 @@ func TestTagRefusedOfflineIsNotAddedOnceItsNumberIsFree(t *testing.T) {
 	assert.False(t, actual.IsLogged)
 	assert.Empty(t, server.ReloadCase(c).EarTags)
 }
+
+func TestMiscountedTagIsRefusedWithItsDigitCount(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := server.BuildEarTag(server.CreateCase(api.CaseStatusOnSite)).With(apitest.Fields{"tagNo": sharedTagNo + "7"})
+
+	actual := server.Collector.Send(request).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagDigitCount)
+
+	assert.Equal(t, 16, actual.DigitCount)
+}
+
+func TestCasesOwnCodeAndNumberAreNoTags(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+
+	for _, text := range []string{c.ID.String(), c.CaseNo} {
+		server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"tagNo": text})).
+			RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagIsCaseCode)
+	}
+}
+
+func TestAnotherCasesNumberWithADigitAddedOrDroppedIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	holder, c := createTaggedCase(server, "WX20270001"), server.CreateCase(api.CaseStatusOnSite)
+
+	for _, tagNo := range []string{"WX202700015", "WX2027001"} {
+		actual := server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"tagNo": tagNo})).
+			RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagNearDuplicate)
+
+		assert.Equal(t, &holder.CaseNo, actual.OtherCaseNo)
+	}
+}
+
+func TestOneCaseCanHoldNumbersThatDifferByADigit(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := createTaggedCase(server, "WX202710")
+
+	server.Collector.Send(server.BuildEarTag(c).With(apitest.Fields{"tagNo": "WX2027100"})).RequireSuccess()
+}
+
+func TestDuplicateOfAFarmsOwnNumberSaysToUseASpareTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	createTaggedCase(server, "5504")
+	request := server.BuildEarTag(server.CreateCase(api.CaseStatusOnSite)).With(apitest.Fields{"tagNo": "5504"})
+
+	actual := server.Collector.Send(request).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagDuplicate)
+
+	assert.Contains(t, actual.Detail, "use a spare tag")
+}
+
+// miscountedTagNo is refused as a new tag, but a database from version 1.0.0 can hold it.
+const miscountedTagNo = "14218268280219"
+
+func createCaseWithMiscountedTag(server *apitest.Server, status api.CaseStatus) api.Case {
+	c := server.CreateCase(status)
+	server.ExecSQL(`UPDATE ear_tags SET tag_no = $2 WHERE id = $1`, c.EarTags[0].ID, miscountedTagNo)
+	return server.ReloadCase(c)
+}
+
+func TestStoredMiscountedTagIsFoundInTrace(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := getCaseIDs(createCaseWithMiscountedTag(server, api.CaseStatusCollected))
+
+	actual := getTracedIDs(getTrace(server.CountySupervisor, "tag", miscountedTagNo))
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestStoredMiscountedTagCanBeVoided(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := createCaseWithMiscountedTag(server, api.CaseStatusCollected)
+
+	actual := apitest.Decode[api.EarTag](server.Collector.Send(server.BuildVoiding("/eartags", c.EarTags[0].ID)))
+
+	assert.NotNil(t, actual.VoidReason)
+}
+
+func TestReceiptMatchesAStoredMiscountedTag(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := createCaseWithMiscountedTag(server, api.CaseStatusDelivered)
+
+	actual := apitest.Decode[api.Receipt](server.Operator.Send(server.BuildReceipt(c)))
+
+	assert.Equal(t, len(c.EarTags), actual.TagsMatched)
+}

@@ -21,7 +21,17 @@ type Text struct {
 
 // Examples is the content of testdata/rule_examples.json.
 type Examples struct {
-	EarTags            []Text
+	EarTags    []Text
+	NewEarTags []struct {
+		Text, Expected string
+		Refusal        api.ProblemCode
+		DigitCount     int
+	}
+	NearDuplicateTags []struct {
+		TagNo, HeldTagNo string
+		Expected         bool
+	}
+	CaseNumbers        []struct{ Text, Expected string }
 	Phones             []Text
 	AllowedTransitions map[api.CaseStatus][]api.CaseStatus
 	Arrivals           []struct {

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { getLoad } from '@/domain/caseFacts';
 import { buildDraftKey } from '@/domain/drafts';
 import { formatEarTag, getTagSpecies } from '@/domain/earTag';
-import { formatFailure } from '@/format/failureText';
+import { formatTagRefusal } from '@/format/failureText';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
@@ -37,10 +37,12 @@ export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNod
           {formatEarTag(tagNo)}
           <Text variant="captionStrong" color="danger">{`  ${t('earTags.refused')}`}</Text>
         </Text>
-        <Text variant="label">{formatFailure(failure)}</Text>
-        <Text variant="caption" color="danger">
-          {t('earTags.logged')}
-        </Text>
+        <Text variant="label">{formatTagRefusal(tagNo, failure)}</Text>
+        {failure.code === 'tag_duplicate' && (
+          <Text variant="caption" color="danger">
+            {t('earTags.logged')}
+          </Text>
+        )}
       </View>
       <View className="absolute right-0 top-0">
         <IconButton

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
+import { Dialog } from '@/components/Dialog';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { canRecordEvidence } from '@/domain/caseAccess';
 import { listValidTags } from '@/domain/caseFacts';
@@ -33,7 +34,7 @@ export function EarTagsScreen({ route }: ScreenProps<'EarTags'>): ReactNode {
 function EarTagScanner({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { refusedTags, warningText, failureText, isSpare, setIsSpare, addTag } = useEarTags(record);
+  const { question, refusedTags, warningText, failureText, isSpare, setIsSpare, addTag } = useEarTags(record);
   const newestFirst = listValidTags(record).reverse();
   const required = getRequiredTagCount(record);
 
@@ -86,6 +87,16 @@ function EarTagScanner({ record }: { record: Case }): ReactNode {
             <EarTagRow key={tag.id} record={record} tag={tag} />
           ))}
         </RowCard>
+      )}
+      {question && (
+        <Dialog
+          icon="tag-outline"
+          tone="warning"
+          title={t('earTags.ownNumberQuestion', { tagNo: question.tagNo })}
+          message={t('earTags.ownNumberDetail')}
+          confirmation={{ label: t('earTags.ownNumberConfirm'), onPress: () => question.submitAnswer(true) }}
+          onClose={() => question.submitAnswer(false)}
+        />
       )}
     </ScannerScreen>
   );

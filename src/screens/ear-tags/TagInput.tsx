@@ -6,11 +6,16 @@ import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
-import { formatEarTag, getTagPrefix, normalizeEarTag } from '@/domain/earTag';
+import { formatEarTag, getTagPrefix } from '@/domain/earTag';
+import { parseNewEarTag } from '@/domain/earTagInput';
+import { formatFailure } from '@/format/failureText';
+import { vibrateForScan } from '@/screens/shared/scanFeedback';
 
 interface TagInputProps {
   /** Its leading digits are offered for the next tag. */
   previousTagNo?: string;
+  /** These are accepted whatever their form. */
+  storedTagNos?: string[];
   /** Receives the normalized tag, and resolves to whether it was stored. The text stays until it is. */
   onSubmit: (tagNo: string) => Promise<boolean>;
   /** Sits beside the offered prefix. */
@@ -18,25 +23,30 @@ interface TagInputProps {
 }
 
 /** Typing is a main path, since many tags carry a code that no phone reads. A keyboard-mode reader types here too. */
-export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): ReactNode {
+export function TagInput({ previousTagNo, storedTagNos, onSubmit, option }: TagInputProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState('');
   const [isTextKeyboard, setIsTextKeyboard] = useState(false);
-  const [errorKey, setErrorKey] = useState<'invalid' | 'incomplete'>();
+  const [errorText, setErrorText] = useState<string>();
   const prefix = previousTagNo && getTagPrefix(previousTagNo);
 
   function changeText(newText: string): void {
     setText(newText);
-    setErrorKey(undefined);
+    setErrorText(undefined);
+  }
+
+  function refuseText(reason: string): void {
+    vibrateForScan('refused');
+    setErrorText(reason);
   }
 
   async function submitTag(typedText: string): Promise<void> {
     inputRef.current?.focus();
-    const tagNo = normalizeEarTag(typedText);
-    if (!tagNo) return setErrorKey('invalid');
-    // The offered digits with too few after them would pass as a short tag of another kind.
-    if (prefix && tagNo.startsWith(prefix) && tagNo.length < previousTagNo.length) return setErrorKey('incomplete');
+    const { tagNo, refusal } = parseNewEarTag(typedText, storedTagNos);
+    if (refusal) return refuseText(refusal.code === 'invalid_field' ? t('earTags.invalid') : formatFailure(refusal));
+    // The offered digits alone would pass as a farm's own number.
+    if (tagNo === prefix) return refuseText(t('earTags.incomplete'));
     // A reader starts on the next tag at once, so the field is cleared before the save and refilled if that fails.
     setText('');
     if (!(await onSubmit(tagNo))) setText(typedText);
@@ -44,7 +54,7 @@ export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): Re
 
   return (
     <View className="gap-2">
-      <FieldFrame label={t('earTags.typeLabel')} errorText={errorKey && t(`earTags.${errorKey}`)}>
+      <FieldFrame label={t('earTags.typeLabel')} errorText={errorText}>
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <Input
@@ -54,7 +64,7 @@ export function TagInput({ previousTagNo, onSubmit, option }: TagInputProps): Re
               icon="keyboard-outline"
               value={text}
               onChangeText={changeText}
-              isInvalid={errorKey !== undefined}
+              isInvalid={errorText !== undefined}
               inputMode={isTextKeyboard ? 'text' : 'numeric'}
               autoCapitalize="characters"
               enterKeyHint="done"

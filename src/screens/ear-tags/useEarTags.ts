@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listValidTags } from '@/domain/caseFacts';
-import { findTagHolder, formatEarTag, normalizeEarTag } from '@/domain/earTag';
+import { listValidTagNos } from '@/domain/caseFacts';
+import { formatEarTag } from '@/domain/earTag';
+import { findTagConflict, needsTagConfirmation, parseNewEarTag } from '@/domain/earTagInput';
 import type { Failure } from '@/domain/failure';
+import { formatScanRefusal } from '@/format/failureText';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useServices, useUserServices } from '@/services/ServicesContext';
@@ -11,7 +13,6 @@ import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectSubjectItems } from '@/store/outbox';
 import type { Case, TagMethod } from '@/types/api';
-import type { Write } from '@/writes/kinds';
 import { isRefusedTag } from '@/writes/kinds/earTags';
 
 export interface RefusedTag {
@@ -20,14 +21,21 @@ export interface RefusedTag {
   dismiss: () => unknown;
 }
 
+interface TagQuestion {
+  tagNo: string;
+  submitAnswer: (isConfirmed: boolean) => void;
+}
+
 interface EarTags {
+  /** Present while a number that is not a national one waits for its confirmation. */
+  question?: TagQuestion;
   refusedTags: RefusedTag[];
   /** About the last entry: a repeat, or a code that is no tag. */
   warningText?: string;
   failureText?: string;
   isSpare: boolean;
   setIsSpare: (isSpare: boolean) => void;
-  /** Resolves to false if the phone could not store the tag. */
+  /** Resolves to false if the user did not confirm the tag, or the phone could not store it. */
   addTag: (text: string, method: TagMethod) => Promise<boolean>;
 }
 
@@ -40,28 +48,46 @@ export function useEarTags(record: Case): EarTags {
   const [isSpare, setIsSpare] = useState(false);
   const [warningText, setWarningText] = useState<string>();
   const [phoneRefusal, setPhoneRefusal] = useState<Omit<RefusedTag, 'dismiss'>>();
+  const [question, setQuestion] = useState<TagQuestion>();
+
+  async function confirmTag(tagNo: string): Promise<boolean> {
+    vibrateForScan('repeated');
+    const isConfirmed = await new Promise<boolean>((submitAnswer) => setQuestion({ tagNo, submitAnswer }));
+    setQuestion(undefined);
+    return isConfirmed;
+  }
+
+  async function storeTag(tagNo: string, method: TagMethod): Promise<boolean> {
+    const otherCases = selectCases(store.getState()).filter(({ id }) => id !== record.id);
+    const failure = findTagConflict(otherCases, tagNo);
+    const scan = { id: device.system.createId(), caseId: record.id, tagNo, scannedAt: clock.getTimestamp() };
+    if (failure) {
+      setPhoneRefusal({ tagNo, failure });
+      if (failure.code !== 'tag_duplicate') return true;
+      return attemptAction(() => outbox.add(record.id, { type: 'logRefusedTag', body: scan }));
+    }
+    const isStored = await attemptAction(() =>
+      outbox.add(record.id, { type: 'createEarTag', body: { ...scan, method, isSpare } }),
+    );
+    vibrateForScan(isStored ? 'accepted' : 'refused');
+    if (isStored) setIsSpare(false);
+    return isStored;
+  }
 
   async function addTag(text: string, method: TagMethod): Promise<boolean> {
-    const tagNo = normalizeEarTag(text);
-    const isRepeat = listValidTags(record).some((tag) => tag.tagNo === tagNo);
+    // The camera goes on reading behind the question.
+    if (question) return false;
+    const tagNos = listValidTagNos(record);
+    const { tagNo, refusal } = parseNewEarTag(text, tagNos);
     setPhoneRefusal(undefined);
-    if (!tagNo || isRepeat) {
+    if (refusal || tagNos.includes(tagNo)) {
       vibrateForScan('repeated');
-      setWarningText(tagNo ? t('earTags.repeat', { tagNo: formatEarTag(tagNo) }) : t('earTags.notATag'));
+      setWarningText(refusal ? formatScanRefusal(refusal) : t('earTags.repeat', { tagNo: formatEarTag(tagNo) }));
       return true;
     }
     setWarningText(undefined);
-
-    const holder = findTagHolder(selectCases(store.getState()), tagNo);
-    const scan = { id: device.system.createId(), caseId: record.id, tagNo, scannedAt: clock.getTimestamp() };
-    const write: Write = holder
-      ? { type: 'logRefusedTag', body: scan }
-      : { type: 'createEarTag', body: { ...scan, method, isSpare } };
-    const isStored = await attemptAction(() => outbox.add(record.id, write));
-    vibrateForScan(isStored && !holder ? 'accepted' : 'refused');
-    if (holder) setPhoneRefusal({ tagNo, failure: { code: 'tag_duplicate', otherCaseNo: holder.caseNo } });
-    else if (isStored) setIsSpare(false);
-    return isStored;
+    if (!isSpare && needsTagConfirmation(tagNo, tagNos) && !(await confirmTag(tagNo))) return false;
+    return storeTag(tagNo, method);
   }
 
   const serverRefusals = items
@@ -72,6 +98,7 @@ export function useEarTags(record: Case): EarTags {
         : [],
     );
   const phoneRefusals = phoneRefusal ? [{ ...phoneRefusal, dismiss: () => setPhoneRefusal(undefined) }] : [];
+  const refusedTags = [...phoneRefusals, ...serverRefusals];
 
-  return { refusedTags: [...phoneRefusals, ...serverRefusals], warningText, failureText, isSpare, setIsSpare, addTag };
+  return { question, refusedTags, warningText, failureText, isSpare, setIsSpare, addTag };
 }

@@ -116,10 +116,7 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
         />
       ))}
       <ReceivedLoadFields control={control} expected={expectedCase && getLoad(expectedCase)} />
-      <RescannedTagsField
-        control={control}
-        expectedTagNos={expectedCase && listValidTags(expectedCase).map(({ tagNo }) => tagNo)}
-      />
+      <RescannedTagsField control={control} expectedCase={expectedCase} />
       <ChoiceField
         control={control}
         name="disposalMethod"

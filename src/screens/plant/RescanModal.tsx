@@ -7,7 +7,9 @@ import { FullScreenModal } from '@/components/FullScreenModal';
 import { Hint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { formatEarTag, normalizeEarTag } from '@/domain/earTag';
+import { formatEarTag } from '@/domain/earTag';
+import { parseNewEarTag } from '@/domain/earTagInput';
+import { formatScanRefusal } from '@/format/failureText';
 import { TagInput } from '@/screens/ear-tags/TagInput';
 import { TagProgress } from '@/screens/ear-tags/TagProgress';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
@@ -18,20 +20,23 @@ import { TagOutcomeIcon } from './TagOutcomeIcon';
 
 interface RescanModalProps {
   expectedTagNos?: string[];
+  /** Every tag on the case, also the voided and late ones. */
+  storedTagNos: string[];
   scannedTagNos: string[];
   onChange: (tagNos: string[]) => void;
   onClose: () => void;
 }
 
-export function RescanModal({ expectedTagNos, scannedTagNos, onChange, onClose }: RescanModalProps): ReactNode {
+export function RescanModal(props: RescanModalProps): ReactNode {
+  const { expectedTagNos, storedTagNos, scannedTagNos, onChange, onClose } = props;
   const { t } = useTranslation();
-  const [isWrongCode, setIsWrongCode] = useState(false);
+  const [warningText, setWarningText] = useState<string>();
   const tags = compareTags(expectedTagNos, scannedTagNos);
 
   async function addTag(text: string): Promise<boolean> {
-    const tagNo = normalizeEarTag(text);
-    setIsWrongCode(!tagNo);
-    if (!tagNo || scannedTagNos.includes(tagNo)) {
+    const { tagNo, refusal } = parseNewEarTag(text, storedTagNos);
+    setWarningText(refusal && formatScanRefusal(refusal));
+    if (refusal || scannedTagNos.includes(tagNo)) {
       vibrateForScan('repeated');
     } else {
       vibrateForScan(expectedTagNos?.includes(tagNo) === false ? 'refused' : 'accepted');
@@ -54,8 +59,12 @@ export function RescanModal({ expectedTagNos, scannedTagNos, onChange, onClose }
           count={countOutcome(tags, expectedTagNos ? 'matched' : 'scanned')}
           required={expectedTagNos?.length}
         />
-        <TagInput previousTagNo={scannedTagNos.at(-1) ?? expectedTagNos?.[0]} onSubmit={addTag} />
-        {isWrongCode && <Hint icon="alert-outline" color="warning" text={t('earTags.notATag')} />}
+        <TagInput
+          previousTagNo={scannedTagNos.at(-1) ?? expectedTagNos?.[0]}
+          storedTagNos={storedTagNos}
+          onSubmit={addTag}
+        />
+        {warningText !== undefined && <Hint icon="alert-outline" color="warning" text={warningText} />}
         {tags.length > 0 && (
           <RowCard>
             {tags.map(({ tagNo, outcome }) => (

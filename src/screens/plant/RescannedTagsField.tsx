@@ -6,23 +6,26 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { listValidTagNos } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
+import type { Case } from '@/types/api';
 
 import { RescanModal } from './RescanModal';
 import { compareTags, countOutcome } from './tagComparison';
 import { TagOutcomeIcon } from './TagOutcomeIcon';
 import type { ReceiptControl } from './useReceiptForm';
 
-export function RescannedTagsField({
-  control,
-  expectedTagNos,
-}: {
+interface RescannedTagsFieldProps {
   control: ReceiptControl;
-  expectedTagNos?: string[];
-}): ReactNode {
+  /** Undefined until the server has the collected case. */
+  expectedCase?: Case;
+}
+
+export function RescannedTagsField({ control, expectedCase }: RescannedTagsFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'tagNos' });
   const [isScanning, setIsScanning] = useState(false);
+  const expectedTagNos = expectedCase && listValidTagNos(expectedCase);
   const tags = compareTags(expectedTagNos, field.value);
   const matchCount = countOutcome(tags, 'matched');
   if (expectedTagNos?.length === 0 && tags.length === 0 && !isScanning) return null;
@@ -66,6 +69,7 @@ export function RescannedTagsField({
       {isScanning && (
         <RescanModal
           expectedTagNos={expectedTagNos}
+          storedTagNos={expectedCase?.earTags.map(({ tagNo }) => tagNo) ?? []}
           scannedTagNos={field.value}
           onChange={field.onChange}
           onClose={() => setIsScanning(false)}

@@ -29,7 +29,7 @@ export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxIte
   const kind = getKind(write);
   const refusal = state === 'pending' ? undefined : lastError;
   const delayText = isHeld ? t('sync.held') : lastError && t('sync.retrying', { count: item.attempts });
-  const explanation = refusal ? formatFailure(refusal) : delayText;
+  const explanation = refusal ? (kind.formatRefusal?.(write, refusal) ?? formatFailure(refusal)) : delayText;
 
   return (
     <View>

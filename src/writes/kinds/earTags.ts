@@ -1,5 +1,7 @@
 import { isValidRecord } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
+import type { FailureCode } from '@/domain/failure';
+import { formatTagRefusal } from '@/format/failureText';
 import { i18n } from '@/i18n';
 import type { NewEarTag, NewTagRefusal, Voiding } from '@/types/api';
 
@@ -17,8 +19,17 @@ export type EarTagWrite =
 const VOIDING_KEY = 'tagVoiding';
 const getReservationKey = (tagNo: string): string => `tagNo:${tagNo}`;
 
+const TAG_REFUSAL_CODES: (FailureCode | undefined)[] = [
+  'tag_duplicate',
+  'tag_near_duplicate',
+  'tag_digit_count',
+  'tag_is_case_code',
+  'tag_is_range',
+];
+
+/** Reports whether the server has refused the number of an item's tag, so that only another number can fix it. */
 export function isRefusedTag(item: OutboxItem): boolean {
-  return item.write.type === 'createEarTag' && item.lastError?.code === 'tag_duplicate';
+  return item.write.type === 'createEarTag' && TAG_REFUSAL_CODES.includes(item.lastError?.code);
 }
 
 export const earTagKinds: WriteKinds<EarTagWrite> = {
@@ -36,6 +47,7 @@ export const earTagKinds: WriteKinds<EarTagWrite> = {
         ? record
         : addRecord(record, 'earTags', { isSpare: false, ...body, ...buildRecordFields(user) }),
     whenRefused: 'hidden',
+    formatRefusal: ({ body }, failure) => formatTagRefusal(body.tagNo, failure),
     fixScreen: 'EarTags',
     correct: (write, failedItem) => (isRefusedTag(failedItem) ? write : undefined),
   },

@@ -42,7 +42,10 @@ export const inspectionKinds: WriteKinds<InspectionWrite> = {
     icon: 'clipboard-text-outline',
     formatLabel: () => i18n.t('sync.write.createInspection'),
     apply: (record, { body }, user) =>
-      record.inspection ? record : { ...record, inspection: { notes: '', ...body, ...buildRecordFields(user) } },
+      // A sync can bring the stored late copy before the item has left the outbox.
+      record.inspection || record.lateInspections.some(({ id }) => id === body.id)
+        ? record
+        : { ...record, inspection: { notes: '', ...body, ...buildRecordFields(user) } },
     isRepeat: (write, { record, queuedWrites }) =>
       record.inspection?.id === write.body.id || queuedWrites.some(({ type }) => type === write.type),
     whenRefused: 'shown',

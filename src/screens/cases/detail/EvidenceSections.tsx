@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { canEditOwnRecord, canRecordDisinfection, canRecordEvidence } from '@/domain/caseAccess';
-import { isValidRecord, listValidTags } from '@/domain/caseFacts';
+import { findEvent, isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
 import { formatEarTag } from '@/domain/earTag';
 import { formatAnimals, formatCause } from '@/format/caseText';
@@ -102,9 +102,11 @@ export function EarTagSection({ record }: SectionProps): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const canEdit = canRecordEvidence(useUser(), record) && record.status !== 'on_site';
-  if (record.earTags.length === 0) return null;
   const count = listValidTags(record).length;
   const required = getRequiredTagCount(record) ?? count;
+  // Until Collect the checklist asks for the first tag. Afterwards a corrected species can make tags required.
+  const hasTags = record.earTags.length > 0;
+  if (!hasTags && (required === 0 || !findEvent(record, 'collected'))) return null;
   const isComplete = count === required;
 
   return (
@@ -118,31 +120,33 @@ export function EarTagSection({ record }: SectionProps): ReactNode {
         />
       }
     >
-      <RowCard>
-        {record.earTags.map((tag) => (
-          <View key={tag.id} className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
-            <Icon name="tag-outline" color={isValidRecord(tag) ? 'brand' : 'secondary'} />
-            <Text selectable variant="labelStrong" color={isValidRecord(tag) ? 'ink' : 'secondary'} className="grow">
-              {formatEarTag(tag.tagNo)}
-            </Text>
-            <HistoryBadge evidence={tag} />
-            <Text variant="caption" color="secondary">
-              {[
-                tag.isSpare && t('earTags.spare'),
-                t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          </View>
-        ))}
-      </RowCard>
+      {hasTags && (
+        <RowCard>
+          {record.earTags.map((tag) => (
+            <View key={tag.id} className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
+              <Icon name="tag-outline" color={isValidRecord(tag) ? 'brand' : 'secondary'} />
+              <Text selectable variant="labelStrong" color={isValidRecord(tag) ? 'ink' : 'secondary'} className="grow">
+                {formatEarTag(tag.tagNo)}
+              </Text>
+              <HistoryBadge evidence={tag} />
+              <Text variant="caption" color="secondary">
+                {[
+                  tag.isSpare && t('earTags.spare'),
+                  t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            </View>
+          ))}
+        </RowCard>
+      )}
       {canEdit && (
         <Button
           isCompact
           variant="tint"
           icon="barcode-scan"
-          label={t('caseDetail.correctTags')}
+          label={t(hasTags ? 'caseDetail.correctTags' : 'earTags.title')}
           onPress={() => navigation.navigate('EarTags', { caseId: record.id })}
         />
       )}

@@ -19,6 +19,9 @@ const FOOTER_MARGIN = 7;
 
 const SetBottomOffsetContext = createContext<((offset: number) => void) | undefined>(undefined);
 
+/** ToastMessage reads its own offset only when a toast appears. A margin also moves one that is showing. */
+const BottomMarginContext = createContext(0);
+
 interface Toast {
   title: string;
   message?: string;
@@ -34,6 +37,7 @@ export function showToast(toast: Toast): void {
 
 function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode {
   const isNarrow = useIsNarrow();
+  const marginBottom = use(BottomMarginContext);
 
   function handlePress(): void {
     ToastMessage.hide();
@@ -45,7 +49,7 @@ function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode
     <Pressable
       role="alert"
       onPress={handlePress}
-      style={floatingShadow}
+      style={[floatingShadow, { marginBottom }]}
       className="ml-4 mr-[84px] min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
     >
       {!isNarrow && (
@@ -81,14 +85,9 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <SetBottomOffsetContext value={setBottomOffset}>
       {children}
-      {/* ToastMessage reads its own offset only when a toast appears. This view also moves one that is showing. */}
-      <View
-        pointerEvents="box-none"
-        className="absolute inset-x-0 top-0"
-        style={{ bottom: insets.bottom + bottomOffset }}
-      >
+      <BottomMarginContext value={insets.bottom + bottomOffset}>
         <ToastMessage config={config} position="bottom" bottomOffset={0} />
-      </View>
+      </BottomMarginContext>
     </SetBottomOffsetContext>
   );
 }

@@ -36,8 +36,9 @@ export function planResolution(
 ): Resolution {
   const { rebasedItems, droppedItems }: Resolution = { rebasedItems: [], droppedItems: [] };
   let record = serverCopy;
-  for (const item of listContestedItems(items)) {
-    const { write } = item;
+  const contestedItems = listContestedItems(items);
+  for (const item of contestedItems) {
+    const write = choice === 'mine' ? takeFinalValues(item, contestedItems) : item.write;
     const { comparison } = getKind(write);
     if (!comparison || comparison.isDone?.(write, record, user)) {
       rebasedItems.push(resetItem(item));
@@ -57,6 +58,16 @@ export function planResolution(
     rebasedItems: rebasedItems.filter(({ id }) => !dependentItems.some((dependent) => dependent.id === id)),
     droppedItems: items.filter((item) => droppedItems.includes(item) || dependentItems.includes(item)),
   };
+}
+
+/** The screen shows only the last value of a field that several edits set, so no edit may store an earlier one. */
+function takeFinalValues(item: OutboxItem, items: readonly OutboxItem[]): Write {
+  const isFieldwise = ({ write }: OutboxItem): boolean => getKind(write).comparison?.isFieldwise === true;
+  if (!isFieldwise(item)) return item.write;
+  const edits = items.filter((other) => isFieldwise(other) && getTargetId(other) === getTargetId(item));
+  const finalValues: Record<string, unknown> = Object.assign({}, ...edits.map(({ write }) => write.body));
+  const body = Object.fromEntries(Object.keys(item.write.body).map((field) => [field, finalValues[field]]));
+  return { ...item.write, body } as Write;
 }
 
 /** Returns resolution with reason on each assignment that has become a reassignment. */

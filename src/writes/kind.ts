@@ -61,6 +61,8 @@ export interface RepeatContext {
 export interface Comparison<OwnWrite> {
   /** The fields that the Conflict screen can show, in its order. */
   fields: readonly FieldName[];
+  /** The body has the target's fields, so a later write to one of them supersedes its value here. */
+  isFieldwise?: boolean;
   /** Returns the case's or the record's present values. */
   getTargetValues: (record: Case, write: OwnWrite) => FieldValues | undefined;
   /** Returns the values that write sets. */

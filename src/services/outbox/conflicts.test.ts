@@ -208,6 +208,16 @@ describe('two queued edits that meet a third', () => {
     expect(await team.fetchCase(caseId)).toMatchObject(expected);
   });
 
+  test('store only the last value of a field that was typed again during the conflict', async () => {
+    await dispatcher.editReport(caseId, { reportedHead: 12 });
+
+    await dispatcher.resolveConflict(caseId, 'mine');
+    await dispatcher.sync();
+
+    const actual = (await team.fetchCase(caseId)).revisions.flatMap(({ newValues }) => newValues.reportedHead ?? []);
+    expect(actual).toEqual([4, 12]);
+  });
+
   test('conflict again if the case changes after the screen showed it', async () => {
     const shownResolution = dispatcher.planResolution(caseId, 'mine');
     await changeOnline(other, () => other.editReport(caseId, { reportedHead: 5 }));

@@ -54,6 +54,7 @@ export const disinfectionKinds: WriteKinds<DisinfectionWrite> = {
       mergeEdit(failedItem, ['createDisinfection', 'editDisinfection'], write.recordId, write),
     comparison: {
       fields: FIELDS,
+      isFieldwise: true,
       getTargetValues: findEdited,
       getWrittenValues: ({ body }) => body,
       isUnaffected: (write, record, user) =>

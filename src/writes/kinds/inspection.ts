@@ -52,6 +52,7 @@ export const inspectionKinds: WriteKinds<InspectionWrite> = {
     fixScreen: 'Inspection',
     comparison: {
       fields: FIELDS,
+      isFieldwise: true,
       getTargetValues: (record) => record.inspection,
       getWrittenValues: ({ body }) => body,
       isUnaffected: (_, record, user) => !record.inspection || hasLostCase(user, record),
@@ -79,6 +80,7 @@ export const inspectionKinds: WriteKinds<InspectionWrite> = {
       mergeEdit(failedItem, ['createInspection', 'editInspection'], write.recordId, write),
     comparison: {
       fields: FIELDS,
+      isFieldwise: true,
       getTargetValues: findEdited,
       getWrittenValues: ({ body }) => body,
       isUnaffected: (write, record, user) =>

@@ -50,6 +50,7 @@ export const reportKinds: WriteKinds<ReportWrite> = {
     correct: (write, failedItem) => mergeEdit(failedItem, ['createCase', 'editCase'], failedItem.subject.id, write),
     comparison: {
       fields: CASE_FIELDS,
+      isFieldwise: true,
       getTargetValues: getCaseValues,
       getWrittenValues: ({ body, names }) => ({ ...body, ...names }),
       isUnaffected: ({ seen }, record) => areFieldsUnchanged(CASE_FIELDS, seen, getCaseValues(record)),

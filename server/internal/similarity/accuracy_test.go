@@ -23,7 +23,7 @@ import (
 	"clearherd/server/internal/photo"
 )
 
-// A city's 90 days have up to 60,000 cases, each with a carcass photo and two others.
+// The largest city's 90 days have up to 60,000 cases, each with a carcass photo and two others.
 const cityPhotoCount = 180_000
 
 var (

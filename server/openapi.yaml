@@ -1103,6 +1103,7 @@ components:
         collectorName: { type: string }
         vehicleId: { type: string, description: 'For an assignment, the vehicle.' }
         vehiclePlate: { type: string }
+        seenVehiclePlate: { type: string, description: 'For a move that named its vehicle, the one that its user saw.' }
     Revision:
       type: object
       description: One edit or voiding. Both maps have the changed fields' API names as keys.
@@ -1311,6 +1312,7 @@ components:
         caseId: { $ref: '#/components/schemas/Id' }
         kind: { $ref: '#/components/schemas/PhotoKind' }
         remoteKey: { type: string, description: The SHA-256 of the uploaded file. }
+        signedFigures: { $ref: '#/components/schemas/SignedFigures' }
         takenAt: { $ref: '#/components/schemas/Time' }
         sentAt: { $ref: '#/components/schemas/SentAt' }
         receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
@@ -1331,7 +1333,29 @@ components:
         takenAt: { $ref: '#/components/schemas/Time' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
+        signedFigures: { $ref: '#/components/schemas/SignedFigures' }
         file: { type: string, format: binary, description: A JPEG or PNG of at most 10 MiB and 25 megapixels. }
+    SignedFigures:
+      type: object
+      description: What the phone showed the keeper. Only a signature has it, and one from version 1.0.0 does not. In a form it is JSON.
+      additionalProperties: false
+      required: [keeperName, keeperPhone, species, head, weightKg, tagCount, tagChecksum]
+      properties:
+        keeperName: { $ref: '#/components/schemas/ShortText' }
+        keeperPhone: { type: string, maxLength: 40, pattern: '^[^\x00]*$' }
+        species: { $ref: '#/components/schemas/Species' }
+        head: { $ref: '#/components/schemas/HeadCount' }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
+        tagCount: { type: integer, minimum: 0 }
+        tagChecksum:
+          type: string
+          description: The 32-bit FNV-1a hash of the sorted tag numbers, joined by commas.
+          pattern: '^[0-9a-f]{8}$'
+        tagNos:
+          type: array
+          description: Absent for over 30 tags.
+          maxItems: 30
+          items: { type: string, pattern: '^[A-Z0-9]{4,32}$' }
     Voiding:
       type: object
       additionalProperties: false
@@ -1503,6 +1527,23 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Trace' } }
         hasMore: { type: boolean, description: 'More cases match, so the user should type more of the tag.' }
+        refusedTags:
+          type: array
+          description: |
+            The newest 100 refused attempts to enter the searched tag, or a tag of one of `items`, on a case in the
+            user's scope. Absent when there is none.
+          items: { $ref: '#/components/schemas/RefusedTag' }
+          x-go-type-skip-optional-pointer: true
+    RefusedTag:
+      type: object
+      description: The case is the one on which the tag was refused.
+      required: [tagNo, loggedAt, caseId, caseNo, village]
+      properties:
+        tagNo: { type: string }
+        loggedAt: { $ref: '#/components/schemas/Time' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string }
+        village: { $ref: '#/components/schemas/RegionName' }
     Trace:
       type: object
       description: Has a `track` once the case is collected.
@@ -1517,11 +1558,21 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Track' }
         - type: object
-          required: [vehicleId, from, to]
+          required: [vehicleId, from, to, legs]
           properties:
             vehicleId: { type: string }
             from: { $ref: '#/components/schemas/Time' }
             to: { $ref: '#/components/schemas/Time' }
+            legs: { type: array, description: In time order., items: { $ref: '#/components/schemas/TripLeg' } }
+    TripLeg:
+      type: object
+      description: The part of a trip on one vehicle.
+      required: [vehicleId, vehiclePlate, from, to]
+      properties:
+        vehicleId: { type: string }
+        vehiclePlate: { type: string }
+        from: { $ref: '#/components/schemas/Time' }
+        to: { $ref: '#/components/schemas/Time' }
 
     # Reports
     Report:

@@ -38,14 +38,14 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, upload phot
 
 	created := api.Photo{
 		ID: input.ID, CaseID: input.CaseID, Kind: input.Kind, RemoteKey: upload.Key, TakenAt: w.ResolveTime(input.TakenAt),
-		Lat: input.Lat, Lng: input.Lng, By: w.Actor.GetPerson(), IsLate: isLate, Version: 1,
+		Lat: input.Lat, Lng: input.Lng, By: w.Actor.GetPerson(), IsLate: isLate, Version: 1, SignedFigures: input.SignedFigures,
 	}
 	if err := w.Tx.QueryRow(ctx, `
-		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id, is_late)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+		INSERT INTO photos (id, case_id, kind, remote_key, taken_at, sent_at, received_at, lat, lng, by_user_id, is_late, signed_figures)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
 		RETURNING format_sent_at(sent_at, taken_at), format_received_at(received_at, taken_at)`,
 		created.ID, created.CaseID, created.Kind, created.RemoteKey, created.TakenAt, input.TakenAt, w.Now,
-		created.Lat, created.Lng, created.By.ID, created.IsLate).Scan(&created.SentAt, &created.ReceivedAt); err != nil {
+		created.Lat, created.Lng, created.By.ID, created.IsLate, created.SignedFigures).Scan(&created.SentAt, &created.ReceivedAt); err != nil {
 		return nil, fmt.Errorf("insert photo: %w", err)
 	}
 	return &created, w.checkPhoto(ctx, created)

@@ -38,6 +38,7 @@ SELECT json_build_object(
             'distanceM', distance_m, 'reason', reason, 'collectorId', e.collector_id,
             'collectorName', (SELECT name FROM users WHERE id = e.collector_id),
             'vehicleId', e.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = e.vehicle_id),
+            'seenVehiclePlate', (SELECT plate FROM vehicles WHERE id = e.seen_vehicle_id),
             'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
         FROM case_events e WHERE case_id = c.id ORDER BY e.id),
@@ -55,7 +56,7 @@ SELECT json_build_object(
 
     'photos', ARRAY(
         SELECT json_build_object(
-            'id', id, 'caseId', case_id, 'kind', kind, 'remoteKey', remote_key, 'takenAt', taken_at,
+            'id', id, 'caseId', case_id, 'kind', kind, 'remoteKey', remote_key, 'takenAt', taken_at, 'signedFigures', signed_figures,
             'lat', lat, 'lng', lng, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
             'sentAt', format_sent_at(sent_at, taken_at), 'receivedAt', format_received_at(received_at, taken_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))

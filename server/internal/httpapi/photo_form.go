@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"encoding/json"
 	"errors"
 	"io"
 	"io/fs"
@@ -19,8 +20,10 @@ import (
 )
 
 const (
-	photoFilePartName = "file"
-	maxTextPartBytes  = 100
+	photoFilePartName     = "file"
+	maxTextPartBytes      = 100
+	signedFiguresPartName = "signedFigures"
+	maxSignedFiguresBytes = 4 << 10
 )
 
 var photoTextPartNames = []string{"id", "caseId", "kind", "takenAt", "lat", "lng"}
@@ -67,16 +70,22 @@ func (f *photoForm) readPart(part *multipart.Part, store photo.Store) error {
 			f.upload = &upload
 		}
 		return err
+	case name == signedFiguresPartName:
+		return f.readText(part, maxSignedFiguresBytes)
 	case slices.Contains(photoTextPartNames, name):
-		text, err := io.ReadAll(io.LimitReader(part, maxTextPartBytes+1))
-		if len(text) > maxTextPartBytes {
-			return problem.NewInvalidField(name, "is over %d bytes", maxTextPartBytes)
-		}
-		f.texts.Set(name, string(text))
-		return err
+		return f.readText(part, maxTextPartBytes)
 	default:
 		return problem.NewInvalidField(name, "is not a field of this request")
 	}
+}
+
+func (f *photoForm) readText(part *multipart.Part, maxBytes int) error {
+	text, err := io.ReadAll(io.LimitReader(part, int64(maxBytes)+1))
+	if len(text) > maxBytes {
+		return problem.NewInvalidField(part.FormName(), "is over %d bytes", maxBytes)
+	}
+	f.texts.Set(part.FormName(), string(text))
+	return err
 }
 
 func (f *photoForm) discardUpload() {
@@ -105,6 +114,9 @@ func (f *photoForm) decodeInput() (input api.NewPhoto, err error) {
 	if input.Lng, err = f.parseOptionalCoordinate("lng", 180); err != nil {
 		return input, err
 	}
+	if input.SignedFigures, err = f.parseSignedFigures(input.Kind); err != nil {
+		return input, err
+	}
 	if f.upload == nil {
 		return input, problem.NewInvalidField(photoFilePartName, "is missing")
 	}
@@ -120,4 +132,26 @@ func (f *photoForm) parseOptionalCoordinate(field string, maxDegrees float64) (c
 		return nil, problem.NewInvalidField(field, "is not a number from -%v to %v", maxDegrees, maxDegrees)
 	}
 	return &degrees, nil
+}
+
+// parseSignedFigures returns nil if the form has none.
+func (f *photoForm) parseSignedFigures(kind api.PhotoKind) (*api.SignedFigures, error) {
+	if !f.texts.Has(signedFiguresPartName) {
+		return nil, nil
+	}
+	if kind != api.PhotoKindSignature {
+		return nil, problem.NewInvalidField(signedFiguresPartName, "is only for a signature")
+	}
+	spec, err := loadSpec()
+	if err != nil {
+		return nil, err
+	}
+	text := []byte(f.texts.Get(signedFiguresPartName))
+	var value any
+	var figures api.SignedFigures
+	if json.Unmarshal(text, &value) != nil || spec.Components.Schemas["SignedFigures"].Value.VisitJSON(value) != nil ||
+		json.Unmarshal(text, &figures) != nil {
+		return nil, problem.NewInvalidField(signedFiguresPartName, "does not match the schema SignedFigures")
+	}
+	return &figures, nil
 }

@@ -162,7 +162,7 @@ func TestTraceOfALoadOnItsWayJoinsEachVehiclesPartUntilNow(t *testing.T) {
 
 	actual := getTrace(server.CountySupervisor, "caseNo", c.CaseNo).Items[0].Track
 
-	expected := &api.TripTrack{Track: actual.Track, VehicleID: "second-vehicle", From: apitest.StartTime, To: server.Clock.Now()}
+	expected := &api.TripTrack{Track: actual.Track, VehicleID: "second-vehicle", From: apitest.StartTime, To: server.Clock.Now(), Legs: actual.Legs}
 	assert.Equal(t, expected, actual)
 	assert.Equal(t, 30_000, actual.DistanceM)
 }
@@ -176,4 +176,74 @@ func TestTraceOfALoadThatNeverArrivesCoversSevenDays(t *testing.T) {
 	actual := getTrace(server.CountySupervisor, "caseNo", c.CaseNo).Items[0].Track
 
 	assert.Equal(t, apitest.StartTime.Add(7*day), actual.To)
+}
+
+func TestTraceNamesTheVehicleAndTimesOfEachLeg(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := changeVehicleMidTrip(server)
+	changed, changedAt := c.Events[len(c.Events)-1], apitest.StartTime.Add(15*time.Minute)
+
+	actual := getTrace(server.CountySupervisor, "caseNo", c.CaseNo).Items[0].Track.Legs
+
+	expected := []api.TripLeg{
+		{VehicleID: *c.Events[1].VehicleID, VehiclePlate: *c.Events[1].VehiclePlate, From: apitest.StartTime, To: changedAt.Add(-time.Microsecond)},
+		{VehicleID: *changed.VehicleID, VehiclePlate: *changed.VehiclePlate, From: changedAt, To: server.Clock.Now()},
+	}
+	assert.Equal(t, expected, actual)
+}
+
+func TestMoveNamesTheVehicleThatItsCollectorSaw(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	seen := server.CreateCase(api.CaseStatusAssigned)
+	c := apitest.Decode[api.Case](server.Dispatcher.Send(server.BuildReassignment(seen).With(apitest.Fields{"collectorId": nil})))
+
+	c = apitest.Decode[api.Case](server.Collector.Send(
+		server.BuildTransition(c, api.CaseStatusOnSite).With(apitest.Fields{"seenVehicleId": seen.VehicleID})))
+
+	assert.Equal(t, seen.VehiclePlate, c.Events[len(c.Events)-1].SeenVehiclePlate)
+}
+
+// refuseTagInOtherCounty gives tracedTagNo to holder, and has a case of the other county try to enter it.
+func refuseTagInOtherCounty(server *apitest.Server) (holder, refused api.Case) {
+	holder, refused = createTaggedCase(server, tracedTagNo), server.CreateOtherCase()
+	server.OtherDispatcher.MustSend(server.BuildTransition(refused, api.CaseStatusAssigned).
+		With(apitest.Fields{"collectorId": "other-collector", "vehicleId": "other-vehicle"}))
+	server.OtherCollector.Send(server.BuildEarTag(refused).With(apitest.Fields{"tagNo": tracedTagNo}))
+	return holder, refused
+}
+
+func TestTraceOfATagOrItsHolderListsTheRefusedAttempt(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	holder, refused := refuseTagInOtherCounty(server)
+	expected := []api.RefusedTag{
+		{TagNo: tracedTagNo, LoggedAt: server.Clock.Now(), CaseID: refused.ID, CaseNo: refused.CaseNo, Village: refused.Village},
+	}
+
+	for parameter, text := range map[string]string{"tag": "2345", "caseNo": holder.CaseNo, "caseId": holder.ID.String()} {
+		assert.Equal(t, expected, getTrace(server.ProvinceSupervisor, parameter, text).RefusedTags, parameter)
+	}
+}
+
+func TestTraceOfATagListsARefusedAttemptWithoutItsHolderInScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	refuseTagInOtherCounty(server)
+
+	actual := getTrace(server.OtherSupervisor, "tag", tracedTagNo)
+
+	assert.Empty(t, actual.Items)
+	assert.Len(t, actual.RefusedTags, 1)
+}
+
+func TestTraceListsNoRefusedAttemptOutsideTheUsersScope(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	refuseTagInOtherCounty(server)
+
+	actual := getTrace(server.CountySupervisor, "tag", tracedTagNo)
+
+	assert.Empty(t, actual.RefusedTags)
 }

@@ -48,8 +48,28 @@ func GetTripTrack(ctx context.Context, db database.Querier, actor auth.Actor, ca
 	for index := range trip.legs {
 		trip.legs[index].to = pickEarlier(trip.legs[index].to, to)
 	}
+	legs, err := describeLegs(ctx, db, trip.legs)
+	if err != nil {
+		return nil, err
+	}
 	track, err := loadTrack(ctx, db, actor, trip.legs)
-	return &api.TripTrack{Track: track, VehicleID: trip.getVehicleID(to), From: trip.from.UTC(), To: to.UTC()}, err
+	return &api.TripTrack{Track: track, VehicleID: trip.getVehicleID(to), From: trip.from.UTC(), To: to.UTC(), Legs: legs}, err
+}
+
+// describeLegs leaves out a leg that starts after the range of a playback has ended.
+func describeLegs(ctx context.Context, db database.Querier, legs []leg) ([]api.TripLeg, error) {
+	var described []api.TripLeg
+	for _, l := range legs {
+		if l.from.After(l.to) {
+			continue
+		}
+		plate, err := database.SelectValue[string](ctx, db, `SELECT plate FROM vehicles WHERE id = $1`, l.vehicleID)
+		if err != nil {
+			return nil, fmt.Errorf("read vehicle %s: %w", l.vehicleID, err)
+		}
+		described = append(described, api.TripLeg{VehicleID: l.vehicleID, VehiclePlate: plate, From: l.from.UTC(), To: l.to.UTC()})
+	}
+	return described, nil
 }
 
 func loadTrack(ctx context.Context, db database.Querier, actor auth.Actor, legs []leg) (api.Track, error) {

@@ -49,11 +49,13 @@ export function findEvent(record: Case, status: CaseStatus): CaseEvent | undefin
   return record.events.find((event) => event.toStatus === status);
 }
 
-/** Returns a collector's arrival. A reassignment on site is an event to the same status, and names the new collector. */
+/** A reassignment on site is an event to the same status too, and names the new collector. */
+export function listArrivals(record: Case): CaseEvent[] {
+  return record.events.filter((event) => event.toStatus === 'on_site' && event.collectorId === undefined);
+}
+
 export function findArrival(record: Case, collectorId: string | undefined): CaseEvent | undefined {
-  return record.events.find(
-    (event) => event.toStatus === 'on_site' && event.collectorId === undefined && event.by.id === collectorId,
-  );
+  return listArrivals(record).find(({ by }) => by.id === collectorId);
 }
 
 export function compareNewestFirst(first: Case, second: Case): number {

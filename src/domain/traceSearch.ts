@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import type { Case, TraceQuery } from '@/types/api';
+import type { Case, RefusedTag, TraceQuery } from '@/types/api';
 
 import { normalizeEarTag } from './earTag';
-import { compactText } from './text';
+import { compactText, normalizeSearchText } from './text';
 
 const MIN_SEARCH_LENGTH = 4;
+const MAX_RECENT_SEARCH_COUNT = 8;
 const CASE_NO_PART_COUNT = 3;
 const MIN_SEQUENCE_LENGTH = 3;
 
@@ -42,4 +43,37 @@ export function searchTraces(cases: readonly Case[], { caseId, tag, caseNo }: Tr
       (caseNoDigits && getCaseNoDigits(record.caseNo) === caseNoDigits) ||
       (tagSuffix && record.earTags.some(({ tagNo }) => tagNo.endsWith(tagSuffix))),
   );
+}
+
+/** Returns the refused attempts on cases that GET /trace would return. */
+export function searchRefusedTags(cases: readonly Case[], query: TraceQuery): RefusedTag[] {
+  const tagSuffix = query.tag && normalizeEarTag(query.tag);
+  const tracedTags = searchTraces(cases, query).flatMap(({ earTags }) =>
+    earTags.filter(({ voidReason }) => !voidReason),
+  );
+  const isMatch = ({ tagNo, caseId }: RefusedTag): boolean =>
+    (tagSuffix && tagNo.endsWith(tagSuffix)) || tracedTags.some((tag) => tag.tagNo === tagNo && tag.caseId !== caseId);
+  return cases
+    .flatMap(({ id: caseId, caseNo, village, anomalies }) =>
+      anomalies
+        .filter(({ type }) => type === 'tag_duplicate')
+        .map(({ figures: { tagNo = '' }, createdAt }) => ({ tagNo, loggedAt: createdAt, caseId, caseNo, village })),
+    )
+    .filter(isMatch)
+    .sort((first, second) => Date.parse(second.loggedAt) - Date.parse(first.loggedAt));
+}
+
+export interface RecentSearch {
+  text: string;
+  /** Present if the search found one case. */
+  caseId?: string;
+}
+
+/** Returns searches with added first. It replaces its other spellings, and a newest one that was its first part. */
+export function addRecentSearch(searches: readonly RecentSearch[], added: RecentSearch): RecentSearch[] {
+  const addedText = normalizeSearchText(added.text);
+  const others = searches.filter(({ text }, index) =>
+    index === 0 ? !addedText.startsWith(normalizeSearchText(text)) : addedText !== normalizeSearchText(text),
+  );
+  return [added, ...others].slice(0, MAX_RECENT_SEARCH_COUNT);
 }

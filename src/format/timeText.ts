@@ -5,7 +5,7 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 import { countBusinessDaysAgo, toBusinessClock } from '@/domain/businessTime';
 import { getDayStart } from '@/domain/dateRange';
 import { getLanguage, i18n, type Language } from '@/i18n';
-import type { DateRange } from '@/types/ranges';
+import type { DateRange, TimeRange } from '@/types/ranges';
 
 import { joinDetails } from './listText';
 
@@ -51,6 +51,12 @@ export function formatDayAndTime(instant: string, now: number): string {
 /** "10:36" today, and "8 Jan, 10:36" on another day */
 export function formatTime(instant: string, now: number): string {
   return countBusinessDaysAgo(instant, now) === 0 ? formatClockTime(instant) : formatDayAndTime(instant, now);
+}
+
+/** "10:36–12:05" today, and "8 Jan, 22:10–9 Jan, 06:30" across two other days */
+export function formatTimeRange({ from, to }: TimeRange, now: number): string {
+  const isOneDay = countBusinessDaysAgo(from, now) === countBusinessDaysAgo(to, now);
+  return `${formatTime(from, now)}–${isOneDay ? formatClockTime(to) : formatDayAndTime(to, now)}`;
 }
 
 /** A duration in its largest whole unit: 35 and "min", or 2 and "h". */

@@ -32,7 +32,9 @@ export function createCaseChangeAlerts({ user, device, clock, getState }: UserCo
       case 'vehicle':
         return record.vehiclePlate;
       case 'report':
-        return joinDetails(...change.revisions.flatMap((revision) => listRevisionChanges(revision, clock.getTime())));
+        return joinDetails(
+          ...change.revisions.flatMap((revision) => listRevisionChanges(revision, record, clock.getTime())),
+        );
       case 'followUp':
         return change.caseNo;
     }

@@ -15,6 +15,7 @@ import { createReports, type Reports } from './reports';
 import { holdCachedCases, readEpoch, storeEpoch } from './restore/heldCases';
 import { createLostWork, type LostWork } from './restore/lostWork';
 import { createSlipImages, type SlipImages } from './slipImages';
+import { createTraceSearches, type TraceSearches } from './traceSearches';
 import { createTracking, type Tracking } from './track/tracking';
 import type { UserContext } from './userContext';
 
@@ -35,6 +36,7 @@ export interface UserServices {
   referenceCache: ReferenceCache;
   reports: Reports;
   slipImages: SlipImages;
+  traceSearches: TraceSearches;
   tracking: Tracking;
 }
 
@@ -65,6 +67,7 @@ async function loadStoredServices(context: UserContext): Promise<UserServices> {
     lostWork: createLostWork(context, caseSync),
     preferences: createPreferences(context),
     referenceCache: createReferenceCache(context),
+    traceSearches: createTraceSearches(context),
   };
   await Promise.all(Object.values(stored).map((service) => service.load()));
   return {

@@ -69,6 +69,11 @@ export function selectCase(state: Parameters<typeof selectCasesWithItems>[0], ca
   return selectCasesWithItems(state).get(caseId) ?? selectServerCopies(state)[caseId];
 }
 
+/** Returns the server's copy of record, whose revisions account for all its values, or record until there is one. */
+export function selectStoredCase(state: { cases: CasesById }, record: Case): Case {
+  return selectServerCopies(state)[record.id] ?? record;
+}
+
 /** Returns the case that the draft with key belongs to, if it is on the phone. */
 export function selectDraftCase(state: Parameters<typeof selectCases>[0], key: string): Case | undefined {
   const { formName, targetId = '' } = parseDraftKey(key);

@@ -18,6 +18,7 @@ import { referenceSlice } from './reference';
 import { regionsSlice } from './regions';
 import { sessionEnded, sessionSlice } from './session';
 import { storageSlice } from './storage';
+import { traceSearchesSlice } from './traceSearches';
 import { trackingSlice } from './tracking';
 
 const reduceSlices = combineSlices(
@@ -33,6 +34,7 @@ const reduceSlices = combineSlices(
   regionsSlice,
   sessionSlice,
   storageSlice,
+  traceSearchesSlice,
   trackingSlice,
 );
 

@@ -22,9 +22,9 @@ import { useAppSelector } from '@/store/hooks';
 import type { Case, EarTag } from '@/types/api';
 import { UNSYNCED_VERSION } from '@/writes/item';
 
-import type { RefusedTag } from './useEarTags';
+import type { TagRefusal } from './useEarTags';
 
-export function RefusedTagRow({ tagNo, failure, dismiss }: RefusedTag): ReactNode {
+export function RefusedTagRow({ tagNo, failure, dismiss }: TagRefusal): ReactNode {
   const { t } = useTranslation();
   // The server's refusal arrives after the scan has already vibrated as accepted.
   useEffect(() => vibrateForScan('refused'), []);

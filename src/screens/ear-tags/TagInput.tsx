@@ -8,8 +8,11 @@ import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { formatEarTag, getTagPrefix } from '@/domain/earTag';
 import { parseNewEarTag } from '@/domain/earTagInput';
+import type { Failure } from '@/domain/failure';
 import { formatFailure } from '@/format/failureText';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
+
+type TagError = Failure | 'invalid' | 'incomplete';
 
 interface TagInputProps {
   /** Its leading digits are offered for the next tag. */
@@ -28,25 +31,26 @@ export function TagInput({ previousTagNo, storedTagNos, onSubmit, option }: TagI
   const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState('');
   const [isTextKeyboard, setIsTextKeyboard] = useState(false);
-  const [errorText, setErrorText] = useState<string>();
+  const [error, setError] = useState<TagError>();
+  const errorText = typeof error === 'string' ? t(`earTags.${error}`) : error && formatFailure(error);
   const prefix = previousTagNo && getTagPrefix(previousTagNo);
 
   function changeText(newText: string): void {
     setText(newText);
-    setErrorText(undefined);
+    setError(undefined);
   }
 
-  function refuseText(reason: string): void {
+  function refuseText(reason: TagError): void {
     vibrateForScan('refused');
-    setErrorText(reason);
+    setError(reason);
   }
 
   async function submitTag(typedText: string): Promise<void> {
     inputRef.current?.focus();
     const { tagNo, refusal } = parseNewEarTag(typedText, storedTagNos);
-    if (refusal) return refuseText(refusal.code === 'invalid_field' ? t('earTags.invalid') : formatFailure(refusal));
+    if (refusal) return refuseText(refusal.code === 'invalid_field' ? 'invalid' : refusal);
     // The offered digits alone would pass as a farm's own number.
-    if (tagNo === prefix) return refuseText(t('earTags.incomplete'));
+    if (tagNo === prefix) return refuseText('incomplete');
     // A reader starts on the next tag at once, so the field is cleared before the save and refilled if that fails.
     setText('');
     if (!(await onSubmit(tagNo))) setText(typedText);

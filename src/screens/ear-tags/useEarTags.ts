@@ -15,7 +15,7 @@ import { selectSubjectItems } from '@/store/outbox';
 import type { Case, TagMethod } from '@/types/api';
 import { isRefusedTag } from '@/writes/kinds/earTags';
 
-export interface RefusedTag {
+export interface TagRefusal {
   tagNo: string;
   failure: Failure;
   dismiss: () => unknown;
@@ -29,7 +29,7 @@ interface TagQuestion {
 interface EarTags {
   /** Present while a number that is not a national one waits for its confirmation. */
   question?: TagQuestion;
-  refusedTags: RefusedTag[];
+  refusedTags: TagRefusal[];
   /** About the last entry: a repeat, or a code that is no tag. */
   warningText?: string;
   failureText?: string;
@@ -47,7 +47,7 @@ export function useEarTags(record: Case): EarTags {
   const items = useAppSelector((state) => selectSubjectItems(state, record.id));
   const [isSpare, setIsSpare] = useState(false);
   const [warningText, setWarningText] = useState<string>();
-  const [phoneRefusal, setPhoneRefusal] = useState<Omit<RefusedTag, 'dismiss'>>();
+  const [phoneRefusal, setPhoneRefusal] = useState<Omit<TagRefusal, 'dismiss'>>();
   const [question, setQuestion] = useState<TagQuestion>();
 
   async function confirmTag(tagNo: string): Promise<boolean> {

@@ -85,7 +85,7 @@ function describeRecord(record: Exclude<CaseRecord, { type: 'earTag' }>, heldCop
     }
     case 'edit': {
       const { value: revision, tagNo } = record;
-      const details = [revision.by.name, tagNo && formatEarTag(tagNo), ...listRevisionChanges(revision, now)];
+      const details = [revision.by.name, tagNo && formatEarTag(tagNo), ...listRevisionChanges(revision, heldCopy, now)];
       return [{ icon: 'pencil-outline', title: i18n.t(`history.edited.${revision.recordType}`), details }];
     }
     case 'flag':

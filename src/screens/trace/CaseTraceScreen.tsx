@@ -14,13 +14,13 @@ import { useTraces } from './useTraces';
 export function CaseTraceScreen({ route }: ScreenProps<'CaseTrace'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
-  const { traces, load } = useTraces(useMemo(() => ({ caseId }), [caseId]));
+  const { traces, refusedTags, load } = useTraces(useMemo(() => ({ caseId }), [caseId]));
   const refreshControl = usePullToRefresh(load.reload);
   const [trace] = traces;
 
   return (
     <Screen header={<Header title={t('trace.title')} />} refreshControl={refreshControl}>
-      {trace && <TraceChain trace={trace} />}
+      {trace && <TraceChain trace={trace} refusedTags={refusedTags} />}
       {!trace &&
         (load.isLoading ? (
           <Skeleton />

@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { speciesIcons } from '@/components/caseIcons';
 import { Hint } from '@/components/Hint';
@@ -21,24 +20,29 @@ import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { CaseNotices } from '@/screens/cases/detail/CaseNotices';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
-import { MapPreview } from '@/screens/shared/TiledMap';
-import { buildTrackLines } from '@/screens/vehicles/trackLayers';
+import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useUser } from '@/services/ServicesContext';
+import { selectStoredCase } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
 import type { Tone } from '@/theme';
-import type { Case, Trace, TripTrack } from '@/types/api';
+import type { Case, RefusedTag, Trace } from '@/types/api';
 
 import { FlagButton, ReviewedAnomaly } from './AnomalyReview';
+import { RefusedTagList } from './RefusedTagList';
 import { listTraceSteps, type TraceStep } from './traceSteps';
+import { TripCard } from './TripCard';
 
-export function TraceChain({ trace }: { trace: Trace }): ReactNode {
+export function TraceChain({ trace, refusedTags }: { trace: Trace; refusedTags: RefusedTag[] }): ReactNode {
   const { role } = useUser();
   const { case: record, track } = trace;
-  const steps = listTraceSteps(trace, useNow());
+  const storedCase = useAppSelector((state) => selectStoredCase(state, record));
+  const steps = listTraceSteps(trace, storedCase, useNow());
 
   return (
     <>
       <CaseHeading record={record} />
       <CaseNotices record={record} />
+      <RefusedTagList refusedTags={refusedTags} />
       {record.anomalies
         .filter(({ type }) => type === 'manual_flag')
         .map((flag) => (
@@ -52,7 +56,7 @@ export function TraceChain({ trace }: { trace: Trace }): ReactNode {
             isCancelled={record.status === 'cancelled'}
             isLast={index === steps.length - 1}
           >
-            {step.name === 'track' && track && track.points.length > 0 && <TripMap track={track} />}
+            {step.name === 'track' && track && <TripCard track={track} />}
           </StepEntry>
         ))}
       </View>
@@ -107,7 +111,7 @@ interface StepEntryProps {
 function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { name, at, details, edits, photos, anomalies } = step;
+  const { name, at, details, timeNotes, edits, photos, anomalies } = step;
 
   return (
     <TimelineEntry
@@ -118,8 +122,9 @@ function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): Rea
       details={details}
       isLast={isLast}
     >
-      {edits.map((edit) => (
-        <Hint key={edit} icon="pencil-outline" color="warning" text={edit} />
+      <TimeNotes notes={timeNotes} />
+      {edits.map((edit, index) => (
+        <Hint key={index} icon="pencil-outline" color="warning" text={edit} />
       ))}
       {photos.length > 0 && (
         <View className="flex-row flex-wrap gap-2 pt-1">
@@ -135,44 +140,5 @@ function StepEntry({ step, isCancelled, isLast, children }: StepEntryProps): Rea
         </View>
       ))}
     </TimelineEntry>
-  );
-}
-
-function TripMap({ track }: { track: TripTrack }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { role } = useUser();
-  const layers = useMemo(() => {
-    const positions = track.points.map(({ lat, lng }) => ({ lat, lng }));
-    const markers = [...positions.slice(0, 1), ...positions.slice(-1)].map((position) => ({
-      kind: 'start' as const,
-      ...position,
-    }));
-    return {
-      viewpoint: { positions, paddingPixels: { top: -20, bottom: -20 } },
-      lines: buildTrackLines(track),
-      markers,
-    };
-  }, [track]);
-  const openPlayback = (): void =>
-    navigation.dispatch(
-      StackActions.push('Playback', { vehicleId: track.vehicleId, range: { from: track.from, to: track.to } }),
-    );
-
-  return (
-    <View className="pt-1">
-      <MapPreview height={132} {...layers}>
-        {role !== 'plant' && (
-          <Button
-            isCompact
-            variant="floating"
-            icon="play"
-            label={t('vehicles.playback')}
-            onPress={openPlayback}
-            className="absolute right-2 top-2 px-3"
-          />
-        )}
-      </MapPreview>
-    </View>
   );
 }

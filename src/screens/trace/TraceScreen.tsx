@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,16 +21,18 @@ import { buildTraceQuery, parseCaseCode } from '@/domain/traceSearch';
 import { CaseRow } from '@/screens/cases/list/CaseRow';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
+import { useUserServices } from '@/services/ServicesContext';
 import { floatingShadow } from '@/theme';
 import type { TraceQuery } from '@/types/api';
 
+import { RecentSearches } from './RecentSearches';
+import { RefusedTagList } from './RefusedTagList';
 import { TraceChain } from './TraceChain';
 import { useTraces } from './useTraces';
 
 const SEARCH_DELAY_MS = 400;
 
 export function TraceScreen(): ReactNode {
-  const { t } = useTranslation();
   // A scanned case code holds an id, which users never see, so it is kept apart from the text.
   const [search, setSearch] = useState<{ text: string; caseCode?: string }>({ text: '' });
   const [debouncedText] = useDebounce(search.caseCode ?? search.text, SEARCH_DELAY_MS);
@@ -54,7 +56,7 @@ export function TraceScreen(): ReactNode {
         />
       }
     >
-      {query ? <TraceResults query={query} /> : <EmptyState title={t('trace.start')} message={t('trace.startHint')} />}
+      {query ? <TraceResults query={query} /> : <RecentSearches onSelect={(text) => setSearch({ text })} />}
       {isScanning && <ScannerModal onCodeScanned={searchCode} onClose={() => setIsScanning(false)} />}
     </Screen>
   );
@@ -116,18 +118,26 @@ function ScannerModal({ onCodeScanned, onClose }: ScannerModalProps): ReactNode 
 
 function TraceResults({ query }: { query: TraceQuery }): ReactNode {
   const { t } = useTranslation();
-  const { traces, hasMore, load } = useTraces(query);
-  const [firstTrace] = traces;
+  const { traceSearches } = useUserServices();
+  const { traces, refusedTags, hasMore, load } = useTraces(query);
+  const onlyTrace = traces.length === 1 ? traces[0] : undefined;
+  const hasMatch = !load.isLoading && traces.length + refusedTags.length > 0;
+  // A scanned case code is remembered as its case's number.
+  const searchText = query.tag?.trim() ?? onlyTrace?.case.caseNo;
+  const caseId = onlyTrace?.case.id;
+
+  useEffect(() => {
+    if (hasMatch && searchText) traceSearches.addSearch({ text: searchText, caseId });
+  }, [caseId, hasMatch, searchText, traceSearches]);
 
   if (load.isLoading) return <Skeleton />;
-  if (!firstTrace && load.failure) return <ErrorState failure={load.failure} onRetry={load.reload} />;
-  if (!firstTrace) return <EmptyState icon="magnify" title={t('trace.noMatch')} message={t('trace.noMatchHint')} />;
+  if (!hasMatch && load.failure) return <ErrorState failure={load.failure} onRetry={load.reload} />;
+  if (!hasMatch) return <EmptyState icon="magnify" title={t('trace.noMatch')} message={t('trace.noMatchHint')} />;
   return (
     <>
       {load.failure && <Hint color="warning" icon="cloud-off-outline" text={t('trace.cachedOnly')} />}
-      {traces.length === 1 ? (
-        <TraceChain trace={firstTrace} />
-      ) : (
+      {traces.length === 0 && <Hint text={t('trace.onlyRefused')} />}
+      {traces.length > 1 && (
         <Section
           title={t('trace.matches', { count: traces.length })}
           subtitle={hasMore ? t('trace.moreMatches') : undefined}
@@ -136,6 +146,11 @@ function TraceResults({ query }: { query: TraceQuery }): ReactNode {
             <CaseRow key={record.id} record={record} target="CaseTrace" />
           ))}
         </Section>
+      )}
+      {onlyTrace ? (
+        <TraceChain trace={onlyTrace} refusedTags={refusedTags} />
+      ) : (
+        <RefusedTagList refusedTags={refusedTags} />
       )}
     </>
   );

@@ -1,45 +1,61 @@
-import { findEvent, listValidTags } from '@/domain/caseFacts';
+import { findEvent, listArrivals, listValidTags } from '@/domain/caseFacts';
+import { getCollectionPlate, listAssignments } from '@/domain/caseHistory';
 import { getPosition } from '@/domain/distance';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
+import { isTrackTruncated, listTripGaps, measureDurationMs, type Period } from '@/domain/tripGaps';
 import { formatAnimals, formatCause, formatVillageWithTownship } from '@/format/caseText';
-import { formatDisinfection, formatEventDetail } from '@/format/historyText';
+import { formatDisinfection, formatEventDetail, type TimedSubject } from '@/format/historyText';
 import { joinDetails } from '@/format/listText';
 import { formatCoordinates, formatDistance, formatWeight } from '@/format/numberText';
-import { formatTime } from '@/format/timeText';
+import { formatDuration, formatTime, formatTimeRange } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import type { Case, DisinfectionPlace, Trace, TripTrack } from '@/types/api';
+import type { Case, Disinfection, DisinfectionPlace, Trace, TripTrack } from '@/types/api';
+
+/** The others are on the map. */
+const MAX_LISTED_GAP_COUNT = 3;
 
 export interface StepDescription {
   /** Undefined for a step that has not happened. */
   at?: string;
   details: (string | false | undefined)[];
+  /** The records whose other times the step shows. */
+  timedSubjects?: TimedSubject[];
 }
 
-export function describeCall(record: Case): StepDescription {
+export function describeCall(record: Case, now: number): StepDescription {
   const { sourceCallAt, sourceCallPhone } = record.inspection ?? record;
-  const loggedBy = i18n.t('trace.loggedBy', { name: findEvent(record, 'new')?.by.name });
+  const creation = findEvent(record, 'new');
+  const callTimes = [record, record.inspection].map((source) => ({ sentAt: source?.sourceCallSentAt }));
   return {
     at: sourceCallAt,
     details: [
       joinDetails(record.reporterName, formatPhone(sourceCallPhone)),
-      joinDetails(formatVillageWithTownship(record), loggedBy),
+      formatVillageWithTownship(record),
+      creation && i18n.t('trace.loggedBy', { name: creation.by.name, time: formatTime(creation.at, now) }),
+    ],
+    timedSubjects: [
+      [i18n.t('trace.step.call'), callTimes],
+      [i18n.t('trace.subject.report'), [creation]],
     ],
   };
 }
 
-export function describeAssignment(record: Case): StepDescription {
-  const assignments = record.events.filter(({ collectorId }) => collectorId !== undefined);
+export function describeAssignment(record: Case, now: number): StepDescription {
+  const assignments = listAssignments(record);
   return {
     at: assignments[0]?.at,
-    details: assignments.map((event) => joinDetails(formatEventDetail(event, record), event.reason)),
+    details: assignments.map((event, index) =>
+      joinDetails(index > 0 && formatTime(event.at, now), formatEventDetail(event, record), event.reason),
+    ),
+    timedSubjects: [[i18n.t('trace.step.assignment'), assignments]],
   };
 }
 
 export function describeInspection(record: Case, now: number): StepDescription {
   const { inspection, lateInspections } = record;
-  const arrival = findEvent(record, 'on_site');
-  const position = getPosition(inspection) ?? getPosition(arrival);
+  const arrivals = listArrivals(record);
+  const position = getPosition(inspection) ?? getPosition(arrivals.at(-1));
   const summaries = [...(inspection ? [inspection] : []), ...lateInspections].map((entry) =>
     joinDetails(
       formatAnimals(entry),
@@ -54,9 +70,14 @@ export function describeInspection(record: Case, now: number): StepDescription {
     details: [
       ...summaries,
       inspection?.notes,
-      arrival &&
+      ...arrivals.map((arrival) =>
         i18n.t('trace.arrived', { time: formatTime(arrival.at, now), detail: formatEventDetail(arrival, record) }),
+      ),
       position && formatCoordinates(position),
+    ],
+    timedSubjects: [
+      [i18n.t('trace.subject.arrival'), arrivals],
+      [i18n.t('trace.step.inspection'), [inspection, ...lateInspections]],
     ],
   };
 }
@@ -64,6 +85,7 @@ export function describeInspection(record: Case, now: number): StepDescription {
 export function describeCollection(record: Case): StepDescription {
   const collection = findEvent(record, 'collected');
   const position = getPosition(collection);
+  const disinfections = listDisinfections(record, ['site', 'vehicle']);
   const tags = record.earTags.map((tag) =>
     joinDetails(
       formatEarTag(tag.tagNo),
@@ -75,10 +97,15 @@ export function describeCollection(record: Case): StepDescription {
   return {
     at: collection?.at,
     details: [
-      collection && joinDetails(collection.by.name, record.vehiclePlate),
+      collection && joinDetails(collection.by.name, getCollectionPlate(record)),
       position && formatCoordinates(position),
       ...tags,
-      ...describeDisinfections(record, ['site', 'vehicle']),
+      ...disinfections.map(describeDisinfection),
+    ],
+    timedSubjects: [
+      [i18n.t('caseDetail.sections.earTags'), record.earTags],
+      [i18n.t('caseDetail.sections.disinfection'), disinfections],
+      [i18n.t('trace.step.collection'), [collection]],
     ],
   };
 }
@@ -89,15 +116,17 @@ export function describeTrip({ case: record, track }: Trace, now: number): StepD
   return {
     at: collection?.at,
     details: [
-      collection && formatTrackSummary(track),
+      ...(collection ? describeTrack(track, now) : []),
       delivery &&
         i18n.t('trace.delivered', { time: formatTime(delivery.at, now), detail: formatEventDetail(delivery, record) }),
     ],
+    timedSubjects: [[i18n.t('trace.subject.delivery'), [delivery]]],
   };
 }
 
 export function describeReceipt(record: Case): StepDescription {
   const { inspection, receipt } = record;
+  const disinfections = listDisinfections(record, ['plant']);
   const tagCount = listValidTags(record).length;
   return {
     at: receipt?.disposedAt,
@@ -110,7 +139,11 @@ export function describeReceipt(record: Case): StepDescription {
           receipt.by.name,
         ),
       receipt && tagCount > 0 && i18n.t('caseDetail.tagsMatched', { count: receipt.tagsMatched, total: tagCount }),
-      ...describeDisinfections(record, ['plant']),
+      ...disinfections.map(describeDisinfection),
+    ],
+    timedSubjects: [
+      [i18n.t('caseDetail.sections.disinfection'), disinfections],
+      [i18n.t('trace.step.receipt'), [receipt]],
     ],
   };
 }
@@ -121,18 +154,32 @@ export function describeDisposal({ receipt, plantName }: Case): StepDescription 
   return { at: receipt.disposedAt, details: [joinDetails(method, receipt.by.name, plantName)] };
 }
 
-function formatTrackSummary(track: TripTrack | undefined): string {
-  if (!track) return i18n.t('trace.trackNeedsSignal');
-  if (track.points.length === 0) return i18n.t('trace.noTrack');
-  const count = track.gaps.length;
-  return joinDetails(
-    formatDistance(track.distanceM),
-    count > 0 ? i18n.t('trace.gaps', { count }) : i18n.t('trace.noGaps'),
-  );
+function describeTrack(track: TripTrack | undefined, now: number): StepDescription['details'] {
+  if (!track) return [i18n.t('trace.trackNeedsSignal')];
+  // The legs of several vehicles have a row each.
+  const plate = track.legs.length === 1 && track.legs[0]?.vehiclePlate;
+  if (track.points.length === 0) return [joinDetails(plate, i18n.t('trace.noTrack'))];
+  const gaps = listTripGaps(track);
+  const longestGaps = [...gaps]
+    .sort((first, second) => measureDurationMs(second) - measureDurationMs(first))
+    .slice(0, MAX_LISTED_GAP_COUNT);
+  const gapSummary = gaps.length > 0 ? i18n.t('trace.gaps', { count: gaps.length }) : i18n.t('trace.noGaps');
+  return [
+    isTrackTruncated(track) && i18n.t('trace.truncated'),
+    joinDetails(plate, formatDistance(track.distanceM), gapSummary),
+    ...gaps.filter((gap) => longestGaps.includes(gap)).map((gap) => formatGap(gap, now)),
+  ];
 }
 
-function describeDisinfections(record: Case, places: DisinfectionPlace[]): string[] {
-  return record.disinfections
-    .filter(({ place }) => places.includes(place))
-    .map((entry) => joinDetails(formatDisinfection(entry), entry.agent, entry.isLate && i18n.t('terms.late')));
+function formatGap(gap: Period, now: number): string {
+  const range = formatTimeRange({ from: gap.startedAt, to: gap.endedAt }, now);
+  return i18n.t('trace.gap', { range, duration: formatDuration(measureDurationMs(gap)) });
+}
+
+function listDisinfections(record: Case, places: DisinfectionPlace[]): Disinfection[] {
+  return record.disinfections.filter(({ place }) => places.includes(place));
+}
+
+function describeDisinfection(disinfection: Disinfection): string {
+  return joinDetails(formatDisinfection(disinfection), disinfection.agent, disinfection.isLate && i18n.t('terms.late'));
 }

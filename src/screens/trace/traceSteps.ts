@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import { isArrivalNote } from '@/domain/anomalies';
-import { listRevisionChanges } from '@/format/historyText';
+import { listRevisionDetails, listSubjectTimes } from '@/format/historyText';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
@@ -25,6 +25,8 @@ export interface TraceStep {
   /** Undefined for a step that has not happened. */
   at?: string;
   details: string[];
+  /** When a record reached the server long after its own time, and the phone's time where the server replaced it. */
+  timeNotes: string[];
   /** The edits of the step's records, each with its earlier value. */
   edits: string[];
   photos: Photo[];
@@ -76,33 +78,35 @@ function getStepOfAnomaly(anomaly: Anomaly): StepName | undefined {
   return isAboutArrival ? 'inspection' : stepsOfAnomalies[anomaly.type];
 }
 
-function formatRevision(revision: Revision, now: number): string {
+function formatRevision(revision: Revision, storedCase: Case, now: number): string {
   const { recordType, by, at } = revision;
   const title = joinDetails(i18n.t(`history.edited.${recordType}`), by.name, formatTime(at, now));
-  return [title, ...listRevisionChanges(revision, now)].join('\n');
+  return [title, ...listRevisionDetails(revision, storedCase, now)].join('\n');
 }
 
-/** The chain from the call to the disposal. */
-export function listTraceSteps(trace: Trace, now: number): TraceStep[] {
+/** The chain from the call to the disposal. storedCase is the trace's case without its unsent writes. */
+export function listTraceSteps(trace: Trace, storedCase: Case, now: number): TraceStep[] {
   const record = trace.case;
 
-  function buildStep(name: StepName, icon: IconName, { at, details }: StepDescription): TraceStep {
+  function buildStep(name: StepName, icon: IconName, { at, details, timedSubjects = [] }: StepDescription): TraceStep {
+    const photos = record.photos.filter((photo) => getStepOfPhoto(record, photo) === name);
     return {
       name,
       icon,
       at,
       details: details.filter((detail): detail is string => Boolean(detail)),
+      timeNotes: listSubjectTimes([...timedSubjects, [i18n.t('photos.title'), photos]], now),
       edits: record.revisions
         .filter(({ recordType }) => stepsOfRecords[recordType] === name)
-        .map((revision) => formatRevision(revision, now)),
-      photos: record.photos.filter((photo) => getStepOfPhoto(record, photo) === name),
+        .map((revision) => formatRevision(revision, storedCase, now)),
+      photos,
       anomalies: record.anomalies.filter((anomaly) => getStepOfAnomaly(anomaly) === name),
     };
   }
 
   return [
-    buildStep('call', 'phone-incoming', describeCall(record)),
-    buildStep('assignment', 'account-arrow-right', describeAssignment(record)),
+    buildStep('call', 'phone-incoming', describeCall(record, now)),
+    buildStep('assignment', 'account-arrow-right', describeAssignment(record, now)),
     buildStep('inspection', 'clipboard-text', describeInspection(record, now)),
     buildStep('collection', 'truck', describeCollection(record)),
     buildStep('track', 'map-marker-path', describeTrip(trace, now)),

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 
-import { searchTraces } from '@/domain/traceSearch';
+import { searchRefusedTags, searchTraces } from '@/domain/traceSearch';
 import { type Read, useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
-import type { Trace, TraceQuery } from '@/types/api';
+import type { RefusedTag, Trace, TraceQuery } from '@/types/api';
 
 interface Traces {
   traces: Trace[];
+  refusedTags: RefusedTag[];
   hasMore: boolean;
   load: Read<unknown>;
 }
@@ -25,5 +26,9 @@ export function useTraces(query: TraceQuery): Traces {
       searchTraces(cases, query).map((record) => ({ case: record })),
     [cases, query, result],
   );
-  return { traces, hasMore: result?.hasMore ?? false, load };
+  const refusedTags = useMemo(
+    () => (result ? (result.refusedTags ?? []) : searchRefusedTags(cases, query)),
+    [cases, query, result],
+  );
+  return { traces, refusedTags, hasMore: result?.hasMore ?? false, load };
 }

@@ -165,7 +165,8 @@ function applyMove(record: Case, write: Move, user: User): Case {
     getMoveType(body) === 'assign' && record.status !== 'new' && body.toStatus !== record.status;
   if (!canMakeMove(body, record, user) || isStaleAssignment || isMoveDone(write, record, user)) return record;
 
-  const event = { ...buildEvent(record, body, user), ...names, collectorId: body.collectorId };
+  const seenVehiclePlate = body.seenVehicleId && write.seen?.vehiclePlate;
+  const event = { ...buildEvent(record, body, user), ...names, collectorId: body.collectorId, seenVehiclePlate };
   const earlierAcceptance = collectorId === record.collectorId ? record.acceptedAt : undefined;
   return {
     ...record,

@@ -11,32 +11,35 @@ import {
   formatEventTitle,
   isReassignment,
   listOtherTimes,
-  listRevisionChanges,
+  listRevisionDetails,
 } from '@/format/historyText';
 import { formatTime } from '@/format/timeText';
+import { selectStoredCase } from '@/store/cases';
+import { useAppSelector } from '@/store/hooks';
 import type { Case } from '@/types/api';
 
 /** The status events and the edits, newest first. */
 export function CaseTimeline({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
+  const storedCase = useAppSelector((state) => selectStoredCase(state, record));
   const eventEntries = record.events.map((event) => ({
     key: `event:${event.id}`,
     at: event.at,
     icon: isReassignment(event) ? ('swap-horizontal' as const) : statusStyles[event.toStatus].icon,
     title: formatEventTitle(event),
-    details: [formatEventDetail(event, record), ...(event.reason ? [event.reason] : []), ...listOtherTimes(event, now)],
+    details: [
+      formatEventDetail(event, event.toStatus === 'new' ? storedCase : record),
+      ...(event.reason ? [event.reason] : []),
+      ...listOtherTimes(event, now),
+    ],
   }));
   const revisionEntries = record.revisions.map((revision) => ({
     key: `revision:${revision.id}`,
     at: revision.at,
     icon: 'pencil-outline' as const,
     title: t(`history.edited.${revision.recordType}`),
-    details: [
-      revision.by.name,
-      ...listRevisionChanges(revision, now),
-      ...(revision.isLate ? [t('history.lateRevision')] : []),
-    ],
+    details: [revision.by.name, ...listRevisionDetails(revision, storedCase, now)],
   }));
   const entries = [...eventEntries, ...revisionEntries]
     .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))

@@ -16,11 +16,12 @@ import { findEvent, isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
 import { formatEarTag } from '@/domain/earTag';
 import { formatAnimals, formatCause } from '@/format/caseText';
-import { formatDisinfection } from '@/format/historyText';
+import { formatDisinfection, listOtherTimes, listSubjectTimes } from '@/format/historyText';
 import { formatWeight } from '@/format/numberText';
 import { formatTime } from '@/format/timeText';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
+import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 import { UNSYNCED_VERSION } from '@/writes/item';
@@ -58,6 +59,10 @@ export function InspectionSection({ record }: SectionProps): ReactNode {
             }
           >
             {inspection.notes !== '' && <Text variant="label">{inspection.notes}</Text>}
+            <TimeNotes notes={listOtherTimes(inspection, now)} />
+            <TimeNotes
+              notes={listSubjectTimes([[t('trace.step.call'), [{ sentAt: inspection.sourceCallSentAt }]]], now)}
+            />
           </Row>
         ))}
       </RowCard>
@@ -67,6 +72,7 @@ export function InspectionSection({ record }: SectionProps): ReactNode {
 
 export function PhotoSection({ record: { photos } }: SectionProps): ReactNode {
   const { t } = useTranslation();
+  const now = useNow();
   if (photos.length === 0) return null;
   const unsentCount = photos.filter(({ version }) => version === UNSYNCED_VERSION).length;
   const status =
@@ -93,6 +99,7 @@ export function PhotoSection({ record: { photos } }: SectionProps): ReactNode {
           </View>
         ))}
       </View>
+      <TimeNotes notes={listOtherTimes(photos, now)} />
     </Section>
   );
 }
@@ -137,6 +144,7 @@ export function EarTagSection({ record }: SectionProps): ReactNode {
                   .filter(Boolean)
                   .join(' · ')}
               </Text>
+              <TimeNotes notes={listOtherTimes(tag, now)} />
             </View>
           ))}
         </RowCard>
@@ -185,7 +193,9 @@ export function DisinfectionSection({ record }: SectionProps): ReactNode {
                 ? () => openForm(disinfection.id)
                 : undefined
             }
-          />
+          >
+            <TimeNotes notes={listOtherTimes(disinfection, now)} />
+          </Row>
         ))}
       </RowCard>
       {canRecordDisinfection(user, record) && (

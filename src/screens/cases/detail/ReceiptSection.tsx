@@ -9,8 +9,10 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
 import { formatAnimals } from '@/format/caseText';
+import { listOtherTimes } from '@/format/historyText';
 import { formatWeight } from '@/format/numberText';
 import { formatTime } from '@/format/timeText';
+import { TimeNotes } from '@/screens/shared/TimeNotes';
 import type { Case } from '@/types/api';
 
 export function ReceiptSection({ record }: { record: Case }): ReactNode {
@@ -40,6 +42,7 @@ export function ReceiptSection({ record }: { record: Case }): ReactNode {
               .filter(Boolean)
               .join(' · ')}
           </Text>
+          <TimeNotes notes={listOtherTimes(receipt, now)} />
         </Row>
       </Card>
     </Section>

@@ -10,7 +10,9 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatPhone } from '@/domain/phone';
 import { formatRegion } from '@/format/caseText';
+import { listOtherTimes } from '@/format/historyText';
 import { formatTime } from '@/format/timeText';
+import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useDialer } from '@/screens/shared/useDialer';
 import type { Case } from '@/types/api';
 
@@ -38,7 +40,9 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
             </Text>
           </View>
         }
-      />
+      >
+        <TimeNotes notes={listOtherTimes({ sentAt: record.sourceCallSentAt }, now)} />
+      </Row>
       <View className="flex-row gap-2 px-3 pb-3">
         <Button
           isCompact

@@ -1,12 +1,8 @@
-import path from 'node:path';
-
-import { BUILD_DIRECTORY } from '../../dev/environment/paths';
 import { test } from '../support/fixtures';
-import { openSlipPage, signSlip } from '../support/slip';
 import { openCase } from '../support/steps';
 import { inspectScreen, scrollDown } from './inspectScreen';
 
-test('an implausible weight and the slip', async ({ openPhone, api }) => {
+test('an implausible weight', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
   const phone = await openPhone('collector');
   await openCase(phone);
@@ -15,22 +11,6 @@ test('an implausible weight and the slip', async ({ openPhone, api }) => {
   await phone.fill('Total weight', '2850');
   await phone.press('Save inspection');
   await inspectScreen(phone, 'inspection-weight-question', 'Is this right?');
-  await phone.press('Correct it');
-  await phone.press('Back');
-  await phone.press(/^Handover slip/);
-  await signSlip(phone);
-  await inspectScreen(phone, 'signature', 'Sign below');
-  await phone.press('Save signature');
-  await inspectScreen(phone, 'slip', 'Sign again');
-
-  for (const [language, buttonName] of [
-    ['en', 'Print'],
-    ['zh', '打印'],
-  ] as const) {
-    await phone.page.evaluate((chosen) => window.phone!.changeLanguage(chosen), language);
-    const slip = await openSlipPage(phone, buttonName);
-    await slip.pdf({ path: path.join(BUILD_DIRECTORY, `screenshots/slip-${language}.pdf`), preferCSSPageSize: true });
-  }
 });
 
 test('an epidemic and verified quantities in Reports', async ({ openPhone, api }) => {

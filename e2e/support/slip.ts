@@ -1,7 +1,16 @@
+import type { Page } from '@playwright/test';
+
+import { withConnection } from '../../dev/environment/database';
 import type { Phone } from './phone';
+import { openCase } from './steps';
+
+export async function openSlip(phone: Phone) {
+  await openCase(phone);
+  await phone.press(/^Handover slip/);
+}
 
 export async function signSlip(phone: Phone) {
-  await phone.press('Sign');
+  await phone.press(/^Sign( again)?$/);
   const { mouse } = phone.page;
   const { x, y } = (await phone.page.getByTestId('signature-pad').boundingBox())!;
   await mouse.move(x + 50, y + 130);
@@ -20,4 +29,21 @@ export async function openSlipPage(phone: Phone, buttonName: string) {
   const page = await opened;
   await page.waitForLoadState();
   return page;
+}
+
+export async function countPdfPages(slip: Page) {
+  const pdf = await slip.pdf({ preferCSSPageSize: true });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
+}
+
+/** Gives a case that has one tag tagCount in all. The API would take a request for each. */
+export function addTagsBySql(databaseUrl: string, caseId: string, tagCount: number) {
+  return withConnection(databaseUrl, (client) =>
+    client.query(
+      `INSERT INTO ear_tags (id, case_id, tag_no, method, scanned_at, sent_at, received_at, by_user_id)
+       SELECT gen_random_uuid(), case_id, tag_no::bigint + n, method, scanned_at + n * interval '1 ms', sent_at + n * interval '1 ms', received_at, by_user_id
+       FROM ear_tags, generate_series(1, $2 - 1) n WHERE case_id = $1`,
+      [caseId, tagCount],
+    ),
+  );
 }

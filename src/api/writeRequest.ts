@@ -45,7 +45,7 @@ export function buildWriteConfig({ route, pathId, body, idempotencyKey, file }: 
 function buildUploadForm(fields: object, file: UploadPart): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined) form.append(name, String(value));
+    if (value !== undefined) form.append(name, typeof value === 'object' ? JSON.stringify(value) : String(value));
   }
   // React Native's FormData also accepts a file descriptor, which the DOM types do not know.
   form.append('file', file as Blob);

@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { Stroke } from '@/domain/signature';
 import type { Position } from '@/types/position';
 
 import type { MapViewProps } from './map/types';
@@ -73,6 +74,8 @@ export interface Printer {
 export interface SignaturePadProps {
   /** Called after each stroke with the whole drawing, as the data URI of an opaque image. */
   onChange: (dataUri: string) => void;
+  /** Called after each stroke with all strokes so far. */
+  onStrokesChange: (strokes: Stroke[]) => void;
 }
 
 /** What FormData accepts as a file: React Native's descriptor, or a Blob. */

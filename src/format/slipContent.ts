@@ -1,22 +1,38 @@
-import { findEvent, getLoad, listValidPhotos, listValidTags } from '@/domain/caseFacts';
+import { findArrival, findEvent, getLoad, listValidPhotos, listValidTagNos } from '@/domain/caseFacts';
+import { getCollectionPlate } from '@/domain/caseHistory';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
+import type { Signature } from '@/domain/signature';
 import { i18n } from '@/i18n';
-import type { Case, Photo } from '@/types/api';
+import type { Case, Photo, SignedFigures } from '@/types/api';
 
 import { formatAnimals, formatCause, formatVillageWithTownship } from './caseText';
-import { formatWeight } from './numberText';
+import { joinDetails } from './listText';
+import { formatNumber, formatWeight } from './numberText';
 import { formatPattern } from './timeText';
 
 /** What fits on the page. */
 const MAX_PHOTO_COUNT = 4;
-const MAX_TAG_COUNT = 60;
+const MAX_INLINE_TAG_COUNT = 70;
+const MAX_INLINE_TAG_COUNT_WITH_WARNING = 10;
 
 const NO_BREAK_SPACE = '\u00A0';
 
+export interface SlipFact {
+  label: string;
+  value: string;
+}
+
 export interface SlipSection {
   title: string;
-  facts: { label: string; value: string }[];
+  facts: SlipFact[];
+}
+
+/** Why the slip has no signature although the keeper signed. */
+export interface SignatureWarning {
+  title: string;
+  message: string;
+  signedFacts: SlipFact[];
 }
 
 /** A slip is kept for years, so its times carry the full date. */
@@ -24,19 +40,40 @@ export function formatFullTime(instant: string | undefined): string | undefined 
   return instant && formatPattern(instant, 'yyyy-MM-dd HH:mm');
 }
 
-function formatTagList(record: Case): string {
-  const tags = listValidTags(record).map(({ tagNo }) => formatEarTag(tagNo));
-  const entries = tags.slice(0, MAX_TAG_COUNT);
-  if (tags.length > MAX_TAG_COUNT) entries.push(i18n.t('slip.moreTags', { count: tags.length - MAX_TAG_COUNT }));
-  return entries.map((entry) => entry.replaceAll(' ', NO_BREAK_SPACE)).join(i18n.t('common.listSeparator'));
+export function formatTagList(tagNos: readonly string[]): string {
+  return tagNos
+    .map((tagNo) => formatEarTag(tagNo).replaceAll(' ', NO_BREAK_SPACE))
+    .join(i18n.t('common.listSeparator'));
 }
 
-function buildSection(title: string, facts: [label: string, value: string | undefined][]): SlipSection {
-  return { title, facts: facts.flatMap(([label, value]) => (value ? [{ label, value }] : [])) };
+export function formatTagCount(count: number): string {
+  return i18n.t('slip.tagCount', { count, number: formatNumber(count) });
+}
+
+/** Returns the tags that follow the slip as a list of their own. There are none if they fit among its facts. */
+export function listAppendedTagNos(record: Case, signature: Signature | undefined): string[] {
+  const tagNos = listValidTagNos(record);
+  const maxCount = getSignatureWarning(signature) ? MAX_INLINE_TAG_COUNT_WITH_WARNING : MAX_INLINE_TAG_COUNT;
+  return tagNos.length > maxCount ? tagNos : [];
+}
+
+function formatTagFact(record: Case, signature: Signature | undefined): string {
+  const appendedCount = listAppendedTagNos(record, signature).length;
+  return appendedCount > 0
+    ? i18n.t('slip.tagsAppended', { tags: formatTagCount(appendedCount) })
+    : formatTagList(listValidTagNos(record));
+}
+
+function listFacts(facts: [label: string, value: string | undefined][]): SlipFact[] {
+  return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+function buildSection(title: string, facts: Parameters<typeof listFacts>[0]): SlipSection {
+  return { title, facts: listFacts(facts) };
 }
 
 /** The slip's text, for the screen and for the page. */
-export function listSlipSections(record: Case): SlipSection[] {
+export function listSlipSections(record: Case, signature: Signature | undefined): SlipSection[] {
   const { t } = i18n;
   const { inspection, receipt } = record;
   const load = getLoad(record);
@@ -51,12 +88,12 @@ export function listSlipSections(record: Case): SlipSection[] {
       [t('terms.field.species'), formatAnimals(load)],
       [t('terms.field.weightKg'), formatWeight(load.weightKg)],
       [t('terms.field.cause'), inspection && formatCause(inspection.cause)],
-      [t('caseDetail.sections.earTags'), formatTagList(record)],
+      [t('caseDetail.sections.earTags'), formatTagFact(record, signature)],
     ]),
     buildSection(t('trace.step.collection'), [
       [t('terms.field.collectorId'), record.collectorName],
-      [t('terms.field.vehicleId'), record.vehiclePlate],
-      [t('slip.arrivedAt'), formatFullTime(findEvent(record, 'on_site')?.at)],
+      [t('terms.field.vehicleId'), getCollectionPlate(record)],
+      [t('slip.arrivedAt'), formatFullTime(findArrival(record, record.collectorId)?.at)],
       [t('slip.collectedAt'), formatFullTime(findEvent(record, 'collected')?.at)],
     ]),
     buildSection(t('trace.step.disposal'), [
@@ -68,12 +105,43 @@ export function listSlipSections(record: Case): SlipSection[] {
       ],
       [t('terms.field.disposalMethod'), receipt && t(`terms.disposalMethod.${receipt.disposalMethod}`)],
       [t('terms.field.disposedAt'), formatFullTime(receipt?.disposedAt)],
+      [t('slip.verification'), record.verification && t(`verification.${record.verification}`)],
     ]),
   ].filter(({ facts }) => facts.length > 0);
 }
 
-export function findSignature(record: Case): Photo | undefined {
-  return listValidPhotos(record).findLast(({ kind }) => kind === 'signature');
+/** "Pig × 3 · 285 kg · 3 ear tags" */
+export function formatSignedLoad(figures: SignedFigures): string {
+  const { weightKg, tagCount } = figures;
+  return joinDetails(formatAnimals(figures), formatWeight(weightKg), tagCount > 0 && formatTagCount(tagCount));
+}
+
+function listSignedFacts(signed: SignedFigures, current: SignedFigures): SlipFact[] {
+  const { t } = i18n;
+  const { tagNos, tagCount, tagChecksum } = signed;
+  // A count that is still right would hide that a tag was exchanged.
+  const hasOtherNumbers = tagCount === current.tagCount && tagChecksum !== current.tagChecksum;
+  const tagSummary = joinDetails(formatTagCount(tagCount), hasOtherNumbers && t('slip.otherTagNos'));
+  return listFacts([
+    [t('slip.keeper'), joinDetails(signed.keeperName, formatPhone(signed.keeperPhone))],
+    [t('slip.animals'), joinDetails(formatAnimals(signed), formatWeight(signed.weightKg))],
+    [t('caseDetail.sections.earTags'), tagNos?.length ? formatTagList(tagNos) : tagSummary],
+  ]);
+}
+
+export function getSignatureWarning(signature: Signature | undefined): SignatureWarning | undefined {
+  if (signature?.state !== 'changed' && signature?.state !== 'doubtful') return undefined;
+  return {
+    title: i18n.t(`slip.${signature.state}.title`),
+    message: i18n.t(`slip.${signature.state}.message`, { time: formatFullTime(signature.photo.takenAt) }),
+    signedFacts: signature.state === 'changed' ? listSignedFacts(signature.signed, signature.current) : [],
+  };
+}
+
+/** The line under a signature that the slip shows. */
+export function formatSignatureCaption({ state, photo }: Signature): string {
+  const signedAt = i18n.t('slip.signedAt', { time: formatFullTime(photo.takenAt) });
+  return joinDetails(signedAt, state === 'unrecorded' && i18n.t('slip.unrecorded'));
 }
 
 /** The first photo of each kind, then the others, as far as they fit. */

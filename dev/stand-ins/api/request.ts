@@ -32,9 +32,15 @@ export async function readRequest(message: IncomingMessage): Promise<ApiRequest>
 
 async function parsePhotoForm(content: Buffer, contentType: string): Promise<Pick<ApiRequest, 'body' | 'file'>> {
   const form = await new Response(new Uint8Array(content), { headers: { 'Content-Type': contentType } }).formData();
-  const { file, lat, lng, ...textParts } = Object.fromEntries(form as unknown as Iterable<[string, string | Blob]>);
+  const { file, lat, lng, signedFigures, ...textParts } = Object.fromEntries(
+    form as unknown as Iterable<[string, string | Blob]>,
+  );
   return {
-    body: { ...textParts, ...(lat !== undefined && { lat: Number(lat), lng: Number(lng) }) },
+    body: {
+      ...textParts,
+      ...(lat !== undefined && { lat: Number(lat), lng: Number(lng) }),
+      ...(typeof signedFigures === 'string' && { signedFigures: JSON.parse(signedFigures) }),
+    },
     file: typeof file === 'object' ? new Uint8Array(await file.arrayBuffer()) : undefined,
   };
 }

@@ -1,6 +1,7 @@
-import type { PointerEvent, ReactNode } from 'react';
+import { type PointerEvent, type ReactNode, useRef } from 'react';
 
 import type { SignaturePadProps } from '@/device/types';
+import type { Stroke } from '@/domain/signature';
 
 function prepareCanvas(canvas: HTMLCanvasElement | null): void {
   const context = canvas?.getContext('2d');
@@ -14,21 +15,38 @@ function prepareCanvas(canvas: HTMLCanvasElement | null): void {
   );
 }
 
-function extendStroke({ currentTarget, nativeEvent, buttons }: PointerEvent<HTMLCanvasElement>): void {
-  const context = currentTarget.getContext('2d');
-  if (buttons === 0) context?.beginPath();
-  context?.lineTo(nativeEvent.offsetX, nativeEvent.offsetY);
-  context?.stroke();
-}
+export function SignaturePad({ onChange, onStrokesChange }: SignaturePadProps): ReactNode {
+  const strokesRef = useRef<Stroke[]>([]);
 
-export function SignaturePad({ onChange }: SignaturePadProps): ReactNode {
+  function extendStroke({ currentTarget, nativeEvent, buttons }: PointerEvent<HTMLCanvasElement>): void {
+    if (buttons === 0) return;
+    const point = { x: nativeEvent.offsetX, y: nativeEvent.offsetY };
+    const context = currentTarget.getContext('2d');
+    strokesRef.current.at(-1)?.push(point);
+    context?.lineTo(point.x, point.y);
+    context?.stroke();
+  }
+
+  function startStroke(event: PointerEvent<HTMLCanvasElement>): void {
+    strokesRef.current.push([]);
+    event.currentTarget.getContext('2d')?.beginPath();
+    event.currentTarget.setPointerCapture(event.pointerId);
+    extendStroke(event);
+  }
+
+  function endStroke({ currentTarget }: PointerEvent<HTMLCanvasElement>): void {
+    onChange(currentTarget.toDataURL());
+    onStrokesChange([...strokesRef.current]);
+  }
+
   return (
     <canvas
       ref={prepareCanvas}
       data-testid="signature-pad"
       style={{ width: '100%', height: '100%', touchAction: 'none' }}
+      onPointerDown={startStroke}
       onPointerMove={extendStroke}
-      onPointerUp={({ currentTarget }) => onChange(currentTarget.toDataURL())}
+      onPointerUp={endStroke}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 
+import type { Stroke } from '@/domain/signature';
 import { colors } from '@/theme';
 
 import type { SignaturePadProps } from '../types';
@@ -18,8 +19,18 @@ const WEB_STYLE = `
 const WHITE_PIXEL_URI =
   'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAADElEQVR4nGP4//8/AAX+Av4N70a4AAAAAElFTkSuQmCC';
 
-export function SignaturePad({ onChange }: SignaturePadProps): ReactNode {
+export function SignaturePad({ onChange, onStrokesChange }: SignaturePadProps): ReactNode {
   const canvasRef = useRef<SignatureViewRef>(null);
+
+  function readDrawing(): void {
+    canvasRef.current?.readSignature();
+    canvasRef.current?.getData();
+  }
+
+  function reportStrokes(json: string): void {
+    onStrokesChange((JSON.parse(json) as { points: Stroke }[]).map(({ points }) => points));
+  }
+
   return (
     <SignatureCanvas
       ref={canvasRef}
@@ -27,7 +38,8 @@ export function SignaturePad({ onChange }: SignaturePadProps): ReactNode {
       backgroundColor={colors.white}
       penColor={colors.ink}
       webStyle={WEB_STYLE}
-      onEnd={() => canvasRef.current?.readSignature()}
+      onEnd={readDrawing}
+      onGetData={reportStrokes}
       onOK={onChange}
     />
   );

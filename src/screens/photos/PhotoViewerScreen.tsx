@@ -14,7 +14,9 @@ import { canVoidPhoto } from '@/domain/caseAccess';
 import { getPosition } from '@/domain/distance';
 import { buildDraftKey } from '@/domain/drafts';
 import { formatCaseNo } from '@/format/caseText';
+import { listOtherTimes } from '@/format/historyText';
 import { formatCoordinates } from '@/format/numberText';
+import { formatSignedLoad } from '@/format/slipContent';
 import { formatDayAndTime } from '@/format/timeText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
@@ -58,6 +60,8 @@ function PhotoViewer({ record, firstPhotoId }: { record: Case; firstPhotoId: str
   );
   const captions = [
     `${formatDayAndTime(photo.takenAt, now)} · ${photo.by.name}`,
+    ...listOtherTimes(photo, now),
+    photo.signedFigures && t('slip.signedFor', { load: formatSignedLoad(photo.signedFigures) }),
     position && formatCoordinates(position),
     formatCaseNo(record),
     photo.voidReason && `${t('terms.voided')} · ${photo.voidReason}`,

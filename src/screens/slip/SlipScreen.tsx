@@ -6,12 +6,23 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Header } from '@/components/Header';
 import { ErrorHint, Hint } from '@/components/Hint';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { splitIntoBatches } from '@/domain/batches';
 import { canRecordEvidence } from '@/domain/caseAccess';
+import { listMissingRequirements } from '@/domain/collectRequirements';
+import type { Signature } from '@/domain/signature';
 import { formatCaseNo } from '@/format/caseText';
-import { findSignature, listSlipSections } from '@/format/slipContent';
+import {
+  formatSignatureCaption,
+  formatTagCount,
+  formatTagList,
+  getSignatureWarning,
+  listAppendedTagNos,
+  listSlipSections,
+} from '@/format/slipContent';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { useAttempt } from '@/screens/shared/useAttempt';
@@ -19,8 +30,13 @@ import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
+import { FactList } from './FactList';
 import { SignatureModal } from './SignatureModal';
+import { useSignature } from './useSignature';
 import { useSlip } from './useSlip';
+
+/** A phone lays one text out as a whole, which is slow for thousands of tags. */
+const TAGS_PER_TEXT = 100;
 
 export function SlipScreen({ route }: ScreenProps<'Slip'>): ReactNode {
   const { t } = useTranslation();
@@ -34,10 +50,10 @@ export function SlipScreen({ route }: ScreenProps<'Slip'>): ReactNode {
 function SlipPreview({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const canSign = canRecordEvidence(useUser(), record);
-  const { saveSignature, printSlip, shareSlip } = useSlip(record);
+  const signature = useSignature(record);
+  const { saveSignature, printSlip, shareSlip } = useSlip(record, signature);
   const { attemptAction, failureText } = useAttempt();
   const [isSigning, setIsSigning] = useState(false);
-  const signature = findSignature(record);
 
   return (
     <Screen
@@ -63,45 +79,72 @@ function SlipPreview({ record }: { record: Case }): ReactNode {
         </>
       }
     >
-      <Section
-        title={t('slip.signature')}
-        accessory={
-          canSign && (
-            <Button
-              isCompact
-              variant="tint"
-              icon="draw"
-              label={t(signature ? 'slip.signAgain' : 'slip.sign')}
-              onPress={() => setIsSigning(true)}
-            />
-          )
-        }
-      >
-        {signature ? (
-          <Card className="h-28">
-            <PhotoImage key={signature.id} photo={signature} size="original" />
-          </Card>
-        ) : (
-          <Hint text={t('slip.unsigned')} />
-        )}
-      </Section>
-      {listSlipSections(record).map(({ title, facts }) => (
+      <SignatureSection signature={signature} onSign={canSign ? () => setIsSigning(true) : undefined} />
+      {canSign && listMissingRequirements(record).includes('ear_tags') && (
+        <Hint icon="alert-outline" color="warning" text={t('slip.tagsMissing')} />
+      )}
+      {listSlipSections(record, signature).map(({ title, facts }) => (
         <Section key={title} title={title}>
-          <Card className="gap-2 p-3">
-            {facts.map(({ label, value }) => (
-              <View accessible key={label} className="flex-row gap-3">
-                <Text variant="label" color="secondary" className="max-w-[45%]">
-                  {label}
-                </Text>
-                <Text variant="labelStrong" className="flex-1 text-right">
-                  {value}
-                </Text>
-              </View>
-            ))}
-          </Card>
+          <FactList facts={facts} />
         </Section>
       ))}
+      <AppendedTags tagNos={listAppendedTagNos(record, signature)} />
       {isSigning && <SignatureModal record={record} onSave={saveSignature} onClose={() => setIsSigning(false)} />}
     </Screen>
+  );
+}
+
+interface SignatureSectionProps {
+  signature?: Signature;
+  /** Absent for a user who cannot take a signature. */
+  onSign?: () => void;
+}
+
+function SignatureSection({ signature, onSign }: SignatureSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const warning = getSignatureWarning(signature);
+  const signLabel = t(signature ? 'slip.signAgain' : 'slip.sign');
+
+  if (warning) {
+    return (
+      <Notice tone="warning" icon="alert-outline" title={warning.title} message={warning.message}>
+        {warning.signedFacts.length > 0 && <FactList facts={warning.signedFacts} />}
+        {onSign && <Button isCompact variant="outline" icon="draw" label={signLabel} onPress={onSign} />}
+      </Notice>
+    );
+  }
+  return (
+    <Section
+      title={t('slip.signature')}
+      accessory={onSign && <Button isCompact variant="tint" icon="draw" label={signLabel} onPress={onSign} />}
+    >
+      {signature ? (
+        <>
+          <Card className="h-28">
+            <PhotoImage key={signature.photo.id} photo={signature.photo} size="original" />
+          </Card>
+          <Text variant="caption" color="secondary">
+            {formatSignatureCaption(signature)}
+          </Text>
+        </>
+      ) : (
+        <Hint text={t('slip.unsigned')} />
+      )}
+    </Section>
+  );
+}
+
+function AppendedTags({ tagNos }: { tagNos: string[] }): ReactNode {
+  if (tagNos.length === 0) return null;
+  return (
+    <Section title={formatTagCount(tagNos.length)}>
+      <Card className="p-3">
+        {splitIntoBatches(tagNos, TAGS_PER_TEXT).map((batch) => (
+          <Text key={batch[0]} variant="caption">
+            {formatTagList(batch)}
+          </Text>
+        ))}
+      </Card>
+    </Section>
   );
 }

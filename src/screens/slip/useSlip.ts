@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/device/DeviceContext';
 import { readThumbnailDataUri, shrinkPhoto } from '@/device/shrinkPhoto';
+import type { Signature } from '@/domain/signature';
 import { formatCaseNo } from '@/format/caseText';
-import { findSignature, listSlipPhotos } from '@/format/slipContent';
+import { listSlipPhotos } from '@/format/slipContent';
 import { buildSlipHtml } from '@/format/slipHtml';
 import { useUserServices } from '@/services/ServicesContext';
-import type { Case, Photo } from '@/types/api';
+import type { Case, Photo, SignedFigures } from '@/types/api';
 import { UNSYNCED_VERSION } from '@/writes/item';
 
 interface Slip {
-  saveSignature: (dataUri: string) => Promise<void>;
+  saveSignature: (dataUri: string, figures: SignedFigures) => Promise<void>;
   printSlip: () => Promise<void>;
   shareSlip: () => Promise<void>;
 }
 
-export function useSlip(record: Case): Slip {
+export function useSlip(record: Case, signature: Signature | undefined): Slip {
   const { t } = useTranslation();
   const { photoFiles, printer } = useDevice();
   const { photos, slipImages } = useUserServices();
@@ -31,11 +32,11 @@ export function useSlip(record: Case): Slip {
   }
 
   async function buildHtml(): Promise<string> {
-    const slipPhotos = [...listSlipPhotos(record), findSignature(record)].filter((photo) => photo !== undefined);
+    const slipPhotos = [...listSlipPhotos(record), signature?.photo].filter((photo) => photo !== undefined);
     const dataUrisByPhotoId = Object.fromEntries(
       await Promise.all(slipPhotos.map(async (photo) => [photo.id, await loadImage(photo)])),
     );
-    return buildSlipHtml(record, {
+    return buildSlipHtml(record, signature, {
       dataUrisByPhotoId,
       caseCodeSvg: await renderQrCode(record.id, { type: 'svg', margin: 0 }),
     });
@@ -45,9 +46,9 @@ export function useSlip(record: Case): Slip {
     printSlip: async () => printer.printHtml(await buildHtml()),
     shareSlip: async () => printer.sharePdf(await buildHtml(), t('slip.fileName', { caseNo: formatCaseNo(record) })),
 
-    async saveSignature(drawnUri) {
+    async saveSignature(drawnUri, figures) {
       const dataUri = await readThumbnailDataUri(drawnUri);
-      const photoId = await photos.addPhoto(record.id, 'signature', await shrinkPhoto(drawnUri));
+      const photoId = await photos.addPhoto(record.id, 'signature', await shrinkPhoto(drawnUri), figures);
       await slipImages.keepSignature({ caseId: record.id, photoId, dataUri });
     },
   };

@@ -3,14 +3,11 @@ import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Hint';
-import { IconCircle } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
@@ -29,6 +26,7 @@ import { DraftList } from '@/screens/shared/DraftList';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
 import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
+import { SlipRow } from '@/screens/slip/SlipRow';
 import { TrackingWarning } from '@/screens/vehicles/TrackingBanner';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
@@ -147,16 +145,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
         .map((anomaly) => (
           <AnomalyNotice key={anomaly.id} anomaly={anomaly} />
         ))}
-      {record.inspection && record.status !== 'cancelled' && (
-        <Card>
-          <Row
-            leading={<IconCircle name="file-sign" tone="brand" />}
-            title={t('slip.title')}
-            subtitle={t('slip.rowDetail')}
-            onPress={() => navigation.navigate('Slip', { caseId: record.id })}
-          />
-        </Card>
-      )}
+      {record.inspection && record.status !== 'cancelled' && <SlipRow record={record} />}
       <CaseMap record={record} />
       {(step === 'arrive' || (step === 'collect' && !record.inspection)) && (
         <View className="pt-1">

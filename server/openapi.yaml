@@ -155,7 +155,7 @@ paths:
           schema: { type: boolean }
         - name: verification
           in: query
-          description: Selects disposed cases only.
+          description: Selects disposed cases only. `review` includes the pending ones, as the totals of a report do.
           schema: { $ref: '#/components/schemas/Verification' }
         - name: plantId
           in: query
@@ -484,13 +484,14 @@ paths:
         - { $ref: '#/components/parameters/ReportScope' }
         - name: from
           in: query
-          description: The first business day on which an anomaly was raised.
+          description: The first business day on which an anomaly's case was created, as in a report.
           schema: { type: string, format: date }
         - name: to
           in: query
-          description: The last business day on which an anomaly was raised.
+          description: The last business day on which an anomaly's case was created.
           schema: { type: string, format: date }
         - { name: type, in: query, schema: { $ref: '#/components/schemas/AnomalyType' } }
+        - { name: severity, in: query, schema: { $ref: '#/components/schemas/AnomalySeverity' } }
         - { name: state, in: query, schema: { $ref: '#/components/schemas/AnomalyState' } }
         - { name: caseId, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - name: cursor
@@ -515,11 +516,24 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /anomalies/queue:
+    get:
+      operationId: getAnomalyQueue
+      description: For supervisors. The open causes that this one may resolve, without notes.
+      responses:
+        '200':
+          description: The 30 most urgent causes. Among those of one urgency, the oldest is first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AnomalyQueue' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /anomalies/{id}/resolution:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     post:
       operationId: resolveAnomaly
-      description: For supervisors. The first resolution stays, and a second is 422 `already_resolved`. Leaves `version` as it is.
+      description: |
+        For supervisors. It also resolves the other anomalies of the same cause in the user's scope, and leaves `version` as it is.
+        A flag from a higher level is 403. A supervisor of a higher level than the resolver overturns a resolution by posting
+        another. Any other second resolution is 422 `already_resolved`.
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
@@ -689,9 +703,15 @@ components:
       type: string
       description: |
         Only a disposed case has one: `rejected` with a rejected anomaly, else `review` with an open one, else `pending` while
-        a check or a photo job has yet to run, else `verified`. An arrival note does not count. For a collector or an operator,
-        neither does a flag.
+        a check or a photo job has yet to run, else `verified`. An open note does not count. For a collector or an operator,
+        no flag counts.
       enum: [verified, pending, review, rejected]
+    AnomalySeverity: { type: string, description: 'A `note` is the `route_gap` of a distant arrival. No supervisor has to resolve it.', enum: [alarm, note] }
+    Outcome: { type: string, description: A rejected anomaly takes its case out of the verified quantities., enum: [cleared, rejected] }
+    Urgency:
+      type: string
+      description: Most urgent first. `not_at_plant` is a case that is not yet delivered, or was cancelled after its inspection.
+      enum: [not_at_plant, flagged, routine]
     AnomalyState: { type: string, enum: [open, resolved] }
     VehicleStatus:
       type: string
@@ -1119,25 +1139,40 @@ components:
         isLate: { $ref: '#/components/schemas/IsLate' }
     Anomaly:
       type: object
+      description: |
+        A collector or an operator gets no `manual_flag`. A dispatcher gets it without the notes, authors and levels.
+        Only the stored response of an earlier release lacks `severity`, `causeId` or a resolution's `outcome`.
       required: [id, caseId, type, figures, createdAt, resolved]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         caseId: { $ref: '#/components/schemas/Id' }
         type: { $ref: '#/components/schemas/AnomalyType' }
+        severity: { $ref: '#/components/schemas/AnomalySeverity' }
+        causeId: { type: string, format: uuid, description: 'Shared by the anomalies that one resolution covers, such as those of one weighing.' }
+        causeCaseCount: { type: integer, description: The cases in the user's scope that have an anomaly of this cause. }
         figures: { $ref: '#/components/schemas/AnomalyFigures' }
+        otherCaseId: { type: string, format: uuid, description: The case with `otherCaseNo`. }
         otherCaseNo: { type: string, description: The case that held a duplicate tag or a reused photo or that was also collected. Absent outside the user's scope. }
         createdAt: { $ref: '#/components/schemas/Time' }
         note: { type: string, description: The note of a manual_flag. }
         flaggedBy: { $ref: '#/components/schemas/Person' }
+        flagLevel: { $ref: '#/components/schemas/RegionLevel' }
         resolved: { type: boolean }
         resolution: { $ref: '#/components/schemas/AnomalyResolution' }
+        overturnedResolutions:
+          type: array
+          description: The resolutions before `resolution`, oldest first.
+          items: { $ref: '#/components/schemas/AnomalyResolution' }
+          x-go-type-skip-optional-pointer: true
     AnomalyResolution:
       type: object
-      description: Without `note` and `by`, the server resolved the anomaly because late data removed its cause.
+      description: Without `note` and `by`, the server cleared the anomaly because late data removed its cause. It never clears a flag.
       required: [at]
       properties:
+        outcome: { $ref: '#/components/schemas/Outcome' }
         note: { type: string }
         by: { $ref: '#/components/schemas/Person' }
+        level: { $ref: '#/components/schemas/RegionLevel' }
         at: { $ref: '#/components/schemas/Time' }
     Observation:
       type: object
@@ -1170,7 +1205,7 @@ components:
         gapEndedAt: { $ref: '#/components/schemas/Time' }
         vehiclePlate: { type: string, description: The vehicle that carried the load during the gap. }
         arrivalDistanceM: { type: integer, description: Absent when the phone had no position. }
-        arrivalReason: { type: string, description: Marks a route_gap as the note on a distant arrival. }
+        arrivalReason: { type: string, description: The collector's reason for a distant arrival. }
         missingTagNos: { type: array, description: Collected and not re-scanned at the plant., items: { type: string } }
         extraTagNos: { type: array, description: Re-scanned at the plant and not collected., items: { type: string } }
         editedField: { $ref: '#/components/schemas/EditedField' }
@@ -1596,17 +1631,17 @@ components:
         trendBucket: { $ref: '#/components/schemas/TrendBucket' }
         trend: { type: array, description: Every bucket of the range in order., items: { $ref: '#/components/schemas/TrendRow' } }
         averageCollectionMinutes: { type: integer, description: From the call to Collect. Absent when no case was collected. }
-        openAnomalyCount: { type: integer, description: 'What `GET /anomalies?state=open` lists for the same scope and range, less the arrival notes.' }
+        openAnomalyCount: { type: integer, description: 'What `GET /anomalies?state=open&severity=alarm` lists for the same scope and range.' }
         epidemicCaseCount: { type: integer, description: What `GET /cases?isEpidemicSuspected=true` lists for the same scope and range. }
         exportRowLimit: { type: integer, description: The highest `totals.caseCount` that can be exported. }
     ReportFigures:
       type: object
       description: |
-        A cancelled case adds to `caseCount` and to no quantity. The verified and review quantities split the received
-        ones by each case's `Verification`.
+        A cancelled case adds to `caseCount` and to no quantity. The verified, review and rejected quantities split the
+        received ones by each case's `Verification`. A pending case counts with the review ones.
       required:
         [caseCount, reportedHead, reportedWeightKg, inspectedHead, inspectedWeightKg, receivedHead, receivedWeightKg,
-         verifiedHead, verifiedWeightKg, reviewHead, reviewWeightKg]
+         verifiedHead, verifiedWeightKg, reviewHead, reviewWeightKg, rejectedHead, rejectedWeightKg]
       properties:
         caseCount: { type: integer }
         reportedHead: { type: integer }
@@ -1619,6 +1654,8 @@ components:
         verifiedWeightKg: { type: number, format: double }
         reviewHead: { type: integer }
         reviewWeightKg: { type: number, format: double }
+        rejectedHead: { type: integer }
+        rejectedWeightKg: { type: number, format: double }
     StatusRow:
       allOf:
         - { $ref: '#/components/schemas/ReportFigures' }
@@ -1667,6 +1704,21 @@ components:
             caseNo: { type: string }
             village: { $ref: '#/components/schemas/RegionName' }
             county: { $ref: '#/components/schemas/RegionName' }
+    AnomalyQueue:
+      type: object
+      required: [items, totalCount]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/QueuedCause' } }
+        totalCount: { type: integer, description: 'All the causes that wait, also those beyond `items`.' }
+    QueuedCause:
+      type: object
+      description: "`anomaly` is the first open one of the cause."
+      required: [anomaly, types, head, urgency]
+      properties:
+        anomaly: { $ref: '#/components/schemas/ListedAnomaly' }
+        types: { type: array, description: Each type among the cause's open anomalies., items: { $ref: '#/components/schemas/AnomalyType' } }
+        head: { type: integer, description: 'Of all its cases: the inspected head, or the reported one until there is an inspection.' }
+        urgency: { $ref: '#/components/schemas/Urgency' }
     NewFlag:
       type: object
       additionalProperties: false
@@ -1679,6 +1731,17 @@ components:
     NewResolution:
       type: object
       additionalProperties: false
-      required: [note]
+      required: [outcome, note]
       properties:
+        outcome: { $ref: '#/components/schemas/Outcome' }
         note: { $ref: '#/components/schemas/Reason' }
+        approvesPlace:
+          type: boolean
+          description: |
+            With a cleared `unexplained_stop` only. The vehicle may then stand at that place with a load, until the
+            resolution is overturned by a rejection.
+          x-go-type-skip-optional-pointer: true
+        seenResolutionCount:
+          type: integer
+          minimum: 0
+          description: The resolutions that the user saw. Any other number is 422 `already_resolved`, so nobody overturns one unawares.

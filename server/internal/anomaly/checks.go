@@ -76,6 +76,7 @@ func NewDistantArrival(collectorID string, distanceM *int, reason string) Findin
 		Type:     api.AnomalyTypeRouteGap,
 		CauseKey: "arrival:" + collectorID,
 		Figures:  api.AnomalyFigures{ArrivalDistanceM: distanceM, ArrivalReason: &reason},
+		IsNote:   true,
 	}
 }
 

@@ -2,7 +2,6 @@ package anomaly
 
 import (
 	"context"
-	_ "embed"
 	"fmt"
 
 	"github.com/jackc/pgx/v5"
@@ -16,11 +15,6 @@ import (
 
 const pageSize = 30
 
-// DocumentsSQL defines the CTE anomaly_documents.
-//
-//go:embed documents.sql
-var DocumentsSQL string
-
 // List returns one page of the anomalies in the actor's scope that match params, newest first.
 func List(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListAnomaliesParams) (api.AnomalyList, error) {
 	if err := actor.RequireRole(api.RoleDispatcher, api.RoleSupervisor); err != nil {
@@ -32,15 +26,13 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 	}
 	// The extra row shows whether another page follows.
 	filter.Args["row_limit"] = pageSize + 1
+	// PostgreSQL drops a LEFT JOIN that no condition uses, as for a scope of whole counties.
 	rows, err := db.Query(ctx, `
-		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", filter.Args)+`),
-		`+DocumentsSQL+`
-		SELECT a.document || jsonb_build_object(
-			'caseNo', a.case_no,
-			'village', (SELECT region_name FROM region_names WHERE id = a.region_id),
-			'county', (SELECT region_name FROM region_names WHERE id = a.county_id))
-		FROM (SELECT d.*, c.case_no, c.region_id FROM anomaly_documents d JOIN cases c ON c.id = d.case_id) a
-		WHERE `+filter.BuildSQL()+` ORDER BY a.created_at DESC, a.id DESC LIMIT @row_limit`, database.PlanForArguments, filter.Args)
+		WITH `+BuildViewerSQL(actor, filter.Args)+`, `+DocumentsSQL+`, `+listedAnomaliesSQL+`,
+		page AS (
+			SELECT a.id FROM (SELECT anomalies.*, c.region_id FROM anomalies LEFT JOIN cases c ON c.id = case_id) a
+			WHERE `+filter.BuildSQL()+` ORDER BY a.created_at DESC, a.id DESC LIMIT @row_limit)
+		SELECT document FROM listed_anomalies JOIN page USING (id) ORDER BY created_at DESC, id DESC`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return api.AnomalyList{}, fmt.Errorf("select anomalies: %w", err)
 	}
@@ -65,9 +57,12 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, par
 		}
 		filter.AddCondition(scope.BuildCondition("a"))
 	}
-	businessday.AddRange(filter, "a.created_at", params.From, params.To)
+	businessday.AddRange(filter, "a.case_created_at", params.From, params.To)
 	if params.Type != nil {
 		filter.AddCondition("a.type = @type", pgx.NamedArgs{"type": *params.Type})
+	}
+	if params.Severity != nil {
+		filter.AddCondition("a.severity = @severity", pgx.NamedArgs{"severity": *params.Severity})
 	}
 	if params.State != nil {
 		filter.AddCondition(conditionByState[*params.State], nil)

@@ -12,12 +12,13 @@ import (
 
 // Actor is the authenticated user of a request.
 type Actor struct {
-	UserID    string
-	Name      string
-	SessionID uuid.UUID
-	Role      api.Role
-	RegionID  string
-	PlantID   *string
+	UserID      string
+	Name        string
+	SessionID   uuid.UUID
+	Role        api.Role
+	RegionID    string
+	RegionLevel api.RegionLevel
+	PlantID     *string
 	// CountyIDs are the counties in the user's region, or those that an operator's plant serves.
 	CountyIDs []string
 }

@@ -48,14 +48,15 @@ func (s Service) Authenticate(ctx context.Context, token string) (Actor, error) 
 	var actor Actor
 	var lastUsedAt time.Time
 	err := s.Pool.QueryRow(ctx, `
-		SELECT s.id, s.last_used_at, u.id, u.name, u.role, u.region_id, u.plant_id,
+		SELECT s.id, s.last_used_at, u.id, u.name, u.role, u.region_id, r.level, u.plant_id,
 		       CASE WHEN u.role = 'plant' THEN ARRAY(SELECT county_id::text FROM plant_counties WHERE plant_id = u.plant_id)
 		            WHEN r.level = 'county' THEN ARRAY[r.id::text]
 		            ELSE ARRAY(SELECT id::text FROM regions WHERE level = 'county' AND r.id = ANY(path)) END
 		FROM sessions s JOIN users u ON u.id = s.user_id JOIN regions r ON r.id = u.region_id
 		WHERE s.id = $1 AND s.last_used_at >= $2 AND u.active`,
 		claims.ID, now.Add(-sessionIdleTimeout),
-	).Scan(&actor.SessionID, &lastUsedAt, &actor.UserID, &actor.Name, &actor.Role, &actor.RegionID, &actor.PlantID, &actor.CountyIDs)
+	).Scan(&actor.SessionID, &lastUsedAt, &actor.UserID, &actor.Name, &actor.Role, &actor.RegionID, &actor.RegionLevel,
+		&actor.PlantID, &actor.CountyIDs)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Actor{}, s.refuseEndedSession(ctx, claims.Epoch)
 	}

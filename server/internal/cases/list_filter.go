@@ -6,6 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
+	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/businessday"
@@ -70,11 +71,25 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, sou
 			pgx.NamedArgs{"is_epidemic_suspected": *params.IsEpidemicSuspected})
 	}
 	if params.Verification != nil {
-		caseFilter.AddCondition(source.buildSummaryCondition("status = 'disposed' AND needs_review = @needs_review"),
-			pgx.NamedArgs{"needs_review": *params.Verification == api.VerificationReview})
+		caseFilter.AddCondition(buildVerificationCondition(actor, source, *params.Verification))
 	}
 	if params.PlantID != nil {
 		caseFilter.AddCondition("c.plant_id = @plant_id", pgx.NamedArgs{"plant_id": *params.PlantID})
 	}
 	return caseFilter, nil
+}
+
+// buildVerificationCondition counts a pending case with those that need review, as reports do.
+func buildVerificationCondition(actor auth.Actor, source listSource, verification api.Verification) (string, pgx.NamedArgs) {
+	verifications := []string{string(verification)}
+	if verification == api.VerificationReview {
+		verifications = append(verifications, string(api.VerificationPending))
+	}
+	const condition = "verification = ANY(@verifications)"
+	args := pgx.NamedArgs{"verifications": verifications}
+	if anomaly.CanSeeFlags(actor) {
+		return source.buildSummaryCondition(condition), args
+	}
+	// The summaries count flags.
+	return "c.status = 'disposed' AND EXISTS (SELECT FROM decide_verification(c.id, false) WHERE " + condition + ")", args
 }

@@ -48,7 +48,7 @@ func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, pho
 func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, condition string, args pgx.NamedArgs) ([]api.Case, error) {
 	// pgx looks for named arguments in the whole text of each query, and the long part has none.
 	pageSQL, positionalArgs, err := args.RewriteQuery(ctx, nil, `
-		WITH visible_cases AS NOT MATERIALIZED (SELECT * FROM cases WHERE `+actor.BuildCaseScope("cases", args)+`),
+		WITH `+anomaly.BuildViewerSQL(actor, args)+`,
 		     page AS (SELECT * FROM visible_cases c WHERE `+condition+`),`, nil)
 	if err != nil {
 		return nil, err

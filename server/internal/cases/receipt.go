@@ -5,6 +5,8 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
 )
@@ -38,7 +40,7 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 	}
 	findings := anomaly.CheckReceipt(*lockedCase.Inspection, input.ReceivedHead, input.ReceivedWeightKg)
 	findings = append(findings, anomaly.CheckReceiptTags(listValidTagNos(lockedCase), tagNos)...)
-	if err := anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, findings...); err != nil {
+	if err := anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, anomaly.ShareCause(uuid.New(), findings...)...); err != nil {
 		return nil, err
 	}
 	if err := w.applyEvent(ctx, input.CaseID, w.newEvent(lockedCase, api.CaseStatusDisposed, input.DisposedAt)); err != nil {

@@ -1,6 +1,6 @@
 -- Each row of the "page" CTE as one JSON document in the shape of the API's Case.
 -- A single statement reads the case and its records from one snapshot.
--- The caller starts the WITH clause and defines "page", "visible_cases" and "anomaly_documents" in it.
+-- The caller starts the WITH clause and defines "page", "viewer", "visible_cases" and "anomaly_documents" in it.
 inspection_documents AS NOT MATERIALIZED (
     SELECT case_id, is_late, at, received_at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
@@ -82,7 +82,8 @@ SELECT json_build_object(
         LEFT JOIN (SELECT sent_at, received_at FROM case_events WHERE case_id = c.id AND to_status = 'disposed') disposal ON true
         WHERE case_id = c.id),
 
-    'verification', CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END,
+    'verification', CASE WHEN c.status = 'disposed' THEN (
+        SELECT verification FROM viewer, decide_verification(c.id, viewer.can_see_flags)) END,
     'anomalies', ARRAY(SELECT document FROM anomaly_documents WHERE case_id = c.id ORDER BY sequence_no),
 
     'revisions', ARRAY(

@@ -40,6 +40,7 @@ var (
 	mapUsersInScope           = statuses{200, 200, 200, 403, 200, 200, 200, 404, 404, 403, 404, 401}
 	reportUsersInScope        = statuses{403, 403, 200, 403, 200, 200, 200, 403, 404, 403, 404, 401}
 	supervisorCreates         = statuses{403, 403, 403, 403, 201, 201, 201, 404, 404, 404, 404, 401}
+	supervisorReads           = statuses{403, 403, 403, 403, 200, 200, 200, 403, 403, 403, 200, 401}
 	supervisorUpdates         = statuses{403, 403, 403, 403, 200, 200, 200, 404, 404, 404, 404, 401}
 	// The role of a photo's sender is checked before the body, which names the case, is read.
 	collectorUploads          = statuses{201, 403, 403, 403, 403, 403, 403, 404, 403, 404, 403, 401}
@@ -75,10 +76,11 @@ var accessTable = map[string]struct {
 	"uploadTrack": {driverUploads, useRequest(apitest.BuildUpload(buildParkedPoints(0, 0, 0)...))},
 	"getTrack":    {mapUsersInScope, useRequest(apitest.BuildPlayback(apitest.StartTime, apitest.StartTime))},
 
-	"traceCases":    {everyUser, useRequest(apitest.Get("/trace?tag=2345"))},
-	"getReport":     {reportUsersInScope, useRequest(apitest.Get("/reports?scope=county&" + todayQuery))},
-	"exportReport":  {reportUsersInScope, useRequest(apitest.Get("/reports/export?scope=county&" + todayQuery))},
-	"listAnomalies": {reportUsersInScope, useRequest(apitest.Get("/anomalies?scope=county"))},
+	"traceCases":      {everyUser, useRequest(apitest.Get("/trace?tag=2345"))},
+	"getReport":       {reportUsersInScope, useRequest(apitest.Get("/reports?scope=county&" + todayQuery))},
+	"exportReport":    {reportUsersInScope, useRequest(apitest.Get("/reports/export?scope=county&" + todayQuery))},
+	"listAnomalies":   {reportUsersInScope, useRequest(apitest.Get("/anomalies?scope=county"))},
+	"getAnomalyQueue": {supervisorReads, useRequest(apitest.Get("/anomalies/queue"))},
 	"flagCase": {supervisorCreates, useCase(api.CaseStatusAssigned, func(_ *apitest.Server, c api.Case) apitest.Request {
 		return buildFlag(c)
 	})},

@@ -13,6 +13,11 @@ func (s *server) ListAnomalies(w http.ResponseWriter, r *http.Request, params ap
 	s.writeResult(w, r, list, err)
 }
 
+func (s *server) GetAnomalyQueue(w http.ResponseWriter, r *http.Request) {
+	queue, err := anomaly.GetQueue(r.Context(), s.pool, getActor(r))
+	s.writeResult(w, r, queue, err)
+}
+
 func (s *server) FlagCase(w http.ResponseWriter, r *http.Request, params api.FlagCaseParams) {
 	serveCreation(s, w, r, params.IdempotencyKey, cases.Writer.FlagCase)
 }

@@ -62,7 +62,7 @@ func TestLedgerRowHoldsTheWholeCase(t *testing.T) {
 		"Collector": "collector", "Plate": "鄂J00001", "Plant": "Main plant", "Disposal method": "Rendering",
 		"Created at": "2027-01-10 10:00", "Assigned at": "2027-01-10 10:00", "Arrived at": "2027-01-10 10:00",
 		"Collected at": "2027-01-10 10:00", "Delivered at": "2027-01-10 10:30", "Disposed at": "2027-01-10 11:30",
-		"Open anomalies": "Weight gap; Head count gap", "Resolved anomalies": "Route gap",
+		"Open anomalies": "Weight gap; Head count gap", "Cleared anomalies": "Route gap",
 	}}
 
 	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))
@@ -108,7 +108,7 @@ func TestSummarySheetHoldsTheReportsTotals(t *testing.T) {
 
 	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
 
-	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00", "1", "500.00", "0", "0.00"})
+	assert.Contains(t, actual, []string{"Total", "2", "2", "1,000.00", "1", "500.00", "1", "500.00", "1", "500.00", "0", "0.00", "0", "0.00"})
 }
 
 func TestSummarySheetStatesTheRowLimit(t *testing.T) {
@@ -126,10 +126,24 @@ func TestSummarySheetSplitsEachPlantsQuantities(t *testing.T) {
 	server.CreateCase(api.CaseStatusDisposed)
 	server.CreateCase(api.CaseStatusDisposed)
 	flagCase(server, server.CreateCase(api.CaseStatusDisposed))
+	server.CountySupervisor.MustSend(buildRejection(flagCase(server, server.CreateCase(api.CaseStatusDisposed))))
 
 	actual := readRows(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn), "Summary")
 
-	assert.Contains(t, actual, []string{"Main plant", "3", "3", "1,500.00", "3", "1,500.00", "3", "1,500.00", "2", "1,000.00", "1", "500.00"})
+	assert.Contains(t, actual, []string{
+		"Main plant", "4", "4", "2,000.00", "4", "2,000.00", "4", "2,000.00", "2", "1,000.00", "1", "500.00", "1", "500.00",
+	})
+}
+
+func TestLedgerNamesARejectedCaseAndItsAnomaly(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CountySupervisor.MustSend(buildRejection(flagCase(server, server.CreateCase(api.CaseStatusDisposed))))
+
+	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))[0]
+
+	assert.Equal(t, "Rejected", actual["Verification"])
+	assert.Equal(t, "Flagged by a supervisor", actual["Rejected anomalies"])
 }
 
 func TestLedgerMarksASuspectedEpidemic(t *testing.T) {

@@ -50,15 +50,14 @@ func (w *randomWriter) writeOnce() {
 	w.cases[index] = w.server.ReloadCase(c)
 }
 
-// superviseCase resolves the case's open anomalies, or flags it if it has none.
+// superviseCase decides the case's anomalies at random levels, and flags it if none is open. Some decisions are refused.
 func (w *randomWriter) superviseCase(c api.Case) {
-	if !needsReview(c) {
+	if countOpenAlarms([]api.Case{c}) == 0 {
 		w.server.ProvinceSupervisor.MustSend(buildFlag(c))
 	}
 	for _, anomaly := range c.Anomalies {
-		if !anomaly.Resolved {
-			w.server.ProvinceSupervisor.MustSend(buildResolution(anomaly))
-		}
+		supervisor := pickRandom(w, w.server.CitySupervisor, w.server.ProvinceSupervisor, w.server.ProvinceSupervisor)
+		supervisor.Send(pickRandom(w, buildResolution, buildResolution, buildResolution, buildRejection)(anomaly))
 	}
 }
 

@@ -54,8 +54,31 @@ func filterBySpecies(cases []api.Case, species api.Species) []api.Case {
 	})
 }
 
-func needsReview(c api.Case) bool {
-	return slices.ContainsFunc(c.Anomalies, func(anomaly api.Anomaly) bool { return !anomaly.Resolved && anomaly.Figures.ArrivalReason == nil })
+// getCountedVerification returns the column of a report that has the case, or "" if the case is not disposed.
+func getCountedVerification(c api.Case) api.Verification {
+	switch {
+	case c.Verification == nil:
+		return ""
+	case *c.Verification == api.VerificationPending:
+		return api.VerificationReview
+	default:
+		return *c.Verification
+	}
+}
+
+func filterByVerification(cases []api.Case, verification api.Verification) []api.Case {
+	return filterCases(cases, func(c api.Case) bool { return getCountedVerification(c) == verification })
+}
+
+func countOpenAlarms(cases []api.Case) (openCount int) {
+	for _, c := range cases {
+		for _, anomaly := range c.Anomalies {
+			if !anomaly.Resolved && *anomaly.Severity == api.AnomalySeverityAlarm {
+				openCount++
+			}
+		}
+	}
+	return openCount
 }
 
 func isEpidemicSuspected(c api.Case) bool {
@@ -71,6 +94,7 @@ func addFigures(a, b api.ReportFigures) api.ReportFigures {
 		ReceivedHead: a.ReceivedHead + b.ReceivedHead, ReceivedWeightKg: addKg(a.ReceivedWeightKg, b.ReceivedWeightKg),
 		VerifiedHead: a.VerifiedHead + b.VerifiedHead, VerifiedWeightKg: addKg(a.VerifiedWeightKg, b.VerifiedWeightKg),
 		ReviewHead: a.ReviewHead + b.ReviewHead, ReviewWeightKg: addKg(a.ReviewWeightKg, b.ReviewWeightKg),
+		RejectedHead: a.RejectedHead + b.RejectedHead, RejectedWeightKg: addKg(a.RejectedWeightKg, b.RejectedWeightKg),
 	}
 }
 
@@ -83,9 +107,12 @@ func sumCases(cases []api.Case) (sum api.ReportFigures) {
 		if c.Receipt != nil {
 			figures.ReceivedHead, figures.ReceivedWeightKg = c.Receipt.ReceivedHead, c.Receipt.ReceivedWeightKg
 		}
-		if needsReview(c) {
+		switch getCountedVerification(c) {
+		case api.VerificationRejected:
+			figures.RejectedHead, figures.RejectedWeightKg = figures.ReceivedHead, figures.ReceivedWeightKg
+		case api.VerificationReview:
 			figures.ReviewHead, figures.ReviewWeightKg = figures.ReceivedHead, figures.ReceivedWeightKg
-		} else {
+		default:
 			figures.VerifiedHead, figures.VerifiedWeightKg = figures.ReceivedHead, figures.ReceivedWeightKg
 		}
 		if c.Status == api.CaseStatusCancelled {
@@ -135,6 +162,7 @@ func checkPlainSums(t *testing.T, _ *apitest.Server, query string, actual api.Re
 	assert.Equal(t, sumCases(cases), actual.Totals, query)
 	assert.Equal(t, computeAverageCollectionMinutes(cases), actual.AverageCollectionMinutes, query)
 	assert.Len(t, filterCases(cases, isEpidemicSuspected), actual.EpidemicCaseCount, query)
+	assert.Equal(t, countOpenAlarms(cases), actual.OpenAnomalyCount, query)
 	assert.Equal(t, sumCasesByPlant(cases), getFiguresByPlant(actual), query)
 	for _, row := range actual.ByStatus {
 		assert.Equal(t, sumCases(filterByStatus(cases, row.Status)), row.ReportFigures, "%s: %s", query, row.Status)
@@ -175,11 +203,11 @@ func checkCasesBehindFigures(t *testing.T, server *apitest.Server, query string,
 }
 
 func checkFilteredLists(t *testing.T, server *apitest.Server, query string, _ api.Report, cases []api.Case) {
-	disposedCases := filterByStatus(cases, api.CaseStatusDisposed)
 	for filter, expected := range map[string][]api.Case{
 		"isEpidemicSuspected=true": filterCases(cases, isEpidemicSuspected),
-		"verification=review":      filterCases(disposedCases, needsReview),
-		"verification=verified":    filterCases(disposedCases, func(c api.Case) bool { return !needsReview(c) }),
+		"verification=review":      filterByVerification(cases, api.VerificationReview),
+		"verification=rejected":    filterByVerification(cases, api.VerificationRejected),
+		"verification=verified":    filterByVerification(cases, api.VerificationVerified),
 	} {
 		actual := listIDs(server.ProvinceSupervisor, "/cases?"+query+"&"+filter)
 

@@ -142,11 +142,28 @@ func TestOpenAnomalyCountLeavesOutResolvedOnesAndOtherRegions(t *testing.T) {
 	assert.Equal(t, 1, actual.OpenAnomalyCount)
 }
 
+func TestAnomalyCountsInThePeriodOfItsCase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+	server.Clock.Advance(day)
+	flag := flagCase(server, c)
+
+	for query, expected := range map[string][]string{todayQuery: {flag.ID.String()}, "from=2027-01-11&to=2027-01-11": {}} {
+		assert.Len(t, expected, getReport(server.CountySupervisor, query).OpenAnomalyCount, query)
+		assert.Equal(t, expected, listIDs(server.CountySupervisor, "/anomalies?state=open&"+query), query)
+	}
+}
+
+func arriveFarFromThePin(server *apitest.Server) api.Case {
+	arrival := server.BuildTransition(server.CreateCase(api.CaseStatusAssigned), api.CaseStatusOnSite)
+	return apitest.Decode[api.Case](server.Collector.Send(arrival.With(apitest.Fields{"lat": 30.1, "reason": "Wrong pin"})))
+}
+
 func TestOpenAnomalyCountLeavesOutArrivalNotes(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	arrival := server.BuildTransition(server.CreateCase(api.CaseStatusAssigned), api.CaseStatusOnSite)
-	server.Collector.MustSend(arrival.With(apitest.Fields{"lat": 30.1, "reason": "Wrong pin"}))
+	arriveFarFromThePin(server)
 
 	actual := getReport(server.CountySupervisor, todayQuery)
 

@@ -40,6 +40,42 @@ func TestResolutionOfTheLastOpenAnomalyVerifiesTheQuantities(t *testing.T) {
 	assert.Zero(t, actual.ReviewWeightKg)
 }
 
+func TestRejectionMovesTheQuantitiesToRejected(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+
+	server.CountySupervisor.MustSend(buildRejection(flagCase(server, c)))
+
+	actual := getReport(server.CountySupervisor, todayQuery).Totals
+	assert.Equal(t, []float64{0, 0, 500}, []float64{actual.VerifiedWeightKg, actual.ReviewWeightKg, actual.RejectedWeightKg})
+	assert.Equal(t, []int{0, 0, 1}, []int{actual.VerifiedHead, actual.ReviewHead, actual.RejectedHead})
+}
+
+func TestRejectedAnomalyOutweighsAnOpenOne(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+	server.CountySupervisor.MustSend(buildRejection(flagCase(server, c)))
+
+	flagCase(server, c)
+
+	assert.Equal(t, new(api.VerificationRejected), server.ReloadCase(c).Verification)
+	assert.Equal(t, getCaseIDs(c), listIDs(server.CountySupervisor, "/cases?verification=rejected"))
+	assert.Empty(t, listIDs(server.CountySupervisor, "/cases?verification=review"))
+}
+
+func TestRejectionBeforeDisposalCountsOnceTheCaseIsDisposed(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDelivered)
+	server.CountySupervisor.MustSend(buildRejection(flagCase(server, c)))
+
+	server.Operator.MustSend(server.BuildReceipt(c))
+
+	assert.Equal(t, 1, getReport(server.CountySupervisor, todayQuery).Totals.RejectedHead)
+}
+
 func TestPlantFilterListsOnlyThatPlantsCases(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -38,7 +38,7 @@ func Export(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, now time.
 		if err := book.writeSummary(summary, selected, now); err != nil {
 			return fmt.Errorf("write summary sheet: %w", err)
 		}
-		return book.writeLedger(ctx, tx, selected)
+		return book.writeLedger(ctx, tx, actor, selected)
 	}); err != nil {
 		return nil, errors.Join(err, book.file.Close())
 	}

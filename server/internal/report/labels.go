@@ -17,7 +17,7 @@ var labels = map[string]label{
 	"total":                      {"Total", "合计"},
 	"exported_at":                {"Exported (UTC+8)", "导出时间（北京时间）"},
 	"average_collection_minutes": {"Average minutes from call to collection", "来电至收集平均用时（分钟）"},
-	"open_anomaly_count":         {"Open anomalies raised in the period", "期间内待核处异常"},
+	"open_anomaly_count":         {"Open anomalies on the period's cases", "期间内工单的待核处异常"},
 	"epidemic_case_count":        {"Suspected epidemic cases", "疑似疫情工单数"},
 	"row_limit":                  {"Most cases in one export", "单次导出上限（件）"},
 
@@ -32,6 +32,8 @@ var labels = map[string]label{
 	"verified_weight_kg":  {"Verified weight (kg)", "已核实重量（公斤）"},
 	"review_head":         {"Needs review: head", "待核处数量"},
 	"review_weight_kg":    {"Needs review: weight (kg)", "待核处重量（公斤）"},
+	"rejected_head":       {"Rejected head", "不予认定数量"},
+	"rejected_weight_kg":  {"Rejected weight (kg)", "不予认定重量（公斤）"},
 
 	"case_no":            {"Case number", "工单编号"},
 	"status":             {"Status", "状态"},
@@ -57,12 +59,15 @@ var labels = map[string]label{
 	"delivered_at":       {"Delivered at", "送达时间"},
 	"disposed_at":        {"Disposed at", "处理时间"},
 	"open_anomalies":     {"Open anomalies", "待核处异常"},
-	"resolved_anomalies": {"Resolved anomalies", "已核处异常"},
+	"cleared_anomalies":  {"Cleared anomalies", "已排除异常"},
+	"rejected_anomalies": {"Rejected anomalies", "不予认定的异常"},
 	"cancel_reason":      {"Cancellation reason", "取消原因"},
 
 	"yes":      {"Yes", "是"},
 	"verified": {"Verified", "已核实"},
+	"pending":  {"Needs review: being checked", "待核处（核验中）"},
 	"review":   {"Needs review", "待核处"},
+	"rejected": {"Rejected", "不予认定"},
 
 	"new":       {"New", "新上报"},
 	"assigned":  {"Assigned", "已派单"},
@@ -89,6 +94,7 @@ var labels = map[string]label{
 	"distant_arrival": {"Arrival note", "到场说明"},
 	"late_delivery":   {"Late delivery", "送达超时"},
 	"manual_flag":     {"Flagged by a supervisor", "人工标记"},
+	"held":            {"Held for review", "留待核查"},
 
 	"tag_mismatch":               {"Tag mismatch", "耳标不符"},
 	"edited_after_collection":    {"Edited after collection", "收集后修改"},

@@ -9,10 +9,10 @@ SELECT c.case_no, s.status::text AS status, county.name::text AS county, townshi
        s.reported_head, s.reported_weight / 100::float8 AS reported_weight_kg,
        s.inspected_head, s.inspected_weight / 100::float8 AS inspected_weight_kg,
        s.received_head, s.received_weight / 100::float8 AS received_weight_kg,
-       CASE WHEN s.needs_review THEN 'review' WHEN s.status = 'disposed' THEN 'verified' END AS verification,
+       s.verification::text,
        collector.name::text AS collector, vehicle.plate::text, plant.name::text AS plant, r.disposal_method,
        c.created_at, times.assigned_at, times.arrived_at, times.collected_at, times.delivered_at, r.disposed_at,
-       found.open_anomalies, found.resolved_anomalies, c.cancel_reason::text
+       found.open_anomalies, found.cleared_anomalies, found.rejected_anomalies, c.cancel_reason::text
 FROM case_summaries s
 LEFT JOIN inspections i ON i.case_id = s.case_id AND NOT i.is_late
 JOIN cases c ON c.id = s.case_id
@@ -35,6 +35,9 @@ LATERAL (
     FROM case_events WHERE case_id = c.id AND (from_status <> to_status OR case_events.collector_id IS NULL)) times,
 LATERAL (
     SELECT string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NULL) AS open_anomalies,
-           string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE resolved_at IS NOT NULL) AS resolved_anomalies
-    FROM anomalies, LATERAL (SELECT CASE WHEN figures ? 'arrivalReason' THEN 'distant_arrival' ELSE type END AS label_key) label
+           string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE outcome = 'cleared') AS cleared_anomalies,
+           string_agg(label_key, ' ' ORDER BY sequence_no) FILTER (WHERE outcome = 'rejected') AS rejected_anomalies
+    FROM anomaly_outcomes,
+    LATERAL (SELECT CASE WHEN severity = 'note' THEN 'distant_arrival'
+                         WHEN type = 'manual_flag' AND NOT @can_read_flags THEN 'held' ELSE type END AS label_key) label
     WHERE case_id = c.id) found

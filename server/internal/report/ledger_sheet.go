@@ -12,6 +12,8 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/xuri/excelize/v2"
 
+	"clearherd/server/internal/anomaly"
+	"clearherd/server/internal/auth"
 	"clearherd/server/internal/database"
 )
 
@@ -21,14 +23,19 @@ var ledgerSQL string
 const defaultLedgerColumnWidth = 17
 
 var (
-	ledgerColumnWidths = map[string]float64{"case_no": 22, "tag_nos": 36, "plant": 28, "open_anomalies": 28, "resolved_anomalies": 28}
+	ledgerColumnWidths = map[string]float64{
+		"case_no": 22, "tag_nos": 36, "plant": 28, "open_anomalies": 28, "cleared_anomalies": 28, "rejected_anomalies": 28,
+	}
 	// These columns hold label keys, separated by spaces.
-	translatedColumns = []string{"status", "species", "epidemic_suspected", "verification", "disposal_method", "open_anomalies", "resolved_anomalies"}
+	translatedColumns = []string{
+		"status", "species", "epidemic_suspected", "verification", "disposal_method", "open_anomalies", "cleared_anomalies", "rejected_anomalies",
+	}
 )
 
 // writeLedger passes each row from the database to the sheet's temporary file, so memory holds one row at a time.
-func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, selected selection) error {
-	filter := selected.buildFilter("s", "s")
+func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, actor auth.Actor, selected selection) error {
+	filter := selected.buildFilter("s.created_at")
+	filter.Args["can_read_flags"] = anomaly.CanReadFlags(actor)
 	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return fmt.Errorf("select ledger: %w", err)

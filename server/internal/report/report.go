@@ -34,11 +34,11 @@ type selection struct {
 	firstDay, lastDay time.Time
 }
 
-// buildFilter selects the rows of timeAlias that were created in the range, and of scopeAlias that are in the scope.
-func (s selection) buildFilter(timeAlias, scopeAlias string) *database.Filter {
+// buildFilter selects the rows whose case was created in the range, by caseTimeColumn, and whose summary s is in the scope.
+func (s selection) buildFilter(caseTimeColumn string) *database.Filter {
 	filter := database.NewFilter()
-	filter.AddCondition(s.scope.BuildCondition(scopeAlias))
-	filter.AddCondition(timeAlias+".created_at >= @from AND "+timeAlias+".created_at < @to",
+	filter.AddCondition(s.scope.BuildCondition("s"))
+	filter.AddCondition(caseTimeColumn+" >= @from AND "+caseTimeColumn+" < @to",
 		pgx.NamedArgs{"from": businessday.GetStart(s.firstDay), "to": businessday.GetEnd(s.lastDay)})
 	return filter
 }
@@ -122,11 +122,11 @@ func buildPlantRows(ctx context.Context, tx pgx.Tx, groups map[groupKey]group) (
 	return rows, nil
 }
 
-// countOpenAnomalies leaves out the notes on distant arrivals, which are no alarm.
+// countOpenAnomalies counts the alarms on the selected cases, whenever they were raised.
 func countOpenAnomalies(ctx context.Context, tx pgx.Tx, selected selection) (int, error) {
-	filter := selected.buildFilter("a", "s")
+	filter := selected.buildFilter("a.case_created_at")
 	// PostgreSQL drops a LEFT JOIN that no condition uses, as for a whole province.
 	return database.SelectValue[int](ctx, tx, `
 		SELECT count(*) FROM anomalies a LEFT JOIN case_summaries s ON s.case_id = a.case_id
-		WHERE a.resolved_at IS NULL AND NOT a.figures ? 'arrivalReason' AND `+filter.BuildSQL(), database.PlanForArguments, filter.Args)
+		WHERE a.resolved_at IS NULL AND a.severity = 'alarm' AND `+filter.BuildSQL(), database.PlanForArguments, filter.Args)
 }

@@ -13,7 +13,7 @@ const (
 
 var figureKeys = []string{
 	"case_count", "reported_head", "reported_weight_kg", "inspected_head", "inspected_weight_kg", "received_head", "received_weight_kg",
-	"verified_head", "verified_weight_kg", "review_head", "review_weight_kg",
+	"verified_head", "verified_weight_kg", "review_head", "review_weight_kg", "rejected_head", "rejected_weight_kg",
 }
 
 func (b *workbook) writeSummary(summary api.Report, selected selection, now time.Time) error {
@@ -59,7 +59,7 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 	addFigures := func(label string, f api.ReportFigures) {
 		rows = append(rows, []any{
 			label, f.CaseCount, f.ReportedHead, f.ReportedWeightKg, f.InspectedHead, f.InspectedWeightKg, f.ReceivedHead, f.ReceivedWeightKg,
-			f.VerifiedHead, f.VerifiedWeightKg, f.ReviewHead, f.ReviewWeightKg,
+			f.VerifiedHead, f.VerifiedWeightKg, f.ReviewHead, f.ReviewWeightKg, f.RejectedHead, f.RejectedWeightKg,
 		})
 	}
 

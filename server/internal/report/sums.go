@@ -106,8 +106,10 @@ func buildCellsSQL(selected selection, unitColumn string, filter *database.Filte
 			       count(*) AS case_count, sum(reported_head) AS reported_head, sum(reported_weight) AS reported_weight,
 			       sum(inspected_head) AS inspected_head, sum(inspected_weight) AS inspected_weight,
 			       sum(received_head) AS received_head, sum(received_weight) AS received_weight,
-			       coalesce(sum(received_head) FILTER (WHERE needs_review), 0) AS review_head,
-			       coalesce(sum(received_weight) FILTER (WHERE needs_review), 0) AS review_weight,
+			       coalesce(sum(received_head) FILTER (WHERE verification IN ('pending', 'review')), 0) AS review_head,
+			       coalesce(sum(received_weight) FILTER (WHERE verification IN ('pending', 'review')), 0) AS review_weight,
+			       coalesce(sum(received_head) FILTER (WHERE verification = 'rejected'), 0) AS rejected_head,
+			       coalesce(sum(received_weight) FILTER (WHERE verification = 'rejected'), 0) AS rejected_weight,
 			       count(*) FILTER (WHERE is_epidemic_suspected) AS epidemic_case_count,
 			       sum(collection_seconds) AS collection_seconds, count(collection_seconds) AS collection_count
 			FROM case_summaries s LEFT JOIN units ON unit_id = s.` + unitColumn + `

@@ -38,3 +38,11 @@ func ApproveStopPlace(ctx context.Context, w write.Context, anomalyID uuid.UUID)
 	}
 	return nil
 }
+
+// WithdrawStopPlace removes the place that was approved from an unexplained_stop, if there is one.
+func WithdrawStopPlace(ctx context.Context, db database.Querier, anomalyID uuid.UUID) error {
+	if _, err := db.Exec(ctx, `DELETE FROM approved_places WHERE anomaly_id = $1`, anomalyID); err != nil {
+		return fmt.Errorf("withdraw place of anomaly %s: %w", anomalyID, err)
+	}
+	return nil
+}

@@ -1,10 +1,21 @@
 -- Keeps case_summaries, the narrow row per case that reports and searches read.
 
--- The verification of a disposed case. PostgreSQL inlines a function that returns a table, but no scalar one with a subquery.
-CREATE FUNCTION decide_verification(disposed_case_id uuid, includes_flags boolean) RETURNS TABLE (verification text) STABLE
-LANGUAGE sql AS $$
-    SELECT CASE WHEN bool_or(resolved_at IS NULL) THEN 'review' ELSE 'verified' END
-    FROM anomalies WHERE case_id = disposed_case_id AND NOT figures ? 'arrivalReason' AND (includes_flags OR type <> 'manual_flag')
+-- Each anomaly with the outcome of its last resolution. The outcome is NULL while it is open.
+CREATE VIEW anomaly_outcomes AS
+SELECT a.*, CASE WHEN resolved_at IS NOT NULL THEN coalesce(
+    (SELECT outcome FROM anomaly_resolutions WHERE anomaly_id = a.id ORDER BY id DESC LIMIT 1), 'cleared') END AS outcome
+FROM anomalies a;
+
+-- The one rule for the verification of a disposed case. An open note does not count, and a rejected one does.
+-- PostgreSQL inlines a function that returns a table, but no scalar one with a subquery.
+CREATE FUNCTION decide_verification(disposed_case_id uuid, includes_flags boolean) RETURNS TABLE (verification verification)
+STABLE LANGUAGE sql AS $$
+    SELECT CASE WHEN bool_or(outcome = 'rejected') THEN 'rejected'
+                WHEN bool_or(resolved_at IS NULL AND severity = 'alarm') THEN 'review'
+                WHEN EXISTS (SELECT FROM pending_checks WHERE case_id = disposed_case_id)
+                  OR EXISTS (SELECT FROM photo_jobs WHERE checked_case_id = disposed_case_id) THEN 'pending'
+                ELSE 'verified' END::verification
+    FROM anomaly_outcomes WHERE case_id = disposed_case_id AND (includes_flags OR type <> 'manual_flag')
 $$;
 
 -- What case_summaries must hold, in the order of its columns.
@@ -21,12 +32,10 @@ SELECT c.id AS case_id, c.created_at, c.status, coalesce(i.species, c.species) A
         WHERE case_id = c.id AND to_status = 'collected' ORDER BY id LIMIT 1) AS collection_seconds,
        c.county_id::text AS county_id, c.region_id::text AS region_id,
        c.is_epidemic_suspected OR coalesce(i.is_epidemic_suspected, false) AS is_epidemic_suspected,
-       -- The note on a distant arrival is no alarm.
-       r.id IS NOT NULL AND EXISTS (
-           SELECT FROM anomalies WHERE case_id = c.id AND resolved_at IS NULL AND NOT figures ? 'arrivalReason') AS needs_review,
        c.plant_id::text AS plant_id,
        concat_ws(E'\n', c.reporter_phone, replace(c.case_no, '-', ''),
-                 compact_name(c.reporter_name), split_characters(compact_name(c.reporter_name))) AS search_text
+                 compact_name(c.reporter_name), split_characters(compact_name(c.reporter_name))) AS search_text,
+       CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END AS verification
 FROM cases c
 CROSS JOIN LATERAL (SELECT c.status <> 'cancelled' AS is_counted) counting
 LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
@@ -52,7 +61,7 @@ BEGIN
         inspected_head = excluded.inspected_head, inspected_weight = excluded.inspected_weight,
         received_head = excluded.received_head, received_weight = excluded.received_weight,
         collection_seconds = excluded.collection_seconds, county_id = excluded.county_id, region_id = excluded.region_id,
-        is_epidemic_suspected = excluded.is_epidemic_suspected, needs_review = excluded.needs_review,
+        is_epidemic_suspected = excluded.is_epidemic_suspected, verification = excluded.verification,
         plant_id = excluded.plant_id, search_text = excluded.search_text
     WHERE stored IS DISTINCT FROM excluded;
 END $$;
@@ -74,7 +83,7 @@ DO $$
 DECLARE
     table_name text;
 BEGIN
-    FOREACH table_name IN ARRAY ARRAY['cases', 'case_events', 'inspections', 'receipts', 'anomalies'] LOOP
+    FOREACH table_name IN ARRAY ARRAY['cases', 'case_events', 'inspections', 'receipts', 'anomalies', 'anomaly_resolutions'] LOOP
         EXECUTE format('CREATE TRIGGER summarize_insert AFTER INSERT ON %I REFERENCING NEW TABLE AS inserted_rows
                         EXECUTE FUNCTION summarize_inserted_rows()', table_name);
     END LOOP;
@@ -95,3 +104,20 @@ CREATE TRIGGER summarize_update
     ON cases FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();
 CREATE TRIGGER summarize_update AFTER UPDATE ON inspections FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();
 CREATE TRIGGER summarize_update AFTER UPDATE OF resolved_at ON anomalies FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();
+
+-- A case's checks and photo jobs are queued and ended under its lock. Only a disposed case's summary depends on them.
+CREATE FUNCTION summarize_queued_row() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    queued_row record := coalesce(NEW, OLD);
+    queued_case_id uuid;
+BEGIN
+    IF TG_TABLE_NAME = 'photo_jobs' THEN
+        queued_case_id := queued_row.checked_case_id;
+    ELSE
+        queued_case_id := queued_row.case_id;
+    END IF;
+    PERFORM refresh_case_summaries(ARRAY[id]) FROM cases WHERE id = queued_case_id AND status = 'disposed';
+    RETURN NULL;
+END $$;
+CREATE TRIGGER summarize_queue AFTER INSERT OR DELETE ON pending_checks FOR EACH ROW EXECUTE FUNCTION summarize_queued_row();
+CREATE TRIGGER summarize_queue AFTER INSERT OR DELETE ON photo_jobs FOR EACH ROW EXECUTE FUNCTION summarize_queued_row();

@@ -1741,6 +1741,10 @@ components:
             With a cleared `unexplained_stop` only. The vehicle may then stand at that place with a load, until the
             resolution is overturned by a rejection.
           x-go-type-skip-optional-pointer: true
+        isOnlyThisAnomaly:
+          type: boolean
+          description: Leaves the other anomalies of the cause as they are. The app sets it on a resolution that an earlier release queued.
+          x-go-type-skip-optional-pointer: true
         seenResolutionCount:
           type: integer
           minimum: 0

@@ -59,7 +59,7 @@ describe('screens', () => {
     ['collector', ['Cases', 'Map', 'Trace', 'Profile']],
     ['dispatcher', ['Cases', 'Map', 'Trace', 'Reports', 'Profile']],
     ['plant', ['Arrivals', 'Trace', 'Profile']],
-    ['county', ['Reports', 'Map', 'Trace', 'Profile']],
+    ['county', ['Reports', 'Review', 'Map', 'Trace', 'Profile']],
   ];
 
   test.each(tabsByUser)('each tab of %s renders without an error', async (username, tabNames) => {

@@ -10,7 +10,6 @@ import type { Case, PhotoKind } from '@/types/api';
 import type { OutboxItem } from '@/writes/item';
 import type { Write } from '@/writes/kinds';
 
-import type { Username } from '../stand-ins/api/organisation';
 import { getCredentials } from './credentials';
 import { createDeviceProcess, createPhoneState, type DeviceProcess, type PhoneState } from './memoryDevice';
 import { waitUntil } from './waitUntil';
@@ -48,7 +47,7 @@ export class TestPhone {
   }
 
   /** Signs in and waits for the first sync. */
-  async signIn(username: Username): Promise<void> {
+  async signIn(username: string): Promise<void> {
     await this.services.session.signIn(getCredentials(username));
     await this.userServices.caseSync.syncChanges();
   }

@@ -16,7 +16,6 @@ import { buildReceiptWrite } from '@/writes/kinds/receipt';
 import { buildCaseEditWrite } from '@/writes/kinds/report';
 
 import { PROJECT_ROOT } from '../environment/paths';
-import type { Username } from '../stand-ins/api/organisation';
 import { TestPhone } from './phone';
 import { type SignalProxy, startSignalProxy } from './signal';
 import { buildCaseCreation, buildEvidence, buildReceipt } from './writes';
@@ -135,7 +134,7 @@ export class TeamPhone extends TestPhone {
 /** The staff of one county, each on a phone of their own. */
 export interface Team {
   dispatcher: TeamPhone;
-  openPhone: (username: Username) => Promise<TeamPhone>;
+  openPhone: (username: string) => Promise<TeamPhone>;
   /** Resolves to the id of a case that the server has, and that is assigned to collectorId if that is given. */
   createCase: (collectorId?: string) => Promise<string>;
   fetchCase: (caseId: string) => Promise<Case>;
@@ -145,7 +144,7 @@ export interface Team {
 export async function startTeam(serverUrl: string): Promise<Team> {
   const phones: TeamPhone[] = [];
 
-  async function openPhone(username: Username) {
+  async function openPhone(username: string) {
     const phone = new TeamPhone(await startSignalProxy(serverUrl));
     phones.push(phone);
     await phone.services.start();

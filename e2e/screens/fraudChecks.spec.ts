@@ -26,5 +26,6 @@ test('an epidemic and verified quantities in Reports', async ({ openPhone, api }
   await scrollDown(phone, 1150);
   await inspectScreen(phone, 'reports-verified', 'Needs review');
   await phone.press(/^Edited after collection/);
+  await phone.press(/^Yangxigang village/);
   await inspectScreen(phone, 'trace-edited', 'Assignment');
 });

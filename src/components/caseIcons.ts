@@ -1,5 +1,5 @@
 import type { Tone } from '@/theme';
-import type { CaseStatus, Species } from '@/types/api';
+import type { CaseStatus, Species, Verification } from '@/types/api';
 
 import type { IconName } from './Icon';
 
@@ -19,4 +19,11 @@ export const statusStyles: Record<CaseStatus, { icon: IconName; tone: Tone }> = 
   delivered: { icon: 'factory', tone: 'info' },
   disposed: { icon: 'check-circle', tone: 'success' },
   cancelled: { icon: 'cancel', tone: 'danger' },
+};
+
+export const verificationStyles: Record<Verification, { icon: IconName; tone: Tone }> = {
+  verified: { icon: 'check-decagram', tone: 'success' },
+  pending: { icon: 'timer-sand', tone: 'info' },
+  review: { icon: 'alert', tone: 'warning' },
+  rejected: { icon: 'close-octagon', tone: 'danger' },
 };

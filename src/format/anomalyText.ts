@@ -20,7 +20,13 @@ import { formatField } from './fieldText';
 import { formatArrivalDistance } from './historyText';
 import { formatNumber, formatPercent, formatWeight } from './numberText';
 
+/** Only a supervisor gets a flag's author and note. */
+function isHiddenFlag({ type, flaggedBy }: Anomaly): boolean {
+  return type === 'manual_flag' && !flaggedBy;
+}
+
 export function formatAnomalyTitle(anomaly: Anomaly): string {
+  if (isHiddenFlag(anomaly)) return i18n.t('anomalies.held');
   return isArrivalNote(anomaly) ? i18n.t('anomalies.distantArrival') : i18n.t(`anomalies.type.${anomaly.type}`);
 }
 
@@ -56,6 +62,14 @@ function formatTagMismatch({ missingTagNos = [], extraTagNos = [] }: Anomaly['fi
     .join('\n');
 }
 
+type ValueField = 'species' | 'head' | 'weightKg' | 'reporterName' | 'reporterPhone';
+
+/** Formats the previousValue or newValue of an edit after Collect. */
+export function formatEditedValue(field: ValueField, value: string | undefined): string {
+  // None of these fields is a time, so the argument now is unused.
+  return formatField(field, { [field]: field === 'weightKg' ? Number(value) : value }, 0) ?? '';
+}
+
 function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: Anomaly['figures']): string {
   if (editedField === 'earTags') {
     return i18n.t(newValue ? 'anomalies.tagAdded' : 'anomalies.tagVoided', {
@@ -65,15 +79,13 @@ function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: An
   if (editedField === 'carcassPhoto' || editedField === 'sitePhoto' || editedField === 'siteDisinfection') {
     return i18n.t(`checks.removed.${editedField}`);
   }
-  // None of these fields is a time, so the argument now is unused.
-  const [before, after] = [previousValue, newValue].map((value) =>
-    formatField(editedField, { [editedField]: editedField === 'weightKg' ? Number(value) : value }, 0),
-  );
+  const [before, after] = [previousValue, newValue].map((value) => formatEditedValue(editedField, value));
   return i18n.t('history.change', { field: i18n.t(`terms.field.${editedField}`), before, after });
 }
 
 /** Words an anomaly with its figures. */
-export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedBy }: Anomaly): string {
+export function formatAnomalyDetail(anomaly: Anomaly): string {
+  const { type, figures, otherCaseNo, note, flaggedBy } = anomaly;
   switch (type) {
     case 'weight_gap':
       return formatWeightGap(figures.inspectedWeightKg ?? 0, figures.receivedWeightKg ?? 0);
@@ -88,12 +100,9 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
       return i18n.t(figures.isUndelivered ? 'anomalies.undelivered' : 'anomalies.transit', { duration });
     }
     case 'route_gap':
-      return figures.arrivalReason === undefined
-        ? i18n.t('anomalies.routeGap', {
-            plate: figures.vehiclePlate,
-            duration: formatMinutes(figures.gapMinutes),
-          })
-        : `${figures.arrivalReason} · ${formatArrivalDistance(figures.arrivalDistanceM)}`;
+      return isArrivalNote(anomaly)
+        ? `${figures.arrivalReason} · ${formatArrivalDistance(figures.arrivalDistanceM)}`
+        : i18n.t('anomalies.routeGap', { plate: figures.vehiclePlate, duration: formatMinutes(figures.gapMinutes) });
     case 'tag_mismatch':
       return formatTagMismatch(figures);
     case 'edited_after_collection':
@@ -137,12 +146,13 @@ export function formatAnomalyDetail({ type, figures, otherCaseNo, note, flaggedB
     case 'tag_similar':
       return formatSimilarTag(figures, otherCaseNo);
     case 'manual_flag':
-      return `${note} · ${flaggedBy?.name}`;
+      return flaggedBy ? `${note} · ${flaggedBy.name}` : i18n.t('anomalies.heldDetail');
   }
 }
 
-export function formatResolution({ resolution }: Anomaly): string {
-  return resolution?.by
-    ? i18n.t('anomalies.resolvedBy', { name: resolution.by.name, note: resolution.note })
-    : i18n.t('anomalies.resolvedByData');
+/** "Cleared by Wu Lan: Checked, no fraud" */
+export function formatResolution(anomaly: Anomaly): string {
+  const { outcome = 'cleared', by, note } = anomaly.resolution ?? {};
+  if (by) return i18n.t(`anomalies.resolvedBy.${outcome}`, { name: by.name, note });
+  return i18n.t(isHiddenFlag(anomaly) ? `anomalies.outcome.${outcome}` : 'anomalies.resolvedByData');
 }

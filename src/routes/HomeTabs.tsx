@@ -9,6 +9,8 @@ import { CaseListScreen } from '@/screens/cases/list/CaseListScreen';
 import { ArrivalsScreen } from '@/screens/plant/ArrivalsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+import { ReviewScreen } from '@/screens/review/ReviewScreen';
+import { useReviewQueue } from '@/screens/review/useReviewQueue';
 import { TraceScreen } from '@/screens/trace/TraceScreen';
 import { VehicleMapScreen } from '@/screens/vehicles/VehicleMapScreen';
 import { useUser } from '@/services/ServicesContext';
@@ -29,6 +31,7 @@ const tabs: Record<TabName, { component: ComponentType; icon: IconName; activeIc
   Map: { component: VehicleMapScreen, icon: 'map-outline', activeIcon: 'map' },
   Trace: { component: TraceScreen, icon: 'timeline-text-outline', activeIcon: 'timeline-text' },
   Reports: { component: ReportsScreen, icon: 'chart-box-outline', activeIcon: 'chart-box' },
+  Review: { component: ReviewScreen, icon: 'shield-search', activeIcon: 'shield-search' },
   Profile: { component: ProfileScreen, icon: 'account-outline', activeIcon: 'account' },
 };
 
@@ -37,13 +40,21 @@ const tabNamesByRole: Record<Role, TabName[]> = {
   collector: ['Cases', 'Map', 'Trace', 'Profile'],
   dispatcher: ['Cases', 'Map', 'Trace', 'Reports', 'Profile'],
   plant: ['Arrivals', 'Trace', 'Profile'],
-  supervisor: ['Reports', 'Map', 'Trace', 'Profile'],
+  supervisor: ['Reports', 'Review', 'Map', 'Trace', 'Profile'],
 };
+
+const MAX_BADGE_COUNT = 99;
+
+function formatBadge(count = 0): string | undefined {
+  if (count === 0) return undefined;
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
 
 export function HomeTabs(): ReactNode {
   const { t } = useTranslation();
   const { role } = useUser();
   const unreadCount = useAppSelector(selectUnreadCount);
+  const badgeCounts: Partial<Record<TabName, number>> = { Cases: unreadCount, Review: useReviewQueue().totalCount };
 
   return (
     <>
@@ -55,7 +66,7 @@ export function HomeTabs(): ReactNode {
             component={tabs[name].component}
             options={{
               title: t(`common.tabs.${name}`),
-              tabBarBadge: name === 'Cases' && unreadCount > 0 ? unreadCount : undefined,
+              tabBarBadge: formatBadge(badgeCounts[name]),
               tabBarIcon: ({ focused, color, size }) => (
                 <MaterialCommunityIcons
                   aria-hidden

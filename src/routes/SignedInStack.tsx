@@ -21,6 +21,7 @@ import { ReportCasesScreen } from '@/screens/reports/ReportCasesScreen';
 import { LostCaseScreen } from '@/screens/restore/LostCaseScreen';
 import { LostWorkBanner } from '@/screens/restore/LostWorkBanner';
 import { LostWorkScreen } from '@/screens/restore/LostWorkScreen';
+import { AnomalyScreen } from '@/screens/review/AnomalyScreen';
 import { SyncBanner } from '@/screens/shared/SyncBanner';
 import { SlipScreen } from '@/screens/slip/SlipScreen';
 import { ConflictScreen } from '@/screens/sync/ConflictScreen';
@@ -64,6 +65,7 @@ export function SignedInStack(): ReactNode {
             <Stack.Screen name="Anomalies" component={AnomaliesScreen} />
           </>
         )}
+        {user.role === 'supervisor' && <Stack.Screen name="Anomaly" component={AnomalyScreen} />}
         {canCreateCase(user) && (
           <>
             <Stack.Screen name="NewCase" component={NewCaseScreen} />

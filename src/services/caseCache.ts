@@ -1,11 +1,13 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { ApiError } from '@/api/ApiError';
+import { migrateCase } from '@/domain/storedAnomalies';
 import { isOpen } from '@/domain/transitions';
 import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
 import { selectItemsBySubjectId } from '@/store/outbox';
 import type { Case, CaseList, CaseQuery } from '@/types/api';
 
+import { runInBackground } from './background';
 import { keyById } from './collection';
 import type { UserContext } from './userContext';
 
@@ -28,8 +30,8 @@ export interface CaseCache {
   dropCases: (caseIds: string[]) => Promise<void>;
   /** Returns the cases whose stored copy is unreadable, or is of a lower schema version than the server's. */
   listOutdatedCaseIds: () => string[];
-  /** Also notes which cases the next launch loads first. */
-  evictOldCases: () => Promise<void>;
+  /** Keeps those with keptIds. Also notes which cases the next launch loads first. */
+  evictOldCases: (keptIds?: string[]) => Promise<void>;
 }
 
 export function createCaseCache({ user, api, dispatch, getState, signal, openCache }: UserContext): CaseCache {
@@ -44,7 +46,11 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
 
   async function loadCases(caseIds: string[]): Promise<void> {
     const serverCopies = selectServerCopies(getState());
-    dispatch(casesStored(await stored.loadMany(caseIds.filter((caseId) => !serverCopies[caseId]))));
+    const storedCases = await stored.loadMany(caseIds.filter((caseId) => !serverCopies[caseId]));
+    const cases = storedCases.map((record) => migrateCase(record, user.role));
+    dispatch(casesStored(cases));
+    // A stored copy can hold a flag that its user may no longer read.
+    runInBackground(stored.save(keyById(cases.filter((record, index) => record !== storedCases[index]))));
   }
 
   function loadRemainingCases(): Promise<void> {
@@ -55,7 +61,10 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
   async function storeCases(cases: Case[]): Promise<void> {
     await loadRemainingCases();
     const serverCopies = selectServerCopies(getState());
-    const newerCases = cases.filter((record) => isNewerCopy(record, serverCopies[record.id]));
+    const newerCases = cases
+      // A replayed write can return a response that an earlier release stored.
+      .map((record) => migrateCase(record, user.role))
+      .filter((record) => isNewerCopy(record, serverCopies[record.id]));
     if (signal.aborted) return;
     newerCases.forEach((record) => unsavedCases.set(record.id, record));
     if (newerCases.length > 0) dispatch(casesStored(newerCases));
@@ -119,9 +128,9 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
       }
     },
 
-    async evictOldCases() {
+    async evictOldCases(keptIds = []) {
       const newestFirst = selectSortedServerCopies(getState());
-      const oldCases = new Set(newestFirst.slice(MAX_RECENT_CASE_COUNT));
+      const oldCases = new Set(newestFirst.slice(MAX_RECENT_CASE_COUNT).filter(({ id }) => !keptIds.includes(id)));
       // A supervisor works on no case, and a province has thousands that are open.
       await removeCases((record) => oldCases.has(record) && (user.role === 'supervisor' || !isOpen(record.status)));
       await storedIndex.save({ newest: newestFirst.slice(0, FIRST_SCREEN_CASE_COUNT).map(({ id }) => id) });

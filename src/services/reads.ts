@@ -2,14 +2,12 @@ import type { InfiniteQueryConfigOptions } from '@reduxjs/toolkit/query';
 
 import { getFailure } from '@/api/ApiError';
 import type { Fix } from '@/device/types';
-import { isArrivalNote } from '@/domain/anomalies';
 import type { Failure } from '@/domain/failure';
-import { readsApi, SERVER_DATA } from '@/store/reads';
+import { ANOMALY_QUEUE, readsApi, SERVER_DATA } from '@/store/reads';
 import type {
   AnomalyQuery,
   CaseList,
   CaseQuery,
-  ListedAnomaly,
   Region,
   ReportQuery,
   TraceList,
@@ -17,9 +15,8 @@ import type {
   TrackQuery,
 } from '@/types/api';
 
+import type { DatedQueue } from './anomalyQueue';
 import type { UserServices } from './userServices';
-
-export const ANOMALY_PREVIEW_COUNT = 3;
 
 export interface ReadContext {
   getUserServices: () => UserServices | undefined;
@@ -36,7 +33,10 @@ export const { endpoints: reads } = readsApi.injectEndpoints({
     getReport: query(defineRead(({ reports }, filter: ReportQuery) => reports.fetchReport(filter))),
     getTrack: query(defineRead(({ api }, filter: TrackQuery) => api.get('/tracks', { query: filter }))),
     listUpperRegions: query(defineRead(listUpperRegions)),
-    previewOpenAnomalies: query(defineRead(previewOpenAnomalies)),
+    getAnomalyQueue: query({
+      queryFn: buildQueryFn<void, DatedQueue>(({ anomalyQueue }) => anomalyQueue.fetchQueue()),
+      providesTags: [SERVER_DATA, ANOMALY_QUEUE],
+    }),
     traceCases: query(defineRead(traceCases)),
     getRecentFix: query({
       queryFn: buildQueryFn<void, Fix | null>(async ({ position }) => (await position.getRecentFix()) ?? null),
@@ -70,22 +70,6 @@ async function traceCases({ api, caseCache }: UserServices, query: TraceQuery): 
   const list = await api.get('/trace', { query });
   await caseCache.storeCases(list.items.map((trace) => trace.case));
   return list;
-}
-
-/** A report's count leaves out the arrival notes, and these can fill whole pages of the list. */
-async function previewOpenAnomalies(
-  { api }: UserServices,
-  { query, openCount }: { query: ReportQuery; openCount: number },
-): Promise<ListedAnomaly[]> {
-  const previewCount = Math.min(openCount, ANOMALY_PREVIEW_COUNT);
-  const anomalies: ListedAnomaly[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.get('/anomalies', { query: { ...query, state: 'open', cursor } });
-    anomalies.push(...page.items.filter((anomaly) => !isArrivalNote(anomaly)));
-    cursor = page.nextCursor;
-  } while (cursor && anomalies.length < previewCount);
-  return anomalies.slice(0, previewCount);
 }
 
 type Load<Argument, Result> = (services: UserServices, argument: Argument) => Promise<Result>;

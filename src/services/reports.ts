@@ -1,5 +1,5 @@
 import { getLanguage } from '@/i18n';
-import type { Report, ReportQuery } from '@/types/api';
+import type { Report, ReportFigures, ReportQuery } from '@/types/api';
 
 import { runInBackground } from './background';
 import type { UserContext } from './userContext';
@@ -33,7 +33,7 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
       } catch (error) {
         const last = await stored.load('last');
         if (!last || JSON.stringify(last.query) !== JSON.stringify(query)) throw error;
-        return { ...last, isCached: true };
+        return { ...last, report: migrateReport(last.report), isCached: true };
       }
     },
 
@@ -45,5 +45,19 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
       });
       await device.shareFile({ name: fileName, mimeType: WORKBOOK_MIME_TYPE, content });
     },
+  };
+}
+
+/** A report that an earlier release cached has no rejected quantities. These are the rows that show them. */
+function migrateReport(report: Report): Report {
+  function addRejected<Row extends ReportFigures>(row: Row): Row {
+    const { rejectedHead = 0, rejectedWeightKg = 0 } = row;
+    return { ...row, rejectedHead, rejectedWeightKg };
+  }
+  return {
+    ...report,
+    totals: addRejected(report.totals),
+    byPlant: report.byPlant.map(addRejected),
+    byRegion: report.byRegion.map(addRejected),
   };
 }

@@ -52,6 +52,33 @@ test('1,200 cached cases without an index are all loaded', async () => {
   expect(phone.select(selectCases)).toHaveLength(cases.length);
 });
 
+test("a flag in a collector's cached case is neither shown nor kept", async () => {
+  const { api, phone } = scenario;
+  const key = 'users/collector/cache/collector:421182:/cases/flagged';
+  const flag = { id: 'flag', type: 'manual_flag', figures: {}, note: 'Odd', flaggedBy: { name: 'Wu Lan' } };
+  phone.state.storage.set(key, JSON.stringify({ ...buildCase({ id: 'flagged' }), anomalies: [flag] }));
+  api.setReachable(false);
+
+  await phone.restart();
+
+  expect(phone.findCase('flagged')?.anomalies).toEqual([]);
+  await waitUntil(() => !phone.state.storage.get(key)?.includes('Odd'));
+});
+
+test('a cached report without rejected quantities has none', async () => {
+  const { api, phone } = scenario;
+  const query = { from: '2027-01-04', to: '2027-01-10' };
+  const row = { receivedHead: 3, verifiedHead: 3, reviewHead: 0 };
+  const last = { query, report: { totals: row, byPlant: [row], byRegion: [row] } };
+  phone.state.storage.set('users/collector/cache/collector:421182:/reports/last', JSON.stringify(last));
+  api.setReachable(false);
+  const expected = { ...row, rejectedHead: 0, rejectedWeightKg: 0 };
+
+  const { report: actual } = await phone.userServices.reports.fetchReport(query);
+
+  expect(actual).toEqual({ totals: expected, byPlant: [expected], byRegion: [expected] });
+});
+
 test('a stored draft is loaded', async () => {
   const { phone } = scenario;
   phone.state.storage.set(

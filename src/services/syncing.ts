@@ -54,8 +54,12 @@ export function startSyncing(
     runInBackground(trackRecorder.uploadPoints());
   }
 
+  async function evictOldCases(): Promise<void> {
+    await caseCache.evictOldCases(await services.anomalyQueue.listCaseIds());
+  }
+
   function handleSystemEvent(event: SystemEvent): void {
-    if (event === 'background') return runInBackground(caseCache.evictOldCases());
+    if (event === 'background') return runInBackground(evictOldCases());
     if (event === 'foreground') {
       refreshReference();
       runInBackground(tracking.refresh());
@@ -72,6 +76,7 @@ export function startSyncing(
       assignments.announceNewAssignments();
       epidemicAlerts.announceNewSuspicions();
       services.caseChangeAlerts.announceChanges(selectServerCopies(before), selectServerCopies(after));
+      services.anomalyQueue.refreshAfterChanges(selectServerCopies(before), selectServerCopies(after));
       runInBackground(outbox.reconcileConflicts());
     }
     if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
@@ -83,7 +88,7 @@ export function startSyncing(
     removeSystemListener();
   });
 
-  runInBackground(caseCache.evictOldCases().then(slipImages.evictSignatures));
+  runInBackground(evictOldCases().then(slipImages.evictSignatures));
   runInBackground(tracking.refresh());
   refreshReference();
   resumeSending();

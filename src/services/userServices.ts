@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/client';
 
+import { type AnomalyQueueCache, createAnomalyQueueCache } from './anomalyQueue';
 import { type Assignments, createAssignments } from './assignments';
 import { type CaseCache, createCaseCache } from './caseCache';
 import { type CaseChangeAlerts, createCaseChangeAlerts } from './caseChangeAlerts';
@@ -21,6 +22,7 @@ import type { UserContext } from './userContext';
 
 /** The services of the signed-in user. Each sign-in gets new ones, so nothing passes from one user to the next. */
 export interface UserServices {
+  anomalyQueue: AnomalyQueueCache;
   api: ApiClient;
   assignments: Assignments;
   caseCache: CaseCache;
@@ -72,6 +74,7 @@ async function loadStoredServices(context: UserContext): Promise<UserServices> {
   await Promise.all(Object.values(stored).map((service) => service.load()));
   return {
     ...stored,
+    anomalyQueue: createAnomalyQueueCache(context, caseSync),
     api: context.api,
     position,
     caseChangeAlerts: createCaseChangeAlerts(context),

@@ -13,6 +13,7 @@ export type TabParamList = {
   Map: undefined;
   Trace: undefined;
   Reports: undefined;
+  Review: undefined;
   Profile: undefined;
 };
 
@@ -36,6 +37,8 @@ export type RootStackParamList = {
   CaseTrace: CaseParams;
   ReportCases: { title: string; query: CaseQuery & DateRange };
   Anomalies: { query: ReportQuery };
+  /** With isFromQueue, a decision leads to the next anomaly that waits, and otherwise back. */
+  Anomaly: CaseParams & { anomalyId: string; isFromQueue?: boolean };
   ChangePassword: undefined;
   LostWork: undefined;
   LostCase: CaseParams;

@@ -1,8 +1,9 @@
 import type { Failure } from '@/domain/failure';
+import { inferOutcome } from '@/domain/storedAnomalies';
 
 import type { Write } from './kinds';
 
-export const OUTBOX_FORMAT_VERSION = 2;
+export const OUTBOX_FORMAT_VERSION = 3;
 
 /** The version of a case or record that the server has not stored yet. The server's versions start at 1. */
 export const UNSYNCED_VERSION = 0;
@@ -32,23 +33,47 @@ export interface OutboxItem {
   lastError?: Failure & { at: string };
 }
 
+/** Its resolutions have a note and no outcome. */
+interface OutboxItemVersion2 extends Omit<OutboxItem, 'formatVersion'> {
+  formatVersion: 2;
+}
+
 interface OutboxItemVersion1 extends Omit<OutboxItem, 'formatVersion' | 'subject' | 'write'> {
   formatVersion: 1;
   caseId: string;
   write: Write & { isRefusedByPhone?: boolean };
 }
 
-export type StoredOutboxItem = OutboxItem | OutboxItemVersion1;
+export type StoredOutboxItem = OutboxItem | OutboxItemVersion2 | OutboxItemVersion1;
 
-/** Returns a stored item in the current format. A write of format 1 has no `seen`, so it conflicts on every 409. */
+/** Returns a stored item in the current format. */
 export function migrateItem(stored: StoredOutboxItem): OutboxItem {
-  if (stored.formatVersion === OUTBOX_FORMAT_VERSION) return stored;
-  const { caseId, write: storedWrite, ...fields } = stored;
+  if (stored.formatVersion === 1) return migrateItem(migrateFromVersion1(stored));
+  return stored.formatVersion === 2 ? migrateFromVersion2(stored) : stored;
+}
+
+/** A write of format 1 has no `seen`, so it conflicts on every 409. */
+function migrateFromVersion1({ caseId, write: storedWrite, ...fields }: OutboxItemVersion1): OutboxItemVersion2 {
   const { isRefusedByPhone, ...write } = storedWrite;
-  const item: OutboxItem = { ...fields, formatVersion: 2, subject: { type: 'case', id: caseId }, write };
+  const item: OutboxItemVersion2 = { ...fields, formatVersion: 2, subject: { type: 'case', id: caseId }, write };
   if (write.type !== 'createEarTag' || !isRefusedByPhone) return item;
   const { id, tagNo, scannedAt } = write.body;
   return { ...item, write: { type: 'logRefusedTag', body: { id, caseId, tagNo, scannedAt } } };
+}
+
+/**
+ * A resolution keeps its key although its body changes. If the server has stored the first attempt, it answers with that
+ * response or with idempotency_key_reused, and either ends the item.
+ */
+function migrateFromVersion2(stored: OutboxItemVersion2): OutboxItem {
+  const item: OutboxItem = { ...stored, formatVersion: 3 };
+  if (item.write.type !== 'resolveAnomaly') return item;
+  const { note } = item.write.body;
+  // That release resolved one open anomaly at a time. The next item can be the opposite decision on the same weighing.
+  const body = { outcome: inferOutcome(note), note, seenResolutionCount: 0, isOnlyThisAnomaly: true };
+  const write = { ...item.write, body };
+  // A server that was upgraded before the app has refused the write for its missing outcome.
+  return item.lastError?.field === 'outcome' ? resetItem(item, write) : { ...item, write };
 }
 
 /** Returns item as pending, with write and all its retries. */

@@ -30,7 +30,7 @@ export interface WriteKind<OwnWrite extends Write> {
   /** Replaces the general text of a refusal. */
   formatRefusal?: (write: OwnWrite, failure: Failure) => string;
   /** The screen on which the user corrects a refused write. */
-  fixScreen?: 'EditCase' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection';
+  fixScreen?: 'EditCase' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection' | 'Anomaly';
   /** Returns the write of failedItem as write corrects it, or undefined if write is new work. */
   correct?: (write: OwnWrite, failedItem: OutboxItem) => Write | undefined;
 

@@ -71,7 +71,7 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
       const anomaly = { id: randomUUID(), caseId: record.id, createdAt: new Date().toISOString(), resolved: false };
       saveCase({
         ...record,
-        anomalies: [...record.anomalies, { ...anomaly, type: 'tag_duplicate', figures: { tagNo } }],
+        anomalies: [...record.anomalies, { ...anomaly, type: 'tag_duplicate', severity: 'alarm', figures: { tagNo } }],
       });
     }
     throw new ProblemError('tag_duplicate', { field: 'tagNo', otherCaseNo: holder.caseNo });

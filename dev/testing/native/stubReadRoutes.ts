@@ -1,4 +1,13 @@
-import type { AnomalyList, AnomalyQuery, Case, ListedAnomaly, Report, TraceList, Track } from '@/types/api';
+import type {
+  AnomalyList,
+  AnomalyQuery,
+  AnomalyQueue,
+  Case,
+  ListedAnomaly,
+  Report,
+  TraceList,
+  Track,
+} from '@/types/api';
 
 import { COUNTY_ID, listRegions, TOWNSHIP, VILLAGE } from '../../stand-ins/api/organisation';
 import type { TestPhone } from '../phone';
@@ -12,6 +21,7 @@ export interface ReadResponses {
   '/reports': () => Report;
   '/tracks': () => Track;
   '/anomalies': (query: AnomalyQuery) => AnomalyList;
+  '/anomalies/queue': () => AnomalyQueue;
   '/trace': () => TraceList;
 }
 
@@ -30,6 +40,8 @@ export function stubReadRoutes(phone: TestPhone, record: Case): ReadResponses {
     verifiedWeightKg: 0,
     reviewHead: 0,
     reviewWeightKg: 0,
+    rejectedHead: 0,
+    rejectedWeightKg: 0,
   };
   const report: Report = {
     scope: county,
@@ -57,6 +69,7 @@ export function stubReadRoutes(phone: TestPhone, record: Case): ReadResponses {
     caseId: record.id,
     caseNo: 'case-no',
     type: 'head_gap',
+    severity: 'alarm',
     figures: { inspectedHead: 1, receivedHead: 0 },
     createdAt: END,
     resolved: false,
@@ -68,6 +81,10 @@ export function stubReadRoutes(phone: TestPhone, record: Case): ReadResponses {
     '/reports': () => report,
     '/tracks': () => track,
     '/anomalies': () => ({ items: [anomaly] }),
+    '/anomalies/queue': () => ({
+      items: [{ anomaly, types: [anomaly.type], head: 1, urgency: 'routine' }],
+      totalCount: 1,
+    }),
     '/trace': () => ({ items: [{ case: record }], hasMore: false }),
   };
   const { api } = phone.userServices;

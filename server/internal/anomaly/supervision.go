@@ -88,7 +88,8 @@ func Resolve(ctx context.Context, w write.Context, cause Cause, input api.NewRes
 
 	var anomalyIDs []uuid.UUID
 	for _, member := range cause.Members {
-		if member.IsResolved == cause.Target.IsResolved && requireResolvable(member, w.Actor.RegionLevel) == nil {
+		isCovered := member.ID == cause.Target.ID || (!input.IsOnlyThisAnomaly && member.IsResolved == cause.Target.IsResolved)
+		if isCovered && requireResolvable(member, w.Actor.RegionLevel) == nil {
 			anomalyIDs = append(anomalyIDs, member.ID)
 		}
 	}

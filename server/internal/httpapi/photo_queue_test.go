@@ -146,7 +146,7 @@ func TestJobOfAnOpenCaseDoesNotMarkItAsWritten(t *testing.T) {
 func TestLastJobOfADisposedCaseMarksAndAnnouncesIt(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	c := server.CreateCase(api.CaseStatusDisposed)
+	c := receiveBeforePhotoJobs(server)
 	socket := server.CountySupervisor.Subscribe()
 
 	server.RunPhotoJobs()

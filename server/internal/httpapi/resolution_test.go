@@ -158,6 +158,16 @@ func TestAnomaliesOfOneWeighingAreOverturnedInOneStep(t *testing.T) {
 	assert.Equal(t, []api.Outcome{api.OutcomeCleared, api.OutcomeCleared, api.OutcomeCleared}, listOutcomes(actual))
 }
 
+func TestResolutionOfOnlyOneAnomalyLeavesTheRestOfItsCauseOpen(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	resolution := buildResolution(receiveWrongLoad(server).Anomalies[1]).With(apitest.Fields{"isOnlyThisAnomaly": true})
+
+	actual := apitest.Decode[api.Case](server.CountySupervisor.Send(resolution))
+
+	assert.Equal(t, []api.Outcome{"", api.OutcomeCleared, ""}, listOutcomes(actual))
+}
+
 func TestCauseIsResolvedOnEachOfItsCases(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -87,3 +87,52 @@ func TestPlantFilterListsOnlyThatPlantsCases(t *testing.T) {
 		assert.Equal(t, getCaseIDs(expected), listIDs(server.CountySupervisor, "/cases?"+query), query)
 	}
 }
+
+// receiveBeforePhotoJobs returns a disposed case whose photos have yet to be checked.
+func receiveBeforePhotoJobs(server *apitest.Server) api.Case {
+	c := server.CreateCase(api.CaseStatusDelivered)
+	server.Operator.MustSend(server.BuildReceipt(c))
+	return server.ReloadCase(c)
+}
+
+func TestCaseIsPendingUntilItsPhotoJobsHaveRun(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := receiveBeforePhotoJobs(server)
+	assert.Equal(t, new(api.VerificationPending), c.Verification)
+
+	server.RunPhotoJobs()
+
+	assert.Equal(t, new(api.VerificationVerified), server.ReloadCase(c).Verification)
+	assert.Equal(t, 1, getReport(server.CountySupervisor, todayQuery).Totals.VerifiedHead)
+}
+
+func TestCaseIsPendingWhileACheckIsQueued(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusDisposed)
+
+	server.ExecSQL(`INSERT INTO pending_checks (case_id, due_at) VALUES ($1, $2)`, c.ID, apitest.StartTime)
+
+	assert.Equal(t, getCaseIDs(c), listIDs(server.CountySupervisor, "/cases?verification=pending"))
+}
+
+func TestPendingCaseCountsWithThoseThatNeedReview(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	c := receiveBeforePhotoJobs(server)
+
+	assert.Equal(t, 1, getReport(server.CountySupervisor, todayQuery).Totals.ReviewHead)
+	assert.Equal(t, getCaseIDs(c), listIDs(server.CountySupervisor, "/cases?verification=review"))
+}
+
+func TestOpenAnomalyOutweighsAPendingJob(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := receiveBeforePhotoJobs(server)
+
+	flagCase(server, c)
+
+	assert.Equal(t, new(api.VerificationReview), server.ReloadCase(c).Verification)
+}

@@ -4,7 +4,7 @@ export const failures = defineSection({
   en: {
     range_too_long: 'That date range is too long.',
     export_too_large: 'There are too many cases for one workbook. Choose a shorter range or a smaller area.',
-    already_resolved: 'Another supervisor has already resolved this anomaly.',
+    already_resolved: 'This anomaly was already resolved.',
     unreachable: 'No connection to the server. Check your signal and try again.',
     timeout: 'The server is taking too long to answer. Try again.',
     upload_failed: 'Upload stopped after 3 retries.',
@@ -45,7 +45,7 @@ export const failures = defineSection({
   zh: {
     range_too_long: '所选日期范围过长。',
     export_too_large: '工单过多，无法导出为一个表格，请缩短时段或缩小范围。',
-    already_resolved: '其他监管员已核处此异常。',
+    already_resolved: '此异常此前已核处。',
     unreachable: '无法连接服务器，请检查信号后重试。',
     timeout: '服务器响应超时，请重试。',
     upload_failed: '重试 3 次后仍上传失败。',

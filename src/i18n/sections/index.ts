@@ -27,6 +27,7 @@ export { playback } from './playback';
 export { profile } from './profile';
 export { receipt } from './receipt';
 export { reports } from './reports';
+export { review } from './review';
 export { signIn } from './signIn';
 export { slip } from './slip';
 export { sync } from './sync';

@@ -49,20 +49,12 @@ export const trace = defineSection({
     noTrack: 'No position was recorded',
     trackNeedsSignal: 'The track loads with a connection',
     flag: 'Flag this case',
-    flagDetail: 'The flag and your note stay on record.',
-    resolutionSaved: 'Anomaly resolved',
+    flagDetail: 'Only supervisors see your name and note. The collector and the plant see nothing.',
     flagSaved: 'Case flagged',
     flagConfirm: 'Flag',
     flagNotes: {
       photos: 'Photos look wrong',
       visit: 'Needs a site visit',
-    },
-    resolve: 'Resolve',
-    resolveQuestion: 'Resolve this anomaly?',
-    resolveDetail: 'It stays on record with your note.',
-    resolveNotes: {
-      checked: 'Checked, no fraud',
-      referred: 'Passed to enforcement',
     },
   },
   zh: {
@@ -110,20 +102,12 @@ export const trace = defineSection({
     noTrack: '没有记录到位置',
     trackNeedsSignal: '联网后显示轨迹',
     flag: '标记此工单',
-    flagDetail: '标记和说明将保留在记录中。',
-    resolutionSaved: '异常已核处',
+    flagDetail: '只有监管员能看到您的姓名和说明，收集员和处理厂看不到此标记。',
     flagSaved: '已标记',
     flagConfirm: '标记',
     flagNotes: {
       photos: '照片存疑',
       visit: '需现场核查',
-    },
-    resolve: '核处',
-    resolveQuestion: '将此异常记为已核处？',
-    resolveDetail: '异常和您的说明将保留在记录中。',
-    resolveNotes: {
-      checked: '已核查，无问题',
-      referred: '已移交执法',
     },
   },
 });

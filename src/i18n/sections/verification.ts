@@ -3,7 +3,13 @@ import { defineSection } from '../defineSection';
 export const verification = defineSection({
   en: {
     title: 'Disposed quantities for subsidy',
-    rule: 'Verified means no open anomaly. An arrival note is not one.',
+    rule: 'Verified means that every check has run, and no anomaly is open or rejected.',
+    detail: {
+      verified: 'The records of this case agree.',
+      pending: 'The checks on this case are still running.',
+      review: 'A supervisor must decide on an anomaly first.',
+      rejected: 'A supervisor has rejected this case for subsidy.',
+    },
     verified: 'Verified',
     pending: 'Being checked',
     review: 'Needs review',
@@ -14,7 +20,13 @@ export const verification = defineSection({
   },
   zh: {
     title: '补贴核算数量',
-    rule: '没有待核处异常即为已核实，到场说明不算异常。',
+    rule: '全部核验完成，且没有待核处或不予认定的异常，即为已核实。',
+    detail: {
+      verified: '此工单的各项记录相互吻合。',
+      pending: '此工单的核验尚未完成。',
+      review: '有异常需监管员先行核处。',
+      rejected: '监管员已决定此工单不予补贴。',
+    },
     verified: '已核实',
     pending: '核验中',
     review: '待核处',

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { ComparisonBars } from '@/components/ComparisonBars';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { Notice } from '@/components/Notice';
@@ -57,10 +57,6 @@ export function ReceivedLoadFields({ control, expected }: { control: ReceiptCont
 function WeightMismatch({ expectedKg, receivedKg }: { expectedKg: number; receivedKg: number }): ReactNode {
   const { t } = useTranslation();
   const difference = `${receivedKg < expectedKg ? '−' : '+'}${formatWeight(Math.abs(receivedKg - expectedKg))}`;
-  const bars = [
-    { label: t('receipt.expected'), weightKg: expectedKg, className: 'bg-slate' },
-    { label: t('receipt.received'), weightKg: receivedKg, className: 'bg-danger' },
-  ];
 
   return (
     <Notice
@@ -73,24 +69,10 @@ function WeightMismatch({ expectedKg, receivedKg }: { expectedKg: number; receiv
         </Text>
       }
     >
-      <View className="gap-1">
-        {bars.map(({ label, weightKg, className }) => (
-          <View key={label} className="flex-row items-center gap-2">
-            <Text variant="caption" className="w-1/5">
-              {label}
-            </Text>
-            <View className="flex-1">
-              <View
-                className={`h-2 rounded-full ${className}`}
-                style={{ width: `${(weightKg / Math.max(expectedKg, receivedKg)) * 100}%` }}
-              />
-            </View>
-            <Text variant="captionStrong" className="w-1/5 text-right">
-              {formatWeight(weightKg)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <ComparisonBars
+        expected={{ label: t('receipt.expected'), value: expectedKg, text: formatWeight(expectedKg) }}
+        actual={{ label: t('receipt.received'), value: receivedKg, text: formatWeight(receivedKg) }}
+      />
       <Text variant="caption" color="danger">
         {t('receipt.overLimit')}
       </Text>

@@ -14,21 +14,31 @@ import { anomalyIcons } from '@/screens/shared/AnomalyNotice';
 import { PagedList } from '@/screens/shared/PagedList';
 import { usePagedRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
-import type { AnomalyState, AnomalyType } from '@/types/api';
+import { useUser } from '@/services/ServicesContext';
+import type { AnomalyQuery, AnomalyType } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { AnomalyRow } from './AnomalyRow';
 
-const STATES: AnomalyState[] = ['open', 'resolved'];
+/** The first is what the report counts as open. */
+const filters = {
+  open: { state: 'open', severity: 'alarm' },
+  resolved: { state: 'resolved' },
+  notes: { severity: 'note' },
+} satisfies Record<string, AnomalyQuery>;
+type FilterName = keyof typeof filters;
+
+const FILTER_NAMES = Object.keys(filters) as FilterName[];
 const TYPES = Object.keys(anomalyIcons) as AnomalyType[];
 
 export function AnomaliesScreen({ route }: ScreenProps<'Anomalies'>): ReactNode {
   const { t } = useTranslation();
+  const { role } = useUser();
   const now = useNow();
   const { query } = route.params;
-  const [state, setState] = useState<AnomalyState>('open');
+  const [filterName, setFilterName] = useState<FilterName>('open');
   const [type, setType] = useState<AnomalyType>();
-  const pages = usePagedRead(reads.listAnomalies, { ...query, state, type });
+  const pages = usePagedRead(reads.listAnomalies, { ...query, ...filters[filterName], type });
 
   return (
     <Screen
@@ -37,14 +47,14 @@ export function AnomaliesScreen({ route }: ScreenProps<'Anomalies'>): ReactNode 
     >
       <View className="gap-2 py-1">
         <ChipBar label={t('anomalies.stateFilter')}>
-          {STATES.map((choice) => (
+          {FILTER_NAMES.map((choice) => (
             <Chip
               key={choice}
               hasCheckMark
               label={t(`anomalies.${choice}`)}
-              isSelected={choice === state}
-              onPress={() => setState(choice)}
-              className="flex-1"
+              isSelected={choice === filterName}
+              onPress={() => setFilterName(choice)}
+              className="grow"
             />
           ))}
         </ChipBar>
@@ -54,7 +64,9 @@ export function AnomaliesScreen({ route }: ScreenProps<'Anomalies'>): ReactNode 
             <Chip
               key={choice}
               icon={{ name: anomalyIcons[choice] }}
-              label={t(`anomalies.type.${choice}`)}
+              label={t(
+                choice === 'manual_flag' && role !== 'supervisor' ? 'anomalies.held' : `anomalies.type.${choice}`,
+              )}
               isSelected={choice === type}
               onPress={() => setType(choice)}
             />

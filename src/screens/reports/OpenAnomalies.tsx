@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,24 +9,25 @@ import { ErrorHint, Hint } from '@/components/Hint';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
 import { formatFailure } from '@/format/failureText';
-import { useRead } from '@/screens/shared/useRead';
-import { ANOMALY_PREVIEW_COUNT, reads } from '@/services/reads';
+import { usePagedRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
 import type { DatedReport } from '@/services/reports';
 
 import { AnomalyRow } from './AnomalyRow';
 
-/** The newest open anomalies of a report. */
+const PREVIEW_COUNT = 3;
+
+/** The newest open anomalies of a report's cases. */
 export function OpenAnomalies({ datedReport: { query, report } }: { datedReport: DatedReport }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openCount = report.openAnomalyCount;
-  const {
-    result: anomalies,
-    isLoading,
-    failure,
-  } = useRead(reads.previewOpenAnomalies, openCount > 0 ? { query, openCount } : skipToken);
+  const { items, isLoading, failure } = usePagedRead(reads.listAnomalies, {
+    ...query,
+    state: 'open',
+    severity: 'alarm',
+  });
   // The list is the later answer, so it stands if the last anomalies were resolved after the report was made.
-  const count = anomalies?.length === 0 ? 0 : openCount;
+  const count = items.length === 0 && !isLoading && !failure ? 0 : report.openAnomalyCount;
 
   return (
     <Section
@@ -35,11 +35,11 @@ export function OpenAnomalies({ datedReport: { query, report } }: { datedReport:
       accessory={count > 0 && <Badge icon="alert" tone="danger" label={t('reports.openCount', { count })} />}
     >
       {count === 0 && <Hint icon="check-circle-outline" color="success" text={t('reports.noOpenAnomalies')} />}
-      {isLoading && <Skeleton rowCount={Math.min(count, ANOMALY_PREVIEW_COUNT)} />}
-      <ErrorHint text={failure && formatFailure(failure)} />
-      {anomalies && count > 0 && (
+      {isLoading && count > 0 && <Skeleton rowCount={Math.min(count, PREVIEW_COUNT)} />}
+      {count > 0 && <ErrorHint text={failure && formatFailure(failure)} />}
+      {items.length > 0 && count > 0 && (
         <RowCard>
-          {anomalies.map((anomaly) => (
+          {items.slice(0, PREVIEW_COUNT).map((anomaly) => (
             <AnomalyRow key={anomaly.id} anomaly={anomaly} />
           ))}
         </RowCard>

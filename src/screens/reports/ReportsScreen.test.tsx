@@ -1,9 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
-import type { AnomalyList, ListedAnomaly } from '@/types/api';
 
 import { mountApp } from '../../../dev/testing/native/mountApp';
 import { type ReadResponses, stubReadRoutes } from '../../../dev/testing/native/stubReadRoutes';
@@ -73,20 +70,14 @@ test('the figures are fetched again with an export', async () => {
   expect(await screen.findByText(formatOpenCount(7))).toBeOnTheScreen();
 });
 
-test('an open anomaly is listed although arrival notes fill the first page', async () => {
-  const secondPage = responses['/anomalies']({});
-  const buildNote = (): ListedAnomaly => ({
-    ...secondPage.items[0]!,
-    id: randomUUID(),
-    type: 'route_gap',
-    figures: { arrivalReason: 'Wrong pin' },
-  });
-  const firstPage: AnomalyList = { items: Array.from({ length: 30 }, buildNote), nextCursor: 'second' };
-  responses['/anomalies'] = ({ cursor }) => (cursor ? secondPage : firstPage);
+test('the listed anomalies leave out arrival notes', async () => {
+  const listAnomalies = jest.fn(responses['/anomalies']);
+  responses['/anomalies'] = listAnomalies;
 
   await openReport();
 
-  expect(await screen.findByText(ANOMALY_TITLE)).toBeOnTheScreen();
+  await screen.findByText(ANOMALY_TITLE);
+  expect(listAnomalies).toHaveBeenCalledWith(expect.objectContaining({ state: 'open', severity: 'alarm' }));
 });
 
 test('no open count stands above an empty list of anomalies', async () => {

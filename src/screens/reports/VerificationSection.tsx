@@ -3,22 +3,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { InlineStatus } from '@/components/Badge';
 import { RowCard } from '@/components/Card';
+import { verificationStyles } from '@/components/caseIcons';
 import { Chip } from '@/components/Chip';
 import { Hint } from '@/components/Hint';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { VerificationBadge } from '@/components/VerificationBadge';
 import { formatRegion } from '@/format/caseText';
 import { formatNumber, formatWeight } from '@/format/numberText';
+import { toneColors } from '@/theme';
 import type { CaseQuery, Report, ReportFigures } from '@/types/api';
 
 import type { OpenCaseList } from './figures';
 
-const verifications = [
-  { name: 'verified', icon: 'check-decagram', tone: 'success' },
-  { name: 'review', icon: 'alert', tone: 'danger' },
-] as const;
+const COLUMNS = ['verified', 'review', 'rejected'] as const;
 
 interface VerificationGroup {
   name: string;
@@ -26,7 +25,7 @@ interface VerificationGroup {
   filter: CaseQuery;
 }
 
-/** The disposed quantities that a subsidy claim can rest on, beside those that wait for a supervisor. */
+/** The disposed quantities that a subsidy claim can rest on, beside those that wait for a supervisor or were rejected. */
 export function VerificationSection({
   report,
   onOpenCaseList,
@@ -68,11 +67,10 @@ export function VerificationSection({
             ))}
           </View>
           <RowCard>
-            <View className="flex-row bg-mist px-3 py-2">
-              <View className="flex-1" />
-              {verifications.map(({ name, ...style }) => (
-                <View key={name} className="flex-1 items-end">
-                  <InlineStatus {...style} label={t(`verification.${name}`)} />
+            <View className="flex-row items-center gap-2 px-3 py-2">
+              {COLUMNS.map((name) => (
+                <View key={name} className="flex-1">
+                  <VerificationBadge isInline verification={name} />
                 </View>
               ))}
             </View>
@@ -97,31 +95,37 @@ function VerificationRow({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className={clsx('flex-row items-center px-3', isTotal ? 'bg-panel' : 'bg-white')}>
-      <Text variant={isTotal ? 'labelStrong' : 'label'} className="flex-1 py-1">
+    <View className={clsx('px-3 pt-2', isTotal ? 'bg-mist' : 'bg-white')}>
+      <Text variant={isTotal ? 'labelStrong' : 'label'} color="secondary">
         {row.name}
       </Text>
-      {verifications.map(({ name }) => {
-        const head = `${formatNumber(row.figures[`${name}Head`])} ${t('terms.mixedHeadUnit')}`;
-        const weight = formatWeight(row.figures[`${name}WeightKg`]);
-        const title = `${row.name} · ${t(`verification.${name}`)}`;
-        return (
-          <Pressable
-            key={name}
-            role="button"
-            aria-label={`${title}: ${head}, ${weight}`}
-            onPress={() => onOpenCaseList(title, { ...row.filter, verification: name })}
-            className="min-h-touch flex-1 items-end justify-center active:opacity-70"
-          >
-            <Text variant="labelStrong" color={name === 'review' && row.figures.reviewHead > 0 ? 'danger' : 'ink'}>
-              {head}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {weight}
-            </Text>
-          </Pressable>
-        );
-      })}
+      <View className="flex-row gap-2">
+        {COLUMNS.map((name) => {
+          const isMarked = name !== 'verified' && row.figures[`${name}Head`] > 0;
+          const head = `${formatNumber(row.figures[`${name}Head`])} ${t('terms.mixedHeadUnit')}`;
+          const weight = formatWeight(row.figures[`${name}WeightKg`]);
+          const title = `${row.name} · ${t(`verification.${name}`)}`;
+          return (
+            <Pressable
+              key={name}
+              role="button"
+              aria-label={`${title}: ${head}, ${weight}`}
+              onPress={() => onOpenCaseList(title, { ...row.filter, verification: name })}
+              className="min-h-touch flex-1 justify-center active:opacity-70"
+            >
+              <Text
+                variant="labelStrong"
+                color={isMarked ? toneColors[verificationStyles[name].tone].foreground : 'ink'}
+              >
+                {head}
+              </Text>
+              <Text variant="caption" color="secondary">
+                {weight}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Hint } from '@/components/Hint';
 import type { IconName } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
-import { isArrivalNote } from '@/domain/anomalies';
+import { isArrivalNote, isRejected, needsReview } from '@/domain/anomalies';
 import { formatAnomalyDetail, formatAnomalyTitle, formatResolution } from '@/format/anomalyText';
 import type { Tone } from '@/theme';
-import type { Anomaly, AnomalyType } from '@/types/api';
+import type { Anomaly, AnomalyType, Outcome } from '@/types/api';
 
 export const anomalyIcons: Record<AnomalyType, IconName> = {
   weight_gap: 'scale-unbalanced',
@@ -33,18 +33,23 @@ export const anomalyIcons: Record<AnomalyType, IconName> = {
   manual_flag: 'flag-outline',
 };
 
+export const outcomeStyles: Record<Outcome, { icon: IconName; tone: Tone }> = {
+  cleared: { icon: 'check-circle-outline', tone: 'success' },
+  rejected: { icon: 'close-octagon-outline', tone: 'danger' },
+};
+
 export function getAnomalyStyle(anomaly: Anomaly): { icon: IconName; tone: Tone } {
-  const isNote = isArrivalNote(anomaly);
   return {
-    icon: isNote ? 'map-marker-alert-outline' : anomalyIcons[anomaly.type],
-    tone: isNote || anomaly.resolved ? 'neutral' : 'danger',
+    icon: isArrivalNote(anomaly) ? 'map-marker-alert-outline' : anomalyIcons[anomaly.type],
+    tone: needsReview(anomaly) || isRejected(anomaly) ? 'danger' : 'neutral',
   };
 }
 
 export function AnomalyNotice({ anomaly, children }: { anomaly: Anomaly; children?: ReactNode }): ReactNode {
+  const outcome = anomaly.resolution?.outcome;
   return (
     <Notice {...getAnomalyStyle(anomaly)} title={formatAnomalyTitle(anomaly)} message={formatAnomalyDetail(anomaly)}>
-      {anomaly.resolved && <Hint icon="check-circle-outline" text={formatResolution(anomaly)} />}
+      {outcome && <Hint icon={outcomeStyles[outcome].icon} text={formatResolution(anomaly)} />}
       {children}
     </Notice>
   );

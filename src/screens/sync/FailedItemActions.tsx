@@ -24,6 +24,8 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   );
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { fixScreen, formatLabel } = getKind(item.write);
+  // Each screen reads the parameters that it has.
+  const fixParams = { caseId: item.subject.id, disinfectionId: getTargetId(item), anomalyId: getTargetId(item) };
   const discardDetails = [
     t('sync.discardDetail', { title: formatLabel(item.write) }),
     dependentCount > 0 && t('sync.discardDependents', { count: dependentCount }),
@@ -38,11 +40,7 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
             isCompact
             variant="outline"
             label={t('sync.fix')}
-            onPress={() =>
-              navigation.dispatch(
-                CommonActions.navigate(fixScreen, { caseId: item.subject.id, disinfectionId: getTargetId(item) }),
-              )
-            }
+            onPress={() => navigation.dispatch(CommonActions.navigate(fixScreen, fixParams))}
             className="grow"
           />
         )}

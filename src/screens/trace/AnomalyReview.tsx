@@ -1,7 +1,9 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { canResolve } from '@/domain/anomalies';
 import { buildDraftKey } from '@/domain/drafts';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
 import { AnomalyNotice } from '@/screens/shared/AnomalyNotice';
@@ -10,40 +12,24 @@ import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useServices, useUser, useUserServices } from '@/services/ServicesContext';
 import type { Anomaly, Photo } from '@/types/api';
 
-/** An anomaly, with the photo that it is about, which a supervisor can resolve. */
+/** An anomaly, with the photo that it is about. It leads a supervisor to the screen where it is decided. */
 export function ReviewedAnomaly({ anomaly, photo }: { anomaly: Anomaly; photo?: Photo }): ReactNode {
   const { t } = useTranslation();
-  const { role } = useUser();
-  const { outbox } = useUserServices();
-  const showSaveToast = useSaveToast();
-  const [isResolving, setIsResolving] = useState(false);
-
-  async function resolveAnomaly(note: string): Promise<void> {
-    const itemIds = await outbox.add(anomaly.caseId, { type: 'resolveAnomaly', recordId: anomaly.id, body: { note } });
-    showSaveToast(itemIds, t('trace.resolutionSaved'));
-  }
+  const navigation = useNavigation();
+  const user = useUser();
+  const isWaiting = !anomaly.resolved && canResolve(user, anomaly);
+  const openAnomaly = (): void =>
+    navigation.dispatch(StackActions.push('Anomaly', { caseId: anomaly.caseId, anomalyId: anomaly.id }));
 
   return (
     <AnomalyNotice anomaly={anomaly}>
       {photo && <PhotoThumbnail photo={photo} className="size-14" />}
-      {role === 'supervisor' && !anomaly.resolved && (
+      {user.role === 'supervisor' && (
         <Button
           isCompact
           variant="outline"
-          icon="check"
-          label={t('trace.resolve')}
-          onPress={() => setIsResolving(true)}
-        />
-      )}
-      {isResolving && (
-        <ReasonDialog
-          draftKey={buildDraftKey('reason', anomaly.caseId, anomaly.id)}
-          title={t('trace.resolveQuestion')}
-          message={t('trace.resolveDetail')}
-          suggestions={Object.values(t('trace.resolveNotes', { returnObjects: true }))}
-          confirmLabel={t('trace.resolve')}
-          onConfirm={resolveAnomaly}
-          onClose={() => setIsResolving(false)}
+          label={t(isWaiting ? 'review.decide' : 'review.seeEvidence')}
+          onPress={openAnomaly}
         />
       )}
     </AnomalyNotice>

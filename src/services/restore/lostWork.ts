@@ -1,5 +1,6 @@
 import { splitIntoBatches } from '@/domain/batches';
 import { findLostCase, type HeldCase, type LostCase } from '@/domain/lostWork';
+import { migrateCase } from '@/domain/storedAnomalies';
 import { lostCasesRemoved, lostCasesStored, selectLostCase, selectLostCases } from '@/store/lostWork';
 import { selectSubjectItems } from '@/store/outbox';
 import type { Case } from '@/types/api';
@@ -57,7 +58,10 @@ export function createLostWork(context: UserContext, caseSync: CaseSync): LostWo
 
   async function compareBatch(caseIds: string[], heldKeys: string[]): Promise<void> {
     const serverCopies = keyById(await caseSync.fetchCasesById(caseIds));
-    const heldCases = await storedHeldCases.loadMany(heldKeys);
+    const heldCases = (await storedHeldCases.loadMany(heldKeys)).map((held) => ({
+      ...held,
+      record: migrateCase(held.record, user.role),
+    }));
     heldCases.sort((first, second) => Date.parse(first.record.updatedAt) - Date.parse(second.record.updatedAt));
     await changeList(async () => {
       const lostCases = caseIds.flatMap(

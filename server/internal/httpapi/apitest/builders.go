@@ -136,11 +136,12 @@ func (s *Server) CreateOtherCase() api.Case {
 	return Decode[api.Case](s.OtherDispatcher.Send(s.BuildCase().With(Fields{"regionId": "other-village"})))
 }
 
-// MoveCase makes one transition as the user whose job it is.
+// MoveCase makes one transition as the user whose job it is. The photo jobs run before a disposal, which is then not pending.
 func (s *Server) MoveCase(c api.Case, toStatus api.CaseStatus) api.Case {
 	s.t.Helper()
 	switch toStatus {
 	case api.CaseStatusDisposed:
+		s.RunPhotoJobs()
 		s.Operator.MustSend(s.BuildReceipt(c))
 		return s.ReloadCase(c)
 	case api.CaseStatusAssigned, api.CaseStatusCancelled:

@@ -3,14 +3,17 @@ import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { verificationStyles } from '@/components/caseIcons';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
+import { isRejected } from '@/domain/anomalies';
 import { getNextStep } from '@/domain/caseAccess';
 import { findEvent } from '@/domain/caseFacts';
 import { parseDraftKey } from '@/domain/drafts';
@@ -133,6 +136,13 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
     >
       {record.status !== 'cancelled' && <ProgressSteps status={record.status} />}
       <CaseNotices record={record} />
+      {record.verification && (
+        <Notice
+          {...verificationStyles[record.verification]}
+          title={t(`verification.${record.verification}`)}
+          message={t(`verification.detail.${record.verification}`)}
+        />
+      )}
       <CaseDrafts record={record} />
       {record.collectorId === user.id && <TrackingWarning />}
       <TotalsCard totals={[...buildLoadTotals(record), buildDurationTotal(record, now)]} />
@@ -141,7 +151,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
       <OtherActions record={record} />
       {step === 'collect' && <CollectChecklist record={record} />}
       {record.anomalies
-        .filter(({ resolved }) => !resolved)
+        .filter((anomaly) => !anomaly.resolved || isRejected(anomaly))
         .map((anomaly) => (
           <AnomalyNotice key={anomaly.id} anomaly={anomaly} />
         ))}

@@ -11,6 +11,7 @@ import { useNow } from '@/components/NowContext';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
+import { VerificationBadge } from '@/components/VerificationBadge';
 import { getLoad } from '@/domain/caseFacts';
 import { isWithCollector } from '@/domain/transitions';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
@@ -82,6 +83,9 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
           </Text>
         )}
         <EpidemicMark record={record} />
+        {record.verification && record.verification !== 'verified' && (
+          <VerificationBadge isInline verification={record.verification} />
+        )}
         {isUnaccepted && <InlineStatus icon="timer-sand" tone="warning" label={t('caseList.notAccepted')} />}
         {isWithColleague && <InlineStatus icon="account-outline" tone="neutral" label={record.collectorName ?? ''} />}
         {isNarrow && statusAndAge}

@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Hint } from '@/components/Hint';
+import { useNow } from '@/components/NowContext';
+import { Text } from '@/components/Text';
+import { formatClockTime, formatTime } from '@/format/timeText';
+import { MapPreview } from '@/screens/shared/TiledMap';
+import { useRead } from '@/screens/shared/useRead';
+import { reads } from '@/services/reads';
+
+import { buildMapScene, type Landmark } from './mapScene';
+import type { EvidenceProps } from './types';
+
+/** The positions that an anomaly is about, on a map with the trip's track and a legend. */
+export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { result, failure } = useRead(reads.traceCases, { caseId: record.id });
+  const track = result?.items[0]?.track;
+  const { landmarks, ...scene } = useMemo(() => buildMapScene({ anomaly, record }, track), [anomaly, record, track]);
+
+  return (
+    <View className="gap-2">
+      <MapPreview height={240} {...scene} />
+      {landmarks.map((landmark, index) => (
+        <LegendRow key={index} number={index + 1} landmark={landmark} />
+      ))}
+      {failure && <Hint icon="cloud-off-outline" text={t('trace.trackNeedsSignal')} />}
+      {track?.points.length === 0 && <Hint icon="signal-off" text={t('trace.noTrack')} />}
+      {track && track.points.length > 0 && (
+        <Button
+          isCompact
+          variant="tint"
+          icon="play"
+          label={t('vehicles.playback')}
+          onPress={() =>
+            navigation.dispatch(
+              StackActions.push('Playback', { vehicleId: track.vehicleId, range: { from: track.from, to: track.to } }),
+            )
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function LegendRow({ number, landmark: { title, at, endedAt } }: { number: number; landmark: Landmark }): ReactNode {
+  const now = useNow();
+  return (
+    <View accessible className="flex-row items-center gap-2">
+      <View className="min-h-badge min-w-6 items-center justify-center rounded-full bg-action">
+        <Text variant="captionStrong" color="white">
+          {number}
+        </Text>
+      </View>
+      <Text variant="labelStrong" className="flex-1">
+        {title}
+      </Text>
+      {at && (
+        <Text variant="label" color="secondary" className="max-w-[55%] text-right">
+          {formatTime(at, now) + (endedAt ? ` – ${formatClockTime(endedAt)}` : '')}
+        </Text>
+      )}
+    </View>
+  );
+}

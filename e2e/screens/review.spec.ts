@@ -78,7 +78,7 @@ test('the review queue and its decisions', async ({ openPhone, api, server }) =>
   await phone.openTab('Trace');
   await phone.search(flagged.caseNo);
   await phone.press('See evidence');
-  await inspectScreen(phone, 'anomaly-overturned', 'Overturned');
+  await inspectScreen(phone, 'anomaly-overturned', 'then overturned');
 });
 
 test('an empty queue, and a flag as other roles see it', async ({ openPhone, api, server }) => {

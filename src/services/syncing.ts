@@ -2,6 +2,7 @@ import type { SystemEvent } from '@/device/types';
 import type { AppStore } from '@/store';
 import { selectServerCopies } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
+import { invalidateAnomalyQueue } from '@/store/reads';
 import { selectTrackedVehicleId } from '@/store/tracking';
 
 import { runInBackground } from './background';
@@ -80,7 +81,10 @@ export function startSyncing(
       runInBackground(outbox.reconcileConflicts());
     }
     if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());
-    if (selectIsOffline(before) && !selectIsOffline(after)) resumeSending();
+    if (selectIsOffline(before) && !selectIsOffline(after)) {
+      resumeSending();
+      store.dispatch(invalidateAnomalyQueue());
+    }
   });
   const removeSystemListener = device.system.addListener(handleSystemEvent);
   signal.addEventListener('abort', () => {

@@ -10,7 +10,6 @@ import { Skeleton } from '@/components/Skeleton';
 import { findAnomaly, listCauseAnomalies } from '@/domain/anomalies';
 import { useCase } from '@/screens/shared/useCase';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
-import type { Anomaly } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CaseEssentials } from './CaseEssentials';
@@ -27,7 +26,7 @@ export function AnomalyScreen({ navigation, route }: ScreenProps<'Anomaly'>): Re
   const [shownIds, setShownIds] = useState([anomalyId]);
   const next = isFromQueue ? causes.find(({ anomaly }) => !shownIds.includes(anomaly.id))?.anomaly : undefined;
 
-  function goOn(): void {
+  function showNext(): void {
     if (!next) return navigation.goBack();
     setShownIds([...shownIds, next.id]);
     navigation.setParams({ caseId: next.caseId, anomalyId: next.id });
@@ -37,14 +36,24 @@ export function AnomalyScreen({ navigation, route }: ScreenProps<'Anomaly'>): Re
     <Header
       title={t('review.anomalyTitle')}
       subtitle={isFromQueue && totalCount > 0 ? t('review.waiting', { count: totalCount }) : undefined}
-      action={next && <IconButton icon="skip-next-outline" accessibilityLabel={t('review.skip')} onPress={goOn} />}
+      action={next && <IconButton icon="skip-next-outline" accessibilityLabel={t('review.skip')} onPress={showNext} />}
     />
   );
   // The key starts the next anomaly at the top, and with a footer that ignores the rest of a double tap.
-  return <AnomalyView key={anomalyId} {...{ caseId, anomalyId, header }} hasNext={next !== undefined} onDone={goOn} />;
+  return (
+    <AnomalyView
+      key={anomalyId}
+      caseId={caseId}
+      anomalyId={anomalyId}
+      header={header}
+      hasNext={next !== undefined}
+      onDone={showNext}
+    />
+  );
 }
 
-interface AnomalyViewProps extends Pick<Anomaly, 'caseId'> {
+interface AnomalyViewProps {
+  caseId: string;
   anomalyId: string;
   header: ReactNode;
   hasNext: boolean;
@@ -74,7 +83,7 @@ function AnomalyView({ caseId, anomalyId, header, hasNext, onDone }: AnomalyView
   return (
     <Screen
       header={header}
-      footer={<DecisionActions anomaly={anomaly} hasNext={hasNext} onDone={onDone} />}
+      footer={<DecisionActions anomaly={anomaly} village={record.village} hasNext={hasNext} onDone={onDone} />}
       refreshControl={refreshControl}
     >
       <DecisionHistory anomaly={anomaly} />

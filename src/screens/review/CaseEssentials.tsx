@@ -22,7 +22,9 @@ import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Anomaly, Case } from '@/types/api';
 
-/** The case of an anomaly, the two people who can explain it, and the way to its trace. */
+import { CasePhotos } from './evidence/photos';
+
+/** The case of an anomaly with its photos, the two people who can explain it, and the way to its trace. */
 export function CaseEssentials({ record, shownAnomalies }: { record: Case; shownAnomalies: Anomaly[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,6 +83,7 @@ export function CaseEssentials({ record, shownAnomalies }: { record: Case; shown
           />
         )}
       </RowCard>
+      <CasePhotos record={record} />
       {dialerDialog}
     </Section>
   );

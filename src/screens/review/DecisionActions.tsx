@@ -8,11 +8,13 @@ import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Hint } from '@/components/Hint';
 import { canResolve, isRejected } from '@/domain/anomalies';
 import { buildDraftKey } from '@/domain/drafts';
+import { formatVillage } from '@/format/caseText';
+import { joinDetails } from '@/format/listText';
 import { outcomeStyles } from '@/screens/shared/AnomalyNotice';
 import { ReasonDialog } from '@/screens/shared/ReasonDialog';
 import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useUser, useUserServices } from '@/services/ServicesContext';
-import type { Anomaly, Outcome } from '@/types/api';
+import type { Anomaly, Outcome, RegionName } from '@/types/api';
 import { buildResolutionWrite } from '@/writes/kinds/anomalies';
 
 import { listNotePresets } from './notePresets';
@@ -20,6 +22,7 @@ import { useResolutionItem } from './useResolutionItem';
 
 interface DecisionActionsProps {
   anomaly: Anomaly;
+  village: RegionName;
   hasNext: boolean;
   /** Called once a decision is stored on the phone, or when there is none to make. */
   onDone: () => void;
@@ -32,7 +35,7 @@ interface Decision {
 }
 
 /** Clear and Reject for an open anomaly. Otherwise the way on, and Overturn for a supervisor who outranks the resolver. */
-export function DecisionActions({ anomaly, hasNext, onDone }: DecisionActionsProps): ReactNode {
+export function DecisionActions({ anomaly, village, hasNext, onDone }: DecisionActionsProps): ReactNode {
   const { t } = useTranslation();
   const isAllowed = canResolve(useUser(), anomaly);
   const [decision, setDecision] = useState<Decision>();
@@ -79,13 +82,21 @@ export function DecisionActions({ anomaly, hasNext, onDone }: DecisionActionsPro
           <Button label={t(hasNext ? 'review.next' : 'review.done')} onPress={onDone} />
         </DoubleTapGuard>
       )}
-      {decision && <DecisionDialog {...decision} onSaved={onDone} onClose={() => setDecision(undefined)} />}
+      {decision && (
+        <DecisionDialog {...decision} village={village} onSaved={onDone} onClose={() => setDecision(undefined)} />
+      )}
     </>
   );
 }
 
-function DecisionDialog(props: Decision & { onSaved: () => void; onClose: () => void }): ReactNode {
-  const { outcome, seenAnomaly: anomaly, onSaved, onClose } = props;
+interface DecisionDialogProps extends Decision {
+  village: RegionName;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+function DecisionDialog(props: DecisionDialogProps): ReactNode {
+  const { outcome, seenAnomaly: anomaly, village, onSaved, onClose } = props;
   const { t } = useTranslation();
   const { outbox } = useUserServices();
   const showSaveToast = useSaveToast();
@@ -95,7 +106,9 @@ function DecisionDialog(props: Decision & { onSaved: () => void; onClose: () => 
 
   async function saveDecision(note: string): Promise<void> {
     const write = buildResolutionWrite(anomaly, { outcome, note, ...(approvesPlace && { approvesPlace }) });
-    showSaveToast(await outbox.add(anomaly.caseId, write), t(`review.saved.${outcome}`));
+    // The toast shows over the next anomaly, so it names the village.
+    const title = joinDetails(t(`anomalies.outcome.${outcome}`), formatVillage(village));
+    showSaveToast(await outbox.add(anomaly.caseId, write), title);
     onSaved();
   }
 

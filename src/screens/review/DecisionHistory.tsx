@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { InlineStatus } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { ErrorHint, Hint } from '@/components/Hint';
+import { Hint } from '@/components/Hint';
 import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
@@ -12,52 +11,61 @@ import { formatFailure } from '@/format/failureText';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { outcomeStyles } from '@/screens/shared/AnomalyNotice';
-import { useAttempt } from '@/screens/shared/useAttempt';
-import { useUserServices } from '@/services/ServicesContext';
+import { ConfirmationDialog } from '@/screens/shared/ConfirmationDialog';
+import { useUser, useUserServices } from '@/services/ServicesContext';
 import type { Anomaly, AnomalyResolution } from '@/types/api';
+import type { OutboxItem } from '@/writes/item';
 import { getKind } from '@/writes/kinds';
 
 import { useResolutionItem } from './useResolutionItem';
 
 /** The user's refused decision, the decision that stands, and those that it overturned, newest first. */
 export function DecisionHistory({ anomaly }: { anomaly: Anomaly }): ReactNode {
-  const { t } = useTranslation();
-  const { outbox } = useUserServices();
-  const { attemptAction, failureText } = useAttempt();
+  const user = useUser();
   const item = useResolutionItem(anomaly);
   const [standing, ...overturned] = listResolutions(anomaly).reverse();
 
   return (
     <>
-      {item?.state === 'failed' && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          title={t('review.refused')}
-          message={item.lastError && formatFailure(item.lastError)}
-        >
-          <Text selectable variant="labelStrong">
-            {getKind(item.write).formatLabel(item.write)}
-          </Text>
-          <ErrorHint text={failureText} />
-          <Button
-            isCompact
-            variant="outline"
-            label={t('review.discard')}
-            onPress={() => attemptAction(() => outbox.discard(item.id))}
-          />
-        </Notice>
-      )}
+      {item?.state === 'failed' && <RefusalNotice item={item} />}
       {standing && (
-        <ResolutionNotice
-          resolution={standing}
-          isUnsent={item?.state === 'pending' && item.write.body.note === standing.note}
-        />
+        <ResolutionNotice resolution={standing} isUnsent={item?.state === 'pending' && standing.by?.id === user.id} />
       )}
       {overturned.map((resolution) => (
         <ResolutionNotice key={resolution.level} isOverturned resolution={resolution} />
       ))}
     </>
+  );
+}
+
+function RefusalNotice({ item }: { item: OutboxItem }): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useUserServices();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const label = getKind(item.write).formatLabel(item.write);
+  return (
+    <Notice
+      tone="warning"
+      icon="alert-outline"
+      title={t('review.refused')}
+      message={item.lastError && formatFailure(item.lastError)}
+    >
+      <Text selectable variant="labelStrong">
+        {label}
+      </Text>
+      <Button isCompact variant="outline" label={t('review.discard')} onPress={() => setIsDiscarding(true)} />
+      {isDiscarding && (
+        <ConfirmationDialog
+          icon="trash-can-outline"
+          tone="danger"
+          title={t('sync.discardQuestion')}
+          message={t('sync.discardDetail', { title: label })}
+          confirmLabel={t('sync.discard')}
+          onConfirm={() => outbox.discard(item.id)}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Notice>
   );
 }
 
@@ -76,9 +84,8 @@ function ResolutionNotice({ resolution, isUnsent = false, isOverturned = false }
     <Notice
       icon={icon}
       tone={isOverturned ? 'neutral' : tone}
-      title={t(`anomalies.outcome.${outcome}`)}
+      title={t(isOverturned ? `review.overturned.${outcome}` : `anomalies.outcome.${outcome}`)}
       message={note ?? t('review.byServer')}
-      action={isOverturned && <InlineStatus icon="gavel" tone="neutral" label={t('review.overturned')} />}
     >
       {isUnsent ? (
         <Hint icon="cellphone-check" text={t('review.unsentDecision')} />

@@ -13,7 +13,7 @@ import type { Anomaly, AnomalyType } from '@/types/api';
 import { EditedValues, KeeperAndStaff, ReportedSpecies } from './changes';
 import { TrackMap } from './maps';
 import { OtherCaseRow } from './OtherCaseRow';
-import { CarcassPhotos, CasePhotos, PhotoPair, UnreadablePhoto } from './photos';
+import { PhotoPair, UnreadablePhoto } from './photos';
 import { HeadBars, TransitBars, WeightBars, WeightPerHeadBars } from './quantities';
 import { MismatchedTags, RefusedTag, SimilarTags, WrongSpeciesTags } from './tags';
 import { Chronology } from './times';
@@ -22,13 +22,13 @@ import type { EvidenceProps } from './types';
 type Evidence = ComponentType<EvidenceProps>[];
 
 const evidenceByType: Record<AnomalyType, Evidence> = {
-  weight_gap: [WeightBars, CasePhotos],
-  head_gap: [HeadBars, CarcassPhotos],
-  implausible_weight: [WeightPerHeadBars, CarcassPhotos],
+  weight_gap: [WeightBars],
+  head_gap: [HeadBars],
+  implausible_weight: [WeightPerHeadBars],
   tag_mismatch: [MismatchedTags],
   tag_duplicate: [RefusedTag],
   tag_similar: [SimilarTags],
-  species_mismatch: [WrongSpeciesTags, CarcassPhotos],
+  species_mismatch: [WrongSpeciesTags],
   photo_reuse: [PhotoPair],
   photo_unreadable: [UnreadablePhoto],
   route_gap: [TrackMap],
@@ -38,20 +38,21 @@ const evidenceByType: Record<AnomalyType, Evidence> = {
   unexplained_stop: [TrackMap],
   late_delivery: [TransitBars, Chronology],
   time_conflict: [Chronology],
-  cancelled_after_inspection: [Chronology, CarcassPhotos],
-  uncollected_load: [Chronology, CarcassPhotos],
-  duplicate_collection: [Chronology, CarcassPhotos],
+  cancelled_after_inspection: [Chronology],
+  uncollected_load: [Chronology],
+  duplicate_collection: [Chronology],
   edited_after_collection: [EditedValues],
   conflict_of_interest: [KeeperAndStaff],
-  manual_flag: [CasePhotos, Chronology],
+  // A flag is about the whole case, whose essentials and photos follow.
+  manual_flag: [],
 };
 
 /** These causes call for other evidence than the rest of their type. */
 const evidenceByCause: Partial<Record<NonNullable<Anomaly['figures']['cause']>, Evidence>> = {
   too_fast: [TrackMap],
   two_places: [TrackMap],
-  untagged_species: [ReportedSpecies, CarcassPhotos],
-  fewer_collected: [HeadBars, CarcassPhotos],
+  untagged_species: [ReportedSpecies],
+  fewer_collected: [HeadBars],
 };
 
 /** An anomaly in words, above the evidence of its own kind. */

@@ -1,16 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Hint } from '@/components/Hint';
+import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
 import { formatClockTime, formatTime } from '@/format/timeText';
 import { MapPreview } from '@/screens/shared/TiledMap';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
 
 import { buildMapScene, type Landmark } from './mapScene';
 import type { EvidenceProps } from './types';
@@ -19,15 +22,24 @@ import type { EvidenceProps } from './types';
 export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { result, failure } = useRead(reads.traceCases, { caseId: record.id });
+  const { result, failure, reload } = useRead(reads.traceCases, { caseId: record.id });
   const track = result?.items[0]?.track;
-  const { landmarks, ...scene } = useMemo(() => buildMapScene({ anomaly, record }, track), [anomaly, record, track]);
+  const { landmarks, ...scene } = useMemo(
+    () => buildMapScene({ anomaly, record, track, t }),
+    [anomaly, record, track, t],
+  );
+  const isOffline = useAppSelector(selectIsOffline);
+  const hasMissedTrack = failure?.code === 'unreachable' || failure?.code === 'timeout';
+
+  useEffect(() => {
+    if (hasMissedTrack && !isOffline) void reload();
+  }, [hasMissedTrack, isOffline, reload]);
 
   return (
     <View className="gap-2">
       <MapPreview height={240} {...scene} />
       {landmarks.map((landmark, index) => (
-        <LegendRow key={index} number={index + 1} landmark={landmark} />
+        <LegendRow key={index} landmark={landmark} />
       ))}
       {failure && <Hint icon="cloud-off-outline" text={t('trace.trackNeedsSignal')} />}
       {track?.points.length === 0 && <Hint icon="signal-off" text={t('trace.noTrack')} />}
@@ -48,15 +60,19 @@ export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
   );
 }
 
-function LegendRow({ number, landmark: { title, at, endedAt } }: { number: number; landmark: Landmark }): ReactNode {
+function LegendRow({ landmark: { title, at, endedAt, number } }: { landmark: Landmark }): ReactNode {
   const now = useNow();
   return (
     <View accessible className="flex-row items-center gap-2">
-      <View className="min-h-badge min-w-6 items-center justify-center rounded-full bg-action">
-        <Text variant="captionStrong" color="white">
-          {number}
-        </Text>
-      </View>
+      {number === undefined ? (
+        <IconCircle name="clock-outline" size={24} />
+      ) : (
+        <View className="min-h-badge min-w-6 items-center justify-center rounded-full bg-action">
+          <Text variant="captionStrong" color="white">
+            {number}
+          </Text>
+        </View>
+      )}
       <Text variant="labelStrong" className="flex-1">
         {title}
       </Text>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
-import { listValidPhotos } from '@/domain/caseFacts';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
@@ -36,31 +35,21 @@ export function PhotoRow({ photos }: { photos: Photo[] }): ReactNode {
   );
 }
 
-/** The load at the farm and at the plant, and the site. */
-export function CasePhotos({ record }: EvidenceProps): ReactNode {
-  const photos = listValidPhotos(record);
+/** The load at the farm and at the plant, and the site. Late photos count: they are still what was seen there. */
+export function CasePhotos({ record }: Pick<EvidenceProps, 'record'>): ReactNode {
+  const photos = record.photos.filter(({ voidReason }) => !voidReason);
   return <PhotoRow photos={LOAD_KINDS.flatMap((kind) => photos.find((photo) => photo.kind === kind) ?? [])} />;
-}
-
-export function CarcassPhotos({ record }: EvidenceProps): ReactNode {
-  // The evidence of a cancelled or reassigned case can be late, and is still what was seen there.
-  return <PhotoRow photos={record.photos.filter(({ kind, voidReason }) => kind === 'carcass' && !voidReason)} />;
 }
 
 export function UnreadablePhoto({ anomaly, record }: EvidenceProps): ReactNode {
   const { t } = useTranslation();
   const photo = record.photos.find(({ id }) => id === anomaly.figures.photoId);
-  const otherPhotos = listValidPhotos(record).filter((other) => other !== photo && other.kind !== 'signature');
   return (
-    <>
-      <View className="flex-row">
-        <CaptionedPhoto label={t(`terms.photoKind.${photo?.kind ?? 'carcass'}`)} photo={photo}>
-          <Placeholder icon="image-broken-variant" text={t('review.evidence.unreadable')} />
-        </CaptionedPhoto>
-        <View className="flex-1" />
-      </View>
-      <PhotoRow photos={otherPhotos} />
-    </>
+    <View className="w-1/2 flex-row">
+      <CaptionedPhoto label={t(`terms.photoKind.${photo?.kind ?? 'carcass'}`)} photo={photo}>
+        <Placeholder icon="image-broken-variant" text={t('review.evidence.unreadable')} />
+      </CaptionedPhoto>
+    </View>
   );
 }
 

@@ -9,7 +9,7 @@ import { formatNumber, formatWeight } from '@/format/numberText';
 
 import type { EvidenceProps } from './types';
 
-const MAX_TRANSIT_MINUTES = 24 * 60;
+const MAX_TRANSIT_HOURS = 24;
 
 function buildWeightBar(label: string, weightKg = 0): Bar {
   return { label, value: weightKg, text: formatWeight(weightKg) };
@@ -60,11 +60,15 @@ export function WeightPerHeadBars({ anomaly: { figures } }: EvidenceProps): Reac
 
 export function TransitBars({ anomaly: { figures } }: EvidenceProps): ReactNode {
   const { t } = useTranslation();
-  const buildBar = (label: string, minutes = 0): Bar => ({ label, value: minutes, text: formatMinutes(minutes) });
+  const { transitMinutes = 0 } = figures;
   return (
     <ComparisonBars
-      expected={buildBar(t('review.evidence.limit'), MAX_TRANSIT_MINUTES)}
-      actual={buildBar(t('review.evidence.onVehicle'), figures.transitMinutes)}
+      expected={{
+        label: t('review.evidence.limit'),
+        value: MAX_TRANSIT_HOURS * 60,
+        text: `${MAX_TRANSIT_HOURS} ${t('time.hourUnit')}`,
+      }}
+      actual={{ label: t('review.evidence.onVehicle'), value: transitMinutes, text: formatMinutes(transitMinutes) }}
     />
   );
 }

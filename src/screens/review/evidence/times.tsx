@@ -5,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { TimelineEntry } from '@/components/Timeline';
 import { findEvent } from '@/domain/caseFacts';
+import { joinDetails } from '@/format/listText';
 import { formatDayAndTime } from '@/format/timeText';
 import { i18n } from '@/i18n';
 import type { AnomalyType, Case, Observation } from '@/types/api';
@@ -55,7 +56,7 @@ function listCaseMoments(record: Case): Moment[] {
     ['cancellation', findEvent(record, 'cancelled')],
   ];
   return recordsByStep.flatMap(([step, source]) =>
-    source ? [{ step, at: source.at, detail: [source.by?.name, source.reason].filter(Boolean).join(' · ') }] : [],
+    source ? [{ step, at: source.at, detail: joinDetails(source.by?.name, source.reason) }] : [],
   );
 }
 

@@ -116,4 +116,14 @@ INSERT INTO anomalies (case_id, type, figures, created_at)
 SELECT case_id, 'weight_gap', jsonb_build_object('inspectedWeightKg', weight_kg, 'receivedWeightKg', received_weight_kg), disposed_at
 FROM receipts JOIN history ON history.id = case_id WHERE outcome > 0.975;
 
+-- The province has decided those of over two weeks ago.
+WITH decided AS (
+    UPDATE anomalies a SET resolved_at = a.created_at + interval '2 days' FROM history
+    WHERE history.id = a.case_id AND a.created_at < now() - interval '14 days'
+    RETURNING a.id, a.case_id, a.resolved_at, history.outcome > 0.993 AS is_rejected)
+INSERT INTO anomaly_resolutions (anomaly_id, case_id, outcome, note, by_user_id, level, at)
+SELECT id, case_id, CASE WHEN is_rejected THEN 'rejected' ELSE 'cleared' END,
+       CASE WHEN is_rejected THEN 'Passed to enforcement' ELSE 'Fluid loss or scale error' END, 'province', 'province', resolved_at
+FROM decided;
+
 DROP VIEW disposed_history;

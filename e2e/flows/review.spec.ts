@@ -82,8 +82,8 @@ test('a double tap on Clear decides only one anomaly', async ({ openPhone, api }
   await phone.choose('Checked, no fraud');
   await phone.getButton('Clear').dblclick({ delay: 100 });
 
-  await phone.expectText('Received 3,060 kg');
   await phone.waitUntilSynced();
+  await phone.expectText('Received 3,060 kg');
   expect([await readOutcomes(api, first), await readOutcomes(api, second)]).toEqual([['cleared'], [undefined]]);
 });
 

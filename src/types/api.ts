@@ -7,7 +7,6 @@ export type Anomaly = Schemas['Anomaly'];
 export type AnomalyList = Schemas['AnomalyList'];
 export type AnomalyQueue = Schemas['AnomalyQueue'];
 export type AnomalyResolution = Schemas['AnomalyResolution'];
-export type AnomalyState = Schemas['AnomalyState'];
 export type AnomalyType = Schemas['AnomalyType'];
 export type Case = Schemas['Case'];
 export type CaseEdit = Schemas['CaseEdit'];

@@ -13,6 +13,7 @@ import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { TimelineEntry } from '@/components/Timeline';
+import { VerificationBadge } from '@/components/VerificationBadge';
 import { needsReview } from '@/domain/anomalies';
 import { getLoad } from '@/domain/caseFacts';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
@@ -81,6 +82,9 @@ function CaseHeading({ record }: { record: Case }): ReactNode {
         trailing={
           <View className="items-end gap-1">
             <StatusBadge status={record.status} />
+            {record.verification && record.verification !== 'review' && (
+              <VerificationBadge verification={record.verification} />
+            )}
             {count > 0 && <Badge icon="alert" tone="danger" label={t('trace.anomalyCount', { count })} />}
           </View>
         }

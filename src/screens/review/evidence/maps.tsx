@@ -8,7 +8,7 @@ import { Hint } from '@/components/Hint';
 import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
-import { formatClockTime, formatTime } from '@/format/timeText';
+import { formatTime, formatTimeRange } from '@/format/timeText';
 import { MapPreview } from '@/screens/shared/TiledMap';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
@@ -28,6 +28,7 @@ export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
     () => buildMapScene({ anomaly, record, track, t }),
     [anomaly, record, track, t],
   );
+  const leg = track?.legs.find(({ vehiclePlate }) => vehiclePlate === anomaly.figures.vehiclePlate) ?? track?.legs[0];
   const isOffline = useAppSelector(selectIsOffline);
   const hasMissedTrack = failure?.code === 'unreachable' || failure?.code === 'timeout';
 
@@ -43,7 +44,7 @@ export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
       ))}
       {failure && <Hint icon="cloud-off-outline" text={t('trace.trackNeedsSignal')} />}
       {track?.points.length === 0 && <Hint icon="signal-off" text={t('trace.noTrack')} />}
-      {track && track.points.length > 0 && (
+      {leg && track && track.points.length > 0 && (
         <Button
           isCompact
           variant="tint"
@@ -51,7 +52,7 @@ export function TrackMap({ anomaly, record }: EvidenceProps): ReactNode {
           label={t('vehicles.playback')}
           onPress={() =>
             navigation.dispatch(
-              StackActions.push('Playback', { vehicleId: track.vehicleId, range: { from: track.from, to: track.to } }),
+              StackActions.push('Playback', { vehicleId: leg.vehicleId, range: { from: leg.from, to: leg.to } }),
             )
           }
         />
@@ -78,7 +79,7 @@ function LegendRow({ landmark: { title, at, endedAt, number } }: { landmark: Lan
       </Text>
       {at && (
         <Text variant="label" color="secondary" className="max-w-[55%] text-right">
-          {formatTime(at, now) + (endedAt ? ` – ${formatClockTime(endedAt)}` : '')}
+          {endedAt ? formatTimeRange({ from: at, to: endedAt }, now) : formatTime(at, now)}
         </Text>
       )}
     </View>

@@ -2,7 +2,7 @@ import type { Case } from '@/types/api';
 
 import { withConnection } from '../../dev/environment/database';
 import type { CaseBuilder } from '../../dev/seed/caseBuilder';
-import { buildStopSample, flagCase, resolveAnomaly, storeAnomalies } from '../support/anomalies';
+import { buildStopSample, flagCase, receiveTwoOfThree, resolveAnomaly, storeAnomalies } from '../support/anomalies';
 import { expect, type OpenPhone, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { readCase } from '../support/steps';
@@ -61,6 +61,18 @@ test('a rejection from Reports moves the load to Rejected, which opens its case'
   await phone.press('Total · Rejected: 3 head, 420 kg');
   await phone.press(/^Yangxigang village.*Rejected/);
   await phone.expectText('Rejected by Wu Lan: Two carcasses were sold');
+});
+
+test('the anomalies of one weighing are one row and one decision', async ({ openPhone, api }) => {
+  const record = await receiveTwoOfThree(api);
+  const phone = await openPhone('county');
+  await phone.openTab('Review');
+
+  await phone.press(/^Weight gap · Head count gap · Tag mismatch/);
+  await decide(phone, 'Reject', 'One pig was sold');
+
+  await phone.expectText('Nothing waits for you');
+  await expect.poll(() => readOutcomes(api, record)).toEqual(['rejected', 'rejected', 'rejected']);
 });
 
 test('the badge follows what others raise and resolve', async ({ openPhone, api, server }) => {

@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
 
+import { withConnection } from '../../dev/environment/database';
 import { seedYesterday } from '../../dev/seed/workingDays';
-import { buildSamples, buildStopSample, flagCase, resolveAnomaly, storeAnomalies } from '../support/anomalies';
+import {
+  buildSamples,
+  buildStopSample,
+  flagCase,
+  receiveTwoOfThree,
+  resolveAnomaly,
+  storeAnomalies,
+} from '../support/anomalies';
 import { test } from '../support/fixtures';
 import { transitionAsDispatcher } from '../support/steps';
 import { RECENT } from '../support/testData';
@@ -73,6 +81,23 @@ test('the review queue and its decisions', async ({ openPhone, api, server }) =>
   await phone.search(flagged.caseNo);
   await phone.press('See evidence');
   await inspectScreen(phone, 'anomaly-overturned', 'then overturned');
+});
+
+test('one weighing, on one case and on two', async ({ openPhone, api, server }) => {
+  const { id } = await receiveTwoOfThree(api);
+  const phone = await openPhone('county');
+  await phone.openTab('Review');
+  await phone.press('Start reviewing');
+  await inspectScreen(phone, 'anomaly-weighing', 'Missing at the plant');
+  await scrollDown(phone, 3000);
+  await inspectScreen(phone, 'anomaly-weighing-scrolled', 'Keeper');
+
+  await receiveTwoOfThree(api);
+  await withConnection(server.databaseUrl, (client) => client.query('UPDATE anomalies SET cause_id = $1', [id]));
+  await phone.press('Back');
+  await inspectScreen(phone, 'review-shared-cause', '2 cases');
+  await phone.press('Start reviewing');
+  await inspectScreen(phone, 'anomaly-shared-cause', 'One decision covers 2 cases');
 });
 
 test('an empty queue, and a flag as other roles see it', async ({ openPhone, api, server }) => {

@@ -5,7 +5,9 @@ import type { Anomaly, AnomalyType, Case, Outcome } from '@/types/api';
 
 import { withConnection } from '../../dev/environment/database';
 import { signInToApi } from '../../dev/seed/apiSession';
+import type { CaseBuilder } from '../../dev/seed/caseBuilder';
 import { PLANT_POSITION } from '../../dev/seed/workingDays';
+import { RECENT } from './testData';
 
 export interface SampleAnomaly {
   type: AnomalyType;
@@ -22,6 +24,18 @@ export async function flagCase(serverUrl: string, username: string, caseId: stri
 
 export async function resolveAnomaly(serverUrl: string, username: string, id: string, outcome: Outcome, note: string) {
   await (await signInToApi(serverUrl, username)).request('POST', `/anomalies/${id}/resolution`, { outcome, note });
+}
+
+/** Resolves to a disposed case of three pigs, of which the plant received two. */
+export async function receiveTwoOfThree(api: CaseBuilder) {
+  const record = await api.buildCase({ status: 'delivered', ...RECENT });
+  await api.plant.request('POST', '/receipts', {
+    ...{ id: randomUUID(), caseId: record.id, version: record.version, receivedHead: 2, receivedWeightKg: 190 },
+    tagNos: record.earTags.slice(0, 2).map(({ tagNo }) => tagNo),
+    disposalMethod: 'rendering',
+    disposedAt: new Date().toISOString(),
+  });
+  return record;
 }
 
 /** Stores anomalies in their order, without the records that would raise them. The server's tests cover the checks. */

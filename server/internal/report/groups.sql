@@ -5,10 +5,12 @@ SELECT coalesce(status::text, '') AS status, coalesce(species::text, '') AS spec
        coalesce(sum(reported_head), 0) AS reported_head, coalesce(sum(reported_weight), 0) / 100 AS reported_weight_kg,
        coalesce(sum(inspected_head), 0) AS inspected_head, coalesce(sum(inspected_weight), 0) / 100 AS inspected_weight_kg,
        coalesce(sum(received_head), 0) AS received_head, coalesce(sum(received_weight), 0) / 100 AS received_weight_kg,
-       coalesce(sum(received_head - review_head - rejected_head), 0) AS verified_head,
-       coalesce(sum(received_weight - review_weight - rejected_weight), 0) / 100 AS verified_weight_kg,
-       coalesce(sum(review_head), 0) AS review_head, coalesce(sum(review_weight), 0) / 100 AS review_weight_kg,
-       coalesce(sum(rejected_head), 0) AS rejected_head, coalesce(sum(rejected_weight), 0) / 100 AS rejected_weight_kg,
+       coalesce(sum(received_head) FILTER (WHERE verification = 'verified'), 0) AS verified_head,
+       coalesce(sum(received_weight) FILTER (WHERE verification = 'verified'), 0) / 100 AS verified_weight_kg,
+       coalesce(sum(received_head) FILTER (WHERE verification IN ('pending', 'review')), 0) AS review_head,
+       coalesce(sum(received_weight) FILTER (WHERE verification IN ('pending', 'review')), 0) / 100 AS review_weight_kg,
+       coalesce(sum(received_head) FILTER (WHERE verification = 'rejected'), 0) AS rejected_head,
+       coalesce(sum(received_weight) FILTER (WHERE verification = 'rejected'), 0) / 100 AS rejected_weight_kg,
        coalesce(sum(epidemic_case_count), 0) AS epidemic_case_count,
        round(sum(collection_seconds) / nullif(sum(collection_count), 0) / 60)::integer AS average_collection_minutes
 FROM cells GROUP BY GROUPING SETS ((), (status), (species), (child_id), (plant_id), (bucket_number))

@@ -102,19 +102,15 @@ func buildCellsSQL(selected selection, unitColumn string, filter *database.Filte
 		start = start.Add(sliceDuration)
 		branches[index] = `
 			SELECT status, species, child_id, width_bucket(created_at, @bucket_starts::timestamptz[]) AS bucket_number,
-			       CASE WHEN status = 'disposed' THEN plant_id END AS plant_id,
+			       CASE WHEN status = 'disposed' THEN plant_id END AS plant_id, verification,
 			       count(*) AS case_count, sum(reported_head) AS reported_head, sum(reported_weight) AS reported_weight,
 			       sum(inspected_head) AS inspected_head, sum(inspected_weight) AS inspected_weight,
 			       sum(received_head) AS received_head, sum(received_weight) AS received_weight,
-			       coalesce(sum(received_head) FILTER (WHERE verification IN ('pending', 'review')), 0) AS review_head,
-			       coalesce(sum(received_weight) FILTER (WHERE verification IN ('pending', 'review')), 0) AS review_weight,
-			       coalesce(sum(received_head) FILTER (WHERE verification = 'rejected'), 0) AS rejected_head,
-			       coalesce(sum(received_weight) FILTER (WHERE verification = 'rejected'), 0) AS rejected_weight,
 			       count(*) FILTER (WHERE is_epidemic_suspected) AS epidemic_case_count,
 			       sum(collection_seconds) AS collection_seconds, count(collection_seconds) AS collection_count
 			FROM case_summaries s LEFT JOIN units ON unit_id = s.` + unitColumn + `
 			WHERE ` + filter.BuildSQL() + ` AND created_at >= @` + from + ` AND created_at < @` + to + `
-			GROUP BY 1, 2, 3, 4, 5`
+			GROUP BY 1, 2, 3, 4, 5, 6`
 	}
 	return strings.Join(branches, " UNION ALL ")
 }

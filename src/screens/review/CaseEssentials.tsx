@@ -11,6 +11,7 @@ import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/components/useIsNarrow';
 import { needsReview } from '@/domain/anomalies';
 import { getLoad } from '@/domain/caseFacts';
 import { formatPhone } from '@/domain/phone';
@@ -32,9 +33,15 @@ export function CaseEssentials({ record, shownAnomalies }: { record: Case; shown
   const collectorPhone = useAppSelector(
     (state) => selectReference(state).collectors.find(({ id }) => id === record.collectorId)?.phone,
   );
+  const isNarrow = useIsNarrow();
   const load = getLoad(record);
   const otherCount = record.anomalies.filter((other) => needsReview(other) && !shownAnomalies.includes(other)).length;
 
+  const traceLabel = (
+    <Text variant="labelStrong" color="brand">
+      {t('trace.title')}
+    </Text>
+  );
   const renderCallButton = (name: string, phone: string): ReactNode => (
     <IconButton
       icon="phone"
@@ -54,11 +61,7 @@ export function CaseEssentials({ record, shownAnomalies }: { record: Case; shown
           title={formatVillage(record.village)}
           subtitle={joinDetails(formatAnimals(load), formatWeight(load.weightKg))}
           subtitleColor="ink"
-          trailing={
-            <Text variant="labelStrong" color="brand">
-              {t('trace.title')}
-            </Text>
-          }
+          trailing={!isNarrow && traceLabel}
           onPress={() => navigation.dispatch(StackActions.push('CaseTrace', { caseId: record.id }))}
         >
           <Text variant="caption" color="secondary">
@@ -67,6 +70,7 @@ export function CaseEssentials({ record, shownAnomalies }: { record: Case; shown
           {otherCount > 0 && (
             <InlineStatus icon="alert" tone="danger" label={t('review.otherOpen', { count: otherCount })} />
           )}
+          {isNarrow && traceLabel}
         </Row>
         <Row
           leading={<IconCircle name="account-outline" />}

@@ -33,6 +33,7 @@ export interface Fix extends Position {
   /** When the fix was taken, in epoch milliseconds. It can be of any age. */
   timestamp: number;
   isMocked: boolean;
+  accuracyM?: number;
 }
 
 export interface Location extends Permission {
@@ -43,7 +44,6 @@ export interface Location extends Permission {
 export interface TrackFix extends Fix {
   speedKmh?: number;
   headingDegrees?: number;
-  accuracyM?: number;
 }
 
 export interface TrackingNotice {

@@ -1,6 +1,6 @@
 import type { Position } from '@/types/position';
 
-const MAX_ARRIVAL_DISTANCE_M = 500;
+export const MAX_ARRIVAL_DISTANCE_M = 500;
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;

@@ -9,6 +9,7 @@ import { listMissingRequirements } from './collectRequirements';
 import { isArrivalReasonRequired, measureDistanceM } from './distance';
 import { normalizeEarTag } from './earTag';
 import { listNearDuplicates, parseNewEarTag } from './earTagInput';
+import { correctWeekRollover } from './fixTime';
 import { normalizePhone } from './phone';
 import { isWeightPlausible } from './plausibleWeight';
 import { hasWeightGap } from './receiptGaps';
@@ -71,4 +72,8 @@ test.each(examples.businessDates)('$instant is on the business day $expected', (
 
 test.each(examples.collectRequirements)('Collect of $name lacks $expected', (example) => {
   expect(listMissingRequirements(example.case as unknown as Case)).toEqual(example.expected);
+});
+
+test.each(examples.fixTimes)('the time of $name is $expected', ({ sent, now, expected }) => {
+  expect(correctWeekRollover(Date.parse(sent), Date.parse(now))).toBe(Date.parse(expected));
 });

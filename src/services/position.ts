@@ -1,4 +1,6 @@
 import type { Fix } from '@/device/types';
+import { MAX_ARRIVAL_DISTANCE_M } from '@/domain/distance';
+import { correctWeekRollover } from '@/domain/fixTime';
 
 import type { UserContext } from './userContext';
 
@@ -8,7 +10,7 @@ const PROVIDER_GRACE_MS = 2_000;
 const MAX_CURRENT_FIX_AGE_MS = 60_000;
 const MAX_RECENT_FIX_AGE_MS = 10 * 60_000;
 
-/** Both resolve to undefined without permission, without a signal, or with only an old fix. Neither prompts. */
+/** Both resolve to undefined without permission, without a signal, or with only an old or a poor fix. Neither prompts. */
 export interface PositionReader {
   /** Waits for a fix that is good enough for the arrival check. */
   getCurrentFix: () => Promise<Fix | undefined>;
@@ -29,9 +31,12 @@ export function createPositionReader({ device, clock }: Pick<UserContext, 'devic
 
   async function getFixNoOlderThan(maxAgeMs: number, timeoutMs: number): Promise<Fix | undefined> {
     const fix = (await device.location.getPermission()) === 'granted' ? await readFix(timeoutMs) : undefined;
+    // A fix that can be further off than the arrival rule allows says nothing about that rule.
+    if (!fix || (fix.accuracyM ?? 0) > MAX_ARRIVAL_DISTANCE_M) return undefined;
+    const timestamp = correctWeekRollover(fix.timestamp, clock.getTime());
     // A satellite fix carries the true time, and a network fix the phone's own.
-    const isFresh = fix && [clock.getTime(), Date.now()].some((now) => Math.abs(now - fix.timestamp) <= maxAgeMs);
-    return isFresh ? fix : undefined;
+    const isFresh = [clock.getTime(), Date.now()].some((now) => Math.abs(now - timestamp) <= maxAgeMs);
+    return isFresh ? { ...fix, timestamp } : undefined;
   }
 
   return {

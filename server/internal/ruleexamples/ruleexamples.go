@@ -54,6 +54,10 @@ type Examples struct {
 		Instant  time.Time
 		Expected string
 	}
+	FixTimes []struct {
+		Name                string
+		Sent, Now, Expected time.Time
+	}
 	CollectRequirements []struct {
 		Name     string
 		Case     api.Case

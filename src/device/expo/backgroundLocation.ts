@@ -4,7 +4,7 @@ import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { BackgroundLocation, TrackFix, TrackingNotice } from '../types';
-import { toFix, toLocationPermissionStatus } from './location';
+import { type Measurement, toFix, toKnownValue, toLocationPermissionStatus } from './location';
 
 /** The system keeps this name across updates of the app. */
 const TASK_NAME = 'vehicle-track';
@@ -12,13 +12,6 @@ const KMH_PER_METRE_PER_SECOND = 3.6;
 
 /** expo-location/next delivers one position, and the classic API a batch. */
 type TaskData = Position | { locations: ClassicLocation.LocationObject[] };
-
-/** An unknown measurement is absent or null in expo-location/next, and negative in the classic API. */
-type Measurement = number | null | undefined;
-
-function toKnownValue(measurement: Measurement, factor = 1): number | undefined {
-  return typeof measurement === 'number' && measurement >= 0 ? measurement * factor : undefined;
-}
 
 function toMeasurements(speed: Measurement, heading: Measurement, accuracy: Measurement): Partial<TrackFix> {
   return {

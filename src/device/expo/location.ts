@@ -10,6 +10,13 @@ import {
 import type { Fix, Location, PermissionStatus } from '../types';
 import { toPermissionStatus } from './permission';
 
+/** An unknown measurement is absent or null in expo-location/next, and negative in the classic API. */
+export type Measurement = number | null | undefined;
+
+export function toKnownValue(measurement: Measurement, factor = 1): number | undefined {
+  return typeof measurement === 'number' && measurement >= 0 ? measurement * factor : undefined;
+}
+
 export function toFix({ coordinates, timestamp, mocked }: Pick<Position, 'coordinates' | 'timestamp' | 'mocked'>): Fix {
   return { lat: coordinates.latitude, lng: coordinates.longitude, timestamp, isMocked: mocked };
 }
@@ -28,6 +35,6 @@ export const location: Location = {
       timeout: timeoutMs / 1000,
       profile: LocationProfile.OTHER_NAVIGATION,
     });
-    return position ? toFix(position) : undefined;
+    return position ? { ...toFix(position), accuracyM: toKnownValue(position.horizontalAccuracy) } : undefined;
   },
 };

@@ -23,8 +23,9 @@ async function startTrip(status: 'assigned' | 'collected' = 'assigned') {
 }
 
 /** Delivers a fix that was taken offsetMs after the test started. */
-function deliverFix(offsetMs: number) {
-  return scenario.phone.state.handleFix!({ lat: 30, lng: 115, timestamp: startTime + offsetMs, isMocked: false });
+function deliverFix(offsetMs: number, accuracyM = 5) {
+  const timestamp = startTime + offsetMs;
+  return scenario.phone.state.handleFix!({ lat: 30, lng: 115, timestamp, accuracyM, isMocked: false });
 }
 
 async function reconnectAndEmptyBuffer() {
@@ -51,6 +52,32 @@ test('fixes that come every second are thinned to one point every 15 seconds', a
   for (let second = 0; second <= 30; second++) await deliverFix(second * 1000);
 
   expect(listUploadedOffsets()).toEqual([0, 15_000, 30_000]);
+});
+
+test('a good fix takes the turn of a poor one', async () => {
+  await startTrip();
+  await deliverFix(0);
+
+  await deliverFix(15_000, 1500);
+  await deliverFix(16_000);
+
+  expect(listUploadedOffsets()).toEqual([0, 16_000]);
+});
+
+test('with only poor fixes there is a point every 30 seconds', async () => {
+  await startTrip();
+
+  for (let second = 0; second <= 60; second += 5) await deliverFix(second * 1000, 1500);
+
+  expect(listUploadedOffsets()).toEqual([0, 30_000, 60_000]);
+});
+
+test('a fix that is dated 1,024 weeks early is recorded at the corrected time', async () => {
+  await startTrip();
+
+  await deliverFix(-1024 * 7 * DAY_MS);
+
+  expect(listUploadedOffsets()).toEqual([0]);
 });
 
 test('recording stops at Deliver', async () => {

@@ -1,4 +1,5 @@
 import type { Device, TrackFix } from '@/device/types';
+import { correctWeekRollover } from '@/domain/fixTime';
 import { i18n } from '@/i18n';
 import type { TimeRange } from '@/types/ranges';
 
@@ -9,6 +10,8 @@ import { createTrackBuffer } from './buffer';
 import { uploadBufferedPoints } from './upload';
 
 export const POINT_INTERVAL_MS = 15_000;
+/** The server treats a fix with a worse accuracy as poor. */
+const MAX_GOOD_ACCURACY_M = 50;
 /** After this long without a point the office sees the vehicle as offline. */
 export const INTERRUPTION_MS = 5 * 60_000;
 
@@ -51,8 +54,9 @@ export function createTrackRecorder(apiUrl: string, device: Device, clock: Clock
   }
 
   /** A satellite fix carries the true time, and a network fix the phone's own, which may be wrong. */
-  function correctFixTime(timestamp: number): number {
+  function correctFixTime(fixTimestamp: number): number {
     const now = clock.getTime();
+    const timestamp = correctWeekRollover(fixTimestamp, now);
     const corrected = timestamp + now - Date.now();
     return Math.abs(timestamp - now) <= Math.abs(corrected - now) ? timestamp : corrected;
   }
@@ -61,8 +65,9 @@ export function createTrackRecorder(apiUrl: string, device: Device, clock: Clock
   async function bufferFix({ timestamp, ...measurements }: TrackFix): Promise<boolean> {
     const recording = await stored.load('recording');
     const time = correctFixTime(timestamp);
-    if (!recording || (recording.hasPoint && Math.abs(time - recording.lastActiveTime) < POINT_INTERVAL_MS))
-      return false;
+    // A poor fix waits one more interval for a good one.
+    const intervalMs = (measurements.accuracyM ?? 0) > MAX_GOOD_ACCURACY_M ? 2 * POINT_INTERVAL_MS : POINT_INTERVAL_MS;
+    if (!recording || (recording.hasPoint && Math.abs(time - recording.lastActiveTime) < intervalMs)) return false;
 
     await buffer.addPoint(recording.userId, recording.vehicleId, { ts: new Date(time).toISOString(), ...measurements });
     await stored.save({ recording: { ...noteInterruption(recording, time), lastActiveTime: time, hasPoint: true } });

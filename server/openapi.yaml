@@ -1588,7 +1588,7 @@ components:
         track: { $ref: '#/components/schemas/TripTrack' }
     TripTrack:
       description: |
-        From collection to delivery, or until now while the load is on its way, and for at most 7 days.
+        From the site to the plant, by the track or else by Collect and Deliver. It runs until now while the load is on its way, and for at most 7 days.
         After a vehicle change it joins each vehicle's part, and `vehicleId` is the last one.
       allOf:
         - { $ref: '#/components/schemas/Track' }

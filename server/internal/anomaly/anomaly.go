@@ -1,4 +1,4 @@
-// Package anomaly holds the checks that make a case suspect, and stores what they find.
+// Package anomaly stores what the checks and the supervisors find on a case, and what is decided about it.
 package anomaly
 
 import (
@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
@@ -56,31 +55,4 @@ func Store(ctx context.Context, db database.Querier, caseID uuid.UUID, now time.
 		}
 	}
 	return nil
-}
-
-// CheckResult is the outcome of a check that is repeated when later data arrives.
-type CheckResult struct {
-	Finding
-	IsViolated bool
-}
-
-// ApplyCheck raises the anomaly of result, updates its figures or resolves it, on a case whose row the caller has
-// locked. A resolved anomaly stays as it is.
-func ApplyCheck(ctx context.Context, db database.Querier, caseID uuid.UUID, now time.Time, result CheckResult) (isChanged bool, err error) {
-	sql := `
-		UPDATE anomalies SET resolved_at = @now
-		WHERE case_id = @case_id AND type = @type AND cause_key = @cause_key AND resolved_at IS NULL`
-	if result.IsViolated {
-		sql = `
-			INSERT INTO anomalies AS stored (case_id, type, cause_key, figures, created_at)
-			VALUES (@case_id, @type, @cause_key, @figures, @now)
-			ON CONFLICT (case_id, type, cause_key) DO UPDATE SET figures = excluded.figures
-			WHERE stored.resolved_at IS NULL AND stored.figures <> excluded.figures`
-	}
-	commandTag, err := db.Exec(ctx, sql,
-		pgx.NamedArgs{"case_id": caseID, "type": result.Type, "cause_key": result.CauseKey, "figures": result.Figures, "now": now})
-	if err != nil {
-		return false, fmt.Errorf("apply %s check: %w", result.Type, err)
-	}
-	return commandTag.RowsAffected() > 0, nil
 }

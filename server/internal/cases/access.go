@@ -27,7 +27,7 @@ func (w Writer) requireCollectorOrOperator(header Header) error {
 	if w.Actor.Role != api.RolePlant {
 		return w.requireAssignedCollector(header)
 	}
-	if !wasCollected(header.Status) {
+	if !header.Status.WasCollected() {
 		return problem.New(api.ProblemCodeForbidden, "case %s has not been collected", header.CaseNo)
 	}
 	return nil
@@ -76,10 +76,6 @@ func (w Writer) admitEvidence(ctx context.Context, header Header) (isLate bool, 
 
 func isClosed(status api.CaseStatus) bool {
 	return status == api.CaseStatusDisposed || status == api.CaseStatusCancelled
-}
-
-func wasCollected(status api.CaseStatus) bool {
-	return status == api.CaseStatusCollected || status == api.CaseStatusDelivered || status == api.CaseStatusDisposed
 }
 
 func requireOpen(header Header) error {

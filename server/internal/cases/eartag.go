@@ -13,6 +13,7 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
+	"clearherd/server/internal/verification"
 )
 
 // CreateEarTag reserves a tag number for a case. A repeat within the case returns the existing tag.
@@ -62,13 +63,13 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	case isLate:
 		return tag, nil
 	default:
-		return tag, w.storeEditsAfterCollection(ctx, header, anomaly.NewAddedTag(input.ID, input.TagNo))
+		return tag, w.getChecker().CheckTagChange(ctx, header.Status, *tag)
 	}
 }
 
 // refuseDuplicateTag logs the anomaly, and returns a refusal that commits it.
 func (w Writer) refuseDuplicateTag(ctx context.Context, tag api.NewEarTag, holderCaseID uuid.UUID) error {
-	if err := anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, anomaly.NewDuplicateTag(tag.TagNo, holderCaseID)); err != nil {
+	if err := anomaly.Store(ctx, w.Tx, tag.CaseID, w.Now, verification.NewDuplicateTag(tag.TagNo, holderCaseID)); err != nil {
 		return err
 	}
 	refusal := problem.New(api.ProblemCodeTagDuplicate, "tag %s belongs to another case", tag.TagNo)
@@ -139,7 +140,7 @@ func (w Writer) logDuplicateTags(ctx context.Context, caseID uuid.UUID, tagNos [
 	}
 	findings := make([]anomaly.Finding, len(holders))
 	for index, h := range holders {
-		findings[index] = anomaly.NewDuplicateTag(h.TagNo, h.CaseID)
+		findings[index] = verification.NewDuplicateTag(h.TagNo, h.CaseID)
 	}
 	return len(findings) > 0, anomaly.Store(ctx, w.Tx, caseID, w.Now, findings...)
 }
@@ -170,5 +171,5 @@ func (w Writer) VoidEarTag(ctx context.Context, id uuid.UUID, input api.Voiding)
 	if !isValidEarTag(*before) {
 		return &after, nil
 	}
-	return &after, w.storeEditsAfterCollection(ctx, getHeader(lockedCase), anomaly.NewVoidedTag(id, before.TagNo))
+	return &after, w.getChecker().CheckTagChange(ctx, lockedCase.Status, after)
 }

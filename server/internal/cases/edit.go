@@ -67,6 +67,9 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	if err := w.storeRevision(ctx, revision{caseID, api.RecordTypeCase, caseID, before, after, false}); err != nil {
 		return api.Case{}, err
 	}
+	if err := w.getChecker().CheckReportEdit(ctx, after); err != nil {
+		return api.Case{}, err
+	}
 	return w.getCase(ctx, caseID)
 }
 

@@ -1,6 +1,7 @@
 package cases
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -9,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/verification"
 )
 
 // event is a row of the case's timeline. Its pointer fields are nil where they do not apply.
@@ -39,6 +41,10 @@ func (w Writer) newEvent(lockedCase api.Case, toStatus api.CaseStatus, sentAt ti
 		}
 	}
 	return event{fromStatus: &lockedCase.Status, toStatus: toStatus, at: at, sentAt: sentAt}
+}
+
+func (e event) toMove(lockedCase api.Case) verification.Move {
+	return verification.Move{At: e.at, VehicleID: *cmp.Or(e.seenVehicleID, lockedCase.VehicleID)}
 }
 
 // applyEvent moves the case to the event's status and appends the event. A case that was created before

@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
@@ -73,7 +72,7 @@ func (w Writer) completeTakeover(ctx context.Context, t takeover, followUpID uui
 		return fmt.Errorf("take evidence of case %s: %w", t.original.ID, err)
 	}
 	// The plant cannot receive a load without an inspection.
-	keepsInspection := wasCollected(t.original.Status)
+	keepsInspection := t.original.Status.WasCollected()
 	if err := w.markLate(ctx, t.records.filter(func(r evidenceRecord) bool { return r.TableName != inspectionTable || !keepsInspection })); err != nil {
 		return err
 	}
@@ -87,7 +86,7 @@ func (w Writer) completeTakeover(ctx context.Context, t takeover, followUpID uui
 	if err := w.checkFormerlyLateEvidence(ctx, followUpID, copyIDs); err != nil {
 		return err
 	}
-	return w.checkIfCancelled(ctx, t.original)
+	return w.getChecker().InheritAnomalies(ctx, t.original.ID, followUpID)
 }
 
 // copyEvidence leaves out a disinfection whose photo is not among records.
@@ -138,25 +137,16 @@ func (w Writer) listRelatedCases(ctx context.Context, caseID uuid.UUID) ([]relat
 	return related, nil
 }
 
-// checkDuplicateCollection runs at Collect, and raises the anomaly on both cases for each related case that was collected too.
-func (w Writer) checkDuplicateCollection(ctx context.Context, lockedCase api.Case) error {
+// listCollectedRelatedIDs returns the other cases of the same report that have been collected.
+func (w Writer) listCollectedRelatedIDs(ctx context.Context, lockedCase api.Case) (collectedIDs []uuid.UUID, err error) {
 	if lockedCase.OriginalCase == nil && lockedCase.FollowUpCase == nil {
-		return nil
+		return nil, nil
 	}
 	related, err := w.listRelatedCases(ctx, lockedCase.ID)
-	if err != nil {
-		return err
-	}
 	for _, other := range related {
-		if !wasCollected(other.Status) {
-			continue
-		}
-		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDuplicateCollection(other.ID)); err != nil {
-			return err
-		}
-		if err := anomaly.Store(ctx, w.Tx, other.ID, w.Now, anomaly.NewDuplicateCollection(lockedCase.ID)); err != nil {
-			return err
+		if other.Status.WasCollected() {
+			collectedIDs = append(collectedIDs, other.ID)
 		}
 	}
-	return nil
+	return collectedIDs, err
 }

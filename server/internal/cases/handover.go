@@ -3,6 +3,7 @@ package cases
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -120,4 +121,24 @@ func (w Writer) reserveTagsAgain(ctx context.Context, caseID uuid.UUID, tags evi
 		_, err = w.logDuplicateTags(ctx, caseID, tags.listTagNos())
 		return err
 	}
+}
+
+// checkFormerlyLateEvidence checks the records that have just begun to count on a case, since a late record passes no check.
+func (w Writer) checkFormerlyLateEvidence(ctx context.Context, caseID uuid.UUID, recordIDs []uuid.UUID) error {
+	c, err := w.getCase(ctx, caseID)
+	if err != nil {
+		return err
+	}
+	for _, photo := range c.Photos {
+		if !slices.Contains(recordIDs, photo.ID) {
+			continue
+		}
+		if err := w.checkPhoto(ctx, photo); err != nil {
+			return err
+		}
+	}
+	if c.Inspection == nil || !slices.Contains(recordIDs, c.Inspection.ID) {
+		return nil
+	}
+	return w.getChecker().CheckInspection(ctx, c, *c.Inspection)
 }

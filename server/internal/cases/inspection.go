@@ -53,7 +53,7 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 		return nil, addServerCopy(problem.New(api.ProblemCodeInspectionExists, "case %s already has an inspection", header.CaseNo), updatedCase)
 	}
 	inspection := findInspection(updatedCase, input.ID)
-	return inspection, w.checkInspection(ctx, updatedCase, *inspection)
+	return inspection, w.getChecker().CheckInspection(ctx, updatedCase, *inspection)
 }
 
 // EditInspection changes an inspection and keeps its earlier values. It returns the row that it changed, which may be a late copy.
@@ -94,7 +94,7 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 		return nil, err
 	}
 	after := findInspection(updatedCase, id)
-	if err := w.checkInspectionEdit(ctx, updatedCase, *before, *after); err != nil {
+	if err := w.getChecker().CheckInspectionEdit(ctx, updatedCase, *before, *after); err != nil {
 		return nil, err
 	}
 	return after, w.storeEvidenceRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after, after.IsLate}, columns{})

@@ -12,11 +12,16 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
+	"clearherd/server/internal/verification"
 	"clearherd/server/internal/write"
 )
 
 // Writer has the writes to a case and its evidence.
 type Writer struct{ write.Context }
+
+func (w Writer) getChecker() verification.Checker {
+	return verification.Checker{Context: w.Context}
+}
 
 // Header is the part of a case that decides who may write to it. Unlike the whole case, it is as quick to read
 // for the last tag of a large herd as for the first.

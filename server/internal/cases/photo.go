@@ -122,7 +122,7 @@ func (w Writer) VoidPhoto(ctx context.Context, id uuid.UUID, input api.Voiding) 
 		return nil, fmt.Errorf("void photo %s: %w", id, err)
 	}
 	// A voided photo is no evidence, so it need not be readable.
-	if _, err := anomaly.ApplyCheck(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.CheckResult{Finding: anomaly.NewUnreadablePhoto(id)}); err != nil {
+	if _, err := anomaly.ApplyChecks(ctx, w.Tx, lockedCase.ID, w.Now, photoqueue.NewReadabilityResult(id, true)); err != nil {
 		return nil, err
 	}
 	return &after, nil

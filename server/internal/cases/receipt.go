@@ -5,10 +5,8 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
-
-	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/verification"
 )
 
 // CreateReceipt stores what the plant received, raises the gaps to the inspection and moves the case to disposed.
@@ -38,9 +36,9 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 		w.Actor.UserID); err != nil {
 		return nil, fmt.Errorf("insert receipt: %w", err)
 	}
-	findings := anomaly.CheckReceipt(*lockedCase.Inspection, input.ReceivedHead, input.ReceivedWeightKg)
-	findings = append(findings, anomaly.CheckReceiptTags(listValidTagNos(lockedCase), tagNos)...)
-	if err := anomaly.Store(ctx, w.Tx, input.CaseID, w.Now, anomaly.ShareCause(uuid.New(), findings...)...); err != nil {
+	collected := verification.Load{Head: lockedCase.Inspection.Head, WeightKg: lockedCase.Inspection.WeightKg, TagNos: listValidTagNos(lockedCase)}
+	received := verification.Load{Head: input.ReceivedHead, WeightKg: input.ReceivedWeightKg, TagNos: tagNos}
+	if err := w.getChecker().CheckReceipt(ctx, input.CaseID, collected, received); err != nil {
 		return nil, err
 	}
 	if err := w.applyEvent(ctx, input.CaseID, w.newEvent(lockedCase, api.CaseStatusDisposed, input.DisposedAt)); err != nil {

@@ -24,9 +24,10 @@ type revision struct {
 // storeRevision keeps the earlier and the new value of each field that differs. It stores nothing if none does.
 func (w Writer) storeRevision(ctx context.Context, edit revision) error {
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO revisions (case_id, record_type, record_id, previous_values, new_values, by_user_id, at, is_late)
+		INSERT INTO revisions (case_id, record_type, record_id, previous_values, new_values, by_user_id, at, is_late, case_status)
 		SELECT @case_id, @record_type, @record_id,
-		       jsonb_object_agg(key, before.value), jsonb_object_agg(key, after.value), @user_id, @now, @is_late
+		       jsonb_object_agg(key, before.value), jsonb_object_agg(key, after.value), @user_id, @now, @is_late,
+		       (SELECT status FROM cases WHERE id = @case_id)
 		FROM jsonb_each(@before) before FULL JOIN jsonb_each(@after) after USING (key)
 		WHERE before.value IS DISTINCT FROM after.value AND key NOT IN ('version', 'updatedAt', 'sentAt', 'receivedAt', 'sourceCallSentAt')
 		HAVING count(*) > 0`,

@@ -45,7 +45,7 @@ func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	if !hasValidPhoto(c, api.PhotoKindSite) {
 		missing = append(missing, api.CollectRequirementSitePhoto)
 	}
-	if (species == api.SpeciesPig || species == api.SpeciesCattle) && len(listValidTagNos(c)) != head {
+	if species.NeedsEarTags() && len(listValidTagNos(c)) != head {
 		missing = append(missing, api.CollectRequirementEarTags)
 	}
 	if !hasSiteDisinfection(c) {

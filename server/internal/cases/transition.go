@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/problem"
 )
@@ -84,10 +83,8 @@ func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, seenPin *
 	if err := w.requireAssignedCollector(getHeader(lockedCase)); err != nil {
 		return err
 	}
-	if e.isMocked != nil && *e.isMocked {
-		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewMockedArrival(w.Actor.UserID)); err != nil {
-			return err
-		}
+	if err := w.getChecker().CheckArrival(ctx, lockedCase.ID, e.toMove(lockedCase), e.isMocked != nil && *e.isMocked); err != nil {
+		return err
 	}
 	if e.lat != nil {
 		pin := resolvePin(lockedCase, seenPin)
@@ -97,7 +94,7 @@ func (w Writer) arriveAtSite(ctx context.Context, lockedCase api.Case, seenPin *
 		if e.reason == nil {
 			return newReasonRequired(fmt.Sprintf("an arrival that is not within %d m of the pin", maxArrivalDistanceM))
 		}
-		if err := anomaly.Store(ctx, w.Tx, lockedCase.ID, w.Now, anomaly.NewDistantArrival(w.Actor.UserID, e.distanceM, *e.reason)); err != nil {
+		if err := w.getChecker().NoteDistantArrival(ctx, lockedCase.ID, e.distanceM, *e.reason); err != nil {
 			return err
 		}
 	}
@@ -116,7 +113,11 @@ func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) e
 	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
 		return err
 	}
-	return w.checkDuplicateCollection(ctx, lockedCase)
+	collectedRelatedIDs, err := w.listCollectedRelatedIDs(ctx, lockedCase)
+	if err != nil {
+		return err
+	}
+	return w.getChecker().CheckCollection(ctx, lockedCase, e.toMove(lockedCase), collectedRelatedIDs)
 }
 
 func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *string, e event) error {
@@ -139,7 +140,8 @@ func (w Writer) deliverLoad(ctx context.Context, lockedCase api.Case, plantID *s
 	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
 		return err
 	}
-	return w.checkTransit(ctx, lockedCase, e.at)
+	assignment, collection := findEvent(lockedCase, api.CaseStatusAssigned), findEvent(lockedCase, api.CaseStatusCollected)
+	return w.getChecker().CheckDelivery(ctx, lockedCase.ID, assignment.At, collection.At, e.at)
 }
 
 func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) error {
@@ -158,7 +160,7 @@ func (w Writer) cancelCase(ctx context.Context, lockedCase api.Case, e event) er
 	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
 		return err
 	}
-	return w.checkCancellation(ctx, lockedCase)
+	return w.getChecker().CheckCancellation(ctx, lockedCase.ID)
 }
 
 func newInvalidTransition(lockedCase api.Case, toStatus api.CaseStatus) error {

@@ -26,3 +26,28 @@ func MeasureOffsetM(origin, position api.Position) (eastM, northM float64) {
 	eastM = (position.Lng - origin.Lng) * metresPerDegree * math.Cos(origin.Lat*radiansPerDegree)
 	return eastM, (position.Lat - origin.Lat) * metresPerDegree
 }
+
+// Interpolate returns the position at fraction of the straight line between two nearby positions.
+func Interpolate(from, to api.Position, fraction float64) api.Position {
+	return api.Position{Lat: from.Lat + (to.Lat-from.Lat)*fraction, Lng: from.Lng + (to.Lng-from.Lng)*fraction}
+}
+
+// MoveTowards returns the position maxDistanceM from start on the way to target, or target if that is nearer.
+func MoveTowards(start, target api.Position, maxDistanceM float64) api.Position {
+	distanceM := MeasureDistanceM(start, target)
+	if distanceM <= maxDistanceM {
+		return target
+	}
+	return Interpolate(start, target, maxDistanceM/distanceM)
+}
+
+// MeasureDistanceToLineM returns the distance of position from the straight line between start and end.
+func MeasureDistanceToLineM(position, start, end api.Position) float64 {
+	endEastM, endNorthM := MeasureOffsetM(start, end)
+	eastM, northM := MeasureOffsetM(start, position)
+	fraction := 0.0
+	if squaredLength := endEastM*endEastM + endNorthM*endNorthM; squaredLength > 0 {
+		fraction = min(max((eastM*endEastM+northM*endNorthM)/squaredLength, 0), 1)
+	}
+	return math.Hypot(eastM-fraction*endEastM, northM-fraction*endNorthM)
+}

@@ -45,12 +45,13 @@ func TestJobIsSkippedWhileAnotherInstanceRunsIt(t *testing.T) {
 	server := apitest.NewServer(t)
 	c := server.CreateCase(api.CaseStatusCollected)
 	server.Clock.Advance(2 * day)
+	server.RunJob(jobs.EnqueueOverdueCases)
 	release := server.LockTable("anomalies")
 	firstRun := make(chan error, 1)
-	go func() { firstRun <- server.NewJobRunner().RunJob(t.Context(), jobs.RaiseLateDeliveries) }()
+	go func() { firstRun <- server.NewJobRunner().RunJob(t.Context(), jobs.RunPendingChecks) }()
 	server.WaitForBlockedTransactions(1)
 
-	server.StartInstance().RunJob(jobs.RaiseLateDeliveries)
+	server.StartInstance().RunJob(jobs.RunPendingChecks)
 
 	release()
 	require.NoError(t, <-firstRun)
@@ -61,7 +62,7 @@ func TestJobReleasesItsLock(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	server.RunJob(jobs.RecheckRouteGaps)
+	server.RunChecks()
 
 	assert.Zero(t, server.CountRows("pg_locks JOIN pg_database ON oid = database WHERE datname = current_database() AND locktype = 'advisory'"))
 }
@@ -71,9 +72,10 @@ func TestJobAnnouncesTheCaseThatItChanged(t *testing.T) {
 	server := apitest.NewServer(t)
 	c := server.CreateCase(api.CaseStatusCollected)
 	server.Clock.Advance(2 * day)
+	server.RunJob(jobs.EnqueueOverdueCases)
 	socket := server.StartInstance().Dispatcher.Subscribe()
 
-	server.RunJob(jobs.RaiseLateDeliveries)
+	server.RunJob(jobs.RunPendingChecks)
 
 	assert.Equal(t, c.ID, socket.ReadChangedCaseID())
 }

@@ -2,12 +2,12 @@ package httpapi_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/httpapi/apitest"
-	"clearherd/server/internal/jobs"
 )
 
 func buildMockedPoints(fromMinute, toMinute float64) []api.NewTrackPoint {
@@ -55,7 +55,11 @@ func TestMockedDeliveryPositionCountsForTheTrip(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	actual := moveWithMockedFlag(server, server.CreateCase(api.CaseStatusCollected), api.CaseStatusDelivered, true)
+	c := server.CreateCase(api.CaseStatusCollected)
+	server.Clock.Advance(time.Minute)
+	server.UploadPoints(buildParkedPoints(0, 1, 0)...)
+
+	actual := checkTransit(server, moveWithMockedFlag(server, c, api.CaseStatusDelivered, true))
 
 	assert.Equal(t, buildMockFigures(api.MockedStepTrip, 1), getAnomalyFigures(actual))
 }
@@ -67,10 +71,10 @@ func TestMockedPointsThatArriveAfterDeliverAreAllCounted(t *testing.T) {
 
 	for _, points := range [][]api.NewTrackPoint{buildMockedPoints(0, 1), buildMockedPoints(29, 30)} {
 		server.UploadPoints(points...)
-		server.RunJob(jobs.RecheckMockedTrips)
+		server.RunChecks()
 	}
 
-	assert.Equal(t, buildMockFigures(api.MockedStepTrip, 10), getAnomalyFigures(server.ReloadCase(c)))
+	assert.Equal(t, buildMockFigures(api.MockedStepTrip, 10), getAnomalyFigures(checkTransit(server, c)))
 }
 
 func TestMockedPointsOutsideTheTripRaiseNothing(t *testing.T) {
@@ -78,7 +82,5 @@ func TestMockedPointsOutsideTheTripRaiseNothing(t *testing.T) {
 	server := apitest.NewServer(t)
 	c := deliverAfterHalfAnHour(server, buildMockedPoints(-5, -1), buildParkedPoints(0, 30, 0))
 
-	server.RunJob(jobs.RecheckMockedTrips)
-
-	assert.Empty(t, server.ReloadCase(c).Anomalies)
+	assert.Empty(t, checkTransit(server, c).Anomalies)
 }

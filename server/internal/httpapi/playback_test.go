@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"fmt"
 	"net/http"
 	"slices"
 	"testing"
@@ -151,6 +152,45 @@ func TestStrayPositionDoesNotSplitAStop(t *testing.T) {
 	actual := playBack(apitest.NewServer(t), buildParkedPoints(0, 15, 0), buildParkedPoints(15.25, 15.25, 200), buildParkedPoints(15.5, 30, 0))
 
 	assert.Equal(t, []float64{0, 30}, getPointMinutes(actual))
+}
+
+// degradeFixes moves every nth point 500 m to the east or to the west, and says that it can be 1,500 m off.
+func degradeFixes(points []api.NewTrackPoint, n int) []api.NewTrackPoint {
+	for index := 0; index < len(points); index += n {
+		points[index].Lng, points[index].AccuracyM = 115+0.0052*float64(1-index/n%2*2), new(1500.0)
+	}
+	return points
+}
+
+func TestParkedHourWithPoorFixesIsOneStopWithoutADistance(t *testing.T) {
+	t.Parallel()
+	for _, n := range []int{8, 2, 1} {
+		t.Run(fmt.Sprintf("1 in %d", n), func(t *testing.T) {
+			t.Parallel()
+
+			actual := playBack(apitest.NewServer(t), degradeFixes(buildParkedPoints(0, 60, 0), n))
+
+			assert.Equal(t, []api.StopKind{api.StopKindOther}, getStopKinds(actual))
+			assert.Zero(t, actual.DistanceM)
+		})
+	}
+}
+
+func TestPoorFixesAddNothingToADrive(t *testing.T) {
+	t.Parallel()
+
+	actual := playBack(apitest.NewServer(t), buildDrive(0, 1, 0), degradeFixes(buildDrive(1.25, 30, 1250), 8))
+
+	assert.Equal(t, 30_000, actual.DistanceM)
+}
+
+func TestDriveWithOnlyPoorFixesHasNoGap(t *testing.T) {
+	t.Parallel()
+
+	actual := playBack(apitest.NewServer(t), buildDrive(0, 5, 0), degradeFixes(buildDrive(5.25, 25, 5250), 1), buildDrive(25.25, 30, 25_250))
+
+	assert.Empty(t, actual.Gaps)
+	assert.InEpsilon(t, 30_000, actual.DistanceM, 0.05)
 }
 
 func TestStopAtASiteNamesEveryCaseCollectedThere(t *testing.T) {

@@ -9,7 +9,6 @@ import (
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/httpapi/apitest"
-	"clearherd/server/internal/jobs"
 )
 
 // receiveWrongLoad returns a disposed case whose one weighing raised weight_gap, head_gap and tag_mismatch.
@@ -196,7 +195,7 @@ func TestCauseStaysOpenOnACaseOutsideTheResolversScope(t *testing.T) {
 func resolveByLatePoints(server *apitest.Server) api.Case {
 	c := deliverAfterHalfAnHour(server)
 	server.UploadPoints(buildParkedPoints(0, 30, 0)...)
-	server.RunJob(jobs.RecheckRouteGaps)
+	server.RunChecks()
 	return server.ReloadCase(c)
 }
 
@@ -235,7 +234,7 @@ func TestLatePointsLeaveASupervisorsResolutionAsItIs(t *testing.T) {
 	expected := apitest.Decode[api.Case](server.CountySupervisor.Send(buildResolution(deliverAfterHalfAnHour(server).Anomalies[0])))
 	server.UploadPoints(buildParkedPoints(0, 30, 0)...)
 
-	server.RunJob(jobs.RecheckRouteGaps)
+	actual := checkTransit(server, expected)
 
-	assert.Equal(t, expected, server.ReloadCase(expected))
+	assert.Equal(t, expected.Anomalies, actual.Anomalies)
 }

@@ -8,7 +8,6 @@ import (
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/httpapi/apitest"
-	"clearherd/server/internal/jobs"
 )
 
 func TestArrivalIsMeasuredAgainstTheSeenPinIfTheCaseEverHadIt(t *testing.T) {
@@ -48,7 +47,8 @@ func deliverAfterVehicleChange(server *apitest.Server, changeMinute float64, del
 	uploadPoints()
 	collection := server.BuildTransition(c, api.CaseStatusCollected).With(apitest.Fields{"at": apitest.StartTime, "seenVehicleId": "vehicle"})
 	c = apitest.Decode[api.Case](server.Collector.Send(collection))
-	return apitest.Decode[api.Case](server.Collector.Send(server.BuildTransition(c, api.CaseStatusDelivered).With(apitest.Fields{"seenVehicleId": deliveryVehicleID})))
+	server.Collector.MustSend(server.BuildTransition(c, api.CaseStatusDelivered).With(apitest.Fields{"seenVehicleId": deliveryVehicleID}))
+	return checkTransit(server, c)
 }
 
 func TestTripFollowsTheVehiclesThatCollectAndDeliverName(t *testing.T) {
@@ -96,9 +96,7 @@ func TestLatePointsOfTheSeenVehicleResolveTheGap(t *testing.T) {
 	c := deliverAfterVehicleChange(server, 5, "second-vehicle", func() { uploadToSecondVehicle(server, buildParkedPoints(25, 45, 0)) })
 	server.UploadPoints(buildParkedPoints(0, 25, 0)...)
 
-	server.RunJob(jobs.RecheckRouteGaps)
-
-	assert.Equal(t, []bool{true}, apitest.Map(server.ReloadCase(c).Anomalies, isResolved))
+	assert.Equal(t, []bool{true}, apitest.Map(checkTransit(server, c).Anomalies, isResolved))
 }
 
 func TestVehicleThatTheCaseNeverHadDoesNotCoverTheTrip(t *testing.T) {
@@ -110,7 +108,7 @@ func TestVehicleThatTheCaseNeverHadDoesNotCoverTheTrip(t *testing.T) {
 	server.Clock.Advance(30 * time.Minute)
 	server.SecondCollector.MustSend(apitest.BuildUpload(buildParkedPoints(0, 30, 0)...).With(apitest.Fields{"vehicleId": "second-vehicle"}))
 
-	actual := apitest.Decode[api.Case](server.Collector.Send(server.BuildTransition(c, api.CaseStatusDelivered).With(seenVehicle)))
+	server.Collector.MustSend(server.BuildTransition(c, api.CaseStatusDelivered).With(seenVehicle))
 
-	assert.Equal(t, buildGapFigures(0, 30, 30, "鄂J00001"), getAnomalyFigures(actual))
+	assert.Equal(t, buildGapFigures(0, 30, 30, "鄂J00001"), getAnomalyFigures(checkTransit(server, c)))
 }

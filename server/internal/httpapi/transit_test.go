@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"slices"
 	"testing"
 	"time"
 
@@ -19,6 +20,20 @@ func buildGapFigures(fromMinute, toMinute float64, gapMinutes int, plate string)
 	}}
 }
 
+// checkTransit runs the queued checks, and returns the case with only the anomalies that these tests are about. Their
+// tracks go to no plant.
+func checkTransit(server *apitest.Server, c api.Case) api.Case {
+	c = server.CheckCase(c)
+	transitTypes := []api.AnomalyType{api.AnomalyTypeRouteGap, api.AnomalyTypeLateDelivery, api.AnomalyTypeMockLocation}
+	c.Anomalies = slices.DeleteFunc(c.Anomalies, func(a api.Anomaly) bool { return !slices.Contains(transitTypes, a.Type) })
+	return c
+}
+
+func checkOverdueCases(server *apitest.Server) {
+	server.RunJob(jobs.EnqueueOverdueCases)
+	server.RunChecks()
+}
+
 // deliverAfterHalfAnHour collects a load at 10:00, uploads points and delivers the load at 10:30.
 func deliverAfterHalfAnHour(server *apitest.Server, parts ...[]api.NewTrackPoint) api.Case {
 	c := server.CreateCase(api.CaseStatusCollected)
@@ -26,7 +41,7 @@ func deliverAfterHalfAnHour(server *apitest.Server, parts ...[]api.NewTrackPoint
 	for _, points := range parts {
 		server.UploadPoints(points...)
 	}
-	return server.MoveCase(c, api.CaseStatusDelivered)
+	return checkTransit(server, server.MoveCase(c, api.CaseStatusDelivered))
 }
 
 func TestDeliveryRaisesTheTripsLongestGap(t *testing.T) {
@@ -75,7 +90,7 @@ func TestTripWithAVehicleChangeJoinsEachVehiclesPart(t *testing.T) {
 	server.UploadPoints(buildParkedPoints(0, 15, 0)...)
 	uploadToSecondVehicle(server, buildParkedPoints(15, 30, 0))
 
-	actual := server.MoveCase(c, api.CaseStatusDelivered)
+	actual := checkTransit(server, server.MoveCase(c, api.CaseStatusDelivered))
 
 	assert.Empty(t, actual.Anomalies)
 }
@@ -86,7 +101,7 @@ func TestPointsOfTheReplacedVehicleDoNotCoverTheRestOfTheTrip(t *testing.T) {
 	c := changeVehicleMidTrip(server)
 	server.UploadPoints(buildParkedPoints(0, 30, 0)...)
 
-	actual := server.MoveCase(c, api.CaseStatusDelivered)
+	actual := checkTransit(server, server.MoveCase(c, api.CaseStatusDelivered))
 
 	assert.Equal(t, buildGapFigures(14.75, 30, 16, "鄂J00002"), getAnomalyFigures(actual))
 }
@@ -98,9 +113,7 @@ func TestLatePointsThatCloseAGapResolveItWithoutAnAuthor(t *testing.T) {
 	server.UploadPoints(buildDrive(0, 20, 0)...)
 	server.UploadPoints(buildDrive(0, 20, 0)...)
 
-	server.RunJob(jobs.RecheckRouteGaps)
-
-	actual := server.ReloadCase(c).Anomalies
+	actual := checkTransit(server, c).Anomalies
 	require.Len(t, actual, 1)
 	assert.True(t, actual[0].Resolved)
 	assert.Nil(t, actual[0].Resolution.By)
@@ -122,9 +135,7 @@ func TestLatePointsThatOnlyShortenAGapUpdateItsFigures(t *testing.T) {
 	c := deliverAfterHalfAnHour(server)
 	server.UploadPoints(buildParkedPoints(0, 12, 0)...)
 
-	server.RunJob(jobs.RecheckRouteGaps)
-
-	actual := server.ReloadCase(c)
+	actual := checkTransit(server, c)
 	assert.Equal(t, buildGapFigures(12, 30, 18, "鄂J00001"), getAnomalyFigures(actual))
 	assert.False(t, actual.Anomalies[0].Resolved)
 }
@@ -132,10 +143,10 @@ func TestLatePointsThatOnlyShortenAGapUpdateItsFigures(t *testing.T) {
 func TestRecheckThatChangesNothingDoesNotMarkTheCaseAsWritten(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	expected := server.MoveCase(changeVehicleMidTrip(server), api.CaseStatusDelivered)
+	expected := server.CheckCase(server.MoveCase(changeVehicleMidTrip(server), api.CaseStatusDelivered))
 	server.UploadPoints(buildParkedPoints(20, 30, 0)...)
 
-	server.RunJob(jobs.RecheckRouteGaps)
+	server.RunChecks()
 
 	assert.Equal(t, expected.WriteCount, server.ReloadCase(expected).WriteCount)
 }
@@ -149,7 +160,7 @@ func TestLoadThatNeverArrivesIsRaisedAfter24Hours(t *testing.T) {
 	server.Clock.Advance(day)
 	expected := figuresByType{api.AnomalyTypeLateDelivery: {TransitMinutes: new(24*60 + 1), IsUndelivered: new(true)}}
 
-	server.RunJob(jobs.RaiseLateDeliveries)
+	checkOverdueCases(server)
 
 	assert.Equal(t, expected, getAnomalyFigures(server.ReloadCase(overdueLoad)))
 	assert.Empty(t, server.ReloadCase(onTimeLoad).Anomalies)
@@ -160,25 +171,12 @@ func TestDeliveryCompletesTheFiguresOfAScheduledLateDelivery(t *testing.T) {
 	server := apitest.NewServer(t)
 	c := server.CreateCase(api.CaseStatusCollected)
 	server.Clock.Advance(25 * time.Hour)
-	server.RunJob(jobs.RaiseLateDeliveries)
+	checkOverdueCases(server)
 	server.Clock.Advance(time.Hour)
 
-	actual := server.MoveCase(c, api.CaseStatusDelivered)
+	actual := checkTransit(server, server.MoveCase(c, api.CaseStatusDelivered))
 
 	assert.Equal(t, api.AnomalyFigures{TransitMinutes: new(26 * 60)}, getAnomalyFigures(actual)[api.AnomalyTypeLateDelivery])
-}
-
-func TestOnTimeDeliveryThatSyncsLateResolvesAScheduledLateDelivery(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	queuedDelivery := server.BuildTransition(server.CreateCase(api.CaseStatusCollected), api.CaseStatusDelivered)
-	server.Clock.Advance(2 * day)
-	server.RunJob(jobs.RaiseLateDeliveries)
-
-	actual := apitest.Decode[api.Case](server.Collector.Send(queuedDelivery))
-
-	require.Len(t, actual.Anomalies, 1)
-	assert.True(t, actual.Anomalies[0].Resolved)
 }
 
 // collectWithSlowClock has a collector whose phone is 25 hours slow collect a load, and lets an hour pass.
@@ -197,7 +195,7 @@ func TestSlowPhoneCausesNoScheduledLateDelivery(t *testing.T) {
 	server := apitest.NewServer(t)
 	c := collectWithSlowClock(server)
 
-	server.RunJob(jobs.RaiseLateDeliveries)
+	checkOverdueCases(server)
 
 	assert.Empty(t, server.ReloadCase(c).Anomalies)
 }

@@ -39,6 +39,15 @@ func TestBatchWithNullIslandAndAncientPointsKeepsTheGoodOnes(t *testing.T) {
 	assert.Empty(t, server.GetTrack().Stops)
 }
 
+func TestPointDatedByAWeekRolloverIsStoredAtTheCorrectedTime(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.UploadPoints(apitest.BuildPoint(apitest.StartTime.AddDate(0, 0, -1024*7), 0, 0))
+
+	assert.Equal(t, &apitest.StartTime, server.GetVehicle().LastSeenAt)
+}
+
 func TestOneBadPointNeverRefusesItsBatch(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

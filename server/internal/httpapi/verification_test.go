@@ -92,6 +92,7 @@ func TestPlantFilterListsOnlyThatPlantsCases(t *testing.T) {
 func receiveBeforePhotoJobs(server *apitest.Server) api.Case {
 	c := server.CreateCase(api.CaseStatusDelivered)
 	server.Operator.MustSend(server.BuildReceipt(c))
+	server.SkipChecks(c)
 	return server.ReloadCase(c)
 }
 

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/google/uuid"
@@ -15,11 +16,11 @@ import (
 	"github.com/robfig/cron/v3"
 
 	"clearherd/server/internal/auth"
-	"clearherd/server/internal/cases"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/idempotency"
 	"clearherd/server/internal/tracking"
+	"clearherd/server/internal/verification"
 )
 
 // Job is one kind of scheduled work. Running it again changes nothing.
@@ -36,9 +37,8 @@ type runFunc func(ctx context.Context, connection *pgx.Conn, now time.Time) (cha
 var (
 	CreateTrackPartitions = Job{"create track partitions", time.Hour, createTrackPartitions}
 	DeleteExpiredRows     = Job{"delete expired rows", time.Hour, deleteExpiredRows}
-	RecheckRouteGaps      = Job{"recheck route gaps", 20 * time.Second, checkEachCase(cases.ListCasesWithLatePoints, cases.RecheckRoute)}
-	RecheckMockedTrips    = Job{"recheck mocked trips", time.Minute, checkEachCase(cases.ListCasesWithMockedPoints, cases.RecheckMockedTrip)}
-	RaiseLateDeliveries   = Job{"raise late deliveries", time.Minute, checkEachCase(cases.ListOverdueCases, cases.RaiseLateDelivery)}
+	EnqueueOverdueCases   = Job{"enqueue overdue cases", time.Minute, enqueueOverdueCases}
+	RunPendingChecks      = Job{"run pending checks", time.Second, runPendingChecks}
 )
 
 // Runner runs jobs for one server instance.
@@ -56,7 +56,7 @@ func (r Runner) Start(ctx context.Context) (stop func(), err error) {
 		return nil, err
 	}
 	scheduler := cron.New(cron.WithChain(cron.Recover(cron.DefaultLogger)))
-	for _, job := range []Job{CreateTrackPartitions, DeleteExpiredRows, RecheckRouteGaps, RecheckMockedTrips, RaiseLateDeliveries} {
+	for _, job := range []Job{CreateTrackPartitions, DeleteExpiredRows, EnqueueOverdueCases, RunPendingChecks} {
 		scheduler.Schedule(cron.Every(job.interval), cron.FuncJob(func() {
 			if err := r.RunJob(ctx, job); err != nil && ctx.Err() == nil {
 				r.Logger.ErrorContext(ctx, "job failed", "job", job.name, "error", err)
@@ -96,27 +96,37 @@ func deleteExpiredRows(ctx context.Context, connection *pgx.Conn, now time.Time)
 	return nil, errors.Join(auth.DeleteExpired(ctx, connection, now), idempotency.DeleteExpired(ctx, connection, now))
 }
 
-// checkEachCase returns a job that checks each listed case in a transaction of its own, so that it holds
-// one case's lock at a time and a failure on one case does not stop the others.
-func checkEachCase(
-	listCases func(context.Context, database.Querier, time.Time) ([]uuid.UUID, error),
-	checkCase func(context.Context, pgx.Tx, uuid.UUID, time.Time) (bool, error),
-) runFunc {
-	return func(ctx context.Context, connection *pgx.Conn, now time.Time) (changedCaseIDs []uuid.UUID, err error) {
-		caseIDs, err := listCases(ctx, connection, now)
-		if err != nil {
-			return nil, fmt.Errorf("list cases: %w", err)
-		}
-		var caseErrors []error
-		for _, caseID := range caseIDs {
-			caseErrors = append(caseErrors, pgx.BeginFunc(ctx, connection, func(tx pgx.Tx) error {
-				isChanged, err := checkCase(ctx, tx, caseID, now)
-				if isChanged {
-					changedCaseIDs = append(changedCaseIDs, caseID)
-				}
-				return err
-			}))
-		}
-		return changedCaseIDs, errors.Join(caseErrors...)
+func enqueueOverdueCases(ctx context.Context, connection *pgx.Conn, now time.Time) ([]uuid.UUID, error) {
+	return nil, verification.EnqueueOverdueCases(ctx, connection, now)
+}
+
+// runPendingChecks checks each case in a transaction of its own, so that a failure on one case does not stop the others.
+func runPendingChecks(ctx context.Context, connection *pgx.Conn, now time.Time) (changedCaseIDs []uuid.UUID, err error) {
+	caseIDs, err := verification.ClaimDueCases(ctx, connection, now)
+	if err != nil {
+		return nil, err
 	}
+	var caseErrors []error
+	for _, caseID := range caseIDs {
+		isChanged, err := checkCase(ctx, connection, caseID, now)
+		if isChanged {
+			changedCaseIDs = append(changedCaseIDs, caseID)
+		}
+		caseErrors = append(caseErrors, err)
+	}
+	return changedCaseIDs, errors.Join(caseErrors...)
+}
+
+func checkCase(ctx context.Context, connection *pgx.Conn, caseID uuid.UUID, now time.Time) (isChanged bool, err error) {
+	// A panic would otherwise end the run at this case, and again at each retry.
+	defer func() {
+		if value := recover(); value != nil {
+			err = fmt.Errorf("panic on case %s: %v\n%s", caseID, value, debug.Stack())
+		}
+	}()
+	err = pgx.BeginFunc(ctx, connection, func(tx pgx.Tx) (err error) {
+		isChanged, err = verification.CheckCase(ctx, tx, caseID, now)
+		return err
+	})
+	return isChanged, err
 }

@@ -55,8 +55,17 @@ func (w *Worker) raiseUnreadable(ctx context.Context, j job) error {
 		if !isEvidence {
 			return false, err
 		}
-		return anomaly.ApplyCheck(ctx, tx, j.CaseID, w.now(), anomaly.CheckResult{Finding: anomaly.NewUnreadablePhoto(j.ID), IsViolated: true})
+		return anomaly.ApplyChecks(ctx, tx, j.CaseID, w.now(), NewReadabilityResult(j.ID, false))
 	})
+}
+
+// NewReadabilityResult returns the result that raises photo_unreadable for a photo, or with isAcceptable resolves it.
+func NewReadabilityResult(photoID uuid.UUID, isAcceptable bool) anomaly.CheckResult {
+	result := anomaly.CheckResult{Type: api.AnomalyTypePhotoUnreadable, KeyPrefix: photoID.String()}
+	if !isAcceptable {
+		result.Findings = []anomaly.Finding{{CauseKey: photoID.String(), Figures: api.AnomalyFigures{PhotoID: &photoID}}}
+	}
+	return result
 }
 
 func (w *Worker) raiseReuses(ctx context.Context, j job, picture image.Image) error {

@@ -27,6 +27,8 @@ const (
 	maxAssignmentAge = 30 * 24 * time.Hour
 	maxSpeedKmh      = 1000
 	maxAccuracyM     = 1_000_000
+	// GPS counts weeks in 10 bits.
+	gpsEpochDuration = 1024 * 7 * 24 * time.Hour
 )
 
 // CreatePartitions creates the missing monthly partitions, from two months before now to two months after it.
@@ -42,7 +44,11 @@ func StoreBatch(ctx context.Context, db database.Querier, actor auth.Actor, now 
 	if err := requireVehicleUser(ctx, db, actor, now, batch.VehicleID); err != nil {
 		return api.TrackBatchResult{}, err
 	}
-	points := slices.DeleteFunc(slices.Clone(batch.Points), func(p api.NewTrackPoint) bool { return !isValidPoint(p, now) })
+	points := slices.Clone(batch.Points)
+	for index := range points {
+		points[index].TS = correctWeekRollover(points[index].TS, now)
+	}
+	points = slices.DeleteFunc(points, func(p api.NewTrackPoint) bool { return !isValidPoint(p, now) })
 	// Overlapping batches that insert in the same order cannot deadlock.
 	slices.SortStableFunc(points, func(a, b api.NewTrackPoint) int { return a.TS.Compare(b.TS) })
 	result := api.TrackBatchResult{AcceptedCount: len(points), RejectedCount: len(batch.Points) - len(points)}
@@ -70,6 +76,11 @@ func requireVehicleUser(ctx context.Context, db database.Querier, actor auth.Act
 	default:
 		return nil
 	}
+}
+
+// correctWeekRollover adds the whole GPS epochs by which a receiver with the week rollover fault dates a fix before now.
+func correctWeekRollover(ts, now time.Time) time.Time {
+	return ts.Add(max(now.Sub(ts).Round(gpsEpochDuration), 0))
 }
 
 // isValidPoint treats a coordinate of exactly 0 as missing: it is what a receiver without a fix reports.
@@ -106,6 +117,9 @@ func insertPoints(ctx context.Context, db database.Querier, now time.Time, vehic
 			SELECT $1, $2, * FROM unnest($3::timestamptz[], $4::float8[], $5::float8[], $6::real[], $7::real[], $8::real[], $9::boolean[])
 			ON CONFLICT DO NOTHING
 			RETURNING vehicle_id, ts, lat, lng, speed_kmh, heading_degrees
+		), unchecked AS (
+			INSERT INTO unchecked_track_ranges (vehicle_id, started_at, ended_at)
+			SELECT vehicle_id, min(ts), max(ts) FROM inserted GROUP BY vehicle_id
 		)
 		INSERT INTO vehicle_positions AS stored (vehicle_id, ts, lat, lng, speed_kmh, heading_degrees)
 		SELECT * FROM inserted ORDER BY ts DESC LIMIT 1

@@ -1,6 +1,10 @@
 package tracking
 
-import "slices"
+import (
+	"slices"
+
+	"clearherd/server/internal/geo"
+)
 
 const (
 	maxTruckSpeedKmh = 150
@@ -9,13 +13,19 @@ const (
 	jumpPenalty = 4
 )
 
-func isReachable(from, to point) bool {
-	return measureSpeedKmh(from, to) <= maxTruckSpeedKmh
+func isReachable(from, to Point) bool {
+	return MeasureJumpM(from, to) <= 0
+}
+
+// MeasureJumpM returns by how much the move between two points exceeds what a truck and their accuracies explain.
+func MeasureJumpM(from, to Point) float64 {
+	reachM := maxTruckSpeedKmh*1000*to.Time.Sub(from.Time).Abs().Hours() + from.uncertaintyM + to.uncertaintyM
+	return geo.MeasureDistanceM(from.Position, to.Position) - reachM
 }
 
 // removeJumps returns the subsequence with the best score: one per point, less jumpPenalty per impossible move.
 // Comparing each point with the last accepted one instead would trust an outlier that comes first.
-func removeJumps(points []point) []point {
+func removeJumps(points Points) (kept, omitted Points) {
 	// scores[i] is the best score of a subsequence that ends at i, and predecessors[i] its previous index.
 	scores, predecessors := make([]int, len(points)), make([]int, len(points))
 	bestIndex := -1
@@ -35,10 +45,15 @@ func removeJumps(points []point) []point {
 		}
 	}
 
-	kept := make([]point, 0, len(points))
-	for index := bestIndex; index >= 0; index = predecessors[index] {
-		kept = append(kept, points[index])
+	kept = make(Points, 0, len(points))
+	for index, p := range slices.Backward(points) {
+		if index == bestIndex {
+			kept, bestIndex = append(kept, p), predecessors[index]
+		} else {
+			omitted = append(omitted, p)
+		}
 	}
 	slices.Reverse(kept)
-	return kept
+	slices.Reverse(omitted)
+	return kept, omitted
 }

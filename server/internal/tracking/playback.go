@@ -35,7 +35,7 @@ func GetTrack(ctx context.Context, db database.Querier, actor auth.Actor, params
 	if !isInScope {
 		return api.Track{}, problem.NewNotFound("vehicle", params.VehicleID).WithField("vehicleId")
 	}
-	return loadTrack(ctx, db, actor, []leg{{params.VehicleID, params.From, params.To}})
+	return loadTrack(ctx, db, actor, []span{{params.VehicleID, params.From, params.To}})
 }
 
 // GetTripTrack returns the track of a case that the actor may see, or nil if the case has not been collected.
@@ -44,43 +44,46 @@ func GetTripTrack(ctx context.Context, db database.Querier, actor auth.Actor, ca
 	if trip == nil {
 		return nil, err
 	}
-	to := pickEarlier(trip.to, trip.from.Add(maxPlaybackRange))
-	for index := range trip.legs {
-		trip.legs[index].to = pickEarlier(trip.legs[index].to, to)
+	from, lastLeg := trip.Legs[0].From, trip.Legs[len(trip.Legs)-1]
+	to := lastLeg.To
+	// A vehicle reaches the plant's radius before it stands there. Until it leaves, a later Deliver is part of the trip.
+	if p := lastLeg.Track.FindAt(lastLeg.UnloadedAt, MaxPointInterval); lastLeg.HasArrived && p != nil && lastLeg.isAtDestination(*p) {
+		to = pickLater(to, lastLeg.UnloadedAt)
 	}
-	legs, err := describeLegs(ctx, db, trip.legs)
+	to = pickEarlier(to, from.Add(maxPlaybackRange))
+	var spans []span
+	for _, leg := range trip.Legs {
+		spans = append(spans, clipSpans(leg.spans, leg.From, to)...)
+	}
+	described, err := describeSpans(ctx, db, spans)
 	if err != nil {
 		return nil, err
 	}
-	track, err := loadTrack(ctx, db, actor, trip.legs)
-	return &api.TripTrack{Track: track, VehicleID: trip.getVehicleID(to), From: trip.from.UTC(), To: to.UTC(), Legs: legs}, err
+	track, err := loadTrack(ctx, db, actor, spans)
+	return &api.TripTrack{Track: track, VehicleID: lastLeg.GetVehicleID(to), From: from.UTC(), To: to.UTC(), Legs: described}, err
 }
 
-// describeLegs leaves out a leg that starts after the range of a playback has ended.
-func describeLegs(ctx context.Context, db database.Querier, legs []leg) ([]api.TripLeg, error) {
+func describeSpans(ctx context.Context, db database.Querier, spans []span) ([]api.TripLeg, error) {
 	var described []api.TripLeg
-	for _, l := range legs {
-		if l.from.After(l.to) {
-			continue
-		}
-		plate, err := database.SelectValue[string](ctx, db, `SELECT plate FROM vehicles WHERE id = $1`, l.vehicleID)
+	for _, s := range spans {
+		plate, err := database.SelectValue[string](ctx, db, `SELECT plate FROM vehicles WHERE id = $1`, s.vehicleID)
 		if err != nil {
-			return nil, fmt.Errorf("read vehicle %s: %w", l.vehicleID, err)
+			return nil, fmt.Errorf("read vehicle %s: %w", s.vehicleID, err)
 		}
-		described = append(described, api.TripLeg{VehicleID: l.vehicleID, VehiclePlate: plate, From: l.from.UTC(), To: l.to.UTC()})
+		described = append(described, api.TripLeg{VehicleID: s.vehicleID, VehiclePlate: plate, From: s.from.UTC(), To: s.to.UTC()})
 	}
 	return described, nil
 }
 
-func loadTrack(ctx context.Context, db database.Querier, actor auth.Actor, legs []leg) (api.Track, error) {
-	points, err := selectPoints(ctx, db, legs)
+func loadTrack(ctx context.Context, db database.Querier, actor auth.Actor, spans []span) (api.Track, error) {
+	points, err := selectPoints(ctx, db, spans)
 	if err != nil {
 		return api.Track{}, err
 	}
 	if len(points) == 0 {
 		return buildTrack(nil, nil, nil), nil
 	}
-	visits, err := selectVisits(ctx, db, actor, legs)
+	visits, err := selectVisits(ctx, db, actor, spans)
 	if err != nil {
 		return api.Track{}, err
 	}
@@ -91,34 +94,12 @@ func loadTrack(ctx context.Context, db database.Querier, actor auth.Actor, legs 
 	return buildTrack(points, visits, plantPositions), nil
 }
 
-// selectPoints returns the stored points of legs in time order.
-func selectPoints(ctx context.Context, db database.Querier, legs []leg) ([]point, error) {
-	var points []point
-	for _, l := range legs {
-		rows, err := db.Query(ctx, `
-			SELECT ts, lat, lng, coalesce(speed_kmh, $4)::float8 FROM track_points
-			WHERE vehicle_id = $1 AND ts BETWEEN $2 AND $3 ORDER BY ts`, l.vehicleID, l.from, l.to, unknownSpeed)
-		if err != nil {
-			return nil, fmt.Errorf("select points of vehicle %s: %w", l.vehicleID, err)
-		}
-		var p point
-		if _, err := pgx.ForEachRow(rows, []any{&p.ts, &p.Lat, &p.Lng, &p.speedKmh}, func() error {
-			p.ts = p.ts.UTC()
-			points = append(points, p)
-			return nil
-		}); err != nil {
-			return nil, fmt.Errorf("read points of vehicle %s: %w", l.vehicleID, err)
-		}
-	}
-	return points, nil
-}
-
-// selectVisits returns the arrivals and deliveries that the legs' vehicles made for cases in the actor's scope.
-func selectVisits(ctx context.Context, db database.Querier, actor auth.Actor, legs []leg) ([]visit, error) {
+// selectVisits returns the arrivals and deliveries that the spans' vehicles made for cases in the actor's scope.
+func selectVisits(ctx context.Context, db database.Querier, actor auth.Actor, spans []span) ([]visit, error) {
 	var visits []visit
-	for _, l := range legs {
-		args := pgx.NamedArgs{"vehicle_id": l.vehicleID, "from": l.from, "to": l.to, "max_assignment_age": maxAssignmentAge}
-		legVisits, err := database.SelectRows[visit](ctx, db, `
+	for _, s := range spans {
+		args := pgx.NamedArgs{"vehicle_id": s.vehicleID, "from": s.from, "to": s.to, "max_assignment_age": maxAssignmentAge}
+		spanVisits, err := database.SelectRows[visit](ctx, db, `
 			SELECT CASE e.to_status WHEN 'on_site' THEN 'case' ELSE 'plant' END AS kind, e.at AS started_at, visit.ended_at,
 			       coalesce(e.lat, plant.lat, c.lat) AS lat, coalesce(e.lng, plant.lng, c.lng) AS lng,
 			       json_build_object('id', c.id, 'caseNo', c.case_no, 'village', (SELECT region_name FROM region_names WHERE id = c.region_id)) AS stop_case
@@ -135,9 +116,9 @@ func selectVisits(ctx context.Context, db database.Querier, actor auth.Actor, le
 			      SELECT vehicle_id FROM case_events WHERE case_id = c.id AND id < e.id AND vehicle_id IS NOT NULL ORDER BY id DESC LIMIT 1))
 			ORDER BY e.at, c.case_no`, args)
 		if err != nil {
-			return nil, fmt.Errorf("select visits of vehicle %s: %w", l.vehicleID, err)
+			return nil, fmt.Errorf("select visits of vehicle %s: %w", s.vehicleID, err)
 		}
-		visits = append(visits, legVisits...)
+		visits = append(visits, spanVisits...)
 	}
 	return visits, nil
 }

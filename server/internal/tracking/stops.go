@@ -24,14 +24,14 @@ type cluster struct {
 }
 
 // collapseStops replaces the points of each stop with two at its centre: one for its start and one for its end.
-func collapseStops(segment []point) (collapsed []point, stops []api.TrackStop) {
+func collapseStops(segment []Point) (collapsed []Point, stops []api.TrackStop) {
 	nextIndex := 0
 	for _, c := range findClusters(segment) {
-		startedAt, endedAt := segment[c.firstIndex].ts, segment[c.lastIndex].ts
+		startedAt, endedAt := segment[c.firstIndex].Time, segment[c.lastIndex].Time
 		collapsed = append(collapsed, segment[nextIndex:c.firstIndex]...)
 		collapsed = append(collapsed,
-			point{Position: c.centre, ts: startedAt, isRequired: true},
-			point{Position: c.centre, ts: endedAt, isRequired: true})
+			Point{Position: c.centre, Time: startedAt, isRequired: true},
+			Point{Position: c.centre, Time: endedAt, isRequired: true})
 		stops = append(stops, newStop(startedAt, endedAt, c.centre))
 		nextIndex = c.lastIndex + 1
 	}
@@ -45,7 +45,7 @@ func newStop(startedAt, endedAt time.Time, position api.Position) api.TrackStop 
 	}
 }
 
-func findClusters(segment []point) []cluster {
+func findClusters(segment []Point) []cluster {
 	var clusters []cluster
 	for index := 0; index < len(segment); index++ {
 		c := growCluster(segment, index)
@@ -66,21 +66,19 @@ func findClusters(segment []point) []cluster {
 }
 
 // growCluster takes points from firstIndex on for as long as each is near the mean of those before it.
-func growCluster(segment []point, firstIndex int) cluster {
+func growCluster(segment []Point, firstIndex int) cluster {
 	c := cluster{firstIndex, firstIndex, segment[firstIndex].Position}
 	for _, p := range segment[firstIndex+1:] {
 		if geo.MeasureDistanceM(c.centre, p.Position) > stopRadiusM {
 			break
 		}
 		c.lastIndex++
-		pointCount := float64(c.lastIndex - firstIndex + 1)
-		c.centre.Lat += (p.Lat - c.centre.Lat) / pointCount
-		c.centre.Lng += (p.Lng - c.centre.Lng) / pointCount
+		c.centre = geo.Interpolate(c.centre, p.Position, 1/float64(c.lastIndex-firstIndex+1))
 	}
 	return c
 }
 
-func (c *cluster) trimEdges(segment []point) {
+func (c *cluster) trimEdges(segment []Point) {
 	for c.firstIndex < c.lastIndex && geo.MeasureDistanceM(c.centre, segment[c.firstIndex].Position) > stopEdgeRadiusM {
 		c.firstIndex++
 	}
@@ -89,11 +87,11 @@ func (c *cluster) trimEdges(segment []point) {
 	}
 }
 
-func (c *cluster) isLongEnough(segment []point) bool {
-	return segment[c.lastIndex].ts.Sub(segment[c.firstIndex].ts) >= minStopDuration
+func (c *cluster) isLongEnough(segment []Point) bool {
+	return segment[c.lastIndex].Time.Sub(segment[c.firstIndex].Time) >= minStopDuration
 }
 
-func (c *cluster) isContinuationOf(previous cluster, segment []point) bool {
-	return segment[c.firstIndex].ts.Sub(segment[previous.lastIndex].ts) <= maxStopInterruption &&
+func (c *cluster) isContinuationOf(previous cluster, segment []Point) bool {
+	return segment[c.firstIndex].Time.Sub(segment[previous.lastIndex].Time) <= maxStopInterruption &&
 		geo.MeasureDistanceM(previous.centre, c.centre) <= stopEdgeRadiusM
 }

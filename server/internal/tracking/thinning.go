@@ -1,7 +1,6 @@
 package tracking
 
 import (
-	"math"
 	"slices"
 
 	"clearherd/server/internal/geo"
@@ -17,7 +16,7 @@ const (
 )
 
 // thinLine removes the points that linear interpolation in time restores. It reuses the memory of line.
-func thinLine(line []point) []point {
+func thinLine(line []Point) []Point {
 	spanStart := 0
 	line[0].isRequired = true
 	for index := 1; index < len(line); index++ {
@@ -27,11 +26,11 @@ func thinLine(line []point) []point {
 			spanStart = index
 		}
 	}
-	return slices.DeleteFunc(line, func(p point) bool { return !p.isRequired })
+	return slices.DeleteFunc(line, func(p Point) bool { return !p.isRequired })
 }
 
 // markRequiredPoints is the Douglas-Peucker algorithm on a span whose two ends are kept.
-func markRequiredPoints(span []point) {
+func markRequiredPoints(span []Point) {
 	worstIndex, worstError := 0, 1.0
 	for index := 1; index < len(span)-1; index++ {
 		if relativeError := measureRelativeError(span[0], span[len(span)-1], span[index]); relativeError > worstError {
@@ -46,17 +45,8 @@ func markRequiredPoints(span []point) {
 }
 
 // measureRelativeError returns how far p is from a straight, steady move between start and end. 1 is the tolerance.
-func measureRelativeError(start, end, p point) float64 {
-	endEastM, endNorthM := geo.MeasureOffsetM(start.Position, end.Position)
-	eastM, northM := geo.MeasureOffsetM(start.Position, p.Position)
-	measureDistanceAtM := func(fraction float64) float64 {
-		return math.Hypot(eastM-fraction*endEastM, northM-fraction*endNorthM)
-	}
-
-	nearestFraction := 0.0
-	if squaredLength := endEastM*endEastM + endNorthM*endNorthM; squaredLength > 0 {
-		nearestFraction = min(max((eastM*endEastM+northM*endNorthM)/squaredLength, 0), 1)
-	}
-	timeFraction := float64(p.ts.Sub(start.ts)) / float64(end.ts.Sub(start.ts))
-	return max(measureDistanceAtM(nearestFraction)/lineToleranceM, measureDistanceAtM(timeFraction)/markerToleranceM)
+func measureRelativeError(start, end, p Point) float64 {
+	lineDistanceM := geo.MeasureDistanceToLineM(p.Position, start.Position, end.Position)
+	marker := geo.Interpolate(start.Position, end.Position, float64(p.Time.Sub(start.Time))/float64(end.Time.Sub(start.Time)))
+	return max(lineDistanceM/lineToleranceM, geo.MeasureDistanceM(p.Position, marker)/markerToleranceM)
 }

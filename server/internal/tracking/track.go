@@ -2,34 +2,20 @@ package tracking
 
 import (
 	"math"
-	"time"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/geo"
 )
 
-const (
-	// Exactly this long between two points is not a gap.
-	maxPointInterval = 10 * time.Minute
-	unknownSpeed     = -1.0
-	// Five decimals of a degree are about a metre.
-	coordinateScale = 1e5
-)
-
-type point struct {
-	api.Position
-	ts       time.Time
-	speedKmh float64
-	// isRequired protects the point from thinning.
-	isRequired bool
-}
+// Five decimals of a degree are about a metre.
+const coordinateScale = 1e5
 
 // buildTrack turns stored points, in time order, into what playback draws.
-func buildTrack(storedPoints []point, visits []visit, plantPositions []api.Position) api.Track {
-	points := removeJumps(storedPoints)
+func buildTrack(storedPoints []Point, visits []visit, plantPositions []api.Position) api.Track {
+	points, outliers := cleanPoints(storedPoints)
 	track := api.Track{
 		Points: []api.TrackPoint{}, Stops: []api.TrackStop{}, Gaps: []api.TrackGap{},
-		OmittedPointCount: len(storedPoints) - len(points),
+		OmittedPointCount: len(outliers),
 	}
 	if len(points) == 0 {
 		return track
@@ -51,17 +37,17 @@ func buildTrack(storedPoints []point, visits []visit, plantPositions []api.Posit
 		allStops = append(allStops, stops...)
 	}
 	track.DistanceM = int(math.Round(distanceM))
-	track.Stops = classifyStops(allStops, clipVisits(visits, points[0].ts, points[len(points)-1].ts), plantPositions)
+	track.Stops = classifyStops(allStops, clipVisits(visits, points[0].Time, points[len(points)-1].Time), plantPositions)
 	return track
 }
 
 // splitAtGaps returns the runs of points that the line may join.
-func splitAtGaps(points []point) [][]point {
-	var segments [][]point
+func splitAtGaps(points []Point) [][]Point {
+	var segments [][]Point
 	startIndex := 0
 	for index := 1; index < len(points); index++ {
 		previous, current := points[index-1], points[index]
-		if current.ts.Sub(previous.ts) > maxPointInterval || !isReachable(previous, current) {
+		if current.Time.Sub(previous.Time) > MaxPointInterval || !isReachable(previous, current) {
 			segments = append(segments, points[startIndex:index])
 			startIndex = index
 		}
@@ -69,7 +55,7 @@ func splitAtGaps(points []point) [][]point {
 	return append(segments, points[startIndex:])
 }
 
-func fillUnknownSpeeds(segment []point) {
+func fillUnknownSpeeds(segment []Point) {
 	for index := range segment {
 		switch {
 		case segment[index].speedKmh != unknownSpeed:
@@ -81,11 +67,11 @@ func fillUnknownSpeeds(segment []point) {
 	}
 }
 
-func measureSpeedKmh(from, to point) float64 {
-	return geo.MeasureDistanceM(from.Position, to.Position) / 1000 / to.ts.Sub(from.ts).Hours()
+func measureSpeedKmh(from, to Point) float64 {
+	return geo.MeasureDistanceM(from.Position, to.Position) / 1000 / to.Time.Sub(from.Time).Hours()
 }
 
-func measureLengthM(line []point) float64 {
+func measureLengthM(line []Point) float64 {
 	var lengthM float64
 	for index := 1; index < len(line); index++ {
 		lengthM += geo.MeasureDistanceM(line[index-1].Position, line[index].Position)
@@ -93,8 +79,8 @@ func measureLengthM(line []point) float64 {
 	return lengthM
 }
 
-func newTrackPoint(p point) api.TrackPoint {
-	return api.TrackPoint{TS: p.ts, Lat: roundCoordinate(p.Lat), Lng: roundCoordinate(p.Lng), SpeedKmh: int(math.Round(p.speedKmh))}
+func newTrackPoint(p Point) api.TrackPoint {
+	return api.TrackPoint{TS: p.Time, Lat: roundCoordinate(p.Lat), Lng: roundCoordinate(p.Lng), SpeedKmh: int(math.Round(p.speedKmh))}
 }
 
 func newGap(from, to api.TrackPoint) api.TrackGap {

@@ -12,37 +12,41 @@ import (
 	"clearherd/server/internal/database"
 )
 
-// Trip is the journey of a load from its collection to its delivery.
+const (
+	// ClockTolerance is how far the times of two users, or a typed time and a measured one, may disagree.
+	ClockTolerance = 15 * time.Minute
+	// A load is looked for at its destination until this long after Deliver.
+	maxDeliveryLead = 24 * time.Hour
+)
+
+// Trip is the journey of a load from its site to the plant.
 type Trip struct {
-	from, to time.Time
-	// legs has one entry per vehicle that carried the load, in time order.
-	legs []leg
-}
-
-// leg is one vehicle's track between two inclusive times.
-type leg struct {
-	vehicleID string
-	from, to  time.Time
-}
-
-// Gap is a part of a trip without a point.
-type Gap struct {
-	StartedAt, EndedAt time.Time
-	VehiclePlate       string
+	// Legs is in time order. A load that goes straight to the plant has one.
+	Legs []Leg
 }
 
 type tripEvent struct {
-	ID       int64
-	ToStatus api.CaseStatus
-	At       time.Time
+	ID             int64
+	ToStatus       api.CaseStatus
+	At, ReceivedAt time.Time
+	ByUserID       string
+	Position       *api.Position
 	// VehicleID is set on an assignment, and SeenVehicleID on a collector's move that names its vehicle.
 	VehicleID, SeenVehicleID *string
+	// PlantPosition is set on Deliver.
+	PlantPosition *api.Position
 }
 
 // GetTrip returns the trip of a case, or nil if it has not been collected. An undelivered load's trip ends at now.
 func GetTrip(ctx context.Context, db database.Querier, caseID uuid.UUID, now time.Time) (*Trip, error) {
-	events, err := database.SelectRows[tripEvent](ctx, db,
-		`SELECT id, to_status, at, vehicle_id, seen_vehicle_id FROM case_events WHERE case_id = $1 ORDER BY id`, caseID)
+	events, err := database.SelectRows[tripEvent](ctx, db, `
+		SELECT e.id, to_status, received_at, by_user_id, e.vehicle_id, seen_vehicle_id,
+		       CASE to_status WHEN 'disposed' THEN (SELECT disposed_at FROM receipts WHERE case_id = $1) ELSE at END AS at,
+		       CASE WHEN lat IS NOT NULL THEN json_build_object('lat', lat, 'lng', lng) END AS position,
+		       CASE to_status WHEN 'delivered' THEN (
+		           SELECT json_build_object('lat', p.lat, 'lng', p.lng) FROM cases c JOIN plants p ON p.id = c.plant_id WHERE c.id = $1)
+		       END AS plant_position
+		FROM case_events e WHERE case_id = $1 ORDER BY id`, caseID)
 	if err != nil {
 		return nil, fmt.Errorf("read events of case %s: %w", caseID, err)
 	}
@@ -50,17 +54,35 @@ func GetTrip(ctx context.Context, db database.Querier, caseID uuid.UUID, now tim
 	if !isCollected {
 		return nil, nil
 	}
+	arrival := findArrival(events, collection)
 	delivery, isDelivered := findEvent(events, api.CaseStatusDelivered)
 	if !isDelivered {
 		delivery.At = now
 	}
+	plan := LegPlan{
+		Origin: arrival.Position, ArrivedAt: arrival.At, LoadedAt: collection.At, LoadingPosition: collection.Position,
+		Destination: delivery.PlantPosition, UnloadedAt: pickLater(collection.At, delivery.At), UnloadingStoredAt: delivery.ReceivedAt,
+	}
+	if disposal, isDisposed := findEvent(events, api.CaseStatusDisposed); isDisposed {
+		plan.ReceivedAt = &disposal.At
+	}
 
-	// The collector's and the operator's clocks can disagree.
-	trip := Trip{from: collection.At, to: pickLater(collection.At, delivery.At)}
-	if err := trip.addLegs(ctx, db, listTripAssignments(events, collection, delivery), collection.SeenVehicleID != nil); err != nil {
+	visitSpans, err := divideAmongVehicles(ctx, db, events, arrival, collection)
+	if err != nil {
 		return nil, err
 	}
-	return &trip, nil
+	tripSpans, err := divideAmongVehicles(ctx, db, events, collection, delivery)
+	if err != nil {
+		return nil, err
+	}
+	spans := joinSpans(visitSpans, tripSpans, arrival.At.Add(-MaxPointInterval), plan.getLatestEnd())
+	storedPoints, err := selectPoints(ctx, db, spans)
+	if err != nil {
+		return nil, err
+	}
+	leg := NewLeg(plan, storedPoints)
+	leg.spans = spans
+	return &Trip{Legs: []Leg{leg}}, nil
 }
 
 func findEvent(events []tripEvent, status api.CaseStatus) (event tripEvent, isFound bool) {
@@ -71,55 +93,12 @@ func findEvent(events []tripEvent, status api.CaseStatus) (event tripEvent, isFo
 	return events[index], true
 }
 
-func (t *Trip) getVehicleID(at time.Time) string {
-	index := slices.IndexFunc(t.legs, func(l leg) bool { return !at.After(l.to) })
-	return t.legs[index].vehicleID
-}
-
-// FindLongestGap returns the trip's longest time without a point. Both ends of the trip count as points.
-func (t *Trip) FindLongestGap(ctx context.Context, db database.Querier) (Gap, error) {
-	points, err := selectPoints(ctx, db, t.legs)
-	if err != nil {
-		return Gap{}, err
-	}
-	longest := Gap{StartedAt: t.from, EndedAt: t.from}
-	previousTime := t.from
-	for _, p := range append(points, point{ts: t.to}) {
-		if p.ts.Sub(previousTime) > longest.EndedAt.Sub(longest.StartedAt) {
-			longest.StartedAt, longest.EndedAt = previousTime, p.ts
+// findArrival returns the arrival of the collector who made collection. An earlier release let a new collector do without one.
+func findArrival(events []tripEvent, collection tripEvent) tripEvent {
+	for _, event := range events {
+		if event.ToStatus == api.CaseStatusOnSite && event.VehicleID == nil && event.ByUserID == collection.ByUserID {
+			return event
 		}
-		previousTime = p.ts
 	}
-	// After a vehicle change, the silent vehicle is the one that has the load for most of the gap.
-	midpoint := longest.StartedAt.Add(longest.EndedAt.Sub(longest.StartedAt) / 2)
-	longest.VehiclePlate, err = database.SelectValue[string](ctx, db, `SELECT plate FROM vehicles WHERE id = $1`, t.getVehicleID(midpoint))
-	return longest, err
-}
-
-// CountMockedPoints returns the number of the trip's points that the phone reported as mocked.
-func (t *Trip) CountMockedPoints(ctx context.Context, db database.Querier) (int, error) {
-	totalCount := 0
-	for _, l := range t.legs {
-		pointCount, err := database.SelectValue[int](ctx, db,
-			`SELECT count(*) FROM track_points WHERE is_mocked AND vehicle_id = $1 AND ts BETWEEN $2 AND $3`, l.vehicleID, l.from, l.to)
-		if err != nil {
-			return 0, fmt.Errorf("count mocked points of vehicle %s: %w", l.vehicleID, err)
-		}
-		totalCount += pointCount
-	}
-	return totalCount, nil
-}
-
-func pickLater(a, b time.Time) time.Time {
-	if a.After(b) {
-		return a
-	}
-	return b
-}
-
-func pickEarlier(a, b time.Time) time.Time {
-	if a.Before(b) {
-		return a
-	}
-	return b
+	return collection
 }

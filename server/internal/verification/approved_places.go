@@ -1,4 +1,3 @@
-// Package verification holds the checks that decide whether a case's records agree.
 package verification
 
 import (
@@ -39,9 +38,16 @@ func ApproveStopPlace(ctx context.Context, w write.Context, anomalyID uuid.UUID)
 	return nil
 }
 
-// WithdrawStopPlace removes the place that was approved from an unexplained_stop, if there is one.
+// WithdrawStopPlace removes the place that was approved from an unexplained_stop, if there is one. It has the vehicle's
+// trips checked again from its first such stop on, since the place may have explained any of them.
 func WithdrawStopPlace(ctx context.Context, db database.Querier, anomalyID uuid.UUID) error {
-	if _, err := db.Exec(ctx, `DELETE FROM approved_places WHERE anomaly_id = $1`, anomalyID); err != nil {
+	if _, err := db.Exec(ctx, `
+		WITH withdrawn AS (DELETE FROM approved_places WHERE anomaly_id = $1 RETURNING vehicle_id)
+		INSERT INTO unchecked_track_ranges (vehicle_id, started_at, ended_at)
+		SELECT vehicle_id, (
+			SELECT min((figures ->> 'stopStartedAt')::timestamptz) FROM anomalies
+			WHERE type = 'unexplained_stop' AND figures ->> 'vehicleId' = withdrawn.vehicle_id), 'infinity'
+		FROM withdrawn`, anomalyID); err != nil {
 		return fmt.Errorf("withdraw place of anomaly %s: %w", anomalyID, err)
 	}
 	return nil

@@ -136,13 +136,15 @@ func (s *Server) CreateOtherCase() api.Case {
 	return Decode[api.Case](s.OtherDispatcher.Send(s.BuildCase().With(Fields{"regionId": "other-village"})))
 }
 
-// MoveCase makes one transition as the user whose job it is. The photo jobs run before a disposal, which is then not pending.
+// MoveCase makes one transition as the user whose job it is. A disposed case is not pending: its photo jobs have
+// run, and its queued checks are skipped.
 func (s *Server) MoveCase(c api.Case, toStatus api.CaseStatus) api.Case {
 	s.t.Helper()
 	switch toStatus {
 	case api.CaseStatusDisposed:
 		s.RunPhotoJobs()
 		s.Operator.MustSend(s.BuildReceipt(c))
+		s.SkipChecks(c)
 		return s.ReloadCase(c)
 	case api.CaseStatusAssigned, api.CaseStatusCancelled:
 		return Decode[api.Case](s.Dispatcher.Send(s.BuildTransition(c, toStatus)))

@@ -135,6 +135,11 @@ func (s *Server) bindTest(t testing.TB) *Server {
 	return &bound
 }
 
+// GetTest returns the test that the server reports failures to.
+func (s *Server) GetTest() testing.TB {
+	return s.t
+}
+
 // ExecSQL runs sql as the administrator would.
 func (s *Server) ExecSQL(sql string, args ...any) {
 	s.t.Helper()

@@ -69,3 +69,25 @@ func (s *Server) RunJob(job jobs.Job) {
 	s.t.Helper()
 	require.NoError(s.t, s.NewJobRunner().RunJob(s.t.Context(), job))
 }
+
+// RunChecks runs the queued checks, and those that they queue, until none is due.
+func (s *Server) RunChecks() {
+	s.t.Helper()
+	s.RunJob(jobs.RunPendingChecks)
+	for s.CountRows("pending_checks WHERE due_at <= '"+s.Clock.Now().Format(time.RFC3339Nano)+"'") > 0 {
+		s.RunJob(jobs.RunPendingChecks)
+	}
+}
+
+// CheckCase runs the queued checks, and returns the case with their results.
+func (s *Server) CheckCase(c api.Case) api.Case {
+	s.t.Helper()
+	s.RunChecks()
+	return s.ReloadCase(c)
+}
+
+// SkipChecks takes a case off the queue as if its checks had found nothing, for a test whose case makes no trip.
+func (s *Server) SkipChecks(c api.Case) {
+	s.t.Helper()
+	s.ExecSQL(`DELETE FROM pending_checks WHERE case_id = $1`, c.ID)
+}

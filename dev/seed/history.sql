@@ -30,7 +30,7 @@ WITH slots AS (
            row_number() OVER (ORDER BY business_date, county_id, slot) AS serial,
            1 + floor(size * CASE species WHEN 'poultry' THEN 150 WHEN 'cattle' THEN 1.3 ELSE 4 END)::integer AS head
     FROM slots WHERE chance < CASE county_id WHEN '421182' THEN 0.6 ELSE 0.15 END
-    -- Wuxue's yesterday was made through the API, with its track.
+    -- Wuxue's last days were made through the API, with their tracks.
     AND (county_id, business_date) NOT IN (SELECT county_id, business_date FROM case_number_counters)
 )
 SELECT gen_random_uuid() AS id, county_id, village_id, species, head, outcome, serial, sequence, business_date, code,

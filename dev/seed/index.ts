@@ -5,6 +5,7 @@ import type { Photo } from '@/types/api';
 import { withConnection } from '../environment/database';
 import { createCaseBuilder } from './caseBuilder';
 import { readSeedFile, seedOrganisation } from './organisation';
+import { seedSuspectCases } from './suspectCases';
 import { seedToday, seedYesterday } from './workingDays';
 
 /** Seeds a migrated database that has no regions yet. The server at apiUrl must be running on it. */
@@ -14,6 +15,7 @@ export function seedDevelopmentData(databaseUrl: string, apiUrl: string): Promis
     console.log('Seeding the database...');
     await seedOrganisation(client);
     const builder = await createCaseBuilder(apiUrl);
+    await seedSuspectCases(builder);
     await seedYesterday(builder);
     const [disposedCase] = await seedToday(builder);
     await seedHistory(client, disposedCase?.photos.filter(({ kind }) => kind !== 'receipt') ?? []);

@@ -1,8 +1,9 @@
 import type { Position } from '@/types/position';
 
 import { signInToApi } from './apiSession';
+import { PLANT_POSITION } from './caseBuilder';
 import { Drive, POINT_INTERVAL_MS } from './drive';
-import { farms, PLANT_POSITION } from './workingDays';
+import { farms } from './workingDays';
 
 const HISTORY_MS = 20 * 60_000;
 

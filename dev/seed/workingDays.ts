@@ -3,12 +3,11 @@ import { toBusinessDate } from '@/domain/dateRange';
 import type { Case } from '@/types/api';
 import type { Position } from '@/types/position';
 
-import { type CaseBuilder, type CasePlan, DEFAULT_PIN } from './caseBuilder';
+import { type CaseBuilder, type CasePlan, DEFAULT_PIN, PLANT_POSITION } from './caseBuilder';
 import { Drive } from './drive';
 
 const MINUTE_MS = 60_000;
 const VISIT_MINUTES = 20;
-export const PLANT_POSITION = { lat: 29.91, lng: 115.6 };
 
 type Visit = CasePlan & Position;
 
@@ -58,7 +57,7 @@ export const farms = {
 };
 
 /** Drives to each farm and stands there. Returns the plans with the times of their steps up to Collect. */
-function visitFarms(drive: Drive, visits: Visit[]): CasePlan[] {
+export function visitFarms(drive: Drive, visits: Visit[]): CasePlan[] {
   return visits.map((visit) => {
     drive.driveTo(visit);
     const arrivalTime = drive.time;
@@ -70,25 +69,22 @@ function visitFarms(drive: Drive, visits: Visit[]): CasePlan[] {
   });
 }
 
-/** Drives to the plant. Returns the plans with the times of Deliver and the disposal added. */
-function deliverToPlant(drive: Drive, plans: CasePlan[]): CasePlan[] {
-  drive.driveTo(PLANT_POSITION);
+/** Drives to the plant, or to a place that is claimed to be it. Returns the plans with the times of Deliver and the disposal added. */
+export function deliverToPlant(drive: Drive, plans: CasePlan[], destination: Position = PLANT_POSITION): CasePlan[] {
+  drive.driveTo(destination);
   const handoverTimes = [drive.time + MINUTE_MS, drive.time + 25 * MINUTE_MS];
   drive.idleFor(10);
   return plans.map((plan) => ({ ...plan, stepTimes: [...(plan.stepTimes ?? []), ...handoverTimes] }));
 }
 
-async function storeDay({ collector, buildCase }: CaseBuilder, drive: Drive, plans: CasePlan[]): Promise<Case[]> {
-  await collector.request('POST', '/tracks', { vehicleId: 'vehicle-collector', points: drive.points });
-  const cases: Case[] = [];
-  for (const plan of plans) cases.push(await buildCase(plan));
-  return cases;
+/** Returns 8:10 on the business day daysAgo, in epoch milliseconds. */
+export function getShiftStart(daysAgo: number): number {
+  return Date.parse(`${toBusinessDate(Date.now() - daysAgo * 24 * 60 * MINUTE_MS)}T08:10:00+08:00`);
 }
 
-/** One trip past three farms, with a lunch break and 14 minutes without signal between the first two. */
+/** One trip past three farms, with 14 minutes without signal after the first, and a lunch break after the second. */
 export function seedYesterday(builder: CaseBuilder): Promise<Case[]> {
-  const yesterday = toBusinessDate(Date.now() - 24 * 60 * MINUTE_MS);
-  const drive = new Drive({ lat: 29.93, lng: 115.52 }, Date.parse(`${yesterday}T08:10:00+08:00`));
+  const drive = new Drive({ lat: 29.93, lng: 115.52 }, getShiftStart(1));
   const firstPlans = visitFarms(drive, [
     { ...farms.huda, status: 'disposed', reportedHead: 2, estimatedWeightKg: 190 },
   ]);
@@ -97,12 +93,12 @@ export function seedYesterday(builder: CaseBuilder): Promise<Case[]> {
     { ...farms.wanglong, status: 'disposed', species: 'cattle', reportedHead: 1, estimatedWeightKg: 410 },
   ]);
   drive.removePoints(departureTime + 4 * MINUTE_MS, 14);
-  drive.driveTo({ lat: 30.0, lng: 115.73 });
+  drive.driveTo({ lat: 30.02, lng: 115.64 });
   drive.idleFor(35);
   const thirdPlans = visitFarms(drive, [
     { ...farms.jiajia, status: 'disposed', species: 'poultry', reportedHead: 80, estimatedWeightKg: 150 },
   ]);
-  return storeDay(builder, drive, deliverToPlant(drive, [...firstPlans, ...secondPlans, ...thirdPlans]));
+  return builder.buildTrips(drive.points, deliverToPlant(drive, [...firstPlans, ...secondPlans, ...thirdPlans]));
 }
 
 /** A case in every status. The collector's vehicle stands at the last farm, and has sent nothing for 6 minutes. */
@@ -126,7 +122,7 @@ export function seedToday(builder: CaseBuilder): Promise<Case[]> {
   ]);
   drive.idleFor((Date.now() - drive.time) / MINUTE_MS - 6.5);
 
-  return storeDay(builder, drive, [
+  return builder.buildTrips(drive.points, [
     ...deliveredPlans,
     { ...farms.yangpu, status: 'cancelled', ageMinutes: 230, reportedHead: 1, estimatedWeightKg: 80 },
     ...loadedPlans,

@@ -6,10 +6,9 @@ import { buildStopSample, flagCase, receiveTwoOfThree, resolveAnomaly, storeAnom
 import { expect, type OpenPhone, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { readCase } from '../support/steps';
-import { RECENT } from '../support/testData';
 
 function receiveShortLoad(api: CaseBuilder, receivedWeightKg = 420) {
-  return api.buildCase({ status: 'disposed', estimatedWeightKg: 500, receivedWeightKg, ...RECENT });
+  return api.buildCase({ status: 'disposed', estimatedWeightKg: 500, receivedWeightKg });
 }
 
 async function openFirstAnomaly(openPhone: OpenPhone, username = 'county') {
@@ -170,7 +169,7 @@ test('a higher supervisor overturns a decision from Trace, and both stay', async
 });
 
 test('clearing a stop can approve its place', async ({ openPhone, api, server }) => {
-  const record = await api.buildCase({ status: 'disposed', ...RECENT });
+  const record = await api.buildCase({ status: 'disposed' });
   await storeAnomalies(server.databaseUrl, record, [buildStopSample(record)]);
   const phone = await openFirstAnomaly(openPhone);
 

@@ -5,7 +5,7 @@ import { signInToApi } from '../../dev/seed/apiSession';
 import { seedYesterday } from '../../dev/seed/workingDays';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import { openCase, transitionAsDispatcher } from '../support/steps';
-import { HUDA_VILLAGE_ID, RECENT, TAG_NOS } from '../support/testData';
+import { HUDA_VILLAGE_ID, TAG_NOS } from '../support/testData';
 
 test(
   'searching a tag in Trace shows every step from the call to disposal, with photos',
@@ -30,7 +30,7 @@ test(
 );
 
 test('a step that has not happened shows as such', async ({ openPhone, api }) => {
-  const { caseNo } = await api.buildCase({ status: 'delivered', ...RECENT });
+  const { caseNo } = await api.buildCase({ status: 'delivered' });
   const phone = await openPhone('plant');
   await phone.openTab('Trace');
 

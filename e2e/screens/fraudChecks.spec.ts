@@ -14,13 +14,13 @@ test('an implausible weight', async ({ openPhone, api }) => {
 });
 
 test('an epidemic and verified quantities in Reports', async ({ openPhone, api }) => {
-  await api.buildCase({ status: 'disposed', ageMinutes: 10 });
+  await api.buildCase({ status: 'disposed' });
   const { inspection } = await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
   await api.collector.request('PATCH', `/inspections/${inspection!.id}`, {
     version: inspection!.version,
     weightKg: 200,
   });
-  await api.buildCase({ status: 'disposed', ageMinutes: 10, receivedWeightKg: 220 });
+  await api.buildCase({ status: 'disposed', receivedWeightKg: 220 });
   const phone = await openPhone('county');
   await inspectScreen(phone, 'reports-epidemic', '1 case with a suspected epidemic');
   await scrollDown(phone, 1150);

@@ -12,7 +12,6 @@ import {
 } from '../support/anomalies';
 import { test } from '../support/fixtures';
 import { transitionAsDispatcher } from '../support/steps';
-import { RECENT } from '../support/testData';
 import { inspectScreen, scrollDown } from './inspectScreen';
 
 test('the evidence of each kind of anomaly', async ({ openPhone, api, server }) => {
@@ -36,7 +35,7 @@ test('the review queue and its decisions', async ({ openPhone, api, server }) =>
   const [, stopped, flagged] = await seedYesterday(api);
   await storeAnomalies(server.databaseUrl, stopped, [buildStopSample(stopped)]);
   const flagId = await flagCase(server.url, 'county', flagged.id, 'Third report from this farm in a week');
-  await api.buildCase({ status: 'disposed', ...RECENT, receivedWeightKg: 220 });
+  await api.buildCase({ status: 'disposed', receivedWeightKg: 220 });
   const inspected = await api.buildCase({ status: 'on_site', evidence: ['inspection'] });
   await transitionAsDispatcher(api, inspected, { toStatus: 'cancelled', reason: 'The keeper buried them' });
   const phone = await openPhone('city');
@@ -101,7 +100,7 @@ test('one weighing, on one case and on two', async ({ openPhone, api, server }) 
 });
 
 test('an empty queue, and a flag as other roles see it', async ({ openPhone, api, server }) => {
-  const { id, caseNo } = await api.buildCase({ status: 'disposed', ...RECENT });
+  const { id, caseNo } = await api.buildCase({ status: 'disposed' });
   await flagCase(server.url, 'province', id);
   const supervisor = await openPhone('county');
   await supervisor.openTab('Review');

@@ -5,9 +5,7 @@ import type { Anomaly, AnomalyType, Case, Outcome } from '@/types/api';
 
 import { withConnection } from '../../dev/environment/database';
 import { signInToApi } from '../../dev/seed/apiSession';
-import type { CaseBuilder } from '../../dev/seed/caseBuilder';
-import { PLANT_POSITION } from '../../dev/seed/workingDays';
-import { RECENT } from './testData';
+import { type CaseBuilder, PLANT_POSITION } from '../../dev/seed/caseBuilder';
 
 export interface SampleAnomaly {
   type: AnomalyType;
@@ -28,7 +26,7 @@ export async function resolveAnomaly(serverUrl: string, username: string, id: st
 
 /** Resolves to a disposed case of three pigs, of which the plant received two. */
 export async function receiveTwoOfThree(api: CaseBuilder) {
-  const record = await api.buildCase({ status: 'delivered', ...RECENT });
+  const record = await api.buildCase({ status: 'delivered' });
   await api.plant.request('POST', '/receipts', {
     ...{ id: randomUUID(), caseId: record.id, version: record.version, receivedHead: 2, receivedWeightKg: 190 },
     tagNos: record.earTags.slice(0, 2).map(({ tagNo }) => tagNo),
@@ -51,7 +49,7 @@ export function storeAnomalies(databaseUrl: string, record: Case, samples: Sampl
   });
 }
 
-/** The lunch break of seedYesterday, on the trip of its second case. */
+/** A stop beside the trip of seedYesterday's second case. */
 export function buildStopSample(record: Case): SampleAnomaly {
   const collectedAt = findEvent(record, 'collected')!.at;
   return {

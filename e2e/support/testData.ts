@@ -5,9 +5,6 @@ export const HUDA_VILLAGE_ID = '421182103216';
 export const TAG_NOS = ['142118200012345', '142118200012346', '142118200012347'];
 export const TAG_FIELD = 'Tag will not scan? Type its number';
 
-/** A case so recent that its trip without a track is no route gap. */
-export const RECENT = { ageMinutes: 10 };
-
 export const GRANTED = {
   camera: 'granted',
   location: 'granted',

@@ -184,3 +184,17 @@ test('signing out warns of unsent work, which is sent after the next sign-in', a
 
   await expect.poll(() => listCases(api)).toHaveLength(1);
 });
+
+test('a phone in airplane mode sends no request and opens no socket', async ({ openPhone }) => {
+  const phone = await openPhone('collector');
+  await phone.goOffline();
+  const actual: string[] = [];
+  phone.page.on('request', (request) => request.resourceType() === 'xhr' && actual.push(request.url()));
+  phone.page.on('websocket', (socket) => actual.push(socket.url()));
+
+  await phone.restartApp();
+
+  await phone.expectText('Offline.');
+  // The preview's own hot reload is no traffic of the phone.
+  expect(actual.filter((url) => new URL(url).host !== new URL(phone.page.url()).host)).toEqual([]);
+});

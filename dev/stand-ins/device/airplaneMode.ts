@@ -1,25 +1,50 @@
 import { phoneControls } from './controls';
 
-/** An address that the browser refuses without sending anything, which the app sees as a network error. */
-const BLOCKED_ORIGIN = '127.0.0.1:1';
+/** The close code of a connection that failed. */
+const ABNORMAL_CLOSURE = 1006;
 
-/** Makes the page's requests and sockets to apiUrl fail while the pretend phone is in airplane mode. */
+/** Fails as a socket does without a network, and connects to nothing. */
+class FailedSocket {
+  onerror: ((event: Event) => void) | null = null;
+  onclose: ((event: CloseEvent) => void) | null = null;
+  private readonly failureTimer = setTimeout(() => {
+    this.onerror?.(new Event('error'));
+    this.onclose?.(new CloseEvent('close', { code: ABNORMAL_CLOSURE }));
+  });
+
+  close(): void {
+    clearTimeout(this.failureTimer);
+  }
+}
+
+/** Makes the page's requests and sockets to apiUrl fail, without being sent, while the pretend phone is in airplane mode. */
 export function installAirplaneMode(apiUrl: string): void {
-  const apiOrigin = new URL(apiUrl).host;
-  const routeUrl = (url: string | URL): string =>
-    phoneControls.getState().isAirplaneMode ? String(url).replace(apiOrigin, BLOCKED_ORIGIN) : String(url);
+  const apiHost = new URL(apiUrl).host;
+  const isBlocked = (url: string | URL): boolean =>
+    phoneControls.getState().isAirplaneMode && new URL(url, location.href).host === apiHost;
 
   window.XMLHttpRequest = class extends XMLHttpRequest {
+    private url: string | URL = '';
+
     override open(method: string, url: string | URL): void {
-      super.open(method, routeUrl(url));
+      this.url = url;
+      super.open(method, url);
+    }
+
+    override send(body?: XMLHttpRequestBodyInit | null): void {
+      if (isBlocked(this.url)) setTimeout(() => this.dispatchEvent(new ProgressEvent('error')));
+      else super.send(body);
     }
   };
 
-  window.WebSocket = class extends WebSocket {
-    constructor(url: string | URL, protocols?: string | string[]) {
-      super(routeUrl(url), protocols);
-      const unsubscribe = phoneControls.subscribe(() => routeUrl(url) !== String(url) && this.close());
-      this.addEventListener('close', unsubscribe);
-    }
-  };
+  // A subclass could not skip the connection, which the browser's constructor starts.
+  window.WebSocket = new Proxy(WebSocket, {
+    construct(BrowserSocket, [url, protocols]: ConstructorParameters<typeof WebSocket>) {
+      if (isBlocked(url)) return new FailedSocket();
+      const socket = new BrowserSocket(url, protocols);
+      const unsubscribe = phoneControls.subscribe(() => isBlocked(url) && socket.close());
+      socket.addEventListener('close', unsubscribe);
+      return socket;
+    },
+  });
 }

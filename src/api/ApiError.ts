@@ -1,6 +1,6 @@
 import { type AxiosResponse, isAxiosError } from 'axios';
 
-import type { Failure, FailureCode } from '@/domain/failure';
+import { type Failure, type FailureCode, StorageError } from '@/domain/failure';
 import type { Case, Problem } from '@/types/api';
 
 /** A misconfigured proxy must not stop the sync for hours. */
@@ -72,12 +72,25 @@ export function readProblem({ config, headers, data }: AxiosResponse<unknown>): 
   return typeof body === 'object' && body !== null && 'code' in body ? (body as Problem) : undefined;
 }
 
-/** Returns what to tell the user about an error from a service. All but an ApiError come from the phone's storage. */
+/** A failed request needs no entry: the user is told of it, or it is retried. */
+export function logError(error: unknown): void {
+  if (error instanceof StorageError) console.warn('storage failed', error);
+  else if (!(error instanceof ApiError)) console.error('unexpected error', error);
+}
+
+/** Logs an error that goes no further, and returns what to tell the user about it. */
 export function getFailure(error: unknown): Failure {
-  return error instanceof ApiError ? error.failure : { code: 'storage_failed' };
+  logError(error);
+  if (error instanceof ApiError) return error.failure;
+  return { code: error instanceof StorageError ? 'storage_failed' : 'unexpected_error' };
+}
+
+/** Reports whether error is a request that failed with one of codes. */
+export function isApiFailure(error: unknown, ...codes: FailureCode[]): error is ApiError {
+  return error instanceof ApiError && codes.includes(error.failure.code);
 }
 
 /** Handles the rejection of a request for a case that may have left the user's scope. */
 export function ignoreNotFound(error: unknown): void {
-  if (getFailure(error).code !== 'not_found') throw error;
+  if (!isApiFailure(error, 'not_found')) throw error;
 }

@@ -9,6 +9,7 @@ import { createCollection } from './collection';
 import type { ReadContext } from './reads';
 import { createSessionService, type SessionService } from './session';
 import { createSplitStorage } from './splitStorage';
+import { withStorageErrors } from './storageErrors';
 import { createTrackRecorder } from './track/recorder';
 
 export interface Adapters {
@@ -27,7 +28,8 @@ export interface Services {
 }
 
 export function createServices({ apiUrl: configuredUrl, device: adapters }: Adapters): Services {
-  const device = { ...adapters, storage: createSplitStorage(adapters.storage, adapters.system.createId) };
+  const storage = createSplitStorage(adapters.storage, adapters.system.createId);
+  const device = withStorageErrors({ ...adapters, storage });
   const apiUrl = configuredUrl.replace(/\/$/, '');
   const readContext: ReadContext = { getUserServices: () => session.getUserServices() };
   const store = createStore(readContext);

@@ -1,4 +1,4 @@
-import { getFailure } from '@/api/ApiError';
+import { isApiFailure } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import type { Device } from '@/device/types';
 
@@ -34,7 +34,7 @@ export function createPendingSignOuts(apiUrl: string, { secureStorage, system }:
     try {
       await createApiClient({ baseUrl: apiUrl, getToken: () => token }).post('/auth/logout');
     } catch (error) {
-      if (getFailure(error).code !== 'unauthenticated') throw error;
+      if (!isApiFailure(error, 'unauthenticated')) throw error;
     }
     await changeTokens((tokens) => tokens.filter((other) => other !== token));
   }

@@ -1,4 +1,4 @@
-import { getFailure } from '@/api/ApiError';
+import { isApiFailure } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import type { Device } from '@/device/types';
 import type { AppStore } from '@/store';
@@ -135,7 +135,7 @@ export function createSessionService({
     try {
       return await api.post('/auth/login', { body: credentials });
     } catch (error) {
-      if (getFailure(error).code === 'account_not_enabled') {
+      if (isApiFailure(error, 'account_not_enabled')) {
         await storeInOrder(() => eraseHeldCases(device.storage, credentials.username));
       }
       throw error;

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
+import { logError } from '@/api/ApiError';
 import { selectCase } from '@/store/cases';
 
 import type { UserContext } from './userContext';
@@ -35,8 +36,8 @@ export function createSlipImages({ api, getState, openCache }: UserContext): Sli
       if (signature) return signature.dataUri;
       const bytes = await api
         .downloadFile('/photos/{id}', { path: { id: photoId }, query: { size: 'thumbnail' }, mimeType: 'image/jpeg' })
-        .catch(() => undefined);
-      return bytes && `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+        .catch(logError);
+      return bytes ? `data:image/jpeg;base64,${fromByteArray(bytes)}` : undefined;
     },
   };
 }

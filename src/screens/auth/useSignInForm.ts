@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getFailure } from '@/api/ApiError';
+import { isApiFailure } from '@/api/ApiError';
 import { shortTextSchema } from '@/domain/fieldSchemas';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useServices } from '@/services/ServicesContext';
@@ -28,7 +28,7 @@ export function useSignInForm(initialUsername: string): SignInForm {
     try {
       await session.signIn(credentials);
     } catch (error) {
-      if (getFailure(error).code !== 'wrong_password') throw error;
+      if (!isApiFailure(error, 'wrong_password')) throw error;
       setError('password', { message: 'wrongPassword' }, { shouldFocus: true });
     }
   }

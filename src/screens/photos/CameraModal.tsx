@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { logError } from '@/api/ApiError';
 import { Chip } from '@/components/Chip';
 import { FullScreenModal } from '@/components/FullScreenModal';
 import { Text } from '@/components/Text';
@@ -41,7 +42,8 @@ export function CameraModal({ caseId, kind, kinds, onKindChange, onPhotoAdded, o
       const uri = await shrinkPhoto(await cameraRef.current.takePicture());
       onPhotoAdded(await photos.addPhoto(caseId, kind, uri));
       vibrateForScan('accepted');
-    } catch {
+    } catch (error) {
+      logError(error);
       setHasFailed(true);
     }
   }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { getFailure } from '@/api/ApiError';
+import { isApiFailure } from '@/api/ApiError';
 import { Button } from '@/components/Button';
 import { PasswordField } from '@/components/fields/PasswordField';
 import { Header } from '@/components/Header';
@@ -39,7 +39,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     try {
       await api.post('/auth/password', { body: { currentPassword, newPassword } });
     } catch (error) {
-      const { field } = getFailure(error);
+      const field = isApiFailure(error, 'invalid_field') && error.failure.field;
       if (field !== 'currentPassword' && field !== 'newPassword') throw error;
       return setError(
         field,

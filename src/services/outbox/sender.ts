@@ -1,4 +1,4 @@
-import { ApiError, getFailure, ignoreNotFound } from '@/api/ApiError';
+import { ApiError, getFailure, ignoreNotFound, logError } from '@/api/ApiError';
 import type { WrittenRecord } from '@/api/client';
 import type { Failure } from '@/domain/failure';
 import { selectSubjectItems } from '@/store/outbox';
@@ -118,6 +118,7 @@ export function createSender(
 }
 
 function toPostponement(error: unknown): Postponement {
+  logError(error);
   if (!(error instanceof ApiError)) return { cause: 'error' };
   if (error.isThrottled) return { cause: 'throttling', minDelayMs: error.retryAfterMs };
   return { cause: error.isOffline ? 'offline' : 'error' };
@@ -126,4 +127,5 @@ function toPostponement(error: unknown): Postponement {
 /** Points that the server could not take do not hold a delivery. They close its route gap when they arrive. */
 function ignoreRefusedPoints(error: unknown): void {
   if (error instanceof ApiError && (error.isOffline || error.isThrottled)) throw error;
+  logError(error);
 }

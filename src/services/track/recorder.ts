@@ -1,3 +1,4 @@
+import { logError } from '@/api/ApiError';
 import type { Device, TrackFix } from '@/device/types';
 import { correctWeekRollover } from '@/domain/fixTime';
 import { i18n } from '@/i18n';
@@ -113,7 +114,7 @@ export function createTrackRecorder(apiUrl: string, device: Device, clock: Clock
     async recordFix(fix) {
       const isBuffered = await changeInOrder(() => bufferFix(fix));
       // A failed upload is tried again with the next point.
-      if (isBuffered && pendingUploadCount === 0) await uploadPoints().catch(() => undefined);
+      if (isBuffered && pendingUploadCount === 0) await uploadPoints().catch(logError);
     },
   };
 }

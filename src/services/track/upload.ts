@@ -1,4 +1,4 @@
-import { ApiError, getFailure } from '@/api/ApiError';
+import { ApiError, isApiFailure } from '@/api/ApiError';
 import { createApiClient } from '@/api/client';
 import type { Device } from '@/device/types';
 
@@ -22,7 +22,7 @@ export async function uploadBufferedPoints(apiUrl: string, device: Device, buffe
       // The phone drops the points on success, so a Wi-Fi portal's JSON must not pass for it.
       if (!('acceptedCount' in result)) throw new ApiError({ code: 'unreachable' });
     } catch (error) {
-      if (!['forbidden', 'not_found'].includes(getFailure(error).code)) throw error;
+      if (!isApiFailure(error, 'forbidden', 'not_found')) throw error;
       // The assignment of this vehicle may still be in the outbox. Its points wait, and hold up no other's.
       refusedVehicleIds.add(chunk.vehicleId);
       continue;

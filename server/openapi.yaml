@@ -14,7 +14,7 @@ paths:
   /auth/login:
     post:
       operationId: login
-      description: 401 for a wrong password, 403 for an unknown or disabled account, 429 when throttled.
+      description: 401 for a wrong password, 403 for an unknown or disabled account, 429 with `Retry-After` when throttled.
       security: []
       requestBody:
         required: true
@@ -787,13 +787,21 @@ components:
       properties:
         username: { $ref: '#/components/schemas/ShortText' }
         password: { type: string, minLength: 1, maxLength: 200 }
+        deviceToken: { $ref: '#/components/schemas/DeviceToken' }
+    DeviceToken:
+      type: string
+      maxLength: 100
+      description: |
+        Names a phone and grants no access. The phone keeps the one of its last sign-in, whoever the user was, and sends
+        it with the next. Wrong passwords from elsewhere then do not lock a user who has signed in on that phone before.
+      x-go-type-skip-optional-pointer: true
     PasswordChange:
       type: object
       additionalProperties: false
       required: [currentPassword, newPassword]
       properties:
         currentPassword: { type: string, minLength: 1, maxLength: 200 }
-        newPassword: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes in UTF-8. }
+        newPassword: { type: string, minLength: 8, maxLength: 72, description: "At most 72 bytes in UTF-8, and not `currentPassword`." }
     Session:
       type: object
       required: [token, user]
@@ -801,6 +809,7 @@ components:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
         epoch: { type: integer, format: int64, description: 0 until the database is first restored. Each restore gives it a new value. }
+        deviceToken: { $ref: '#/components/schemas/DeviceToken' }
     User:
       type: object
       required: [id, username, name, phone, role, regionId, active, regionPath]

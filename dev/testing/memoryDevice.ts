@@ -25,6 +25,7 @@ export interface PhoneState {
   fatalWriteKeys?: RegExp;
   token: string | null;
   signedOutTokens: string[];
+  deviceToken: string | null;
   /** The camera's output, by URI. The system may clear it at any time. */
   temporaryFiles: Map<string, Blob>;
   /** Durable files, by photo id. */
@@ -56,6 +57,7 @@ export function createPhoneState(): PhoneState {
     storage: new Map(),
     token: null,
     signedOutTokens: [],
+    deviceToken: null,
     temporaryFiles: new Map(),
     photoFiles: new Map(),
     notifications: [],
@@ -85,6 +87,8 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
       deleteToken: () => runCall(() => void (state.token = null)),
       getSignedOutTokens: () => runCall(() => state.signedOutTokens),
       setSignedOutTokens: (tokens) => runCall(() => void (state.signedOutTokens = tokens)),
+      getDeviceToken: () => runCall(() => state.deviceToken),
+      setDeviceToken: (token) => runCall(() => void (state.deviceToken = token)),
     },
     location: { ...createPermission(() => state.locationPermission), getFix: (timeoutMs) => state.getFix(timeoutMs) },
     notifications: {

@@ -35,8 +35,12 @@ export function toApiError(error: unknown): ApiError {
     return new ApiError({ code: isTimeout ? 'timeout' : 'unreachable' });
   }
   // A proxy may give a date instead of seconds. The caller's own backoff then applies.
-  const retryAfterMs = Math.min(Number(response.headers['retry-after']) * 1000, MAX_RETRY_AFTER_MS) || undefined;
+  const retryAfterSeconds = Number(response.headers['retry-after']);
+  const retryAfterMs = Math.min(retryAfterSeconds * 1000, MAX_RETRY_AFTER_MS) || undefined;
   const problem = readProblem(response);
+  if (problem?.code === 'too_many_attempts') {
+    return new ApiError({ code: problem.code, lockMinutes: Math.ceil(retryAfterSeconds / 60) || undefined });
+  }
   if (problem) {
     const { code, field, otherCaseNo, digitCount, missingRequirements, serverCopy } = problem;
     return new ApiError({ code, field, otherCaseNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);

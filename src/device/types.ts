@@ -96,6 +96,9 @@ export interface SecureStorage {
   /** The tokens of sessions that the user has left and the server has yet to end. */
   getSignedOutTokens: () => Promise<string[]>;
   setSignedOutTokens: (tokens: string[]) => Promise<void>;
+  /** The token by which the server knows this phone at sign-in. It outlasts every session. */
+  getDeviceToken: () => Promise<string | null>;
+  setDeviceToken: (token: string) => Promise<void>;
 }
 
 export interface Links {

@@ -6,6 +6,8 @@ export type FailureCode =
 
 export interface Failure extends Pick<Problem, 'field' | 'otherCaseNo' | 'digitCount' | 'missingRequirements'> {
   code: FailureCode;
+  /** How long a lock after too many password attempts still lasts. */
+  lockMinutes?: number;
 }
 
 /** The phone could not read or write a value or a file. */

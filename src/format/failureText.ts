@@ -6,7 +6,9 @@ import { isFieldName } from './fieldText';
 import { formatList } from './listText';
 
 /** Says, in the user's words, why a request or a save failed. */
-export function formatFailure({ code, field, otherCaseNo, digitCount, missingRequirements = [] }: Failure): string {
+export function formatFailure(failure: Failure): string {
+  const { code, field, otherCaseNo, digitCount, lockMinutes, missingRequirements = [] } = failure;
+  if (lockMinutes) return i18n.t('failures.lockedForMinutes', { count: lockMinutes });
   if (code === 'tag_duplicate' && otherCaseNo) return i18n.t('failures.duplicateOfCase', { caseNo: otherCaseNo });
   if (code === 'tag_near_duplicate' && otherCaseNo) {
     return i18n.t('failures.nearDuplicateOfCase', { caseNo: otherCaseNo });

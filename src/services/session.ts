@@ -132,8 +132,9 @@ export function createSessionService({
 
   async function requestSession(credentials: Credentials): Promise<Session> {
     const api = createApiClient({ baseUrl: apiUrl, getToken: () => undefined, onServerTime: clock.setServerTime });
+    const deviceToken = (await device.secureStorage.getDeviceToken()) ?? undefined;
     try {
-      return await api.post('/auth/login', { body: credentials });
+      return await api.post('/auth/login', { body: { ...credentials, deviceToken } });
     } catch (error) {
       if (isApiFailure(error, 'account_not_enabled')) {
         await storeInOrder(() => eraseHeldCases(device.storage, credentials.username));

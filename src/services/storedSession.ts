@@ -18,7 +18,8 @@ export async function readStoredSession(device: Device): Promise<Session | undef
   return token && user ? { token, user, epoch } : undefined;
 }
 
-export async function storeSession(device: Device, { token, user, epoch = 0 }: Session): Promise<void> {
+export async function storeSession(device: Device, { token, user, epoch = 0, deviceToken }: Session): Promise<void> {
+  if (deviceToken) await device.secureStorage.setDeviceToken(deviceToken);
   // The profile goes last: without it a stored token is never used, so it cannot be paired with another user.
   await openValues(device).remove(['user', 'end']);
   await device.secureStorage.setToken(token);

@@ -21,6 +21,7 @@ import { SignaturePad } from './SignaturePad';
 
 const TOKEN_KEY = 'dev/token';
 const SIGNED_OUT_TOKENS_KEY = 'dev/signedOutTokens';
+const DEVICE_TOKEN_KEY = 'dev/deviceToken';
 const FIX_INTERVAL_MS = 1_000;
 
 function createPermission(name: keyof PhoneState['permissions']): Permission {
@@ -127,6 +128,8 @@ export const previewDevice: Device = {
     deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     getSignedOutTokens: async () => JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]') as string[],
     setSignedOutTokens: async (tokens) => localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
+    getDeviceToken: async () => localStorage.getItem(DEVICE_TOKEN_KEY),
+    setDeviceToken: async (token) => localStorage.setItem(DEVICE_TOKEN_KEY, token),
   },
   links: {
     async openUrl(url) {

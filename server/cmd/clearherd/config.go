@@ -14,11 +14,12 @@ const minSigningKeyBytes = 32
 
 type config struct {
 	DatabaseURL     string     `env:"DATABASE_URL,notEmpty"`
-	Host            string     `env:"HOST"`
+	Host            string     `env:"HOST" envDefault:"127.0.0.1"`
 	Port            string     `env:"PORT" envDefault:"8080"`
 	PhotoDirectory  string     `env:"PHOTO_DIRECTORY,notEmpty"`
 	TokenSigningKey string     `env:"TOKEN_SIGNING_KEY,notEmpty"`
 	CORSOrigins     []string   `env:"CORS_ORIGINS"`
+	TrustedProxies  []string   `env:"TRUSTED_PROXIES"`
 	MapTileKey      string     `env:"MAP_TILE_KEY"`
 	MapTileURLs     []string   `env:"MAP_TILE_URLS" envSeparator:" "`
 	MapAttribution  string     `env:"MAP_ATTRIBUTION" envDefault:"© 天地图"`

@@ -14,7 +14,7 @@ func setEnvironment(t *testing.T) {
 	t.Setenv("DATABASE_URL", "postgres://localhost/clearherd")
 	t.Setenv("PHOTO_DIRECTORY", "photos")
 	t.Setenv("TOKEN_SIGNING_KEY", strings.Repeat("k", minSigningKeyBytes))
-	for _, name := range []string{"PORT", "CORS_ORIGINS", "MAP_TILE_KEY", "MAP_TILE_URLS"} {
+	for _, name := range []string{"HOST", "PORT", "TRUSTED_PROXIES", "CORS_ORIGINS", "MAP_TILE_KEY", "MAP_TILE_URLS"} {
 		t.Setenv(name, "")
 	}
 }
@@ -28,6 +28,16 @@ func TestConfigDefaultsToNoOriginAndNoTiles(t *testing.T) {
 	assert.Equal(t, "8080", actual.Port)
 	assert.Empty(t, actual.CORSOrigins)
 	assert.Equal(t, []string{}, actual.buildSettings().TileURLTemplates)
+}
+
+func TestConfigDefaultsToLoopbackAndNoOtherProxy(t *testing.T) {
+	setEnvironment(t)
+
+	actual, err := loadConfig()
+
+	require.NoError(t, err)
+	assert.Equal(t, "127.0.0.1", actual.Host)
+	assert.Empty(t, actual.TrustedProxies)
 }
 
 func TestConfigNamesAMissingRequiredVariable(t *testing.T) {

@@ -119,6 +119,7 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 		PhotoWorker:     photoWorker,
 		Settings:        settings.buildSettings(),
 		CORSOrigins:     settings.CORSOrigins,
+		TrustedProxies:  settings.TrustedProxies,
 	})
 	if err != nil {
 		return err

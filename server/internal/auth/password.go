@@ -5,21 +5,13 @@ import (
 	"errors"
 	"fmt"
 	"strings"
-	"time"
 
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/text/unicode/norm"
 
 	"clearherd/server/internal/api"
-	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
-)
-
-// Attempts are counted per username and not per address, because a county office shares one address.
-const (
-	maxPasswordAttempts   = 10
-	passwordAttemptWindow = 15 * time.Minute
 )
 
 type account struct {
@@ -28,8 +20,8 @@ type account struct {
 	passwordHash []byte
 }
 
-// SignIn checks credentials and starts a session.
-func (s Service) SignIn(ctx context.Context, credentials api.Credentials) (api.Session, error) {
+// SignIn checks credentials that a client at address has sent, and starts a session.
+func (s Service) SignIn(ctx context.Context, credentials api.Credentials, address string) (api.Session, error) {
 	found := account{username: strings.ToLower(strings.TrimSpace(norm.NFKC.String(credentials.Username)))}
 	err := s.Pool.QueryRow(ctx, `SELECT id, password_hash FROM users WHERE username = $1 AND active`, found.username).
 		Scan(&found.userID, &found.passwordHash)
@@ -40,7 +32,11 @@ func (s Service) SignIn(ctx context.Context, credentials api.Credentials) (api.S
 		return api.Session{}, fmt.Errorf("read account: %w", err)
 	}
 
-	isMatch, err := s.checkPassword(ctx, found, credentials.Password)
+	sender, err := s.identifyDevice(ctx, found.userID, credentials.DeviceToken)
+	if err != nil {
+		return api.Session{}, err
+	}
+	isMatch, err := s.checkPassword(ctx, found, credentials.Password, sender.getAttemptSource(address))
 	if err != nil {
 		return api.Session{}, err
 	}
@@ -48,11 +44,14 @@ func (s Service) SignIn(ctx context.Context, credentials api.Credentials) (api.S
 		return api.Session{}, problem.New(api.ProblemCodeWrongPassword, "the password is wrong").WithField("password")
 	}
 
+	if err := s.storeKnownDevice(ctx, found.userID, sender); err != nil {
+		return api.Session{}, err
+	}
 	user, err := s.GetUser(ctx, found.userID)
 	if err != nil {
 		return api.Session{}, err
 	}
-	return s.startSession(ctx, user)
+	return s.startSession(ctx, user, sender.token)
 }
 
 // ChangePassword replaces the actor's password and ends their other sessions.
@@ -62,12 +61,16 @@ func (s Service) ChangePassword(ctx context.Context, actor Actor, change api.Pas
 		Scan(&found.username, &found.passwordHash); err != nil {
 		return fmt.Errorf("read account: %w", err)
 	}
-	isMatch, err := s.checkPassword(ctx, found, change.CurrentPassword)
+	source := attemptSource{key: "session " + actor.SessionID.String(), isKnown: true}
+	isMatch, err := s.checkPassword(ctx, found, change.CurrentPassword, source)
 	if err != nil {
 		return err
 	}
 	if !isMatch {
 		return problem.NewInvalidField("currentPassword", "does not match the stored password")
+	}
+	if change.NewPassword == change.CurrentPassword {
+		return problem.NewInvalidField("newPassword", "equals currentPassword")
 	}
 
 	newHash, err := bcrypt.GenerateFromPassword([]byte(change.NewPassword), bcrypt.DefaultCost)
@@ -86,29 +89,13 @@ func (s Service) ChangePassword(ctx context.Context, actor Actor, change api.Pas
 	return nil
 }
 
-// checkPassword counts the attempt before it compares, so that concurrent guesses cannot exceed the limit.
-func (s Service) checkPassword(ctx context.Context, found account, password string) (isMatch bool, err error) {
-	now := s.Now()
-	attemptCount, err := database.SelectValue[int](ctx, s.Pool, `
-		INSERT INTO password_attempts AS a (username, window_started_at, attempt_count) VALUES ($1, $2, 1)
-		ON CONFLICT (username) DO UPDATE SET
-			window_started_at = CASE WHEN a.window_started_at < $3 THEN $2 ELSE a.window_started_at END,
-			attempt_count = CASE WHEN a.window_started_at < $3 THEN 1 ELSE a.attempt_count + 1 END
-		RETURNING attempt_count`,
-		found.username, now, now.Add(-passwordAttemptWindow))
-	if err != nil {
-		return false, fmt.Errorf("count password attempt: %w", err)
+// checkPassword counts the attempt before it compares, so that concurrent guesses cannot exceed a limit.
+func (s Service) checkPassword(ctx context.Context, found account, password string, source attemptSource) (isMatch bool, err error) {
+	if err := s.countAttempt(ctx, found.username, source); err != nil {
+		return false, err
 	}
-	if attemptCount > maxPasswordAttempts {
-		return false, problem.New(api.ProblemCodeTooManyAttempts,
-			"more than %d password attempts in %s", maxPasswordAttempts, passwordAttemptWindow)
-	}
-
 	if isMatch = bcrypt.CompareHashAndPassword(found.passwordHash, []byte(password)) == nil; !isMatch {
 		return false, nil
 	}
-	if _, err := s.Pool.Exec(ctx, `DELETE FROM password_attempts WHERE username = $1`, found.username); err != nil {
-		return false, fmt.Errorf("reset password attempts: %w", err)
-	}
-	return true, nil
+	return true, s.clearAttempts(ctx, found.username, source)
 }

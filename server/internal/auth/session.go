@@ -90,7 +90,7 @@ func (s Service) EndSession(ctx context.Context, actor Actor) error {
 	return nil
 }
 
-func (s Service) startSession(ctx context.Context, user api.User) (api.Session, error) {
+func (s Service) startSession(ctx context.Context, user api.User, deviceToken string) (api.Session, error) {
 	sessionID := uuid.New()
 	epoch, err := database.SelectValue[int64](ctx, s.Pool, `
 		INSERT INTO sessions (id, user_id, last_used_at) VALUES ($1, $2, $3) RETURNING (SELECT epoch FROM database_epoch)`,
@@ -100,5 +100,5 @@ func (s Service) startSession(ctx context.Context, user api.User) (api.Session, 
 	}
 	claims := tokenClaims{jwt.RegisteredClaims{ID: sessionID.String(), Subject: user.ID}, epoch}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.SigningKey)
-	return api.Session{Token: token, User: user, Epoch: &epoch}, err
+	return api.Session{Token: token, User: user, Epoch: &epoch, DeviceToken: deviceToken}, err
 }

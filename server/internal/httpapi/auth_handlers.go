@@ -1,9 +1,11 @@
 package httpapi
 
 import (
+	"errors"
 	"net/http"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
 )
 
 func (s *server) Login(w http.ResponseWriter, r *http.Request) {
@@ -12,8 +14,20 @@ func (s *server) Login(w http.ResponseWriter, r *http.Request) {
 		s.writeError(w, r, err)
 		return
 	}
-	session, err := s.auth.SignIn(r.Context(), credentials)
+	address := s.proxies.getClientAddress(r)
+	session, err := s.auth.SignIn(r.Context(), credentials, getSubscriberAddress(address))
+	if refusal, isRefused := errors.AsType[*problem.Error](err); isRefused {
+		s.logRefusedSignIn(r, address, credentials.Username, refusal.Code)
+	}
 	s.writeResult(w, r, session, err)
+}
+
+// logRefusedSignIn leaves out a username that is no account's, because it can be a password in the wrong field.
+func (s *server) logRefusedSignIn(r *http.Request, address, username string, code api.ProblemCode) {
+	if code == api.ProblemCodeAccountNotEnabled {
+		username = ""
+	}
+	s.logger.WarnContext(r.Context(), "sign-in refused", "address", address, "code", code, "username", username)
 }
 
 func (s *server) GetCurrentUser(w http.ResponseWriter, r *http.Request) {

@@ -4,14 +4,17 @@ import (
 	"encoding/json"
 	"errors"
 	"io"
+	"math"
 	"net/http"
+	"strconv"
+	"time"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/problem"
 )
 
-const outageRetrySeconds = "5"
+const outageRetryDelay = 5 * time.Second
 
 // decodeJSON reads a body that the request validator has accepted.
 func decodeJSON[T any](r *http.Request) (T, error) {
@@ -56,13 +59,15 @@ func (s *server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 		s.logger.WarnContext(r.Context(), "database unavailable", "route", r.Pattern, "error", err)
 		// A client or proxy that is still sending a photo would see a broken connection, and not this response.
 		_, _ = io.CopyN(io.Discard, r.Body, maxMultipartBodyBytes)
-		w.Header().Set("Retry-After", outageRetrySeconds)
-		refusal = problem.New(api.ProblemCodeServiceUnavailable, "the server cannot reach its database")
+		refusal = problem.New(api.ProblemCodeServiceUnavailable, "the server cannot reach its database").WithRetryAfter(outageRetryDelay)
 	default:
 		if r.Context().Err() == nil {
 			s.logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
 		}
 		refusal = problem.New(api.ProblemCodeInternalError, "the server could not complete the request")
+	}
+	if refusal.RetryAfter > 0 {
+		w.Header().Set("Retry-After", strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
 	}
 	s.writeJSON(w, r, refusal.Status, "application/problem+json", refusal.Problem)
 }

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	lru "github.com/hashicorp/golang-lru/v2"
-	realclientip "github.com/realclientip/realclientip-go"
 	"golang.org/x/time/rate"
 
 	"clearherd/server/internal/api"
@@ -20,12 +19,6 @@ const (
 	maxLimitedClientCount = 50_000
 )
 
-// The TLS proxy appends the address that it sees to X-Forwarded-For, so the client cannot forge that entry.
-var clientAddressStrategy = realclientip.NewChainStrategy(
-	realclientip.Must(realclientip.NewRightmostTrustedCountStrategy("X-Forwarded-For", 1)),
-	realclientip.RemoteAddrStrategy{},
-)
-
 // rateLimiters holds a token bucket for each recent client.
 type rateLimiters = lru.Cache[string, *rate.Limiter]
 
@@ -33,9 +26,8 @@ type rateLimiters = lru.Cache[string, *rate.Limiter]
 func (s *server) limitRate(getClientKey func(*http.Request) string, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		if !isRequestAllowed(s.rateLimiters, getClientKey(r), s.now()) {
-			w.Header().Set("Retry-After", "1")
 			s.writeError(w, r, problem.New(api.ProblemCodeTooManyRequests,
-				"more than %d requests a second after a burst of %d", maxRequestsPerSecond, maxRequestBurst))
+				"more than %d requests a second after a burst of %d", maxRequestsPerSecond, maxRequestBurst).WithRetryAfter(time.Second))
 			return
 		}
 		next.ServeHTTP(w, r)
@@ -55,6 +47,6 @@ func getUserKey(r *http.Request) string {
 	return "user " + getActor(r).UserID
 }
 
-func getAddressKey(r *http.Request) string {
-	return "address " + clientAddressStrategy.ClientIP(r.Header, r.RemoteAddr)
+func (s *server) getAddressKey(r *http.Request) string {
+	return "address " + getSubscriberAddress(s.proxies.getClientAddress(r))
 }

@@ -42,6 +42,8 @@ type Options struct {
 	PhotoWorker     *photoqueue.Worker
 	Settings        api.Settings
 	CORSOrigins     []string
+	// TrustedProxies are addresses or CIDR ranges. Loopback is always trusted.
+	TrustedProxies []string
 }
 
 // server implements the generated api.ServerInterface.
@@ -54,6 +56,7 @@ type server struct {
 	auth     auth.Service
 	photos   photo.Store
 	settings api.Settings
+	proxies  trustedProxies
 
 	photoWorker     *photoqueue.Worker
 	exportSemaphore chan struct{}
@@ -70,6 +73,10 @@ func NewHandler(options Options) (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
+	proxies, err := newTrustedProxies(options.TrustedProxies)
+	if err != nil {
+		return nil, fmt.Errorf("parse trusted proxies: %w", err)
+	}
 	s := &server{
 		pool:     options.Pool,
 		events:   options.Events,
@@ -79,6 +86,7 @@ func NewHandler(options Options) (http.Handler, error) {
 		auth:     auth.Service{Pool: options.Pool, SigningKey: options.TokenSigningKey, Now: options.Now},
 		photos:   photo.Store{Directory: options.PhotoDirectory},
 		settings: options.Settings,
+		proxies:  proxies,
 
 		photoWorker:     options.PhotoWorker,
 		exportSemaphore: make(chan struct{}, maxConcurrentExports),
@@ -98,7 +106,7 @@ func (s *server) buildRouter(spec *openapi3.T) http.Handler {
 		ErrorHandlerFunc: s.writeParameterError,
 	})
 
-	publicRoutes := s.logRequests(routes, s.limitRate(getAddressKey, routes))
+	publicRoutes := s.logRequests(routes, s.limitRate(s.getAddressKey, routes))
 	sessionRoutes := s.logRequests(routes, gzhttp.GzipHandler(s.requireSession(s.limitRate(getUserKey, routes))))
 
 	root := http.NewServeMux()

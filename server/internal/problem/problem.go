@@ -4,6 +4,7 @@ package problem
 import (
 	"fmt"
 	"net/http"
+	"time"
 
 	"clearherd/server/internal/api"
 )
@@ -13,6 +14,8 @@ type Error struct {
 	api.Problem
 	// CommitsTransaction keeps what the write stored before it was refused.
 	CommitsTransaction bool
+	// RetryAfter is sent as the header Retry-After, unless it is 0.
+	RetryAfter time.Duration
 }
 
 func (e *Error) Error() string {
@@ -43,6 +46,12 @@ func NewNotFound(recordName string, id any) *Error {
 // WithField names the request field at fault.
 func (e *Error) WithField(field string) *Error {
 	e.Field = field
+	return e
+}
+
+// WithRetryAfter tells the client to wait for delay before it tries again.
+func (e *Error) WithRetryAfter(delay time.Duration) *Error {
+	e.RetryAfter = delay
 	return e
 }
 

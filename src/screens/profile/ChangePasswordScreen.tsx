@@ -21,6 +21,10 @@ const schema = z
     newPassword: z.string().min(8, 'passwordTooShort'),
     repeatedPassword: z.string(),
   })
+  .refine((values) => values.newPassword !== values.currentPassword, {
+    path: ['newPassword'],
+    message: 'passwordUnchanged',
+  })
   .refine((values) => values.repeatedPassword === values.newPassword, {
     path: ['repeatedPassword'],
     message: 'passwordsDiffer',

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +6,27 @@ import { Banner } from '@/components/Banner';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems } from '@/store/outbox';
+import type { RootStackParamList, TabParamList } from '@/types/navigation';
 import { needsAttention } from '@/writes/item';
+
+type RouteName = keyof RootStackParamList | keyof TabParamList;
+
+/** What the screens that queue no work can do without signal. */
+const offlineModesByRoute: Partial<Record<RouteName, 'cached' | 'unavailable'>> = {
+  Map: 'cached',
+  Trace: 'cached',
+  Reports: 'cached',
+  Anomalies: 'unavailable',
+  ChangePassword: 'unavailable',
+  Playback: 'unavailable',
+  ReportCases: 'unavailable',
+};
 
 /** Says that the phone is offline, or that a change needs the user, and leads to the sync queue. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const offlineMode = offlineModesByRoute[useRoute().name as RouteName] ?? 'queued';
   const isOffline = useAppSelector(selectIsOffline);
   const refusedCount = useAppSelector((state) => selectItems(state).filter(needsAttention).length);
   if (!isOffline && refusedCount === 0) return null;
@@ -22,7 +37,7 @@ export function SyncBanner(): ReactNode {
       tone={hasRefusedItems ? 'danger' : 'warning'}
       icon={hasRefusedItems ? 'alert-circle-outline' : 'cloud-off-outline'}
       title={hasRefusedItems ? t('sync.attention', { count: refusedCount }) : t('sync.offline')}
-      detail={t(hasRefusedItems ? 'sync.attentionDetail' : 'sync.offlineDetail')}
+      detail={t(hasRefusedItems ? 'sync.attentionDetail' : `sync.offlineDetail.${offlineMode}`)}
       onPress={() => navigation.navigate('SyncQueue')}
     />
   );

@@ -114,7 +114,7 @@ function SyncNowAction(): ReactNode {
           isCentered
           icon="cloud-off-outline"
           color="warning"
-          text={`${t('sync.offline')} ${t('sync.offlineDetail')}`}
+          text={`${t('sync.offline')} ${t('sync.offlineDetail.queued')}`}
         />
       ) : null}
       {lastTriedAt && (

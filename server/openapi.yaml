@@ -131,8 +131,18 @@ paths:
           schema: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/Id' } }
         - name: searchText
           in: query
-          description: Part of a village name, reporter name, phone number or case number.
+          description: |
+            Part of a reporter's name, a phone number or a case number. A village, a township or both, in Chinese, pinyin
+            or initials.
           schema: { type: string, maxLength: 100, pattern: '^[^\x00]*$' }
+        - name: isOwn
+          in: query
+          description: True selects the cases of which the user is the collector, and those that they created and that have none.
+          schema: { type: boolean, x-go-type-skip-optional-pointer: true }
+        - name: disposedFrom
+          in: query
+          description: The first business day of disposal. Selects disposed cases only.
+          schema: { type: string, format: date }
         - name: scope
           in: query
           description: A region id of any level.
@@ -623,7 +633,12 @@ components:
       maxLength: 500
       pattern: '^[^\x00]*[^\x00\s\v\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000][^\x00]*$'
     Notes: { type: string, maxLength: 500, pattern: '^[^\x00]*$' }
-    Phone: { type: string, maxLength: 40, description: A mobile or landline number in any ordinary spelling. Stored as digits. }
+    Phone:
+      type: string
+      maxLength: 40
+      description: |
+        A mobile, landline or hotline number in any ordinary spelling. Stored as its digits, and a landline's extension
+        after a comma: `07136221234,801`. A landline should have its area code, and is accepted without one.
     TagText: { type: string, maxLength: 500, description: A typed or scanned ear tag. Stored in its normal form. }
     IsLate:
       type: boolean

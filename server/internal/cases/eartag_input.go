@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/plaintext"
 	"clearherd/server/internal/problem"
 )
 
@@ -31,7 +32,7 @@ var (
 // parseNewEarTag returns the stored form of a tag, or the refusal of text that cannot be one animal's tag.
 func parseNewEarTag(field, sentText string) (string, error) {
 	text := strings.ToUpper(removeReaderFraming(sentText))
-	compact := compactText(text)
+	compact := plaintext.Compact(text)
 	if compactCaseCode.MatchString(compact) || compactCaseNo.MatchString(compact) || separatedCaseNo.MatchString(text) {
 		return "", problem.New(api.ProblemCodeTagIsCaseCode, "%s is a case's code or number", field).WithField(field)
 	}

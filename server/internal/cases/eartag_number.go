@@ -8,12 +8,14 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
+	"clearherd/server/internal/plaintext"
 	"clearherd/server/internal/problem"
 )
 
 const nationalTagLength = 15
 
 var (
+	digitRun = regexp.MustCompile(`\d+`)
 	plainTag = regexp.MustCompile(`^[A-Z0-9]{4,32}$`)
 	// A keyboard-mode reader can frame its text in control characters, and start it with an AIM identifier such as "]C1".
 	readerFraming = regexp.MustCompile(`^[\x01-\x20]*(\][A-Za-z][0-9A-Za-z])?|[\x01-\x20]+$`)
@@ -23,7 +25,7 @@ var (
 // every stored number can be searched and re-scanned.
 func normalizeEarTag(field, sentText string) (string, error) {
 	text := removeReaderFraming(sentText)
-	compact := strings.ToUpper(compactText(text))
+	compact := strings.ToUpper(plaintext.Compact(text))
 	// A scanned URL or label wraps the national number in other text. Its digit runs are read first as
 	// written, then without separators, because a separator can either end the number or group its digits.
 	for _, candidate := range []string{text, compact} {

@@ -31,11 +31,11 @@ func (s listSource) buildSummaryCondition(condition string) string {
 	return fmt.Sprintf(s.summaryConditionFormat, condition)
 }
 
-// chooseSource reads a search or a range of days from the narrow summaries. Only cases has the column for since,
-// and an index by plant.
+// chooseSource reads a search or a range of days from the narrow summaries. Only cases has the columns for since and
+// isOwn, and an index by plant.
 func chooseSource(actor auth.Actor, params api.ListCasesParams) listSource {
 	isRangeOfRegion := params.From != nil && actor.Role != api.RolePlant
-	if params.Since == nil && (params.SearchText != nil || isRangeOfRegion) {
+	if params.Since == nil && !params.IsOwn && (params.SearchText != nil || isRangeOfRegion) {
 		return summarySource
 	}
 	return caseSource
@@ -47,6 +47,13 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, sou
 	caseFilter.AddCondition(actor.BuildCaseScope("c", caseFilter.Args), nil)
 	if params.IDs != nil {
 		caseFilter.AddCondition("c.id = ANY(@ids)", pgx.NamedArgs{"ids": *params.IDs})
+	}
+	if params.IsOwn {
+		caseFilter.AddCondition("coalesce(c.collector_id, c.created_by) = @owner_id", pgx.NamedArgs{"owner_id": actor.UserID})
+	}
+	if params.DisposedFrom != nil {
+		caseFilter.AddCondition("c.id IN (SELECT case_id FROM receipts WHERE disposed_at >= @disposed_from)",
+			pgx.NamedArgs{"disposed_from": businessday.GetStart(params.DisposedFrom.Time)})
 	}
 	if params.Scope != nil {
 		scope, err := region.GetScope(ctx, db, actor.RegionID, *params.Scope)

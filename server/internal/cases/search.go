@@ -2,56 +2,41 @@ package cases
 
 import (
 	"context"
-	"fmt"
 	"regexp"
-	"strings"
-	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/database"
+	"clearherd/server/internal/phone"
+	"clearherd/server/internal/search"
 )
 
-const trigramLength = 3
+// The first line of a summary's search_text is the reporter's phone.
+const phoneCondition = `split_part(search_text, E'\n', 1) = @phone`
 
-var (
-	// A county code, a date and a sequence number.
-	wholeCaseNoDigits = regexp.MustCompile(`^\d{6}20\d{6}\d{3,}$`)
-	likeEscaper       = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-)
+// A county code, a date and a sequence number.
+var wholeCaseNoDigits = regexp.MustCompile(`^\d{6}20\d{6}\d{3,}$`)
 
-// buildSearchCondition returns the condition on case_summaries for a part of a phone, case number, reporter or village.
+// buildSearchCondition returns the condition on case_summaries for a phone, case number, reporter, village or township.
 func buildSearchCondition(ctx context.Context, db database.Querier, actor auth.Actor, searchText string) (string, pgx.NamedArgs, error) {
-	text := normalizeSearchText(searchText)
+	query := search.NormalizeQuery(searchText)
 	// Any three digits occur in thousands of cases, so a whole number has an index of its own.
 	switch {
-	case mobileNumber.MatchString(text):
-		return `split_part(search_text, E'\n', 1) = @phone`, pgx.NamedArgs{"phone": text}, nil
-	case wholeCaseNoDigits.MatchString(text):
-		return `case_id IN (SELECT id FROM cases WHERE replace(case_no, '-', '') = @digits)`, pgx.NamedArgs{"digits": text}, nil
+	case phone.IsMobile(query):
+		return phoneCondition, pgx.NamedArgs{"phone": query}, nil
+	case wholeCaseNoDigits.MatchString(query):
+		return `case_id IN (SELECT id FROM cases WHERE replace(case_no, '-', '') = @digits)`, pgx.NamedArgs{"digits": query}, nil
 	}
 
-	textCondition := `search_text LIKE @pattern`
-	if utf8.RuneCountInString(text) < trigramLength {
-		textCondition = `search_text LIKE split_characters(@pattern)`
+	condition, args := search.BuildTextCondition(query)
+	// A case can have a landline without its area code.
+	if localNumber := phone.GetLocalNumber(query); localNumber != "" {
+		args["phone"] = localNumber
+		return "(" + condition + " OR " + phoneCondition + ")", args, nil
 	}
-	args := pgx.NamedArgs{"pattern": "%" + likeEscaper.Replace(text) + "%", "county_ids": actor.CountyIDs}
 	// With a subquery in place of these ids, PostgreSQL could use no index for either side of the OR.
-	villageIDs, err := database.SelectValue[[]string](ctx, db,
-		`SELECT ARRAY(SELECT id::text FROM regions WHERE county_id = ANY(@county_ids::text[]) AND `+textCondition+`)`,
-		database.PlanForArguments, args)
-	if err != nil {
-		return "", nil, fmt.Errorf("search villages: %w", err)
-	}
+	villageIDs, err := search.FindVillageIDs(ctx, db, actor.CountyIDs, query)
 	args["village_ids"] = villageIDs
-	return "(" + textCondition + " OR region_id = ANY(@village_ids::text[]))", args, nil
-}
-
-// normalizeSearchText returns the form in which phone numbers, case numbers and names are compared.
-func normalizeSearchText(text string) string {
-	if digits, err := normalizePhone("searchText", text); err == nil {
-		return digits
-	}
-	return strings.ReplaceAll(strings.ToLower(compactText(text)), "'", "")
+	return "(" + condition + " OR region_id = ANY(@village_ids::text[]))", args, err
 }

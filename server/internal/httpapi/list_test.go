@@ -81,6 +81,44 @@ func TestListFiltersSelectTheMatchingCases(t *testing.T) {
 	}
 }
 
+func TestOwnListHoldsACollectorsCasesAndUntakenWalkIns(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	assigned := server.CreateCase(api.CaseStatusAssigned)
+	walkIn := apitest.Decode[api.Case](server.Collector.Send(server.BuildCase()))
+	server.CreateCase(api.CaseStatusNew)
+	server.SecondCollector.MustSend(server.BuildCase())
+	reassign(server, server.MoveCase(apitest.Decode[api.Case](server.Collector.Send(server.BuildCase())), api.CaseStatusAssigned), server.SecondCollector)
+
+	for _, query := range []string{"isOwn=true", "isOwn=true&searchText=wang"} {
+		assert.ElementsMatch(t, getCaseIDs(assigned, walkIn), listIDs(server.Collector, "/cases?"+query), query)
+	}
+}
+
+func TestStatusCountsOfTheOwnListLeaveOutColleaguesCases(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusDisposed)
+	server.CreateCase(api.CaseStatusNew)
+
+	actual := apitest.Decode[api.CaseList](server.Collector.Get("/cases?isOwn=true")).StatusCounts
+
+	assert.Equal(t, &map[string]int{"disposed": 1}, actual)
+}
+
+func TestDisposedFromSelectsByTheDayOfDisposal(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusDisposed)
+	server.CreateCase(api.CaseStatusDelivered)
+	expected := server.CreateCase(api.CaseStatusDelivered)
+	server.Clock.Advance(day)
+
+	server.Operator.MustSend(server.BuildReceipt(expected))
+
+	assert.Equal(t, getCaseIDs(expected), listIDs(server.Operator, "/cases?disposedFrom=2027-01-11"))
+}
+
 func TestSpeciesFilterUsesTheInspectedSpecies(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

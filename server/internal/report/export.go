@@ -35,6 +35,9 @@ func Export(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, now time.
 			return problem.New(api.ProblemCodeExportTooLarge,
 				"the report has %d cases, and a workbook holds at most %d", summary.Totals.CaseCount, MaxExportRowCount)
 		}
+		if err := book.translateRegionNames(ctx, tx, &summary); err != nil {
+			return err
+		}
 		if err := book.writeSummary(summary, selected, now); err != nil {
 			return fmt.Errorf("write summary sheet: %w", err)
 		}

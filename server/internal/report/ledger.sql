@@ -1,8 +1,8 @@
 -- One row per case, without its WHERE and ORDER BY clauses. Each column's name is the key of its heading.
 -- The quantities come from the summaries, so that the columns add up to the report's totals.
-SELECT c.case_no, s.status::text AS status, county.name::text AS county, township.name::text AS township,
-       village.name::text AS village, c.reporter_name::text,
-       coalesce(i.source_call_phone, c.source_call_phone)::text AS source_call_phone,
+SELECT c.case_no, s.status::text AS status, format_region_name(county, @language) AS county,
+       format_region_name(township, @language) AS township, format_region_name(village, @language) AS village, c.reporter_name::text,
+       replace(coalesce(i.source_call_phone, c.source_call_phone), ',', '-') AS source_call_phone,
        coalesce(i.source_call_at, c.source_call_at) AS source_call_at,
        s.species::text AS species, CASE WHEN s.is_epidemic_suspected THEN 'yes' END AS epidemic_suspected,
        tags.tag_count, tags.tag_nos,

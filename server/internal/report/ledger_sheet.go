@@ -36,6 +36,7 @@ var (
 func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, actor auth.Actor, selected selection) error {
 	filter := selected.buildFilter("s.created_at")
 	filter.Args["can_read_flags"] = anomaly.CanReadFlags(actor)
+	filter.Args["language"] = string(b.language)
 	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, database.PlanForArguments, filter.Args)
 	if err != nil {
 		return fmt.Errorf("select ledger: %w", err)

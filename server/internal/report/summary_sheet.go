@@ -1,9 +1,14 @@
 package report
 
 import (
+	"context"
+	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/database"
 )
 
 const (
@@ -14,6 +19,21 @@ const (
 var figureKeys = []string{
 	"case_count", "reported_head", "reported_weight_kg", "inspected_head", "inspected_weight_kg", "received_head", "received_weight_kg",
 	"verified_head", "verified_weight_kg", "review_head", "review_weight_kg", "rejected_head", "rejected_weight_kg",
+}
+
+// translateRegionNames replaces the names of summary's scope and rows with those of the workbook's language.
+func (b *workbook) translateRegionNames(ctx context.Context, tx pgx.Tx, summary *api.Report) error {
+	namesByID, err := database.SelectValue[map[string]string](ctx, tx,
+		`SELECT json_object_agg(id, format_region_name(regions, $2)) FROM regions WHERE id = $1 OR parent_id = $1`,
+		summary.Scope.ID, string(b.language))
+	if err != nil {
+		return fmt.Errorf("read region names: %w", err)
+	}
+	summary.Scope.Name = namesByID[summary.Scope.ID]
+	for index, row := range summary.ByRegion {
+		summary.ByRegion[index].Region.Name = namesByID[row.Region.ID]
+	}
+	return nil
 }
 
 func (b *workbook) writeSummary(summary api.Report, selected selection, now time.Time) error {

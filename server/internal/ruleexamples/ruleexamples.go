@@ -31,8 +31,19 @@ type Examples struct {
 		TagNo, HeldTagNo string
 		Expected         bool
 	}
-	CaseNumbers        []struct{ Text, Expected string }
-	Phones             []Text
+	CaseNumbers []struct{ Text, Expected string }
+	Phones      []Text
+	RegionNames []struct{ Name, Expected string }
+	CaseSearch  struct {
+		// Regions are in the county of the cases, parents first.
+		Regions []api.Region
+		Cases   []struct{ CaseNo, RegionID, ReporterName, ReporterPhone string }
+		// Expected holds the reporters' names, in the order of Cases.
+		Searches []struct {
+			Text     string
+			Expected []string
+		}
+	}
 	AllowedTransitions map[api.CaseStatus][]api.CaseStatus
 	Arrivals           []struct {
 		Name              string

@@ -14,3 +14,7 @@ CREATE FUNCTION format_sent_at(sent_at timestamptz, at timestamptz) RETURNS json
 -- The API's ReceivedAt, or NULL.
 CREATE FUNCTION format_received_at(received_at timestamptz, at timestamptz) RETURNS json STABLE
     RETURN CASE WHEN received_at - at > interval '1 hour' THEN to_json(received_at) END;
+
+-- A region's name as the app shows it in a language, 'en' or 'zh'.
+CREATE FUNCTION format_region_name(region regions, language text) RETURNS text IMMUTABLE
+    RETURN coalesce(CASE WHEN language = 'en' THEN region.pinyin_name::text END, region.short_name);

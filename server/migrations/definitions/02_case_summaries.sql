@@ -33,7 +33,7 @@ SELECT c.id AS case_id, c.created_at, c.status, coalesce(i.species, c.species) A
        c.county_id::text AS county_id, c.region_id::text AS region_id,
        c.is_epidemic_suspected OR coalesce(i.is_epidemic_suspected, false) AS is_epidemic_suspected,
        c.plant_id::text AS plant_id,
-       concat_ws(E'\n', c.reporter_phone, replace(c.case_no, '-', ''),
+       concat_ws(E'\n', replace(c.reporter_phone, ',', ''), replace(c.case_no, '-', ''),
                  compact_name(c.reporter_name), split_characters(compact_name(c.reporter_name))) AS search_text,
        CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END AS verification
 FROM cases c
@@ -100,7 +100,7 @@ BEGIN
 END $$;
 CREATE TRIGGER summarize_update
     AFTER UPDATE OF created_at, status, species, reported_head, estimated_weight_kg, source_call_at, county_id, region_id,
-                    is_epidemic_suspected, plant_id
+                    is_epidemic_suspected, plant_id, reporter_name, reporter_phone
     ON cases FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();
 CREATE TRIGGER summarize_update AFTER UPDATE ON inspections FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();
 CREATE TRIGGER summarize_update AFTER UPDATE OF resolved_at ON anomalies FOR EACH ROW EXECUTE FUNCTION summarize_updated_row();

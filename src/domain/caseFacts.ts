@@ -1,5 +1,7 @@
 import type { Case, CaseEvent, CaseStatus, EarTag, Person, Photo, Species } from '@/types/api';
 
+import { countBusinessDaysAgo } from './businessTime';
+
 export const SPECIES = ['pig', 'cattle', 'sheep', 'poultry', 'other'] as const satisfies Species[];
 
 export interface Load {
@@ -13,6 +15,17 @@ export function getLoad(record: Case): Load {
   return (
     record.inspection ?? { species: record.species, head: record.reportedHead, weightKg: record.estimatedWeightKg }
   );
+}
+
+/** Returns the animals as the plant counted and weighed them, once it has. */
+export function getLatestLoad(record: Case): Load {
+  const { receipt } = record;
+  const load = getLoad(record);
+  return receipt ? { species: load.species, head: receipt.receivedHead, weightKg: receipt.receivedWeightKg } : load;
+}
+
+export function isDisposedToday({ receipt }: Case, now: number): boolean {
+  return receipt !== undefined && countBusinessDaysAgo(receipt.disposedAt, now) <= 0;
 }
 
 export function isEpidemicSuspected(record: Pick<Case, 'isEpidemicSuspected' | 'inspection'>): boolean {

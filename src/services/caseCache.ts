@@ -1,6 +1,7 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { ApiError } from '@/api/ApiError';
+import { isDisposedToday } from '@/domain/caseFacts';
 import { migrateCase } from '@/domain/storedAnomalies';
 import { isOpen } from '@/domain/transitions';
 import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
@@ -34,7 +35,7 @@ export interface CaseCache {
   evictOldCases: (keptIds?: string[]) => Promise<void>;
 }
 
-export function createCaseCache({ user, api, dispatch, getState, signal, openCache }: UserContext): CaseCache {
+export function createCaseCache({ user, api, clock, dispatch, getState, signal, openCache }: UserContext): CaseCache {
   /** The sync cursor has passed these. Their values stay until they are replaced, so that a restart finds them again. */
   const unreadableIds = new Set<string>();
   const stored = openCache<Case>('cases', (caseId) => unreadableIds.add(caseId));
@@ -89,6 +90,12 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     await stored.remove(caseIds);
   }
 
+  function isInUse(record: Case): boolean {
+    // A supervisor works on no case, and a province has thousands that are open.
+    if (user.role === 'supervisor') return false;
+    return isOpen(record.status) || (user.role === 'plant' && isDisposedToday(record, clock.getTime()));
+  }
+
   return {
     storeCases,
     removeCases,
@@ -131,8 +138,7 @@ export function createCaseCache({ user, api, dispatch, getState, signal, openCac
     async evictOldCases(keptIds = []) {
       const newestFirst = selectSortedServerCopies(getState());
       const oldCases = new Set(newestFirst.slice(MAX_RECENT_CASE_COUNT).filter(({ id }) => !keptIds.includes(id)));
-      // A supervisor works on no case, and a province has thousands that are open.
-      await removeCases((record) => oldCases.has(record) && (user.role === 'supervisor' || !isOpen(record.status)));
+      await removeCases((record) => oldCases.has(record) && !isInUse(record));
       await storedIndex.save({ newest: newestFirst.slice(0, FIRST_SCREEN_CASE_COUNT).map(({ id }) => id) });
     },
   };

@@ -22,6 +22,8 @@ export interface CaseSync {
   syncChanges: () => Promise<void>;
   /** Fetches every open case, and drops the cached ones that have left the user's scope. */
   syncOpenCases: () => Promise<void>;
+  /** Fetches the cases disposed of on a business day or later. A new phone's first sync has only the open ones. */
+  syncDisposedCases: (firstDate: string) => Promise<void>;
   /** Fetches the cached cases that no list of changes has, and that a migration or a damaged value has outdated. */
   syncOutdatedCases: () => Promise<void>;
   /** Resolves to those of up to MAX_CASE_ID_COUNT cases that the server has in the user's scope. */
@@ -122,6 +124,10 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
 
     async syncOpenCases() {
       await fetchOpenCases();
+    },
+
+    async syncDisposedCases(firstDate) {
+      await fetchPages({ disposedFrom: firstDate }, Infinity);
     },
   };
 }

@@ -52,6 +52,9 @@ export const { endpoints: reads } = readsApi.injectEndpoints({
     refreshCase: query(defineRefresh(({ caseCache }, caseId: string) => caseCache.fetchCase(caseId))),
     refreshCases: query(defineRefresh(listCases)),
     refreshOpenCases: query(defineRefresh<void>(({ caseSync }) => caseSync.syncOpenCases())),
+    refreshDisposedCases: query(
+      defineRefresh(({ caseSync }, firstDate: string) => caseSync.syncDisposedCases(firstDate)),
+    ),
     refreshLists: query(defineRefresh<void>(({ referenceCache }) => referenceCache.refreshLists())),
     refreshRegions: query(defineRefresh<void>(({ referenceCache }) => referenceCache.refreshRegions())),
     refreshVehicles: query(defineRefresh<void>(({ referenceCache }) => referenceCache.refreshVehicles())),

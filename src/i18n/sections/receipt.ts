@@ -31,7 +31,13 @@ export const receipt = defineSection({
     noDifferences: 'Everything is within the limits',
     saved: 'Disposal recorded',
     waitingDetail:
-      'This load has not reached the server yet. Weigh and scan it now, and confirm it once the collector’s phone has synced.',
+      'This load is not marked as collected yet. Weigh and scan it now, and confirm it once the collector’s phone has synced.',
+    notForPlant: 'Not among this plant’s loads',
+    notForPlantDetail:
+      'It is bound for another plant, or the collector’s phone has not synced. Ask the collector to deliver it to this plant. You can weigh it now and keep a draft.',
+    unchecked: 'This code could not be checked',
+    uncheckedDetail:
+      'The load is not on this phone, and the server did not answer. Weigh and scan it now, and keep a draft.',
     cancelledDetail:
       'This case was cancelled. Ask the collector to create its follow-up case; this draft then moves to it.',
     otherLoad: 'This code is also on a follow-up case',
@@ -60,7 +66,11 @@ export const receipt = defineSection({
     extraTags_other: '{{count}} 个耳标不属于此工单',
     noDifferences: '各项均在允许范围内',
     saved: '无害化处理已登记',
-    waitingDetail: '服务器还没有收到这批病死畜禽的记录。请先称重、扫描耳标，待收集员手机同步后再确认。',
+    waitingDetail: '这批病死畜禽尚未标记为已收集。请先称重、扫描耳标，待收集员手机同步后再确认。',
+    notForPlant: '本厂的待接收工单中没有此码',
+    notForPlantDetail: '它可能送往其他处理厂，或收集员手机尚未同步。请收集员确认送达本厂。您可以先称重并存为草稿。',
+    unchecked: '暂时无法核对此工单码',
+    uncheckedDetail: '本机没有这个工单，也未能连上服务器。请先称重、扫描耳标，并存为草稿。',
     cancelledDetail: '此工单已取消。请收集员创建续办工单，本草稿会自动转入。',
     otherLoad: '此工单码还对应一个续办工单',
     keepDraft: '存为草稿',

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { RowCard } from '@/components/Card';
 import { EmptyState, ErrorState } from '@/components/EmptyState';
 import { IconCircle } from '@/components/Icon';
+import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -13,6 +14,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { sumLoads } from '@/domain/caseFacts';
+import { toBusinessDate } from '@/domain/dateRange';
 import { getDraftChanges } from '@/domain/drafts';
 import { formatCaseSummary } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
@@ -31,7 +33,8 @@ export function ArrivalsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const download = useRead(reads.refreshOpenCases, undefined);
-  const refreshControl = usePullToRefresh(download.reload);
+  const disposalDownload = useRead(reads.refreshDisposedCases, toBusinessDate(useNow()));
+  const refreshControl = usePullToRefresh(() => Promise.all([download.reload(), disposalDownload.reload()]));
   const { loads, waitingDrafts, disposedToday } = useArrivals();
   const listDraftLines = useDraftText();
   const arrivingCases = loads.flatMap(({ cases }) => cases);
@@ -83,7 +86,7 @@ export function ArrivalsScreen(): ReactNode {
                 key={caseId}
                 leading={<IconCircle name="cellphone-arrow-down" tone="warning" />}
                 title={record ? formatCaseSummary(record) : t('arrivals.unknownCase')}
-                subtitle={t('arrivals.draftDetail')}
+                subtitle={t(record ? 'arrivals.draftDetail' : 'arrivals.unknownDraftDetail')}
                 onPress={() => navigation.navigate('Receipt', { caseId })}
               >
                 <Text variant="caption" color="secondary">

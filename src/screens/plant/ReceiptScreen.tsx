@@ -14,6 +14,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
+import type { Failure } from '@/domain/failure';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { formatTime } from '@/format/timeText';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
@@ -56,10 +57,17 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       </Screen>
     );
   }
-  return <ReceiptForm key={caseId} caseId={caseId} record={record} />;
+  return <ReceiptForm key={caseId} caseId={caseId} record={record} failure={load.failure} />;
 }
 
-function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): ReactNode {
+interface ReceiptFormProps {
+  caseId: string;
+  record?: Case;
+  /** Why the case could not be fetched. */
+  failure?: Failure;
+}
+
+function ReceiptForm({ caseId, record, failure }: ReceiptFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const draftForm = useReceiptForm(caseId, record);
@@ -88,16 +96,7 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
       saveLabel={t(expectedCase ? 'receipt.confirm' : 'receipt.keepDraft')}
       draftForm={{ ...draftForm, ...mainAction }}
     >
-      {expectedCase ? (
-        <ExpectedLoad record={expectedCase} />
-      ) : (
-        <Notice
-          tone="warning"
-          icon="cellphone-arrow-down"
-          title={t('arrivals.waiting')}
-          message={t(record?.status === 'cancelled' ? 'receipt.cancelledDetail' : 'receipt.waitingDetail')}
-        />
-      )}
+      {expectedCase ? <ExpectedLoad record={expectedCase} /> : <UnreceivableNotice record={record} failure={failure} />}
       {expectedCase?.followUpCases?.map(({ id, caseNo }) => (
         <Notice
           key={id}
@@ -137,6 +136,24 @@ function ReceiptForm({ caseId, record }: { caseId: string; record?: Case }): Rea
         />
       )}
     </FormScreen>
+  );
+}
+
+/** The server answers for another plant's case as for one that it does not have, so the notice names both. */
+function UnreceivableNotice({ record, failure }: Omit<ReceiptFormProps, 'caseId'>): ReactNode {
+  const { t } = useTranslation();
+  if (record) {
+    const message = t(record.status === 'cancelled' ? 'receipt.cancelledDetail' : 'receipt.waitingDetail');
+    return <Notice tone="warning" icon="cellphone-arrow-down" title={t('arrivals.waiting')} message={message} />;
+  }
+  const cause = failure && failure.code !== 'not_found' ? 'unchecked' : 'notForPlant';
+  return (
+    <Notice
+      tone="warning"
+      icon="help-circle-outline"
+      title={t(`receipt.${cause}`)}
+      message={t(`receipt.${cause}Detail`)}
+    />
   );
 }
 

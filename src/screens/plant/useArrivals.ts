@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
 import { useNow } from '@/components/NowContext';
-import { countBusinessDaysAgo } from '@/domain/businessTime';
-import { findEvent } from '@/domain/caseFacts';
+import { findEvent, isDisposedToday } from '@/domain/caseFacts';
 import { type Draft, parseDraftKey } from '@/domain/drafts';
 import { selectCases, selectServerCopies } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
@@ -43,6 +42,10 @@ function groupByVehicle(cases: Case[]): VehicleLoad[] {
   );
 }
 
+function compareLatestDisposalFirst(first: Case, second: Case): number {
+  return Date.parse(second.receipt?.disposedAt ?? '') - Date.parse(first.receipt?.disposedAt ?? '');
+}
+
 export function useArrivals(): Arrivals {
   const cases = useAppSelector(selectCases);
   const serverCopies = useAppSelector(selectServerCopies);
@@ -60,7 +63,7 @@ export function useArrivals(): Arrivals {
         const isWaiting = formName === 'receipt' && !readyKeys.includes(draft.key) && record?.status !== 'disposed';
         return isWaiting ? [{ caseId, record, draft }] : [];
       }),
-      disposedToday: cases.filter(({ receipt }) => receipt && countBusinessDaysAgo(receipt.disposedAt, now) <= 0),
+      disposedToday: cases.filter((record) => isDisposedToday(record, now)).sort(compareLatestDisposalFirst),
     };
   }, [cases, drafts, now, serverCopies]);
 }

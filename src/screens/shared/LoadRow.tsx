@@ -4,7 +4,7 @@ import { speciesIcons } from '@/components/caseIcons';
 import { IconCircle } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { getLoad } from '@/domain/caseFacts';
+import { getLatestLoad } from '@/domain/caseFacts';
 import { formatAnimals, formatCaseNo, formatRegion } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
 import { formatWeight } from '@/format/numberText';
@@ -22,7 +22,7 @@ export function LoadRow({
   onPress?: () => void;
   children?: ReactNode;
 }): ReactNode {
-  const load = getLoad(record);
+  const load = getLatestLoad(record);
   return (
     <Row
       className="py-3"

@@ -1,6 +1,6 @@
 import { buildCase } from '../../dev/testing/records';
 import { buildTransition, PIN } from '../../dev/testing/writes';
-import { findKnownFarm } from './farmHistory';
+import { findKnownFarm, listLikelyDuplicates } from './farmHistory';
 
 const phone = buildCase().reporterPhone;
 const gate = { lat: 30.02, lng: 115.7 };
@@ -31,8 +31,29 @@ test('an arrival in another village is ignored', () => {
   expect(actual?.isPositionConfirmed).toBe(false);
 });
 
-test('an open case is found behind a closed one', () => {
-  const actual = findKnownFarm([buildCase({ status: 'cancelled' }), visitedCase], phone);
+test('a hotline has no farm', () => {
+  expect(findKnownFarm([buildCase({ reporterPhone: '12345' })], '12345')).toBeUndefined();
+});
 
-  expect(actual?.openCase).toBe(visitedCase);
+describe('a likely duplicate', () => {
+  const openCase = buildCase({ reporterPhone: '6225566', reporterName: 'Wang Jianguo', regionId: 'village' });
+  const stranger = { reporterPhone: '13800000000', reporterName: 'Li Xiuying', regionId: 'another-village' };
+
+  test.each([
+    ['the same phone with its area code', { reporterPhone: '07136225566' }],
+    ['the same name and village', { reporterName: 'wang jian guo', regionId: 'village' }],
+  ])('is an open case with %s', (_, fields) => {
+    expect(listLikelyDuplicates([openCase], { ...stranger, ...fields })).toEqual([openCase]);
+  });
+
+  test.each([
+    ['name', { reporterName: 'Wang Jianguo' }],
+    ['village', { regionId: 'village' }],
+  ])('needs more than the same %s', (_, fields) => {
+    expect(listLikelyDuplicates([openCase], { ...stranger, ...fields })).toEqual([]);
+  });
+
+  test('is no closed case', () => {
+    expect(listLikelyDuplicates([{ ...openCase, status: 'cancelled' }], openCase)).toEqual([]);
+  });
 });

@@ -3,6 +3,8 @@ import type { Position } from '@/types/position';
 
 import { findEvent } from './caseFacts';
 import { getPosition } from './distance';
+import { isSameCaller } from './phone';
+import { normalizeSearchText } from './text';
 import { isOpen } from './transitions';
 
 export interface KnownFarm {
@@ -10,12 +12,11 @@ export interface KnownFarm {
   position: Position;
   /** True if a collector has arrived there. Otherwise position is the pin of the latest call. */
   isPositionConfirmed: boolean;
-  openCase?: Case;
 }
 
 /** Returns what earlier cases, newest first, say about the farm with this normalized phone number. */
 export function findKnownFarm(cases: readonly Case[], phone: string): KnownFarm | undefined {
-  const farmCases = cases.filter((record) => record.reporterPhone === phone);
+  const farmCases = cases.filter((record) => isSameCaller(record.reporterPhone, phone));
   const latestCase = farmCases[0];
   if (!latestCase) return undefined;
   const arrival = findLastArrival(farmCases, latestCase.regionId);
@@ -23,8 +24,24 @@ export function findKnownFarm(cases: readonly Case[], phone: string): KnownFarm 
     latestCase,
     position: arrival ?? { lat: latestCase.lat, lng: latestCase.lng },
     isPositionConfirmed: arrival !== undefined,
-    openCase: farmCases.find((record) => isOpen(record.status)),
   };
+}
+
+/** What a form says so far of who reports. The phone is normalized, or empty. */
+export type Reporter = Pick<Case, 'reporterPhone' | 'reporterName' | 'regionId'>;
+
+/** Returns the open cases that may be of the same animals: those from the same phone, or of the same name and village. */
+export function listLikelyDuplicates(
+  cases: readonly Case[],
+  { reporterPhone, reporterName, regionId }: Reporter,
+): Case[] {
+  const name = normalizeSearchText(reporterName);
+  return cases.filter(
+    (record) =>
+      isOpen(record.status) &&
+      (isSameCaller(record.reporterPhone, reporterPhone) ||
+        (record.regionId === regionId && normalizeSearchText(record.reporterName) === name)),
+  );
 }
 
 /** Returns where a collector last arrived in a village, among cases that are ordered newest first. */

@@ -1,7 +1,7 @@
 import {
+  buildPhoneSchema,
   headSchema,
   measurementSchema,
-  phoneSchema,
   pinSchema,
   reasonSchema,
   shortTextSchema,
@@ -9,7 +9,7 @@ import {
 } from './fieldSchemas';
 
 const schemas = {
-  phone: phoneSchema,
+  phone: buildPhoneSchema(['622 1234']),
   weight: measurementSchema,
   head: headSchema,
   name: shortTextSchema,
@@ -21,6 +21,8 @@ const schemas = {
 test.each([
   ['phone', '+86 138-0000-0000', '13800000000'],
   ['phone', '0713 6221234', '07136221234'],
+  ['phone', '6221234', '6221234'],
+  ['phone', '12345', '12345'],
   ['weight', '４２０', 420],
   ['weight', '420.5 ', 420.5],
   ['weight', '420。5', 420.5],
@@ -44,6 +46,8 @@ test.each([
   ['head', '2.5', 'notWholeNumber'],
   ['phone', ' ', 'required'],
   ['phone', '1380000000', 'invalidPhone'],
+  ['phone', '6225566', 'areaCodeRequired'],
+  ['phone', '6221234-8', 'areaCodeRequired'],
   ['name', 'x'.repeat(61), 'textTooLong'],
   ['reason', ' ', 'reasonRequired'],
   ['species', '', 'choiceRequired'],

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { SPECIES } from './caseFacts';
-import { normalizePhone } from './phone';
+import { lacksAreaCode, normalizePhone } from './phone';
 
 // Each schema takes a field as it was typed. An error's message is a key of the "validation" translations.
 // The limits are those of openapi.yaml.
@@ -15,12 +15,17 @@ export const shortTextSchema = z.string().trim().min(1, 'required').max(MAX_SHOR
 export const notesSchema = z.string().trim().max(MAX_LONG_TEXT_LENGTH, 'textTooLong');
 export const reasonSchema = notesSchema.min(1, 'reasonRequired');
 
-export const phoneSchema = z
-  .string()
-  .trim()
-  .min(1, 'required')
-  .transform(normalizePhone)
-  .pipe(z.string('invalidPhone'));
+/** A landline needs its area code, unless it is one of earlierPhones, which the form did not get from its user just now. */
+export function buildPhoneSchema(earlierPhones: readonly string[]): z.ZodType<string, string> {
+  const isComplete = (phone: string): boolean =>
+    !lacksAreaCode(phone) || earlierPhones.some((earlier) => normalizePhone(earlier) === phone);
+  return z
+    .string()
+    .trim()
+    .min(1, 'required')
+    .transform(normalizePhone)
+    .pipe(z.string('invalidPhone').refine(isComplete, 'areaCodeRequired'));
+}
 
 const numberSchema = z
   .string()

@@ -2,9 +2,11 @@ import { format } from 'date-fns';
 
 import type { Case } from '@/types/api';
 
+import { buildCase } from '../../dev/testing/records';
 import examples from '../../testdata/rule_examples.json';
 import { toBusinessClock } from './businessTime';
 import type { Load } from './caseFacts';
+import { filterCases } from './caseSearch';
 import { listMissingRequirements } from './collectRequirements';
 import { isArrivalReasonRequired, measureDistanceM } from './distance';
 import { normalizeEarTag } from './earTag';
@@ -13,6 +15,7 @@ import { correctWeekRollover } from './fixTime';
 import { normalizePhone } from './phone';
 import { isWeightPlausible } from './plausibleWeight';
 import { hasWeightGap } from './receiptGaps';
+import { shortenRegionName } from './regionNames';
 import { getCaseNoDigits } from './traceSearch';
 import { canTransition, CASE_STATUSES } from './transitions';
 
@@ -39,6 +42,22 @@ test.each(examples.caseNumbers)('the case number $text has the digits $expected'
 
 test.each(examples.phones)('the phone number $text is normalized to $expected', ({ text, expected }) => {
   expect(normalizePhone(text) ?? null).toBe(expected);
+});
+
+test.each(examples.regionNames)('the region $name is shown as $expected', ({ name, expected }) => {
+  expect(shortenRegionName(name)).toBe(expected);
+});
+
+test.each(examples.caseSearch.searches)('a search for $text finds $expected', ({ text, expected }) => {
+  const findRegion = (regionId?: string) => examples.caseSearch.regions.find(({ id }) => id === regionId);
+  const cases = examples.caseSearch.cases.map((fields) => {
+    const village = findRegion(fields.regionId);
+    return buildCase({ ...fields, village, township: findRegion(village?.parentId) });
+  });
+
+  const actual = filterCases(cases, { searchText: text }).map(({ reporterName }) => reporterName);
+
+  expect(actual).toEqual(expected);
 });
 
 test.each(CASE_STATUSES)('a case that is %s moves only to the listed statuses', (fromStatus) => {

@@ -1,4 +1,5 @@
 import { getLoad, type Load } from '@/domain/caseFacts';
+import { isCommunity, shortenRegionName } from '@/domain/regionNames';
 import { getLanguage, i18n } from '@/i18n';
 import type { Case, RegionName, Species } from '@/types/api';
 
@@ -8,15 +9,15 @@ import { formatNumber } from './numberText';
 /** The causes that the inspection form offers. The API stores any text. */
 export const CAUSES = ['disease', 'injury', 'cold', 'unknown'] as const;
 
-/** "Hujia" in English, and the full name in Chinese */
+/** "Hujia" in English, and 胡家村 in Chinese */
 export function formatRegion(region: RegionName): string {
-  return getLanguage() === 'en' ? (region.pinyinName ?? region.name) : region.name;
+  return (getLanguage() === 'en' && region.pinyinName) || shortenRegionName(region.name);
 }
 
 /** "Hujia village" */
 export function formatVillage(village: RegionName): string {
-  if (getLanguage() === 'zh' || !village.pinyinName) return village.name;
-  return i18n.t(village.name.endsWith('社区') ? 'terms.communityName' : 'terms.villageName', {
+  if (getLanguage() === 'zh' || !village.pinyinName) return shortenRegionName(village.name);
+  return i18n.t(isCommunity(village) ? 'terms.communityName' : 'terms.villageName', {
     name: village.pinyinName,
   });
 }

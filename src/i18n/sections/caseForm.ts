@@ -11,6 +11,11 @@ export const caseForm = defineSection({
     confirmedPosition: 'position confirmed on site',
     useFarm: 'Use',
     openCase: 'This number has an open case',
+    keeperOpenCase: 'This keeper has an open case',
+    duplicateQuestion: 'Already reported?',
+    duplicateDetail_one: 'This case is still open. Save another only if these are other animals.',
+    duplicateDetail_other: 'These {{count}} cases are still open. Save another only if these are other animals.',
+    saveAnyway: 'Save anyway',
     broughtInHint: 'The animals are inspected at the plant',
   },
   zh: {
@@ -23,6 +28,10 @@ export const caseForm = defineSection({
     confirmedPosition: '位置已现场核实',
     useFarm: '填入',
     openCase: '此号码已有未结工单',
+    keeperOpenCase: '此上报人已有未结工单',
+    duplicateQuestion: '是否已经上报过？',
+    duplicateDetail_other: '以下 {{count}} 个工单尚未办结。确属另一批病死畜禽时，再保存新工单。',
+    saveAnyway: '仍要保存',
     broughtInHint: '在处理厂查勘',
   },
 });

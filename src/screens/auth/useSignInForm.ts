@@ -11,7 +11,7 @@ import type { Credentials } from '@/types/api';
 const schema = z.object({ username: shortTextSchema, password: z.string().min(1, 'required').max(200, 'textTooLong') });
 
 interface SignInForm {
-  control: Control<Credentials>;
+  control: Control<z.infer<typeof schema>>;
   failureText?: string;
   submitForm: () => Promise<unknown>;
 }

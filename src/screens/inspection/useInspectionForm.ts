@@ -7,17 +7,11 @@ import { getLoad } from '@/domain/caseFacts';
 import { pickChangedFields } from '@/domain/changedFields';
 import { getPosition } from '@/domain/distance';
 import { buildDraftKey } from '@/domain/drafts';
-import {
-  headSchema,
-  measurementSchema,
-  notesSchema,
-  phoneSchema,
-  speciesSchema,
-  timeSchema,
-} from '@/domain/fieldSchemas';
+import { headSchema, measurementSchema, notesSchema, speciesSchema, timeSchema } from '@/domain/fieldSchemas';
 import { formatPhone } from '@/domain/phone';
 import { getNextEvidenceScreen } from '@/screens/cases/nextEvidence';
 import { type DraftForm, useDraftForm } from '@/screens/shared/useDraftForm';
+import { usePhoneSchema } from '@/screens/shared/usePhoneSchema';
 import { useSaveToast } from '@/screens/shared/useSaveToast';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCase } from '@/store/cases';
@@ -25,19 +19,19 @@ import type { Case } from '@/types/api';
 import type { Write } from '@/writes/kinds';
 import { buildInspectionEditWrite } from '@/writes/kinds/inspection';
 
-const schema = z.object({
+const inspectionSchema = z.object({
   species: speciesSchema,
   head: headSchema,
   weightKg: measurementSchema,
   cause: z.string().min(1, 'choiceRequired'),
-  sourceCallPhone: phoneSchema,
+  sourceCallPhone: z.string(),
   sourceCallAt: timeSchema,
   notes: notesSchema,
   isEpidemicSuspected: z.boolean(),
 });
 
-export type InspectionInput = z.input<typeof schema>;
-export type InspectionOutput = z.output<typeof schema>;
+export type InspectionInput = z.input<typeof inspectionSchema>;
+export type InspectionOutput = z.output<typeof inspectionSchema>;
 
 function toInspectionInput(record: Case): InspectionInput {
   const { inspection } = record;
@@ -64,6 +58,9 @@ export function useInspectionForm(record: Case): DraftForm<InspectionInput, Insp
   // An inspection that another phone saves while the form is open is not the one that this user is editing.
   const [seenInspection] = useState(record.inspection);
   const [newId] = useState(device.system.createId);
+  const draftKey = buildDraftKey('inspection', record.id);
+  const phoneSchema = usePhoneSchema(draftKey, 'sourceCallPhone', (seenInspection ?? record).sourceCallPhone);
+  const schema = inspectionSchema.extend({ sourceCallPhone: phoneSchema });
 
   async function buildWrite(values: InspectionOutput, initialValues: InspectionInput): Promise<Write> {
     if (seenInspection)
@@ -76,7 +73,7 @@ export function useInspectionForm(record: Case): DraftForm<InspectionInput, Insp
   }
 
   return useDraftForm({
-    draftKey: buildDraftKey('inspection', record.id),
+    draftKey,
     schema,
     defaultValues: toInspectionInput(record),
     restoration: seenInspection ? 'offer' : 'changes',

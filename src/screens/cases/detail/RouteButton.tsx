@@ -9,6 +9,7 @@ import { ErrorHint } from '@/components/Hint';
 import { IconCircle } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { useDevice } from '@/device/DeviceContext';
+import { shortenRegionName } from '@/domain/regionNames';
 import { buildRouteLink, MAP_APPS, type MapApp } from '@/domain/routeLinks';
 import type { Case } from '@/types/api';
 
@@ -24,7 +25,9 @@ export function RouteButton({ record, ...buttonProps }: RouteButtonProps): React
   const [dialog, setDialog] = useState<{ missingApp?: MapApp }>();
 
   async function openRoute(app: MapApp): Promise<void> {
-    const isOpened = await links.openUrl(buildRouteLink(app, Platform.OS === 'ios', record, record.village.name));
+    const isOpened = await links.openUrl(
+      buildRouteLink(app, Platform.OS === 'ios', record, shortenRegionName(record.village.name)),
+    );
     setDialog(isOpened ? undefined : { missingApp: app });
   }
 

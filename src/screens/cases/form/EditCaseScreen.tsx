@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/types/navigation';
 import { buildCaseEditWrite } from '@/writes/kinds/report';
 
 import { CaseFields } from './CaseFields';
-import { type CaseFormInput, type CaseFormOutput, caseFormSchema, toCaseFormInput } from './caseFormSchema';
+import { type CaseFormInput, type CaseFormOutput, toCaseFormInput, useCaseFormSchema } from './caseFormSchema';
 import { useVillageNames } from './useVillageNames';
 
 export function EditCaseScreen({ route }: ScreenProps<'EditCase'>): ReactNode {
@@ -32,9 +32,8 @@ export function EditCaseScreen({ route }: ScreenProps<'EditCase'>): ReactNode {
 function getChanges(
   record: Case,
   { pin, ...values }: CaseFormOutput,
-  initialValues: CaseFormInput,
+  { pin: initialPin, ...initial }: CaseFormOutput,
 ): Omit<CaseEdit, 'version'> {
-  const { pin: initialPin, ...initial } = caseFormSchema.parse(initialValues);
   const changedFields = pickChangedFields(initial, values);
   const hasPinMoved = pin.lat !== initialPin.lat || pin.lng !== initialPin.lng;
   // The form has one number for the reporter and their call, so a correction applies to both.
@@ -54,17 +53,19 @@ function EditCaseForm({ record: currentRecord }: { record: Case }): ReactNode {
   const showSaveToast = useSaveToast();
   // The edit applies to the case as the user saw it. If it changes meanwhile, the server reports the conflict.
   const [record] = useState(currentRecord);
+  const draftKey = buildDraftKey('editCase', record.id);
+  const schema = useCaseFormSchema(draftKey, record);
 
   async function saveEdit(values: CaseFormOutput, initialValues: CaseFormInput): Promise<void> {
-    const changes = getChanges(record, values, initialValues);
+    const changes = getChanges(record, values, schema.parse(initialValues));
     const names = changes.regionId ? getVillageNames(changes.regionId) : undefined;
     showSaveToast(await outbox.add(record.id, buildCaseEditWrite(record, changes, names)), t('caseForm.saved'));
     navigation.goBack();
   }
 
   const draftForm = useDraftForm({
-    draftKey: buildDraftKey('editCase', record.id),
-    schema: caseFormSchema,
+    draftKey,
+    schema,
     defaultValues: toCaseFormInput(record),
     restoration: 'offer',
     onSave: saveEdit,

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
-import { normalizePhone } from '@/domain/phone';
-import { formatCaseSummary, formatVillageWithTownship } from '@/format/caseText';
+import { normalizePhone, removeExtension } from '@/domain/phone';
+import { formatVillageWithTownship } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
@@ -19,11 +19,10 @@ import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
 interface KnownFarmNoticeProps {
   form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
   newCaseId: string;
-  onOpenCase: (caseId: string) => unknown;
 }
 
-/** Offers what earlier cases say about the typed phone number, and warns if one of them is still open. */
-export function KnownFarmNotice({ form, newCaseId, onOpenCase }: KnownFarmNoticeProps): ReactNode {
+/** Offers what earlier cases say about the typed phone number. */
+export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): ReactNode {
   const { t } = useTranslation();
   const [phoneText, reporterName, regionId] = useWatch({
     control: form.control,
@@ -32,12 +31,12 @@ export function KnownFarmNotice({ form, newCaseId, onOpenCase }: KnownFarmNotice
   const phone = normalizePhone(phoneText);
   const earlierCases = useAppSelector(selectCases).filter(({ id }) => id !== newCaseId);
   // Offline, the cached cases still know the recent farms.
-  useRead(reads.refreshCases, phone ? { searchText: phone } : skipToken);
+  useRead(reads.refreshCases, phone ? { searchText: removeExtension(phone) } : skipToken);
 
   const farm = phone && findKnownFarm(earlierCases, phone);
   if (!farm) return null;
-  const { latestCase, openCase, isPositionConfirmed } = farm;
-  const isFilledIn = reporterName === latestCase.reporterName && regionId === latestCase.regionId;
+  const { latestCase, isPositionConfirmed } = farm;
+  if (reporterName === latestCase.reporterName && regionId === latestCase.regionId) return null;
 
   function fillInFarm({ position }: KnownFarm): void {
     form.setValue('reporterName', latestCase.reporterName, { shouldValidate: true });
@@ -51,27 +50,12 @@ export function KnownFarmNotice({ form, newCaseId, onOpenCase }: KnownFarmNotice
     isPositionConfirmed && t('caseForm.confirmedPosition'),
   ];
   return (
-    <>
-      {openCase && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          title={t('caseForm.openCase')}
-          message={`${formatCaseSummary(openCase)} · ${t(`terms.status.${openCase.status}`)}`}
-          action={
-            <Button isCompact variant="outline" label={t('common.open')} onPress={() => onOpenCase(openCase.id)} />
-          }
-        />
-      )}
-      {!isFilledIn && (
-        <Notice
-          tone="info"
-          icon="history"
-          title={t('caseForm.knownFarm')}
-          message={joinDetails(...farmDetails)}
-          action={<Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={() => fillInFarm(farm)} />}
-        />
-      )}
-    </>
+    <Notice
+      tone="info"
+      icon="history"
+      title={t('caseForm.knownFarm')}
+      message={joinDetails(...farmDetails)}
+      action={<Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={() => fillInFarm(farm)} />}
+    />
   );
 }

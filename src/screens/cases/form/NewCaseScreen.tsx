@@ -3,28 +3,33 @@ import { useTranslation } from 'react-i18next';
 
 import { hasFields } from '@/domain/changedFields';
 import { buildDraftKey, parseDraftKey } from '@/domain/drafts';
+import { listLikelyDuplicates } from '@/domain/farmHistory';
 import { DraftList } from '@/screens/shared/DraftList';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { useDraftForm } from '@/screens/shared/useDraftForm';
 import { useServices, useUserServices } from '@/services/ServicesContext';
+import { selectCases } from '@/store/cases';
 import { selectDrafts } from '@/store/drafts';
 import { useAppSelector } from '@/store/hooks';
+import type { Case } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { CaseFields } from './CaseFields';
-import { type CaseFormOutput, caseFormSchema } from './caseFormSchema';
+import { type CaseFormOutput, useCaseFormSchema } from './caseFormSchema';
+import { DuplicateDialog, DuplicateNotice } from './Duplicates';
 import { KnownFarmNotice } from './KnownFarmNotice';
 import { useVillageNames } from './useVillageNames';
 
 export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): ReactNode {
   const { t } = useTranslation();
-  const { clock, device } = useServices();
+  const { clock, device, store } = useServices();
   const { outbox, preferences } = useUserServices();
   const getVillageNames = useVillageNames();
   // Each caller has a draft of their own, so a blank form never starts with the values or the time of an earlier call.
   const [draftKey] = useState(() => route.params?.draftKey ?? buildDraftKey('newCase', device.system.createId()));
   // One id for the life of the draft makes a second tap on Save the same case.
   const [caseId] = useState(() => parseDraftKey(draftKey).targetId ?? device.system.createId());
+  const [unconfirmedDuplicates, setUnconfirmedDuplicates] = useState<Case[]>([]);
   const otherDrafts = Object.values(useAppSelector(selectDrafts)).filter(
     ({ key }) => parseDraftKey(key).formName === 'newCase' && key !== draftKey,
   );
@@ -44,7 +49,7 @@ export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): Re
 
   const draftForm = useDraftForm({
     draftKey,
-    schema: caseFormSchema,
+    schema: useCaseFormSchema(draftKey),
     defaultValues: {
       reporterPhone: '',
       sourceCallAt: clock.getTimestamp(),
@@ -63,21 +68,50 @@ export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): Re
 
   const { form } = draftForm;
 
-  /** Leaves the form, so that the next caller gets a blank one. A draft of only the phone number adds nothing to the case. */
+  async function saveOrAsk(values: CaseFormOutput): Promise<void> {
+    const duplicates = listLikelyDuplicates(selectCases(store.getState()), values).filter(({ id }) => id !== caseId);
+    if (duplicates.length > 0) setUnconfirmedDuplicates(duplicates);
+    else await draftForm.submitForm();
+  }
+
+  function saveDespiteDuplicates(): Promise<unknown> {
+    setUnconfirmedDuplicates([]);
+    return draftForm.submitForm();
+  }
+
+  /** Leaves the form, so that the next caller gets a blank one. A draft of only the reporter adds nothing to the case. */
   async function openEarlierCase(earlierCaseId: string): Promise<void> {
-    const { reporterPhone: _phone, ...otherChanges } = draftForm.getChanges();
+    setUnconfirmedDuplicates([]);
+    const { reporterPhone, reporterName, regionId, ...otherChanges } = draftForm.getChanges();
     if (!hasFields(otherChanges)) await draftForm.discardDraft();
     navigation.replace('CaseDetail', { caseId: earlierCaseId });
   }
 
   return (
-    <FormScreen title={t('caseForm.newTitle')} saveLabel={t('caseForm.save')} draftForm={draftForm}>
+    <FormScreen
+      title={t('caseForm.newTitle')}
+      saveLabel={t('caseForm.save')}
+      draftForm={{ ...draftForm, submitForm: form.handleSubmit(saveOrAsk) }}
+    >
       {!route.params && <DraftList isReplacing drafts={otherDrafts} />}
       <CaseFields
         form={form}
         onCall={() => form.setValue('sourceCallAt', clock.getTimestamp())}
-        phoneNotice={<KnownFarmNotice form={form} newCaseId={caseId} onOpenCase={openEarlierCase} />}
+        phoneNotice={
+          <>
+            <DuplicateNotice control={form.control} newCaseId={caseId} onOpenCase={openEarlierCase} />
+            <KnownFarmNotice form={form} newCaseId={caseId} />
+          </>
+        }
       />
+      {unconfirmedDuplicates.length > 0 && (
+        <DuplicateDialog
+          duplicates={unconfirmedDuplicates}
+          onOpenCase={openEarlierCase}
+          onSave={saveDespiteDuplicates}
+          onClose={() => setUnconfirmedDuplicates([])}
+        />
+      )}
     </FormScreen>
   );
 }

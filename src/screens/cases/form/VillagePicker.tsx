@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { SearchInput } from '@/components/SearchInput';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { shortenRegionName } from '@/domain/regionNames';
 import { searchVillages, type TownshipEntry, type VillageEntry } from '@/domain/regionTree';
 import { formatRegion, formatVillage } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
@@ -125,7 +126,10 @@ function PickerRow({ entry, onPickTownship, onPickVillage }: PickerRowProps): Re
   }
   const { village, township } = entry;
   // Many villages share one pinyin spelling, so English also shows the characters.
-  const details = [township && formatRegion(township), getLanguage() === 'en' && village.pinyinName && village.name];
+  const details = [
+    township && formatRegion(township),
+    getLanguage() === 'en' && village.pinyinName && shortenRegionName(village.name),
+  ];
   return (
     <Row
       isFlush

@@ -4,17 +4,17 @@ import { z } from 'zod';
 import {
   headSchema,
   measurementSchema,
-  phoneSchema,
   pinSchema,
   shortTextSchema,
   speciesSchema,
   timeSchema,
 } from '@/domain/fieldSchemas';
 import { formatPhone } from '@/domain/phone';
+import { usePhoneSchema } from '@/screens/shared/usePhoneSchema';
 import type { Case } from '@/types/api';
 
-export const caseFormSchema = z.object({
-  reporterPhone: phoneSchema,
+const caseFormSchema = z.object({
+  reporterPhone: z.string(),
   sourceCallAt: timeSchema,
   reporterName: shortTextSchema,
   regionId: z.string().min(1, 'villageRequired'),
@@ -29,6 +29,10 @@ export const caseFormSchema = z.object({
 export type CaseFormInput = z.input<typeof caseFormSchema>;
 export type CaseFormOutput = z.output<typeof caseFormSchema>;
 export type CaseFormControl = Control<CaseFormInput, unknown, CaseFormOutput>;
+
+export function useCaseFormSchema(draftKey: string, record?: Case): z.ZodType<CaseFormOutput, CaseFormInput> {
+  return caseFormSchema.extend({ reporterPhone: usePhoneSchema(draftKey, 'reporterPhone', record?.reporterPhone) });
+}
 
 export function toCaseFormInput(record: Case): CaseFormInput {
   return {

@@ -21,41 +21,39 @@ import type { Case } from '@/types/api';
 import { CaseRow } from './CaseRow';
 import { type CaseListFilter, useCaseList } from './useCaseList';
 
-/** The last row can scroll clear of the add button. */
-const listPadding = { paddingHorizontal: 16, paddingBottom: 84 };
+const listPadding = { paddingHorizontal: 16, paddingBottom: 4 };
 
-interface CaseListProps extends CaseListFilter {
-  onShowAll: () => void;
+interface EmptyListActions {
+  onClearFilter: () => void;
+  onShowCounty: () => void;
 }
 
-export const CaseList = memo(function CaseList({ onShowAll, ...filter }: CaseListProps): ReactNode {
-  const { t } = useTranslation();
-  const user = useUser();
+export const CaseList = memo(function CaseList(props: CaseListFilter & EmptyListActions): ReactNode {
+  const { onClearFilter, onShowCounty, ...filter } = props;
   const { caseSync } = useUserServices();
   const { listedCases, pages, isLoading } = useCaseList(filter);
   const isOffline = useAppSelector(selectIsOffline);
   const refreshControl = usePullToRefresh(() => Promise.allSettled([pages.reload(), caseSync.syncChanges()]));
   const listRef = useRef<FlashListRef<Case>>(null);
+  const isSearching = filter.searchText !== '';
+  const isFiltered = isSearching || filter.status !== undefined;
 
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter.status]);
+  useLayoutEffect(
+    () => listRef.current?.scrollToTop({ animated: false }),
+    [filter.status, filter.searchText, filter.ownerId],
+  );
 
   function renderEmptyList(): ReactNode {
     if (isLoading) return <Skeleton />;
-    const isFiltered = filter.status !== undefined || filter.searchText !== '';
     // Offline, a filter has searched the cases on the phone, and the banner says why there are no others.
-    if (pages.failure && !(isFiltered && isOffline))
-      return <ErrorState failure={pages.failure} onRetry={pages.reload} />;
-    if (isFiltered) {
-      const showAll = <Button variant="outline" label={t('caseList.showAll')} onPress={onShowAll} />;
-      return (
-        <EmptyState icon="magnify" title={t('caseList.noMatch')} message={t('caseList.noMatchHint')} action={showAll} />
-      );
-    }
-    const hintKey = user.role === 'dispatcher' ? 'dispatcher' : 'collector';
+    const isAnsweredByPhone = isOffline && (isFiltered || filter.ownerId !== undefined);
+    if (pages.failure && !isAnsweredByPhone) return <ErrorState failure={pages.failure} onRetry={pages.reload} />;
     return (
-      <EmptyState
-        title={t('caseList.empty')}
-        message={t(`caseList.emptyHint.${hintKey}`, { region: formatUserRegion(user) })}
+      <NoCases
+        isFiltered={isFiltered}
+        isOwn={filter.ownerId !== undefined}
+        onClearFilter={onClearFilter}
+        onShowCounty={onShowCounty}
       />
     );
   }
@@ -77,7 +75,7 @@ export const CaseList = memo(function CaseList({ onShowAll, ...filter }: CaseLis
       data={listedCases}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <ListEntry record={item} previousCreatedAt={listedCases[index - 1]?.createdAt} />
+        <ListEntry record={item} hasKeeper={isSearching} previousCreatedAt={listedCases[index - 1]?.createdAt} />
       )}
       // A new case belongs in view at the top, and this would scroll it out.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -92,13 +90,40 @@ export const CaseList = memo(function CaseList({ onShowAll, ...filter }: CaseLis
   );
 });
 
+interface NoCasesProps extends EmptyListActions {
+  isFiltered: boolean;
+  isOwn: boolean;
+}
+
+function NoCases({ isFiltered, isOwn, onClearFilter, onShowCounty }: NoCasesProps): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const countyButton = <Button variant="outline" label={t('caseList.showCounty')} onPress={onShowCounty} />;
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('caseList.noMatch')}
+        message={t(isOwn ? 'caseList.noOwnMatchHint' : 'caseList.noMatchHint')}
+        action={
+          isOwn ? countyButton : <Button variant="outline" label={t('caseList.showAll')} onPress={onClearFilter} />
+        }
+      />
+    );
+  }
+  const countyHintKey = user.role === 'dispatcher' ? 'dispatcher' : 'collector';
+  const hint = t(`caseList.emptyHint.${isOwn ? 'own' : countyHintKey}`, { region: formatUserRegion(user) });
+  return <EmptyState title={t('caseList.empty')} message={hint} />;
+}
+
 interface ListEntryProps {
   record: Case;
+  hasKeeper: boolean;
   /** That of the case above, if there is one. */
   previousCreatedAt?: string;
 }
 
-const ListEntry = memo(function ListEntry({ record, previousCreatedAt }: ListEntryProps): ReactNode {
+const ListEntry = memo(function ListEntry({ record, hasKeeper, previousCreatedAt }: ListEntryProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const isFirst = previousCreatedAt === undefined;
@@ -117,7 +142,7 @@ const ListEntry = memo(function ListEntry({ record, previousCreatedAt }: ListEnt
           )}
         </View>
       )}
-      <CaseRow record={record} target="CaseDetail" />
+      <CaseRow record={record} target="CaseDetail" hasKeeper={hasKeeper} />
     </View>
   );
 });

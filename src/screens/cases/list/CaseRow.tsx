@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { VerificationBadge } from '@/components/VerificationBadge';
 import { getLoad } from '@/domain/caseFacts';
+import { formatPhone } from '@/domain/phone';
 import { isWithCollector } from '@/domain/transitions';
 import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
@@ -28,9 +29,11 @@ interface CaseRowProps {
   record: Case;
   /** The screen that the row opens. */
   target: 'CaseDetail' | 'CaseTrace';
+  /** Adds the keeper's name and phone, by which a search can have found the case. */
+  hasKeeper?: boolean;
 }
 
-export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): ReactNode {
+export const CaseRow = memo(function CaseRow({ record, target, hasKeeper }: CaseRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -75,6 +78,14 @@ export const CaseRow = memo(function CaseRow({ record, target }: CaseRowProps): 
           {formatAnimals(load)}
           {record.township && <Text variant="label" color="secondary">{` · ${formatRegion(record.township)}`}</Text>}
         </Text>
+        {hasKeeper && (
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="label">{record.reporterName}</Text>
+            <Text variant="label" color="secondary">
+              {formatPhone(record.reporterPhone)}
+            </Text>
+          </View>
+        )}
         {syncState ? (
           <CaseSyncStatus state={syncState} />
         ) : (

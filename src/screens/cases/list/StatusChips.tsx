@@ -12,16 +12,18 @@ import { useStatusCounts } from './useStatusCounts';
 interface StatusChipsProps {
   selectedStatus?: CaseStatus;
   searchText: string;
+  ownerId?: string;
   onSelect: (status?: CaseStatus) => void;
 }
 
 export const StatusChips = memo(function StatusChips({
   selectedStatus,
   searchText,
+  ownerId,
   onSelect,
 }: StatusChipsProps): ReactNode {
   const { t } = useTranslation();
-  const counts = useStatusCounts(searchText);
+  const counts = useStatusCounts(searchText, ownerId);
   const totalCount = Object.values(counts ?? {}).reduce((sum, count) => sum + count, 0);
   return (
     <ChipBar label={t('caseList.statusFilter')}>

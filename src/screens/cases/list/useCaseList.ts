@@ -23,10 +23,11 @@ interface CaseListState {
 }
 
 /** The cache answers a filter at once, and the server's pages fill it in. */
-export function useCaseList({ status, searchText, serverSearchText }: CaseListFilter): CaseListState {
+export function useCaseList({ status, searchText, ownerId, serverSearchText }: CaseListFilter): CaseListState {
   const pages = usePagedRead(reads.listCases, {
     status: status && [status],
     searchText: serverSearchText.trim() || undefined,
+    isOwn: ownerId ? true : undefined,
   });
   const cases = useFocusedSelector(selectCases);
   const isOffline = useAppSelector(selectIsOffline);
@@ -35,13 +36,13 @@ export function useCaseList({ status, searchText, serverSearchText }: CaseListFi
   const boundaryCase = pages.hasNextPage && !isOffline && !isLoading ? pages.items.at(-1) : undefined;
 
   const listedCases = useMemo(() => {
-    const matches = filterCases(cases, { status, searchText });
+    const matches = filterCases(cases, { status, searchText, ownerId });
     if (!boundaryCase) return matches;
     const endIndex = matches.findIndex(
       (record) => record.id !== boundaryCase.id && compareNewestFirst(record, boundaryCase) > 0,
     );
     return endIndex === -1 ? matches : matches.slice(0, endIndex);
-  }, [cases, status, searchText, boundaryCase]);
+  }, [cases, status, searchText, ownerId, boundaryCase]);
 
   return { listedCases, pages, isLoading };
 }

@@ -18,13 +18,13 @@ type StatusCounts = Partial<Record<CaseStatus, number>>;
  * The cases per status: the server's counts with the unsent writes applied, or the phone's own while offline.
  * Returns undefined while the server has not answered and the phone has no matching case.
  */
-export function useStatusCounts(searchText: string): StatusCounts | undefined {
+export function useStatusCounts(searchText: string, ownerId?: string): StatusCounts | undefined {
   const { api } = useUserServices();
   const cases = useFocusedSelector(selectCases);
   const serverCopies = useFocusedSelector(selectServerCopies);
   const isOffline = useAppSelector(selectIsOffline);
   const isFocused = useIsFocused();
-  const [fetched, setFetched] = useState<{ searchText: string; counts?: StatusCounts }>();
+  const [fetched, setFetched] = useState<{ searchText: string; ownerId?: string; counts?: StatusCounts }>();
 
   // Any change to the server's copies can change a count.
   useEffect(() => {
@@ -33,20 +33,21 @@ export function useStatusCounts(searchText: string): StatusCounts | undefined {
     async function fetchCounts(): Promise<void> {
       // The counts ignore the status filter, and new cases are the smallest page that can carry them.
       const { statusCounts } = await api.get('/cases', {
-        query: { status: ['new'], searchText: searchText.trim() || undefined },
+        query: { status: ['new'], searchText: searchText.trim() || undefined, isOwn: ownerId ? true : undefined },
       });
-      if (isCurrent) setFetched({ searchText, counts: statusCounts });
+      if (isCurrent) setFetched({ searchText, ownerId, counts: statusCounts });
     }
     const timer = setTimeout(() => runInBackground(fetchCounts()), REFRESH_DELAY_MS);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [api, searchText, serverCopies, isFocused, isOffline]);
+  }, [api, searchText, ownerId, serverCopies, isFocused, isOffline]);
 
-  const serverCounts = fetched?.searchText === searchText && !isOffline ? fetched.counts : undefined;
+  const isFetchedForFilter = fetched?.searchText === searchText && fetched.ownerId === ownerId;
+  const serverCounts = isFetchedForFilter && !isOffline ? fetched.counts : undefined;
   return useMemo(() => {
-    const matches = filterCases(cases, { searchText });
+    const matches = filterCases(cases, { searchText, ownerId });
     if (!serverCounts && matches.length === 0) return undefined;
     const counts = { ...serverCounts };
     for (const { id, status } of matches) {
@@ -55,5 +56,5 @@ export function useStatusCounts(searchText: string): StatusCounts | undefined {
       counts[status] = (counts[status] ?? 0) + 1;
     }
     return counts;
-  }, [cases, searchText, serverCopies, serverCounts]);
+  }, [cases, searchText, ownerId, serverCopies, serverCounts]);
 }

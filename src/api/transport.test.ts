@@ -101,7 +101,9 @@ test.each(['{"title": "Bad Gateway"}', '{"code": "inter'])(
 test('a lock after wrong passwords has the minutes of its Retry-After, rounded up', async () => {
   const headers = { 'Content-Type': 'application/problem+json', 'Retry-After': '541' };
 
-  const actual = await sendWrite((_, response) => response.writeHead(429, headers).end('{"code": "too_many_attempts"}'));
+  const actual = await sendWrite((_, response) =>
+    response.writeHead(429, headers).end('{"code": "too_many_attempts"}'),
+  );
 
   expect(actual.failure).toEqual({ code: 'too_many_attempts', lockMinutes: 10 });
 });

@@ -45,12 +45,11 @@ function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode
   }
 
   return (
-    // The right margin keeps the round add button free.
     <Pressable
       role="alert"
       onPress={handlePress}
       style={[floatingShadow, { marginBottom }]}
-      className="ml-4 mr-[84px] min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
+      className="mx-4 min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
     >
       {!isNarrow && (
         <View className="size-10 items-center justify-center rounded-full bg-highlight">

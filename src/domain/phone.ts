@@ -39,7 +39,7 @@ export function isMobilePhone(phone: string): boolean {
   return MOBILE_NUMBER.test(phone);
 }
 
-export function isHotline(phone: string): boolean {
+function isHotline(phone: string): boolean {
   return HOTLINE_NUMBER.test(phone);
 }
 

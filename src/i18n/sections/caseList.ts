@@ -17,7 +17,7 @@ export const caseList = defineSection({
     emptyHint: {
       own: 'Cases assigned to you appear here. Tap + to add a walk-in report.',
       collector: 'New cases in {{region}} appear here. Tap + to add a walk-in report.',
-      dispatcher: 'Tap + to log a farmer’s call.',
+      dispatcher: 'Tap New case to log a farmer’s call.',
     },
     noMatch: 'No matching cases',
     noMatchHint: 'Try another word or another status.',
@@ -42,7 +42,7 @@ export const caseList = defineSection({
     emptyHint: {
       own: '派给您的工单会显示在这里。点按 + 登记现场上报。',
       collector: '{{region}}的新工单会显示在这里。点按 + 登记现场上报。',
-      dispatcher: '点按 + 登记养殖户来电。',
+      dispatcher: '点按“新建工单”登记养殖户来电。',
     },
     noMatch: '没有符合条件的工单',
     noMatchHint: '请更换关键词或状态。',

@@ -31,7 +31,7 @@ export function shortenRegionName(name: string): string {
 }
 
 export function isCommunity(village: RegionName): boolean {
-  return shortenRegionName(village.name).endsWith('社区');
+  return normalizeSearchText(shortenRegionName(village.name)).endsWith('社区');
 }
 
 export function buildVillageTerms(village: RegionName, township: RegionName | undefined): VillageTerms {

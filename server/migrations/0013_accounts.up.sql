@@ -16,6 +16,11 @@ CREATE INDEX known_devices_by_user ON known_devices (user_id);
 ALTER DOMAIN phone_number DROP CONSTRAINT phone_number_check;
 ALTER DOMAIN phone_number ADD CONSTRAINT phone_number_check CHECK (VALUE ~ '^[0-9]{3,12}(,[0-9]{1,6})?$') NOT VALID;
 
+-- The digits that a number has with and without its area code and its extension.
+CREATE FUNCTION get_phone_suffix(phone text) RETURNS text IMMUTABLE PARALLEL SAFE RETURN right(split_part(phone, ',', 1), 7);
+DROP INDEX users_by_phone;
+CREATE INDEX users_by_phone_suffix ON users (get_phone_suffix(phone));
+
 -- The functions below compute stored columns, so they cannot be definitions. src/domain/regionNames.ts has the same
 -- rules, and testdata/rule_examples.json holds both to them.
 ALTER TABLE regions DROP search_text;

@@ -4,6 +4,7 @@ package phone
 
 import (
 	"regexp"
+	"strings"
 
 	"clearherd/server/internal/plaintext"
 )
@@ -53,6 +54,13 @@ func GetLocalNumber(number string) string {
 		return groups[1]
 	}
 	return ""
+}
+
+// IsSameLine reports whether two numbers in their normal form differ at most in an extension or a missing area code.
+func IsSameLine(first, second string) bool {
+	firstMain, _, _ := strings.Cut(first, ",")
+	secondMain, _, _ := strings.Cut(second, ",")
+	return firstMain == secondMain || GetLocalNumber(firstMain) == secondMain || GetLocalNumber(secondMain) == firstMain
 }
 
 func getDomesticDigits(foldedText string) string {

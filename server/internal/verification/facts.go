@@ -38,7 +38,7 @@ type facts struct {
 	Records []record
 	// ReportHistories runs from the first original to the case itself.
 	ReportHistories []reportHistory
-	// Staff are the county's users who have a phone that the report has had.
+	// Staff are the county's users whose phone ends like one that the report has had.
 	Staff []staffMember
 
 	now         time.Time

@@ -63,7 +63,8 @@ SELECT json_build_object(
     -- The county's own staff, its supervisors at every level, and the operators of its plants.
     'staff', ARRAY(
         SELECT json_build_object('name', name, 'role', role, 'phone', phone) FROM users
-        WHERE phone = ANY(c.reporter_phone::text || ARRAY(SELECT previous_values ->> 'reporterPhone' FROM edits))
+        WHERE get_phone_suffix(phone) = ANY(
+                  get_phone_suffix(c.reporter_phone) || ARRAY(SELECT get_phone_suffix(previous_values ->> 'reporterPhone') FROM edits))
           AND (active OR id IN (c.collector_id, c.created_by))
           AND (region_id IN (SELECT unnest(path) FROM regions WHERE id = c.county_id)
                OR plant_id IN (SELECT plant_id FROM plant_counties WHERE county_id = c.county_id))

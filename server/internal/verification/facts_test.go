@@ -27,6 +27,20 @@ func TestEditStoredBeforeALateCollectIsNoEditAfterCollection(t *testing.T) {
 	assert.Empty(t, actual.Anomalies)
 }
 
+func TestExtensionOrMissingAreaCodeHidesNoConflictOfInterest(t *testing.T) {
+	t.Parallel()
+	d := newDriver(t)
+	d.ExecSQL(`UPDATE users SET phone = '07136221234' WHERE id = 'dispatcher'`)
+	for _, phone := range []string{"0713-6221234-801", "6221234"} {
+		c := d.AddEvidence(d.CreateCase(api.CaseStatusOnSite))
+		d.editReport(c, fields{"reporterPhone": phone})
+
+		actual := d.dispose(d.collect(c))
+
+		assert.Equal(t, []api.AnomalyType{api.AnomalyTypeConflictOfInterest}, listOpenTypes(actual), phone)
+	}
+}
+
 func TestOnlyTheCountysStaffHaveAConflictOfInterest(t *testing.T) {
 	t.Parallel()
 	d := newDriver(t)

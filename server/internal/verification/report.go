@@ -8,6 +8,7 @@ import (
 
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/phone"
 )
 
 const keeperKey = "keeper:"
@@ -109,7 +110,7 @@ func listKeeperChanges(before, after report) (findings []anomaly.Finding) {
 	if !isSpellingOfName(before.ReporterName, after.ReporterName) {
 		addChange(api.EditedFieldReporterName, before.ReporterName, after.ReporterName)
 	}
-	if before.ReporterPhone != after.ReporterPhone {
+	if !phone.IsSameLine(before.ReporterPhone, after.ReporterPhone) {
 		addChange(api.EditedFieldReporterPhone, before.ReporterPhone, after.ReporterPhone)
 	}
 	return anomaly.ShareCause(uuid.New(), findings...)
@@ -119,7 +120,8 @@ func listKeeperChanges(before, after report) (findings []anomaly.Finding) {
 func checkKeeperPhone(f facts) []anomaly.Finding {
 	reports := f.listReports()
 	for _, member := range f.Staff {
-		if member.Phone == getReportAtCollection(reports).ReporterPhone || member.Phone == reports[len(reports)-1].ReporterPhone {
+		if phone.IsSameLine(member.Phone, getReportAtCollection(reports).ReporterPhone) ||
+			phone.IsSameLine(member.Phone, reports[len(reports)-1].ReporterPhone) {
 			return []anomaly.Finding{{
 				CauseKey: member.Phone,
 				Figures:  api.AnomalyFigures{KeeperPhone: &member.Phone, StaffName: &member.Name, StaffRole: &member.Role},

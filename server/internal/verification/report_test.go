@@ -113,6 +113,14 @@ func TestStaffPhoneStaysAFindingAfterALaterEdit(t *testing.T) {
 	assert.Equal(t, []string{"edited_after_collection", "conflict_of_interest"}, f.check())
 }
 
+func TestAreaCodeAddedAfterCollectIsNoOtherKeeper(t *testing.T) {
+	t.Parallel()
+
+	actual := listKeeperChanges(report{ReporterPhone: "6221234"}, report{ReporterPhone: "07136221234,801"})
+
+	assert.Empty(t, actual)
+}
+
 func TestOnlyANationalTagHasASpecies(t *testing.T) {
 	t.Parallel()
 	for tagNo, expected := range map[string][]string{

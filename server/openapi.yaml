@@ -890,8 +890,8 @@ components:
         id: { type: string }
         plate: { type: string }
         countyId: { type: string }
-        driverUserId: { type: string }
-        driverName: { type: string, description: 'The driver, or for a vehicle without one the collector of its newest current case.' }
+        driverUserId: { type: string, description: The registered driver. }
+        driverName: { type: string, description: 'The collector of the newest current case, one that is past Arrive first. Without a case, the registered driver.' }
         driverPhone: { type: string }
         status: { $ref: '#/components/schemas/VehicleStatus' }
         lastLat: { $ref: '#/components/schemas/Latitude' }

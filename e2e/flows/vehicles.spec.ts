@@ -84,6 +84,20 @@ test("a vehicle's current cases show after a restart without signal", async ({ o
   await expect(phone.getButton(/^Yangxigang Pig × 3 · Huaqiao Assigned/)).toBeVisible();
 });
 
+test('a failed refresh says so, and calls no vehicle offline', async ({ openPhone, api }) => {
+  await postPoint(api, 6);
+  const phone = await openPhone('dispatcher');
+  await phone.goOffline();
+  await phone.page.route('**/vehicles', (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await phone.goOnline();
+  await phone.restartApp();
+
+  await phone.openTab('Map');
+
+  await phone.expectText('Positions are not updating');
+  await expect(phone.getMap().getByRole('button', { name: `${PLATE}, Unknown` })).toBeVisible();
+});
+
 test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone, server }) => {
   await withConnection(server.databaseUrl, (client) =>
     client.query(`

@@ -1,10 +1,25 @@
 import type { Vehicle, VehicleStatus } from '@/types/api';
 
-export const VEHICLE_STATUSES: VehicleStatus[] = ['moving', 'idle', 'offline'];
+/** `unknown`: the phone's copy of the vehicles is too old to tell whether this one still sends points. */
+export type ShownStatus = VehicleStatus | 'unknown';
+
+export type ShownVehicle = Omit<Vehicle, 'status'> & { status: ShownStatus };
 
 const MAX_POINT_AGE_MS = 5 * 60_000;
+/** Four refreshes of the map. */
+const MAX_COPY_AGE_MS = 60_000;
 
-/** The server's status, unless the phone's copy of the vehicle has itself grown old. */
-export function getVehicleStatus({ status, lastSeenAt }: Vehicle, now: number): VehicleStatus {
-  return lastSeenAt !== undefined && now - Date.parse(lastSeenAt) <= MAX_POINT_AGE_MS ? status : 'offline';
+/** Returns the status of a vehicle without a recent point. loadedAt is when the vehicles were last downloaded. */
+export function getFallbackStatus(loadedAt: string | undefined, now: number): ShownStatus {
+  return loadedAt !== undefined && now - Date.parse(loadedAt) <= MAX_COPY_AGE_MS ? 'offline' : 'unknown';
+}
+
+/** Returns the server's status while the vehicle's newest point is recent, and otherwise the fallback status. */
+export function getVehicleStatus(
+  { status, lastSeenAt }: Vehicle,
+  loadedAt: string | undefined,
+  now: number,
+): ShownStatus {
+  const hasRecentPoint = lastSeenAt !== undefined && now - Date.parse(lastSeenAt) <= MAX_POINT_AGE_MS;
+  return hasRecentPoint && status !== 'offline' ? status : getFallbackStatus(loadedAt, now);
 }

@@ -39,7 +39,7 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
         plants: plants.items,
         settings,
       };
-      dispatch(referenceStored(lists));
+      dispatch(referenceStored({ ...lists, vehiclesLoadedAt: clock.getTimestamp() }));
       // The vehicles' cases grow with the county's work, and the case cache has them.
       await storedLists.save({
         lists: { ...lists, vehicles: lists.vehicles.map((vehicle) => ({ ...vehicle, currentCases: [] })) },
@@ -47,7 +47,8 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
     },
 
     async refreshVehicles() {
-      dispatch(vehiclesLoaded((await api.get('/vehicles')).items));
+      const { items } = await api.get('/vehicles');
+      dispatch(vehiclesLoaded({ vehicles: items, vehiclesLoadedAt: clock.getTimestamp() }));
     },
 
     async refreshRegions() {

@@ -9,6 +9,8 @@ export interface ReferenceData {
   collectors: Collector[];
   dispatchers: Dispatcher[];
   vehicles: Vehicle[];
+  /** When the vehicles were downloaded. It is not stored, so it is undefined after a restart. */
+  vehiclesLoadedAt?: string;
   plants: Plant[];
   /** Undefined until the first download. */
   settings?: Settings;
@@ -21,7 +23,10 @@ export const referenceSlice = createSlice({
   initialState,
   reducers: {
     referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => payload,
-    vehiclesLoaded: (state, { payload: vehicles }: PayloadAction<Vehicle[]>) => ({ ...state, vehicles }),
+    vehiclesLoaded: (state, { payload }: PayloadAction<Pick<ReferenceData, 'vehicles' | 'vehiclesLoadedAt'>>) => ({
+      ...state,
+      ...payload,
+    }),
   },
   selectors: { selectReference: (state) => state },
 });

@@ -25,7 +25,7 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 	}
 	return database.SelectRows[api.Vehicle](ctx, db, `
 		WITH current_loads AS MATERIALIZED (
-			SELECT c.vehicle_id, (array_agg(c.collector_id ORDER BY c.created_at DESC, c.id))[1] AS collector_id,
+			SELECT c.vehicle_id, (array_agg(c.collector_id ORDER BY c.status = 'assigned', c.created_at DESC, c.id))[1] AS collector_id,
 			       json_agg(json_build_object(
 			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
 			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
@@ -48,6 +48,6 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 		LEFT JOIN vehicle_positions newest ON newest.vehicle_id = v.id
 		LEFT JOIN vehicle_positions shown ON shown.vehicle_id = v.id AND @can_see_positions
 		LEFT JOIN current_loads ON current_loads.vehicle_id = v.id
-		LEFT JOIN users driver ON driver.id = coalesce(v.driver_user_id, current_loads.collector_id)
+		LEFT JOIN users driver ON driver.id = coalesce(current_loads.collector_id, v.driver_user_id)
 		WHERE v.county_id = ANY(@county_ids::text[]) AND v.active ORDER BY v.plate`, args)
 }

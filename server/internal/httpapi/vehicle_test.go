@@ -113,6 +113,27 @@ func TestVehicleWithoutADriverNamesTheCollectorOfItsCase(t *testing.T) {
 	assert.Equal(t, new("collector"), server.GetVehicle().DriverName)
 }
 
+func TestVehicleNamesTheCollectorOfItsCaseBeforeItsRegisteredDriver(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ExecSQL(`UPDATE vehicles SET driver_user_id = NULL`)
+	server.ExecSQL(`UPDATE vehicles SET driver_user_id = 'second-collector' WHERE id = 'vehicle'`)
+	server.CreateCase(api.CaseStatusAssigned)
+
+	assert.Equal(t, new("collector"), server.GetVehicle().DriverName)
+}
+
+func TestVehicleNamesTheCollectorOfItsLoadBeforeThatOfANewerAssignment(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusCollected)
+	server.Clock.Advance(time.Minute)
+	newerCase := server.CreateCase(api.CaseStatusAssigned)
+	server.ExecSQL(`UPDATE cases SET collector_id = 'second-collector' WHERE id = $1`, newerCase.ID)
+
+	assert.Equal(t, new("collector"), server.GetVehicle().DriverName)
+}
+
 func TestPlantOperatorGetsNoVehiclePosition(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

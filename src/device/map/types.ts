@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 
-import type { Settings, VehicleStatus } from '@/types/api';
+import type { ShownStatus } from '@/domain/vehicleStatus';
+import type { Settings } from '@/types/api';
 import type { Position } from '@/types/position';
 
 export interface MapMarker extends Position {
@@ -14,7 +15,7 @@ export interface MapMarker extends Position {
 
 export interface MapVehicle extends Position {
   id: string;
-  status: VehicleStatus;
+  status: ShownStatus;
   headingDegrees?: number;
   label: string;
   accessibilityLabel: string;

@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,6 +32,8 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactNode {
   const [range, setRange] = useState(route.params.range ?? toTimeRange(getRecentDays(1, now)));
   const [openPicker, setOpenPicker] = useState<'vehicle' | 'dates'>();
   const { result: track, isLoading, failure, reload } = useRead(reads.getTrack, { vehicleId, ...range });
+  // The picker shows each vehicle's status, so it needs a current copy.
+  useRead(reads.refreshVehicles, openPicker === 'vehicle' ? undefined : skipToken);
   const closePicker = (): void => setOpenPicker(undefined);
 
   return (

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { SearchInput } from '@/components/SearchInput';
-import type { Vehicle } from '@/types/api';
+import type { ShownVehicle } from '@/domain/vehicleStatus';
 
 import { formatDriverAndAge, searchVehicles, vehicleStyles } from './vehicleText';
 
@@ -17,8 +17,8 @@ export function VehicleList({
   vehicles,
   onSelect,
 }: {
-  vehicles: Vehicle[];
-  onSelect: (vehicle: Vehicle) => void;
+  vehicles: ShownVehicle[];
+  onSelect: (vehicle: ShownVehicle) => void;
 }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();

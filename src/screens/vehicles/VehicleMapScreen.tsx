@@ -10,11 +10,12 @@ import { ChipBar } from '@/components/ChipBar';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ScreenBannerContext } from '@/components/Screen';
-import { VEHICLE_STATUSES } from '@/domain/vehicleStatus';
+import type { ShownVehicle } from '@/domain/vehicleStatus';
 import { formatFailure } from '@/format/failureText';
 import { TiledMap } from '@/screens/shared/TiledMap';
+import { selectIsOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
 import { toneColors } from '@/theme';
-import type { Vehicle } from '@/types/api';
 
 import { useVehicleMap } from './useVehicleMap';
 import { VehicleList } from './VehicleList';
@@ -28,10 +29,12 @@ export function VehicleMapScreen(): ReactNode {
   const banner = use(ScreenBannerContext);
   const vehicleMap = useVehicleMap();
   const { download, allVehicles, vehicles, status, setStatus, selectedVehicle, selectVehicle, mapState } = vehicleMap;
+  const isOffline = useAppSelector(selectIsOffline);
+  const hasVehicles = allVehicles.length > 0;
   const [isListShown, setIsListShown] = useState(false);
   const hasSheet = selectedVehicle !== undefined && !isListShown;
 
-  function showOnMap(vehicle: Vehicle): void {
+  function showOnMap(vehicle: ShownVehicle): void {
     Keyboard.dismiss();
     setIsListShown(false);
     vehicleMap.showVehicle(vehicle);
@@ -59,7 +62,7 @@ export function VehicleMapScreen(): ReactNode {
               isDense
               className="grow"
             />
-            {VEHICLE_STATUSES.map((choice) => (
+            {vehicleMap.statuses.map((choice) => (
               <Chip
                 key={choice}
                 icon={{ name: vehicleStyles[choice].icon, color: toneColors[vehicleStyles[choice].tone].foreground }}
@@ -72,12 +75,13 @@ export function VehicleMapScreen(): ReactNode {
             ))}
           </ChipBar>
           {banner}
-          {download.failure && allVehicles.length === 0 && (
+          {/* Offline, the banner already says that the vehicles are the phone's copy. */}
+          {download.failure && !(isOffline && hasVehicles) && (
             <View className="px-4">
               <Notice
                 tone="danger"
                 icon="cloud-alert-outline"
-                title={t('common.loadFailed')}
+                title={t(hasVehicles ? 'vehicles.refreshFailed' : 'common.loadFailed')}
                 message={formatFailure(download.failure)}
                 action={<Button isCompact variant="outline" label={t('common.retry')} onPress={download.reload} />}
               />

@@ -14,14 +14,14 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import type { ShownVehicle } from '@/domain/vehicleStatus';
 import { formatAnimals, formatRegion } from '@/format/caseText';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { useDialer } from '@/screens/shared/useDialer';
-import type { Vehicle } from '@/types/api';
 
 import { formatDriverAndAge, formatVehicleStatus, vehicleStyles } from './vehicleText';
 
-export function VehicleSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }): ReactNode {
+export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();

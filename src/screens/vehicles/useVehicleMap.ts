@@ -6,6 +6,7 @@ import type { MapMarker, MapState, MapVehicle, MapViewpoint } from '@/device/map
 import { getLoad } from '@/domain/caseFacts';
 import { getPosition } from '@/domain/distance';
 import { isWithCollector } from '@/domain/transitions';
+import { getFallbackStatus, type ShownStatus, type ShownVehicle } from '@/domain/vehicleStatus';
 import { formatRegion } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
 import { type Read, useRead } from '@/screens/shared/useRead';
@@ -14,7 +15,6 @@ import { useUser } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
-import type { Vehicle, VehicleStatus } from '@/types/api';
 import type { Position } from '@/types/position';
 
 import { useVehicles } from './useVehicles';
@@ -27,49 +27,58 @@ const paddingPixels = { top: 96, bottom: 56 };
 
 interface VehicleMap {
   download: Read<unknown>;
-  allVehicles: Vehicle[];
+  allVehicles: ShownVehicle[];
   /** Those of the chosen status. */
-  vehicles: Vehicle[];
-  status?: VehicleStatus;
-  setStatus: (status?: VehicleStatus) => void;
-  selectedVehicle?: Vehicle;
+  vehicles: ShownVehicle[];
+  /** The filter's choices. No vehicle is offline while another is unknown, so those two share a chip. */
+  statuses: ShownStatus[];
+  status?: ShownStatus;
+  setStatus: (status?: ShownStatus) => void;
+  selectedVehicle?: ShownVehicle;
   selectVehicle: (vehicleId?: string) => void;
   /** Selects a vehicle and moves the map to it. */
-  showVehicle: (vehicle: Vehicle) => void;
+  showVehicle: (vehicle: ShownVehicle) => void;
   showAllVehicles: () => void;
   mapState: MapState;
 }
 
-function getVehiclePosition({ lastLat, lastLng }: Vehicle): Position | undefined {
+function getVehiclePosition({ lastLat, lastLng }: ShownVehicle): Position | undefined {
   return getPosition({ lat: lastLat, lng: lastLng });
 }
 
-function toMapVehicle(vehicle: Vehicle, isSelected: boolean, now: number): MapVehicle[] {
+function toMapVehicle(vehicle: ShownVehicle, isSelected: boolean, now: number): MapVehicle[] {
   const { id, plate, status, headingDegrees, lastSeenAt } = vehicle;
   const position = getVehiclePosition(vehicle);
-  const label = status === 'offline' && lastSeenAt ? `${plate} · ${formatAge(lastSeenAt, now)}` : plate;
+  const label =
+    (status === 'offline' || status === 'unknown') && lastSeenAt ? `${plate} · ${formatAge(lastSeenAt, now)}` : plate;
   const accessibilityLabel = `${plate}, ${formatVehicleStatus(vehicle)}`;
   return position ? [{ id, status, headingDegrees, label, accessibilityLabel, isSelected, ...position }] : [];
 }
 
-/** The phone does not store a vehicle's cases, so until they are downloaded the case cache supplies them. */
-function useCachedCasesIfMissing(vehicle: Vehicle | undefined, download: Read<unknown>): Vehicle | undefined {
+/** The phone does not store a vehicle's cases, so until they are downloaded the case cache supplies them and their driver. */
+function useCachedCasesIfMissing(vehicle: ShownVehicle | undefined, download: Read<unknown>): ShownVehicle | undefined {
   const isMissing = vehicle?.currentCases.length === 0 && (download.isLoading || download.failure !== undefined);
   const cases = useAppSelector((state) => (isMissing ? selectCases(state) : undefined));
+  const { collectors } = useAppSelector(selectReference);
   if (!vehicle || !cases) return vehicle;
   const currentCases = cases
     .filter(({ vehicleId, status }) => vehicleId === vehicle.id && isWithCollector(status))
     .map((record) => ({ ...record, species: getLoad(record).species, head: getLoad(record).head }));
-  return { ...vehicle, currentCases };
+  const driverCase = currentCases.find(({ status }) => status !== 'assigned') ?? currentCases[0];
+  if (!driverCase) return vehicle;
+  const driverPhone = collectors.find(({ id }) => id === driverCase.collectorId)?.phone;
+  return { ...vehicle, currentCases, driverName: driverCase.collectorName, driverPhone };
 }
 
 export function useVehicleMap(): VehicleMap {
   const now = useNow();
   const { regionPath } = useUser();
-  const { plants } = useAppSelector(selectReference);
+  const { plants, vehiclesLoadedAt } = useAppSelector(selectReference);
   const allVehicles = useVehicles();
   const download = useRead(reads.refreshVehicles, undefined);
-  const [status, setStatus] = useState<VehicleStatus>();
+  const [chosenStatus, setStatus] = useState<ShownStatus>();
+  const statuses: ShownStatus[] = ['moving', 'idle', getFallbackStatus(vehiclesLoadedAt, now)];
+  const status = statuses.find((choice) => choice === chosenStatus);
   const [selectedId, selectVehicle] = useState<string>();
   const [viewpoint, setViewpoint] = useState<MapViewpoint>();
   const { reload } = download;
@@ -117,6 +126,7 @@ export function useVehicleMap(): VehicleMap {
     download,
     allVehicles,
     vehicles,
+    statuses,
     status,
     setStatus,
     selectedVehicle,

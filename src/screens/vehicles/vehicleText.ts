@@ -1,26 +1,27 @@
 import type { IconName } from '@/components/Icon';
 import { normalizeSearchText } from '@/domain/text';
+import type { ShownStatus, ShownVehicle } from '@/domain/vehicleStatus';
 import { joinDetails } from '@/format/listText';
 import { formatAge } from '@/format/timeText';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/theme';
-import type { Vehicle, VehicleStatus } from '@/types/api';
 
-export const vehicleStyles: Record<VehicleStatus, { icon: IconName; tone: Tone }> = {
+export const vehicleStyles: Record<ShownStatus, { icon: IconName; tone: Tone }> = {
   moving: { icon: 'navigation', tone: 'success' },
   idle: { icon: 'pause', tone: 'warning' },
   offline: { icon: 'signal-off', tone: 'neutral' },
+  unknown: { icon: 'help', tone: 'neutral' },
 };
 
 /** "Moving · 42 km/h" */
-export function formatVehicleStatus({ status, speedKmh }: Vehicle): string {
+export function formatVehicleStatus({ status, speedKmh }: ShownVehicle): string {
   const speed =
     status === 'moving' && speedKmh !== undefined && i18n.t('vehicles.speed', { value: Math.round(speedKmh) });
   return joinDetails(i18n.t(`vehicles.status.${status}`), speed);
 }
 
 /** "Driver Chen Wei · updated 6 min ago" */
-export function formatDriverAndAge({ driverName, lastSeenAt }: Vehicle, now: number): string {
+export function formatDriverAndAge({ driverName, lastSeenAt }: ShownVehicle, now: number): string {
   const driver = driverName ? i18n.t('assign.driver', { name: driverName }) : i18n.t('assign.noDriver');
   const age = lastSeenAt
     ? i18n.t('vehicles.updated', { age: formatAge(lastSeenAt, now).toLowerCase() })
@@ -29,7 +30,7 @@ export function formatDriverAndAge({ driverName, lastSeenAt }: Vehicle, now: num
 }
 
 /** A plate matches with or without its dot. */
-export function searchVehicles(vehicles: Vehicle[], searchText: string): Vehicle[] {
+export function searchVehicles(vehicles: ShownVehicle[], searchText: string): ShownVehicle[] {
   const normalize = (text: string): string => normalizeSearchText(text).replace(/[·.]/g, '');
   const text = normalize(searchText);
   return vehicles.filter(

@@ -102,6 +102,12 @@ body,
   background: var(--secondary);
 }
 
+.unknown .symbol {
+  border-color: var(--secondary);
+  background: var(--white);
+  color: var(--secondary);
+}
+
 .otherStop .label {
   color: var(--secondary);
 }

@@ -1,4 +1,4 @@
-import { mdiNavigation, mdiPause, mdiSignalOff } from '@mdi/js';
+import { mdiHelp, mdiNavigation, mdiPause, mdiSignalOff } from '@mdi/js';
 import * as L from 'leaflet';
 import Supercluster from 'supercluster';
 
@@ -10,6 +10,7 @@ const statusGlyphs: Record<MapVehicle['status'], string> = {
   moving: mdiNavigation,
   idle: mdiPause,
   offline: mdiSignalOff,
+  unknown: mdiHelp,
 };
 /** Wide enough that the plates of two vehicles do not cover each other. */
 const CLUSTER_RADIUS_PIXELS = 64;

@@ -113,6 +113,6 @@ export class Phone {
   }
 
   async waitUntilSynced() {
-    await this.page.waitForFunction(() => window.phone!.store.getState().outbox.ids.length === 0);
+    await this.page.waitForFunction(() => window.phone!.store.getState().outbox.items.length === 0);
   }
 }

@@ -1,10 +1,9 @@
-import { createSelector, createSlice, freeze, original, type PayloadAction, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { parseDraftKey } from '@/domain/drafts';
-import type { Case, User } from '@/types/api';
+import type { Case } from '@/types/api';
 import { applyItems } from '@/writes/applyItems';
-import type { OutboxItem } from '@/writes/item';
 
 import { selectItemsBySubjectId } from './outbox';
 import { selectUser } from './session';
@@ -38,17 +37,12 @@ export const selectSortedServerCopies = createSelector([selectServerCopies], (se
   sortNewestFirst(Object.values(serverCopies)),
 );
 
-/** Returns the same object until the case or one of its own items changes, so that its row does not render again. */
-const applyItemsOnce = weakMapMemoize((user: User, serverCopy: Case | undefined, ...items: OutboxItem[]) =>
-  applyItems(serverCopy, items, user),
-);
-
 const selectCasesWithItems = createSelector(
   [selectServerCopies, selectItemsBySubjectId, selectUser],
   (serverCopies, itemsByCaseId, user) => {
     const casesById = new Map<string, Case>();
     for (const [caseId, items] of itemsByCaseId) {
-      const record = user && applyItemsOnce(user, serverCopies[caseId], ...items);
+      const record = user && applyItems(serverCopies[caseId], items, user);
       if (record) casesById.set(caseId, record);
     }
     return casesById;

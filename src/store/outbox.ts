@@ -1,32 +1,53 @@
-import { createEntityAdapter, createSelector, createSlice, type EntityState } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getWorstState, type OutboxItem } from '@/writes/item';
 import { scheduleItems } from '@/writes/ordering';
 
-const adapter = createEntityAdapter<OutboxItem>({ sortComparer: (first, second) => first.sequence - second.sequence });
+/** In the order of their sequence. */
+type Outbox = { items: OutboxItem[] };
 
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: adapter.getInitialState(),
-  reducers: { itemsStored: adapter.setMany, itemsRemoved: adapter.removeMany },
+  initialState: { items: [] } as Outbox,
+  // Immer walks every item unless the reducer returns a state that is already frozen.
+  reducers: {
+    itemsStored(state, { payload: storedItems }: PayloadAction<readonly OutboxItem[]>) {
+      const items = omitItems(
+        original(state)!.items,
+        storedItems.map(({ id }) => id),
+      ).concat(storedItems);
+      return freeze({ items: items.sort((first, second) => first.sequence - second.sequence) });
+    },
+    itemsRemoved: (state, { payload: itemIds }: PayloadAction<string[]>) =>
+      freeze({ items: omitItems(original(state)!.items, itemIds) }),
+  },
 });
+
+function omitItems(items: readonly OutboxItem[], itemIds: string[]): OutboxItem[] {
+  const omittedIds = new Set(itemIds);
+  return items.filter(({ id }) => !omittedIds.has(id));
+}
 
 export const { itemsStored, itemsRemoved } = outboxSlice.actions;
 
 interface State {
-  outbox: EntityState<OutboxItem, string>;
+  outbox: Outbox;
 }
 
-export const { selectAll: selectItems, selectById: selectItem } = adapter.getSelectors((state: State) => state.outbox);
+export const selectItems = (state: State): OutboxItem[] => state.outbox.items;
+
+export function selectItem(state: State, itemId: string): OutboxItem | undefined {
+  return selectItems(state).find(({ id }) => id === itemId);
+}
 
 export const selectSchedule = createSelector([selectItems], scheduleItems);
 
 export const selectItemsBySubjectId = createSelector([selectItems], (items) => {
   const itemsBySubjectId = new Map<string, OutboxItem[]>();
   for (const item of items) {
-    const subjectItems = itemsBySubjectId.get(item.subject.id) ?? [];
-    subjectItems.push(item);
-    itemsBySubjectId.set(item.subject.id, subjectItems);
+    const subjectItems = itemsBySubjectId.get(item.subject.id);
+    if (subjectItems) subjectItems.push(item);
+    else itemsBySubjectId.set(item.subject.id, [item]);
   }
   return itemsBySubjectId;
 });

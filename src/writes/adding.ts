@@ -67,13 +67,13 @@ export function listChangedItems(
   after: readonly OutboxItem[],
   lastSequence: number,
 ): OutboxItem[] {
-  const unchangedItems = new Set(before);
+  const changedItems: OutboxItem[] = [];
   let previousSequence = 0;
   let nextSequence = lastSequence + 1;
-  return after.flatMap((item) => {
-    const isInOrder = item.sequence > previousSequence;
-    const numbered = isInOrder ? item : { ...item, sequence: nextSequence++ };
+  after.forEach((item, index) => {
+    const numbered = item.sequence > previousSequence ? item : { ...item, sequence: nextSequence++ };
     previousSequence = numbered.sequence;
-    return unchangedItems.has(numbered) ? [] : [numbered];
+    if (numbered !== before[index] && !before.includes(numbered)) changedItems.push(numbered);
   });
+  return changedItems;
 }

@@ -22,6 +22,8 @@ export interface WriteKind<OwnWrite extends Write> {
   create?: (write: OwnWrite, user: User) => Case;
   /** Returns record after write, or record itself if write changes nothing. It never raises a version. */
   apply: (record: Case, write: OwnWrite, user: User) => Case;
+  /** apply for successive writes, in one pass. A kind needs it if a case can have thousands of its writes. */
+  applyMany?: (record: Case, writes: readonly OwnWrite[], user: User) => Case;
   /** Decides whether a write that changes nothing is a second tap, and is dropped. The default is that it is. */
   isRepeat?: (write: OwnWrite, context: RepeatContext) => boolean;
 

@@ -1,3 +1,4 @@
+import { createIncrementalReducer } from './incrementalReducer';
 import type { OutboxItem } from './item';
 import type { Order } from './kind';
 import { getKind } from './kinds';
@@ -23,21 +24,35 @@ function getItemOrder({ subject, write }: OutboxItem): Required<Order> {
   };
 }
 
-/** Orders items, which are given in the order of their sequence. */
-export function scheduleItems(items: readonly OutboxItem[]): Schedule {
-  const schedule: Schedule = { readyItems: [], heldItemIds: new Set() };
-  const sendableKeys = new Set<string>();
-  const blockedKeys = new Set<string>();
+/** The schedule of the items so far, with the keys that they provide. */
+interface PartialSchedule extends Schedule {
+  sendableKeys: Set<string>;
+  blockedKeys: Set<string>;
+}
 
+function extendSchedule(schedule: PartialSchedule, items: readonly OutboxItem[]): PartialSchedule {
+  const { readyItems, heldItemIds, sendableKeys, blockedKeys } = schedule;
   for (const item of items) {
     const { provides, requires, follows } = getItemOrder(item);
     const isHeld = item.state === 'pending' && requires.some((key) => blockedKeys.has(key));
     const isSendable = item.state === 'pending' && !isHeld;
-    if (isHeld) schedule.heldItemIds.add(item.id);
-    if (isSendable && ![...requires, ...follows].some((key) => sendableKeys.has(key))) schedule.readyItems.push(item);
+    if (isHeld) heldItemIds.add(item.id);
+    if (isSendable && ![...requires, ...follows].some((key) => sendableKeys.has(key))) readyItems.push(item);
     provides.forEach((key) => (isSendable ? sendableKeys : blockedKeys).add(key));
   }
   return schedule;
+}
+
+const reduceSchedule = createIncrementalReducer<OutboxItem, PartialSchedule>(
+  () => ({ readyItems: [], heldItemIds: new Set(), sendableKeys: new Set(), blockedKeys: new Set() }),
+  extendSchedule,
+);
+
+/** Orders items, which are given in the order of their sequence. */
+export function scheduleItems(items: readonly OutboxItem[]): Schedule {
+  // The next call changes the partial schedule in place, so the result is a copy.
+  const { readyItems, heldItemIds } = reduceSchedule(items);
+  return { readyItems: readyItems.slice(), heldItemIds: new Set(heldItemIds) };
 }
 
 /** Returns the items that can never succeed once removedItems are gone, because they need a record that those create. */

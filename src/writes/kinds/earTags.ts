@@ -3,12 +3,12 @@ import { formatEarTag } from '@/domain/earTag';
 import type { FailureCode } from '@/domain/failure';
 import { formatTagRefusal } from '@/format/failureText';
 import { i18n } from '@/i18n';
-import type { NewEarTag, NewTagRefusal, Voiding } from '@/types/api';
+import type { Case, NewEarTag, NewTagRefusal, User, Voiding } from '@/types/api';
 
 import type { OutboxItem } from '../item';
 import type { WriteKinds } from '../kind';
 import { orderAsEvidence } from './order';
-import { addRecord, buildRecordFields, buildVoidingComparison, editRecord } from './records';
+import { buildRecordFields, buildVoidingComparison, editRecord } from './records';
 
 export type EarTagWrite =
   | { type: 'createEarTag'; body: NewEarTag }
@@ -32,6 +32,22 @@ export function isRefusedTag(item: OutboxItem): boolean {
   return item.write.type === 'createEarTag' && TAG_REFUSAL_CODES.includes(item.lastError?.code);
 }
 
+/** Leaves out each tag whose id or valid number the case already has. */
+function addTags(record: Case, writes: readonly { body: NewEarTag }[], user: User): Case {
+  const [newIds, newTagNos] = [
+    new Set(writes.map(({ body }) => body.id)),
+    new Set(writes.map(({ body }) => body.tagNo)),
+  ];
+  for (const tag of record.earTags) {
+    newIds.delete(tag.id);
+    if (isValidRecord(tag)) newTagNos.delete(tag.tagNo);
+  }
+  const addedTags = writes
+    .filter(({ body }) => newIds.delete(body.id) && newTagNos.delete(body.tagNo))
+    .map(({ body }) => ({ isSpare: false, ...body, ...buildRecordFields(user) }));
+  return addedTags.length === 0 ? record : { ...record, earTags: record.earTags.concat(addedTags) };
+}
+
 export const earTagKinds: WriteKinds<EarTagWrite> = {
   createEarTag: {
     route: 'POST /eartags',
@@ -42,10 +58,8 @@ export const earTagKinds: WriteKinds<EarTagWrite> = {
       }),
     icon: 'tag-outline',
     formatLabel: ({ body }) => i18n.t('sync.write.createEarTag', { tagNo: formatEarTag(body.tagNo) }),
-    apply: (record, { body }, user) =>
-      record.earTags.some((tag) => tag.tagNo === body.tagNo && isValidRecord(tag))
-        ? record
-        : addRecord(record, 'earTags', { isSpare: false, ...body, ...buildRecordFields(user) }),
+    apply: (record, write, user) => addTags(record, [write], user),
+    applyMany: addTags,
     whenRefused: 'hidden',
     formatRefusal: ({ body }, failure) => formatTagRefusal(body.tagNo, failure),
     fixScreen: 'EarTags',

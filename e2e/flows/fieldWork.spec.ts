@@ -1,23 +1,36 @@
-import { DEFAULT_PIN } from '../../dev/seed/caseBuilder';
+import type { Vehicle } from '@/types/api';
+import type { Position } from '@/types/position';
+
+import { type CaseBuilder, DEFAULT_PIN, PLANT_POSITION } from '../../dev/seed/caseBuilder';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import { collectLoad, confirmReceipt, deliverLoad, fillNewCase, listCases, openCase, readCase } from '../support/steps';
 import { HUDA_VILLAGE_ID, TAG_FIELD, TAG_NOS } from '../support/testData';
 
-function getPositionNorthOfPin(distanceM: number) {
-  return { ...DEFAULT_PIN, lat: DEFAULT_PIN.lat + distanceM / 111_195 };
+function getPositionNorthOf(origin: Position, distanceM: number) {
+  return { ...origin, lat: origin.lat + distanceM / 111_195 };
+}
+
+async function readVehicleLat(api: CaseBuilder) {
+  const { items } = await api.dispatcher.request<{ items: Vehicle[] }>('GET', '/vehicles');
+  return items.find(({ id }) => id === 'vehicle-collector')!.lastLat;
 }
 
 test('one case goes from the call to disposal through all three roles', async ({ openPhone, api }) => {
-  const dispatcher = await openPhone('dispatcher');
+  // The checks require a possible drive, so the farm is one track point away from the plant's gate.
+  const farm = getPositionNorthOf(PLANT_POSITION, 700);
+  const gate = getPositionNorthOf(PLANT_POSITION, 400);
+  const dispatcher = await openPhone('dispatcher', { position: farm });
   await fillNewCase(dispatcher);
   await dispatcher.press('Save case');
   await dispatcher.press('Assign');
   await dispatcher.choose(/^Chen Wei/);
   await dispatcher.press('Assign case');
 
-  const collector = await openPhone('collector');
+  const collector = await openPhone('collector', { position: farm });
   await openCase(collector);
   await collectLoad(collector);
+  await collector.setState({ position: gate });
+  await expect.poll(() => readVehicleLat(api), { timeout: 45_000 }).toBeCloseTo(gate.lat, 5);
   await deliverLoad(collector);
   await collector.waitUntilSynced();
 
@@ -31,6 +44,7 @@ test('one case goes from the call to disposal through all three roles', async ({
   await confirmReceipt(operator, '280');
 
   await dispatcher.expectStatus('Disposed');
+  await expect.poll(async () => (await readCase(api, id)).verification).toBe('verified');
   const actual = await readCase(api, id);
   expect(actual.events.map(({ toStatus }) => toStatus)).toEqual([
     'new',
@@ -47,7 +61,7 @@ test('one case goes from the call to disposal through all three roles', async ({
 
 test('the reason for a distant arrival is stored as a note', async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'assigned' });
-  const phone = await openPhone('collector', { position: getPositionNorthOfPin(2000) });
+  const phone = await openPhone('collector', { position: getPositionNorthOf(DEFAULT_PIN, 2000) });
   await openCase(phone);
 
   await phone.press('Arrive');
@@ -63,13 +77,13 @@ test('the reason for a distant arrival is stored as a note', async ({ openPhone,
 
 test('Arrive asks for a reason at 2 km from the pin, and not at 100 m', ACCEPTANCE, async ({ openPhone, api }) => {
   const { id } = await api.buildCase({ status: 'assigned' });
-  const phone = await openPhone('collector', { position: getPositionNorthOfPin(2000) });
+  const phone = await openPhone('collector', { position: getPositionNorthOf(DEFAULT_PIN, 2000) });
   await openCase(phone);
   await phone.press('Arrive');
   await phone.expectText('You are 2 km from the pin');
   await phone.press('Cancel');
 
-  await phone.setState({ position: getPositionNorthOfPin(100) });
+  await phone.setState({ position: getPositionNorthOf(DEFAULT_PIN, 100) });
   await phone.press('Arrive');
 
   await phone.expectStatus('On site');

@@ -15,7 +15,8 @@ test('an implausible weight', async ({ openPhone, api }) => {
 
 test('an epidemic and verified quantities in Reports', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'disposed' });
-  const { inspection } = await api.buildCase({ status: 'collected', isEpidemicSuspected: true });
+  // The visit follows the disposed cases' trip, during which the same vehicle cannot have been at the farm.
+  const { inspection } = await api.buildCase({ status: 'collected', isEpidemicSuspected: true, ageMinutes: 2 });
   await api.collector.request('PATCH', `/inspections/${inspection!.id}`, {
     version: inspection!.version,
     weightKg: 200,

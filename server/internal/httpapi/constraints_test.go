@@ -92,3 +92,27 @@ func TestDatabaseRefusesAnAdministratorsInvalidRows(t *testing.T) {
 		}
 	}
 }
+
+func TestDatabaseRefusesOverlappingSizeClassesAndSpareTagRanges(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	const insertClass = `INSERT INTO size_classes (region_id, species, name, min_weight_kg, max_weight_kg) VALUES `
+	const insertRange = `INSERT INTO spare_tag_ranges (collector_id, first_tag_no, last_tag_no) VALUES `
+
+	for _, sql := range []string{
+		insertClass + `('county', 'pig', 'Small', 0, 30), ('county', 'pig', 'Large', 29.99, NULL)`,
+		insertRange + `('collector', 'B0001', 'B0040'), ('second-collector', 'B0040', 'B0080')`,
+	} {
+		assertRefusedByDatabase(t, server, pgerrcode.ExclusionViolation, sql)
+	}
+}
+
+func TestDatabaseRefusesASpareTagRangeThatIsNoAscendingRun(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	for _, ends := range []string{`'B0040', 'B0001'`, `'B0001', 'C0040'`, `'B0001', 'B00040'`, `'b0001', 'b0040'`, `'B001A', 'B040A'`} {
+		assertRefusedByDatabase(t, server, pgerrcode.CheckViolation,
+			`INSERT INTO spare_tag_ranges (collector_id, first_tag_no, last_tag_no) VALUES ('collector', `+ends+`)`)
+	}
+}

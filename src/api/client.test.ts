@@ -36,3 +36,11 @@ test('the type checker refuses a request that openapi.yaml does not describe', a
   // @ts-expect-error The response has no such field.
   expect((await api.get('/vehicles')).nextCursor).toBeUndefined();
 });
+
+test('a request can have a timeout of its own', async () => {
+  server.close();
+  server = await serveHttp(() => {});
+  api = createApiClient({ baseUrl: `http://127.0.0.1:${server.port}`, getToken: () => 'token' });
+
+  await expect(api.get('/vehicles', { timeoutMs: 1 })).rejects.toMatchObject({ failure: { code: 'timeout' } });
+});

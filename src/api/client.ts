@@ -22,6 +22,7 @@ interface RequestParts {
   path?: Record<string, string>;
   query?: object;
   body?: unknown;
+  timeoutMs?: number;
 }
 
 /** Paths, parameters, bodies and responses have the types that openapi.yaml gives them. */
@@ -38,7 +39,7 @@ export interface ApiClient {
   ) => Promise<{ body: ResponseOf<P, 'get'>; etag: string } | undefined>;
   downloadFile: <P extends PathWith<'get'>>(
     path: P,
-    request: RequestOf<P, 'get'> & { mimeType: keyof ContentOf<P, 'get'>; timeoutMs?: number },
+    request: RequestOf<P, 'get'> & { mimeType: keyof ContentOf<P, 'get'> },
   ) => Promise<Uint8Array>;
   sendWrite: (request: WriteRequest) => Promise<WrittenRecord>;
   getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
@@ -67,7 +68,6 @@ export function createApiClient(options: TransportOptions): ApiClient {
       const { data, headers } = await sendRequest<ArrayBuffer>({
         ...buildConfig('get', path, request),
         responseType: 'arraybuffer',
-        timeout: request.timeoutMs,
       });
       // Any other type is a Wi-Fi portal's page.
       if (headers['content-type'] !== request.mimeType) throw new ApiError({ code: 'unreachable' });
@@ -83,12 +83,16 @@ export function createApiClient(options: TransportOptions): ApiClient {
   };
 }
 
-function buildConfig(method: Method, template: string, { path, query, body }: RequestParts = {}): AxiosRequestConfig {
+function buildConfig(
+  method: Method,
+  template: string,
+  { path, query, body, timeoutMs }: RequestParts = {},
+): AxiosRequestConfig {
   const url = template.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(path?.[name] ?? ''));
   // The API takes a list as one parameter with commas.
   const params = Object.entries(query ?? {}).map(([name, value]) => [
     name,
     Array.isArray(value) ? value.join(',') : value,
   ]);
-  return { method, url, params: Object.fromEntries(params), data: body };
+  return { method, url, params: Object.fromEntries(params), data: body, timeout: timeoutMs };
 }

@@ -11,8 +11,9 @@ type BodyOf<Operation> = Operation extends { requestBody: { content: { 'applicat
   ? { body: Body }
   : { body?: never };
 
-/** The `path` and `query` parameters and the JSON `body` of an operation. */
-export type RequestOf<P extends keyof paths, M extends Method> = ParametersOf<paths[P][M]> & BodyOf<paths[P][M]>;
+/** The `path` and `query` parameters and the JSON `body` of an operation. `timeoutMs` replaces the default timeout. */
+export type RequestOf<P extends keyof paths, M extends Method> = ParametersOf<paths[P][M]> &
+  BodyOf<paths[P][M]> & { timeoutMs?: number };
 
 /** The request can be left out if the operation requires no part of it. */
 export type RequestArguments<P extends keyof paths, M extends Method> =

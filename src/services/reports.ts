@@ -5,6 +5,8 @@ import { runInBackground } from './background';
 import type { UserContext } from './userContext';
 
 const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+// The server can keep a report in its queue for a minute.
+const REPORT_TIMEOUT_MS = 75_000;
 const EXPORT_TIMEOUT_MS = 180_000;
 
 export interface DatedReport {
@@ -27,7 +29,8 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
   return {
     async fetchReport(query) {
       try {
-        const last = { query, report: await api.get('/reports', { query }), fetchedAt: clock.getTimestamp() };
+        const report = await api.get('/reports', { query, timeoutMs: REPORT_TIMEOUT_MS });
+        const last = { query, report, fetchedAt: clock.getTimestamp() };
         runInBackground(stored.save({ last }));
         return last;
       } catch (error) {

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"fmt"
 	"log/slog"
 	"net/url"
@@ -13,17 +14,20 @@ import (
 const minSigningKeyBytes = 32
 
 type config struct {
-	DatabaseURL     string     `env:"DATABASE_URL,notEmpty"`
-	Host            string     `env:"HOST" envDefault:"127.0.0.1"`
-	Port            string     `env:"PORT" envDefault:"8080"`
-	PhotoDirectory  string     `env:"PHOTO_DIRECTORY,notEmpty"`
-	TokenSigningKey string     `env:"TOKEN_SIGNING_KEY,notEmpty"`
-	CORSOrigins     []string   `env:"CORS_ORIGINS"`
-	TrustedProxies  []string   `env:"TRUSTED_PROXIES"`
-	MapTileKey      string     `env:"MAP_TILE_KEY"`
-	MapTileURLs     []string   `env:"MAP_TILE_URLS" envSeparator:" "`
-	MapAttribution  string     `env:"MAP_ATTRIBUTION" envDefault:"© 天地图"`
-	RequestLogLevel slog.Level `env:"REQUEST_LOG_LEVEL" envDefault:"info"`
+	DatabaseURL       string     `env:"DATABASE_URL,notEmpty"`
+	ReportDatabaseURL string     `env:"REPORT_DATABASE_URL"`
+	ReportPoolSize    int32      `env:"REPORT_POOL_SIZE" envDefault:"2"`
+	MetricsAddress    string     `env:"METRICS_ADDRESS"`
+	Host              string     `env:"HOST" envDefault:"127.0.0.1"`
+	Port              string     `env:"PORT" envDefault:"8080"`
+	PhotoDirectory    string     `env:"PHOTO_DIRECTORY,notEmpty"`
+	TokenSigningKey   string     `env:"TOKEN_SIGNING_KEY,notEmpty"`
+	CORSOrigins       []string   `env:"CORS_ORIGINS"`
+	TrustedProxies    []string   `env:"TRUSTED_PROXIES"`
+	MapTileKey        string     `env:"MAP_TILE_KEY"`
+	MapTileURLs       []string   `env:"MAP_TILE_URLS" envSeparator:" "`
+	MapAttribution    string     `env:"MAP_ATTRIBUTION" envDefault:"© 天地图"`
+	RequestLogLevel   slog.Level `env:"REQUEST_LOG_LEVEL" envDefault:"info"`
 }
 
 func loadConfig() (config, error) {
@@ -34,6 +38,10 @@ func loadConfig() (config, error) {
 	if len(loaded.TokenSigningKey) < minSigningKeyBytes {
 		return config{}, fmt.Errorf("TOKEN_SIGNING_KEY must have at least %d bytes", minSigningKeyBytes)
 	}
+	if loaded.ReportPoolSize < 1 {
+		return config{}, fmt.Errorf("REPORT_POOL_SIZE must be at least 1, and is %d", loaded.ReportPoolSize)
+	}
+	loaded.ReportDatabaseURL = cmp.Or(loaded.ReportDatabaseURL, loaded.DatabaseURL)
 	return loaded, nil
 }
 

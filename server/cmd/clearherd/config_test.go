@@ -14,7 +14,9 @@ func setEnvironment(t *testing.T) {
 	t.Setenv("DATABASE_URL", "postgres://localhost/clearherd")
 	t.Setenv("PHOTO_DIRECTORY", "photos")
 	t.Setenv("TOKEN_SIGNING_KEY", strings.Repeat("k", minSigningKeyBytes))
-	for _, name := range []string{"HOST", "PORT", "TRUSTED_PROXIES", "CORS_ORIGINS", "MAP_TILE_KEY", "MAP_TILE_URLS"} {
+	for _, name := range []string{
+		"REPORT_DATABASE_URL", "REPORT_POOL_SIZE", "METRICS_ADDRESS", "HOST", "PORT", "TRUSTED_PROXIES", "CORS_ORIGINS", "MAP_TILE_KEY", "MAP_TILE_URLS",
+	} {
 		t.Setenv(name, "")
 	}
 }
@@ -38,6 +40,25 @@ func TestConfigDefaultsToLoopbackAndNoOtherProxy(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "127.0.0.1", actual.Host)
 	assert.Empty(t, actual.TrustedProxies)
+}
+
+func TestConfigDefaultsToReportsOnTheMainDatabaseAndNoMetrics(t *testing.T) {
+	setEnvironment(t)
+
+	actual, err := loadConfig()
+
+	require.NoError(t, err)
+	assert.Equal(t, actual.DatabaseURL, actual.ReportDatabaseURL)
+	assert.Empty(t, actual.MetricsAddress)
+}
+
+func TestConfigRefusesAnEmptyReportPool(t *testing.T) {
+	setEnvironment(t)
+	t.Setenv("REPORT_POOL_SIZE", "0")
+
+	_, err := loadConfig()
+
+	assert.ErrorContains(t, err, "REPORT_POOL_SIZE")
 }
 
 func TestConfigNamesAMissingRequiredVariable(t *testing.T) {

@@ -20,12 +20,15 @@ import (
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
 	"clearherd/server/internal/jobs"
+	"clearherd/server/internal/metrics"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/restore"
 )
 
 const (
+	// Go's default lets each stalled request hold a megabyte.
+	maxHeaderBytes    = 64 << 10
 	readHeaderTimeout = 10 * time.Second
 	// A photo on a weak rural signal can take minutes.
 	requestTimeout  = 5 * time.Minute
@@ -96,6 +99,12 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 		return err
 	}
 	defer pool.Close()
+	reportPool, err := database.OpenForReports(ctx, settings.ReportDatabaseURL, settings.ReportPoolSize)
+	if err != nil {
+		return fmt.Errorf("REPORT_DATABASE_URL: %w", err)
+	}
+	defer reportPool.Close()
+	registry := metrics.NewRegistry(pool, reportPool)
 
 	hub := events.NewHub(pool, logger)
 	go hub.Listen(ctx)
@@ -111,6 +120,8 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 
 	handler, err := httpapi.NewHandler(httpapi.Options{
 		Pool:            pool,
+		ReportPool:      reportPool,
+		Metrics:         registry,
 		Events:          hub,
 		Logger:          slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: settings.RequestLogLevel})),
 		Now:             time.Now,
@@ -124,6 +135,11 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	if settings.MetricsAddress != "" {
+		if err := startMetricsServer(ctx, settings.MetricsAddress, registry, logger); err != nil {
+			return err
+		}
+	}
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
 	if err != nil {
 		return err
@@ -132,10 +148,25 @@ func runServer(ctx context.Context, logger *slog.Logger) error {
 	return serveUntilCancelled(ctx, listener, handler)
 }
 
+func startMetricsServer(ctx context.Context, address string, registry *metrics.Registry, logger *slog.Logger) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+	}
+	logger.Info("serving metrics", "address", listener.Addr().String())
+	go func() {
+		if err := serveUntilCancelled(ctx, listener, registry.NewHandler()); err != nil {
+			logger.Error("metrics server failed", "error", err)
+		}
+	}()
+	return nil
+}
+
 // serveUntilCancelled lets the requests in progress finish after ctx is cancelled.
 func serveUntilCancelled(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
 		Handler:           handler,
+		MaxHeaderBytes:    maxHeaderBytes,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       requestTimeout,
 		WriteTimeout:      requestTimeout,

@@ -34,6 +34,8 @@ func (s *server) StreamEvents(w http.ResponseWriter, r *http.Request) {
 		return
 	}
 	defer socket.Close()
+	s.metrics.OpenSockets.Inc()
+	defer s.metrics.OpenSockets.Dec()
 
 	token, err := readToken(socket)
 	if err == nil {

@@ -6,6 +6,7 @@ import (
 	"io"
 	"io/fs"
 	"math"
+	"mime"
 	"mime/multipart"
 	"net/http"
 	"net/url"
@@ -24,6 +25,8 @@ const (
 	maxTextPartBytes      = 100
 	signedFiguresPartName = "signedFigures"
 	maxSignedFiguresBytes = 4 << 10
+	// The multipart package would hold 10 MB of a part's header in memory.
+	maxPartHeaderBytes = 16 << 10
 )
 
 var photoTextPartNames = []string{"id", "caseId", "kind", "takenAt", "lat", "lng"}
@@ -37,15 +40,9 @@ type photoForm struct {
 
 // read streams the file into store. The caller must call discardUpload, also after an error.
 func (f *photoForm) read(r *http.Request, store photo.Store) error {
-	parts, err := r.MultipartReader()
-	for err == nil {
-		var part *multipart.Part
-		// A truncated body gives an error that wraps io.EOF.
-		if part, err = parts.NextPart(); err == io.EOF { //nolint:errorlint
-			return nil
-		} else if err == nil {
-			err = f.readPart(part, store)
-		}
+	err := f.readParts(r, store)
+	if err == nil {
+		return nil
 	}
 	// The sender of an invalid form would not receive the refusal while it is still writing.
 	_, _ = io.Copy(io.Discard, r.Body)
@@ -56,6 +53,30 @@ func (f *photoForm) read(r *http.Request, store photo.Store) error {
 		return err
 	}
 	return describeInvalidRequest(err)
+}
+
+func (f *photoForm) readParts(r *http.Request, store photo.Store) error {
+	mediaType, parameters, err := mime.ParseMediaType(r.Header.Get("Content-Type"))
+	if err != nil || mediaType != "multipart/form-data" {
+		return http.ErrNotMultipart
+	}
+	body := &io.LimitedReader{R: r.Body}
+	parts := multipart.NewReader(body, parameters["boundary"])
+	for {
+		body.N = maxPartHeaderBytes
+		part, err := parts.NextPart()
+		// A truncated body gives an error that wraps io.EOF.
+		if err == io.EOF && body.N > 0 { //nolint:errorlint
+			return nil
+		}
+		if err != nil {
+			return err
+		}
+		body.N = math.MaxInt64
+		if err := f.readPart(part, store); err != nil {
+			return err
+		}
+	}
 }
 
 func (f *photoForm) readPart(part *multipart.Part, store photo.Store) error {

@@ -12,7 +12,7 @@ import (
 )
 
 func (s *server) GetReport(w http.ResponseWriter, r *http.Request, params api.GetReportParams) {
-	result, err := report.Get(r.Context(), s.pool, getActor(r), params)
+	result, err := report.Get(r.Context(), s.reportPool, getActor(r), params)
 	s.writeResult(w, r, result, err)
 }
 
@@ -38,12 +38,12 @@ func (s *server) ExportReport(w http.ResponseWriter, r *http.Request, params api
 	}
 }
 
-// buildWorkbook waits for its turn, because a large export holds a database connection for seconds.
+// buildWorkbook waits for its turn, because a large export takes much memory, and holds a connection of the small pool for seconds.
 func (s *server) buildWorkbook(r *http.Request, params api.ExportReportParams) (*excelize.File, error) {
 	select {
 	case s.exportSemaphore <- struct{}{}:
 		defer func() { <-s.exportSemaphore }()
-		return report.Export(r.Context(), s.pool, getActor(r), s.now(), params)
+		return report.Export(r.Context(), s.reportPool, getActor(r), s.now(), params)
 	case <-r.Context().Done():
 		return nil, r.Context().Err()
 	}

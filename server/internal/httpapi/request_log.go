@@ -10,15 +10,19 @@ import (
 
 type loggedUserContextKey struct{}
 
-// logRequests logs the route's pattern and never the URL, a header or a body: they hold tokens, passwords and phone numbers.
+// logRequests logs and counts each request by its route's pattern, and never by the URL, a header or a body: they hold
+// tokens, passwords and phone numbers.
 func (s *server) logRequests(routes *http.ServeMux, next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		s.metrics.RequestsInProgress.Inc()
+		defer s.metrics.RequestsInProgress.Dec()
 		var userID string
-		metrics := httpsnoop.CaptureMetrics(next, w, r.WithContext(context.WithValue(r.Context(), loggedUserContextKey{}, &userID)))
+		response := httpsnoop.CaptureMetrics(next, w, r.WithContext(context.WithValue(r.Context(), loggedUserContextKey{}, &userID)))
 		_, route := routes.Handler(r)
+		s.metrics.ObserveRequest(route, response.Code, response.Duration)
 		s.logger.LogAttrs(r.Context(), slog.LevelInfo, "request",
-			slog.String("route", route), slog.Int("status", metrics.Code), slog.Duration("duration", metrics.Duration),
-			slog.Int64("bytes", metrics.Written), slog.String("user", userID))
+			slog.String("route", route), slog.Int("status", response.Code), slog.Duration("duration", response.Duration),
+			slog.Int64("bytes", response.Written), slog.String("user", userID))
 	})
 }
 

@@ -13,11 +13,13 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/klauspost/compress/gzhttp"
 	"github.com/rs/cors"
+	"golang.org/x/sync/semaphore"
 	"golang.org/x/time/rate"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/events"
+	"clearherd/server/internal/metrics"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/problem"
@@ -33,7 +35,10 @@ var loadSpec = sync.OnceValues(api.GetSpec)
 
 // Options are the dependencies and settings of the API.
 type Options struct {
-	Pool            *pgxpool.Pool
+	Pool *pgxpool.Pool
+	// ReportPool serves reports and exports, and may be on a standby.
+	ReportPool      *pgxpool.Pool
+	Metrics         *metrics.Registry
 	Events          *events.Hub
 	Logger          *slog.Logger
 	Now             func() time.Time
@@ -58,7 +63,10 @@ type server struct {
 	settings api.Settings
 	proxies  trustedProxies
 
+	reportPool      *pgxpool.Pool
+	metrics         *metrics.Registry
 	photoWorker     *photoqueue.Worker
+	bodySemaphore   *semaphore.Weighted
 	exportSemaphore chan struct{}
 	rateLimiters    *rateLimiters
 }
@@ -88,7 +96,10 @@ func NewHandler(options Options) (http.Handler, error) {
 		settings: options.Settings,
 		proxies:  proxies,
 
+		reportPool:      options.ReportPool,
+		metrics:         options.Metrics,
 		photoWorker:     options.PhotoWorker,
+		bodySemaphore:   semaphore.NewWeighted(maxDecodedBodyBytes),
 		exportSemaphore: make(chan struct{}, maxConcurrentExports),
 		rateLimiters:    limiters,
 	}
@@ -102,7 +113,7 @@ func (s *server) buildRouter(spec *openapi3.T) http.Handler {
 	})
 	api.HandlerWithOptions(s, api.StdHTTPServerOptions{
 		BaseRouter:       routes,
-		Middlewares:      []api.MiddlewareFunc{s.newRequestValidator(spec)},
+		Middlewares:      []api.MiddlewareFunc{s.newRequestValidator(spec), s.receiveBody}, // The last runs first.
 		ErrorHandlerFunc: s.writeParameterError,
 	})
 

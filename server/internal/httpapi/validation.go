@@ -43,7 +43,7 @@ func init() {
 func (s *server) newRequestValidator(spec *openapi3.T) api.MiddlewareFunc {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			if err := validateRequest(spec, w, r); err != nil {
+			if err := validateRequest(spec, r); err != nil {
 				s.writeError(w, r, err)
 				return
 			}
@@ -52,7 +52,7 @@ func (s *server) newRequestValidator(spec *openapi3.T) api.MiddlewareFunc {
 	}
 }
 
-func validateRequest(spec *openapi3.T, w http.ResponseWriter, r *http.Request) error {
+func validateRequest(spec *openapi3.T, r *http.Request) error {
 	for name, values := range r.URL.Query() {
 		if !utf8.ValidString(strings.Join(values, " ")) {
 			return problem.NewInvalidField(name, "is not UTF-8")
@@ -63,11 +63,7 @@ func validateRequest(spec *openapi3.T, w http.ResponseWriter, r *http.Request) e
 	pathItem := spec.Paths.Value(path)
 	operation := pathItem.GetOperation(method)
 
-	maxBodyBytes, isBodyCheckedByHandler := maxBodyBytesByRoute[r.Pattern]
-	if !isBodyCheckedByHandler {
-		maxBodyBytes = maxJSONBodyBytes
-	}
-	r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
+	_, isBodyCheckedByHandler := maxBodyBytesByRoute[r.Pattern]
 
 	// requireSession has authenticated the request. Without security requirements the validator skips that step.
 	unsecuredOperation := *operation

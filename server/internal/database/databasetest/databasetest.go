@@ -28,6 +28,7 @@ import (
 const (
 	maxOpenDatabases   = 4
 	maxPoolConnections = "5"
+	reportPoolSize     = 2
 )
 
 var (
@@ -47,7 +48,7 @@ func RunTests(m *testing.M) {
 			log.Fatal(err)
 		}
 	}()
-	pool, err := openPool(context.Background(), *buildURL(templateName))
+	pool, err := openPool(context.Background(), *BuildURL(templateName))
 	if err != nil {
 		// Unlike log.Fatal, a panic lets the template be dropped.
 		log.Panic(err)
@@ -94,7 +95,7 @@ func createFromTemplate(t testing.TB, template string) *url.URL {
 	name := generateName()
 	require.NoError(t, createDatabase(name, template))
 	t.Cleanup(func() { require.NoError(t, dropDatabase(name)) })
-	return buildURL(name)
+	return BuildURL(name)
 }
 
 // CreateIfMissing returns the URL of the database with name, which outlasts the test.
@@ -104,13 +105,22 @@ func CreateIfMissing(t testing.TB, name string) *url.URL {
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); !ok || pgError.Code != pgerrcode.DuplicateDatabase {
 		require.NoError(t, err)
 	}
-	return buildURL(name)
+	return BuildURL(name)
 }
 
 // Open returns a small pool whose commits do not wait for the disk, and closes it when the test ends.
 func Open(t testing.TB, address *url.URL) *pgxpool.Pool {
 	t.Helper()
 	pool, err := openPool(t.Context(), *address)
+	require.NoError(t, err)
+	t.Cleanup(pool.Close)
+	return pool
+}
+
+// OpenForReports returns a pool for reports, and closes it when the test ends.
+func OpenForReports(t testing.TB, address *url.URL) *pgxpool.Pool {
+	t.Helper()
+	pool, err := database.OpenForReports(t.Context(), address.String(), reportPoolSize)
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
@@ -139,7 +149,7 @@ func dropDatabase(name string) error {
 func runMaintenanceStatement(sql string) error {
 	// t.Context is already cancelled when a cleanup function runs.
 	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, buildURL("postgres").String())
+	connection, err := pgx.Connect(ctx, BuildURL("postgres").String())
 	if err != nil {
 		return fmt.Errorf("start PostgreSQL or set DATABASE_URL: %w", err)
 	}
@@ -156,7 +166,8 @@ func openPool(ctx context.Context, address url.URL) (*pgxpool.Pool, error) {
 	return database.Open(ctx, address.String())
 }
 
-func buildURL(databaseName string) *url.URL {
+// BuildURL returns the URL of the database with databaseName, which need not exist.
+func BuildURL(databaseName string) *url.URL {
 	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
 	if err != nil {
 		log.Fatalf("parse DATABASE_URL: %v", err)

@@ -1,7 +1,6 @@
 package apitest
 
 import (
-	"bytes"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -94,6 +93,29 @@ func (c *Client) StartSending(request Request) <-chan Response {
 	return pending
 }
 
+// StartStalledUpload returns when all of request's body but its last byte is sent. finish sends that byte.
+func (c *Client) StartStalledUpload(request Request) (finish func() Response) {
+	stalled, resumed := make(chan struct{}), make(chan struct{})
+	request.stall = func() {
+		close(stalled)
+		select {
+		case <-resumed:
+		case <-c.t.Context().Done():
+		}
+	}
+	pending := c.StartSending(request)
+	select {
+	case <-stalled:
+	case response := <-pending:
+		assert.Fail(c.t, "the upload ended before its stall", "status %d: %s", response.Status, response.Body)
+		return func() Response { return response }
+	}
+	return func() Response {
+		close(resumed)
+		return <-pending
+	}
+}
+
 // SendConcurrently sends all requests at once and returns their responses in the same order.
 func (c *Client) SendConcurrently(requests ...Request) []Response {
 	responses := make([]Response, len(requests))
@@ -110,10 +132,11 @@ func (c *Client) exchange(request Request) (Response, error) {
 	if err != nil {
 		return Response{}, err
 	}
-	httpRequest, err := http.NewRequestWithContext(c.t.Context(), request.Method, c.serverURL+request.Path, bytes.NewReader(body))
+	httpRequest, err := http.NewRequestWithContext(c.t.Context(), request.Method, c.serverURL+request.Path, request.newBodyReader(body))
 	if err != nil {
 		return Response{}, err
 	}
+	httpRequest.ContentLength = int64(len(body))
 	httpRequest.Header.Set("Content-Type", contentType)
 	if token := c.GetToken(); token != "" {
 		httpRequest.Header.Set("Authorization", "Bearer "+token)

@@ -25,6 +25,9 @@ type Deployment struct {
 	DatabaseURL *url.URL
 	Pool        *pgxpool.Pool
 
+	// Environment has further variables for the processes, each as NAME=value.
+	Environment []string
+
 	binaryPath     string
 	photoDirectory string
 }
@@ -36,6 +39,7 @@ type Process struct {
 
 	deployment Deployment
 	port       string
+	logPath    string
 }
 
 // NewDeployment builds the server, and gives it a database with the organisation in organisation.sql.
@@ -88,26 +92,35 @@ func (p *Process) CutDatabaseConnections() {
 	p.ExecSQL(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1`, applicationName)
 }
 
+// ReadLog returns what the process has written to standard error.
+func (p *Process) ReadLog(t testing.TB) string {
+	t.Helper()
+	log, err := os.ReadFile(p.logPath)
+	require.NoError(t, err)
+	return string(log)
+}
+
 func (p *Process) start(t testing.TB) {
 	t.Helper()
 	logFile, err := os.Create(filepath.Join(t.TempDir(), "server.log"))
 	require.NoError(t, err)
 	defer logFile.Close()
+	p.logPath = logFile.Name()
 
 	p.Command = exec.Command(p.deployment.binaryPath)
 	p.Command.Stderr = logFile
 	p.Command.Env = append(os.Environ(),
 		"DATABASE_URL="+p.deployment.DatabaseURL.String(), "PHOTO_DIRECTORY="+p.deployment.photoDirectory,
 		"TOKEN_SIGNING_KEY="+tokenSigningKey, "HOST=127.0.0.1", "PORT="+p.port, "PGAPPNAME="+applicationName)
+	p.Command.Env = append(p.Command.Env, p.deployment.Environment...)
 	require.NoError(t, p.Command.Start())
 
 	waitUntil(t, "the server logs its address", func() bool {
-		log, err := os.ReadFile(logFile.Name())
-		require.NoError(t, err)
-		require.NotContains(t, string(log), "server stopped")
-		match := listeningLine.FindSubmatch(log)
+		log := p.ReadLog(t)
+		require.NotContains(t, log, "server stopped")
+		match := listeningLine.FindStringSubmatch(log)
 		if match != nil {
-			p.port = string(match[1])
+			p.port = match[1]
 		}
 		return match != nil
 	})

@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"io"
 	"maps"
 	"mime/multipart"
 	"net/http"
@@ -25,6 +26,8 @@ type Request struct {
 	isMultipart             bool
 	skipsResponseValidation bool
 	headers                 map[string]string
+	// stall is called before the last byte of the body is sent.
+	stall func()
 }
 
 // Get returns a GET request.
@@ -69,6 +72,22 @@ func (r Request) WithNewIdempotencyKey() Request {
 func (r Request) WithoutResponseValidation() Request {
 	r.skipsResponseValidation = true
 	return r
+}
+
+// stallingReader is empty, and its Read returns when the function does.
+type stallingReader func()
+
+func (stall stallingReader) Read([]byte) (int, error) {
+	stall()
+	return 0, io.EOF
+}
+
+func (r Request) newBodyReader(body []byte) io.Reader {
+	if r.stall == nil {
+		return bytes.NewReader(body)
+	}
+	lastIndex := len(body) - 1
+	return io.MultiReader(bytes.NewReader(body[:lastIndex]), stallingReader(r.stall), bytes.NewReader(body[lastIndex:]))
 }
 
 func (r Request) encodeBody() (body []byte, contentType string, err error) {

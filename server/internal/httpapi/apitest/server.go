@@ -6,8 +6,10 @@ import (
 	"context"
 	_ "embed"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"net/url"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -20,6 +22,7 @@ import (
 	"clearherd/server/internal/database/databasetest"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/httpapi"
+	"clearherd/server/internal/metrics"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/tracking"
@@ -85,6 +88,7 @@ func startServer(t testing.TB, databaseURL *url.URL, configure ...func(*httpapi.
 		TokenSigningKey: []byte(tokenSigningKey),
 		PhotoDirectory:  t.TempDir(),
 	}
+	server.options.ReportPool = databasetest.OpenForReports(t, databaseURL)
 	server.options.Settings.TileURLTemplates = []string{}
 	for _, apply := range configure {
 		apply(&server.options)
@@ -97,6 +101,7 @@ func startServer(t testing.TB, databaseURL *url.URL, configure ...func(*httpapi.
 func (s *Server) StartInstance() *Server {
 	s.t.Helper()
 	instance := *s
+	instance.options.Metrics = metrics.NewRegistry(s.options.Pool, s.options.ReportPool)
 	instance.options.Events = events.NewHub(s.Pool, s.options.Logger)
 	instance.options.PhotoWorker = photoqueue.NewWorker(
 		s.Pool, photo.Store{Directory: s.options.PhotoDirectory}, instance.options.Events, s.options.Logger, s.Clock.Now)
@@ -140,6 +145,21 @@ func (s *Server) GetTest() testing.TB {
 	return s.t
 }
 
+// GetMetrics returns what Prometheus would read from this instance.
+func (s *Server) GetMetrics() string {
+	s.t.Helper()
+	response := httptest.NewRecorder()
+	s.options.Metrics.NewHandler().ServeHTTP(response, httptest.NewRequestWithContext(s.t.Context(), http.MethodGet, "/metrics", nil))
+	require.Equal(s.t, http.StatusOK, response.Code)
+	return response.Body.String()
+}
+
+// WaitForMetric returns once GetMetrics has expectedLine.
+func (s *Server) WaitForMetric(expectedLine string) {
+	s.t.Helper()
+	s.WaitUntil("the metrics have "+expectedLine, func() bool { return strings.Contains(s.GetMetrics(), "\n"+expectedLine+"\n") })
+}
+
 // ExecSQL runs sql as the administrator would.
 func (s *Server) ExecSQL(sql string, args ...any) {
 	s.t.Helper()
@@ -158,11 +178,22 @@ func (s *Server) CountRows(source string) int {
 // LockTable makes every write to table wait until release is called, so that a test can order transactions.
 func (s *Server) LockTable(table string) (release func()) {
 	s.t.Helper()
+	return s.lockTable(table, "SHARE")
+}
+
+// LockTableForReads is LockTable for reads too.
+func (s *Server) LockTableForReads(table string) (release func()) {
+	s.t.Helper()
+	return s.lockTable(table, "ACCESS EXCLUSIVE")
+}
+
+func (s *Server) lockTable(table, mode string) (release func()) {
+	s.t.Helper()
 	connection, err := pgx.ConnectConfig(s.t.Context(), s.Pool.Config().ConnConfig)
 	require.NoError(s.t, err)
 	release = func() { require.NoError(s.t, connection.Close(context.Background())) }
 	s.t.Cleanup(release)
-	_, err = connection.Exec(s.t.Context(), "BEGIN; LOCK TABLE "+table+" IN SHARE MODE")
+	_, err = connection.Exec(s.t.Context(), "BEGIN; LOCK TABLE "+table+" IN "+mode+" MODE")
 	require.NoError(s.t, err)
 	return release
 }

@@ -1,7 +1,10 @@
 package apitest
 
 import (
+	"bytes"
+	"encoding/json"
 	"net/url"
+	"testing"
 	"time"
 
 	"github.com/stretchr/testify/require"
@@ -32,6 +35,13 @@ func BuildPoints(from, to time.Time, startNorthM, speedKmh float64) []api.NewTra
 // BuildUpload returns POST /tracks for "vehicle".
 func BuildUpload(points ...api.NewTrackPoint) Request {
 	return Post("/tracks", Fields{"vehicleId": "vehicle", "points": points})
+}
+
+// BuildPaddedUpload returns POST /tracks with spaces after batch, so that the body has byteCount bytes.
+func BuildPaddedUpload(t testing.TB, byteCount int, batch api.TrackBatch) Request {
+	body, err := json.Marshal(batch)
+	require.NoError(t, err)
+	return Post("/tracks", append(body, bytes.Repeat([]byte(" "), byteCount-len(body))...))
 }
 
 // BuildPlayback returns GET /tracks for "vehicle".

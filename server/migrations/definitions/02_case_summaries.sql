@@ -42,11 +42,17 @@ LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
 LEFT JOIN receipts r ON r.case_id = c.id;
 
 -- Unlike an update of every row, a reload keeps the rows in time order, so that a range of days is a range of pages.
-CREATE FUNCTION rebuild_case_summaries() RETURNS void LANGUAGE sql AS $$
+-- Building the text index afterwards is several times quicker than adding each row to it.
+CREATE FUNCTION rebuild_case_summaries() RETURNS void LANGUAGE plpgsql SET maintenance_work_mem = '256MB' AS $$
+DECLARE
+    create_index_sql text := pg_get_indexdef(to_regclass('case_summaries_by_text'));
+BEGIN
+    DROP INDEX case_summaries_by_text;
     TRUNCATE case_summaries;
     INSERT INTO case_summaries SELECT * FROM computed_case_summaries ORDER BY created_at;
+    EXECUTE create_index_sql;
     ANALYZE case_summaries;
-$$;
+END $$;
 
 -- Triggers call this inside the write's transaction, which holds the case's lock.
 -- PostgreSQL would plan this for each call, which takes longer than running it. Every join is on a case's id.

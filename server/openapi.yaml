@@ -1001,6 +1001,7 @@ components:
         regionId: { type: string, description: The village. }
         village: { $ref: '#/components/schemas/RegionName' }
         township: { $ref: '#/components/schemas/RegionName' }
+        farmId: { $ref: '#/components/schemas/Id' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         reporterName: { type: string }
@@ -1062,6 +1063,8 @@ components:
       description: |
         With `originalCaseId`, a follow-up by a collector from whom that case was taken by a cancellation or a reassignment.
         It takes over their evidence and tag reservations. A second one needs evidence that no follow-up has taken.
+
+        Without a `farmId` of its county, the case joins the farm with its `reporterPhone` and village, or creates one.
       additionalProperties: false
       required:
         [id, regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
@@ -1082,6 +1085,7 @@ components:
         isBroughtInByKeeper: { $ref: '#/components/schemas/IsBroughtInByKeeper' }
         createdAt: { $ref: '#/components/schemas/Time' }
         originalCaseId: { $ref: '#/components/schemas/Id' }
+        farmId: { $ref: '#/components/schemas/Id' }
     Acceptance:
       type: object
       additionalProperties: false

@@ -127,3 +127,5 @@ SELECT id, case_id, CASE WHEN is_rejected THEN 'rejected' ELSE 'cleared' END,
 FROM decided;
 
 DROP VIEW disposed_history;
+
+SELECT rebuild_farms();

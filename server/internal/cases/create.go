@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/farm"
 	"clearherd/server/internal/problem"
 	"clearherd/server/internal/region"
 )
@@ -35,6 +36,12 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			return api.Case{}, err
 		}
 	}
+	farmID, err := w.getFarmWriter().LinkCase(ctx, cmp.Or(input.FarmID, evidenceTakeover.original.FarmID), farm.Report{
+		VillageID: input.RegionID, KeeperName: input.ReporterName, Phone: reporterPhone, Lat: input.Lat, Lng: input.Lng,
+	})
+	if err != nil {
+		return api.Case{}, err
+	}
 	createdAt := w.ResolveTime(input.CreatedAt)
 	caseNo, err := w.allocateCaseNo(ctx, countyID, createdAt)
 	if err != nil {
@@ -42,16 +49,16 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	}
 
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, reporter_phone,
+		INSERT INTO cases (id, case_no, county_id, region_id, farm_id, lat, lng, reporter_name, reporter_phone,
 		                   source_call_phone, source_call_at, source_call_sent_at, species, reported_head, estimated_weight_kg,
 		                   is_epidemic_suspected, is_brought_in_by_keeper, plant_id, original_case_id, created_by, created_at, updated_at)
-		VALUES (@id, @case_no, @county_id::text, @region_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
+		VALUES (@id, @case_no, @county_id::text, @region_id, @farm_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
 		        @source_call_phone, @source_call_at, @source_call_sent_at, @species, @reported_head, @estimated_weight_kg,
 		        @is_epidemic_suspected, @is_brought_in_by_keeper,
 		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
 		        @original_case_id, @user_id, @created_at, @now)`,
 		pgx.StrictNamedArgs{
-			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID,
+			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID, "farm_id": farmID,
 			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
@@ -71,6 +78,10 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	}
 	w.AnnounceCase(input.ID)
 	return w.getCase(ctx, input.ID)
+}
+
+func (w Writer) getFarmWriter() farm.Writer {
+	return farm.Writer{Context: w.Context}
 }
 
 func (w Writer) getCountyOfVillage(ctx context.Context, regionID string) (string, error) {

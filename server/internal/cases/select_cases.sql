@@ -13,7 +13,7 @@ inspection_documents AS NOT MATERIALIZED (
 case_links AS NOT MATERIALIZED (
     SELECT id, original_case_id, json_build_object('id', id, 'caseNo', case_no, 'createdBy', created_by) AS link FROM visible_cases)
 SELECT json_build_object(
-    'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id,
+    'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id, 'farmId', c.farm_id,
     'village', village.region_name,
     'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
     'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,

@@ -72,6 +72,16 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/api/**'],
-    rules: { 'no-restricted-imports': ['error', { name: 'axios', message: 'Requests go through src/api.' }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'axios', message: 'Requests go through src/api.' },
+        {
+          name: 'react-native',
+          importNames: ['Button', 'Pressable', 'TouchableHighlight', 'TouchableOpacity', 'TouchableWithoutFeedback'],
+          message: 'Use components/Pressable, which ignores the second half of a double tap.',
+        },
+      ],
+    },
   },
 ]);

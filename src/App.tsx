@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { DoubleTapProvider } from './components/DoubleTap';
 import { NowContext } from './components/NowContext';
 import { ToastHost } from './components/Toast';
 import { DeviceContext } from './device/DeviceContext';
@@ -30,12 +31,14 @@ export function App({ services }: { services: Services }): ReactNode {
               <DeviceContext value={services.device}>
                 <NowProvider clock={services.clock}>
                   <StatusBar style="dark" />
-                  <ToastHost>
-                    {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
-                    <ErrorBoundary FallbackComponent={CrashScreen}>
-                      <Routes />
-                    </ErrorBoundary>
-                  </ToastHost>
+                  <DoubleTapProvider>
+                    <ToastHost>
+                      {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
+                      <ErrorBoundary FallbackComponent={CrashScreen}>
+                        <Routes />
+                      </ErrorBoundary>
+                    </ToastHost>
+                  </DoubleTapProvider>
                 </NowProvider>
               </DeviceContext>
             </ServicesContext>

@@ -6,6 +6,9 @@ import type { PhoneState } from '../../dev/stand-ins/device/controls';
 
 type Name = string | RegExp;
 
+/** The duration of each press and of the gap between them, in which the app renders the result of the first. */
+const DOUBLE_TAP_DELAY_MS = 50;
+
 /** Drives the app as its user would: by the words on the screen that is in front. */
 export class Phone {
   constructor(readonly page: Page) {}
@@ -42,6 +45,12 @@ export class Phone {
 
   async press(name: Name) {
     await this.getButton(name).first().click();
+  }
+
+  /** Taps a button's position twice, whatever is there the second time. Resolves when the app takes taps there again. */
+  async doubleTap(name: Name) {
+    await this.getButton(name).first().dblclick({ delay: DOUBLE_TAP_DELAY_MS });
+    await expect(this.page.getByTestId('double-tap-overlay')).toHaveCount(0);
   }
 
   async choose(name: Name) {

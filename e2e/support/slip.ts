@@ -12,8 +12,9 @@ export async function openSlip(phone: Phone) {
 export async function signSlip(phone: Phone) {
   await phone.press(/^Sign( again)?$/);
   const { mouse } = phone.page;
-  const { x, y } = (await phone.page.getByTestId('signature-pad').boundingBox())!;
-  await mouse.move(x + 50, y + 130);
+  const pad = phone.page.getByTestId('signature-pad');
+  await pad.hover({ position: { x: 50, y: 130 } });
+  const { x, y } = (await pad.boundingBox())!;
   await mouse.down();
   for (let step = 0; step < 60; step++) {
     // Loops of decreasing height, which resemble handwriting in the screenshots.

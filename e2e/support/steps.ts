@@ -51,12 +51,11 @@ export async function takeInspectionPhotos(phone: Phone) {
   await expect(phone.getButton('Capture')).toBeHidden();
 }
 
-async function inspectLoad(phone: Phone) {
+export async function fillInspection(phone: Phone) {
   await phone.press(/^Inspect:/);
   await phone.fill('Total weight', '285');
   await phone.choose('Disease');
   await takeInspectionPhotos(phone);
-  await phone.press('Save inspection');
 }
 
 async function scanTags(phone: Phone, tagNos: string[]) {
@@ -80,7 +79,8 @@ async function disinfectSite(phone: Phone) {
 /** From an assigned three-pig case on the screen to Collected. */
 export async function collectLoad(phone: Phone, tagNos = TAG_NOS) {
   await phone.press('Arrive');
-  await inspectLoad(phone);
+  await fillInspection(phone);
+  await phone.press('Save inspection');
   await scanTags(phone, tagNos);
   await disinfectSite(phone);
   await phone.expectText('4 of 4 done');

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { addMonths, eachDayOfInterval, endOfISOWeek, endOfMonth, format, startOfISOWeek, startOfMonth } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { countDays, getDayStart, toBusinessDate } from '@/domain/dateRange';
 import { formatDate, formatDateRange, formatPattern } from '@/format/timeText';
@@ -13,6 +13,7 @@ import type { DateRange } from '@/types/ranges';
 import { Dialog } from './Dialog';
 import { ErrorHint, Hint } from './Hint';
 import { useNow } from './NowContext';
+import { Pressable } from './Pressable';
 import { StepButton } from './StepButton';
 import { Text } from './Text';
 
@@ -115,6 +116,7 @@ function DayButton({ date, range, isInMonth, isDisabled, onPress }: DayButtonPro
 
   return (
     <Pressable
+      isRepeatable
       role="button"
       aria-label={formatDate(getDayStart(date), now)}
       disabled={isDisabled}

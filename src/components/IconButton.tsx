@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { type ColorName, colors, floatingShadow } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { useGuardedPress } from './useGuardedPress';
 
 interface IconButtonProps {

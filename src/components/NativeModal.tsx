@@ -1,6 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import { DoubleTapOverlay } from './DoubleTap';
+
 /**
  * iOS refuses to present a modal while another is still being dismissed, and React Native does not try again.
  * An unmounted Modal gets no onDismiss, so the next one waits for a few frames.
@@ -35,6 +37,7 @@ export function NativeModal({ title, isTransparent = false, onClose, children }:
       onRequestClose={onClose}
     >
       {children}
+      <DoubleTapOverlay />
     </Modal>
   );
 }

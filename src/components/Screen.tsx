@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { clsx } from 'clsx';
 import { createContext, type ReactElement, type ReactNode, use, useRef, useState } from 'react';
 import { type RefreshControlProps, View, type ViewInstance } from 'react-native';
 import {
@@ -8,7 +9,6 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { useToastAboveFooter } from './Toast';
 
 /** Room for a field's error message above the keyboard, and for its label below the header. */
@@ -76,10 +76,10 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            className={hasTabBar ? 'bg-white px-4 py-3' : 'border-t border-border bg-white px-4 py-3'}
+            className={clsx('gap-2 bg-white px-4 py-3', !hasTabBar && 'border-t border-border')}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            <DoubleTapGuard>{footer}</DoubleTapGuard>
+            {footer}
           </View>
         </KeyboardStickyView>
       ) : null}

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 
 interface StepButtonProps {
   direction: 'decrease' | 'increase';
@@ -18,6 +19,7 @@ export function StepButton({ direction, label, isDisabled = false, onPress }: St
   const isFilled = direction === 'increase' && !isDisabled;
   return (
     <Pressable
+      isRepeatable
       role="button"
       aria-label={t(`common.${direction}`, { label })}
       disabled={isDisabled}

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { colors } from '@/theme';
 
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {

@@ -1,13 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
 import { floatingShadow } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useIsNarrow } from './useIsNarrow';
 

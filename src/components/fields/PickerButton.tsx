@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { getPillClassName } from '../Input';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 
 interface PickerButtonProps {

@@ -2,12 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPECIES } from '@/domain/caseFacts';
 
 import { speciesIcons } from '../caseIcons';
 import { Icon } from '../Icon';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import { type FieldProps, useField } from './useField';

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
+import { Pressable } from '../Pressable';
 import { Text } from '../Text';
 import { type FieldProps, useField } from './useField';
 

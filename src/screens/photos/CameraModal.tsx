@@ -1,11 +1,12 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { logError } from '@/api/ApiError';
 import { Chip } from '@/components/Chip';
 import { FullScreenModal } from '@/components/FullScreenModal';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { useGuardedPress } from '@/components/useGuardedPress';
 import { shrinkPhoto } from '@/device/shrinkPhoto';

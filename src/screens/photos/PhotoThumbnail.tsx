@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconCircle } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { isValidRecord } from '@/domain/caseFacts';
 import { syncStyles } from '@/screens/shared/syncStyles';

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { useUserServices } from '@/services/ServicesContext';
 import type { Photo, PhotoKind } from '@/types/api';

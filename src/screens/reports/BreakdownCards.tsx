@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { speciesIcons, statusStyles } from '@/components/caseIcons';
 import { Icon } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatNumber, formatWeight } from '@/format/numberText';

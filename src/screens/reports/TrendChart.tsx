@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
+import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { getDayStart } from '@/domain/dateRange';
 import { formatNumber } from '@/format/numberText';

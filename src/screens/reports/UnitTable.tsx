@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
+import { Pressable } from '@/components/Pressable';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { formatRegion } from '@/format/caseText';

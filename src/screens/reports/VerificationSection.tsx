@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RowCard } from '@/components/Card';
 import { verificationStyles } from '@/components/caseIcons';
 import { Chip } from '@/components/Chip';
 import { Hint } from '@/components/Hint';
+import { Pressable } from '@/components/Pressable';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { VerificationBadge } from '@/components/VerificationBadge';

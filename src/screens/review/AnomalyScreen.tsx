@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ErrorState } from '@/components/EmptyState';
 import { Header } from '@/components/Header';
 import { IconButton } from '@/components/IconButton';
@@ -40,7 +39,7 @@ export function AnomalyScreen({ navigation, route }: ScreenProps<'Anomaly'>): Re
       action={next && <IconButton icon="skip-next-outline" accessibilityLabel={t('review.skip')} onPress={showNext} />}
     />
   );
-  // The key starts the next anomaly at the top, and restarts its guards against a double tap.
+  // The key starts the next anomaly at the top.
   return (
     <AnomalyView
       key={anomalyId}
@@ -87,22 +86,19 @@ function AnomalyView({ caseId, anomalyId, header, hasNext, onDone }: AnomalyView
       footer={<DecisionActions anomaly={anomaly} village={record.village} hasNext={hasNext} onDone={onDone} />}
       refreshControl={refreshControl}
     >
-      {/* The previous decision's dialog had its button over these rows, and one of them dials the keeper. */}
-      <DoubleTapGuard>
-        <DecisionHistory anomaly={anomaly} />
-        {caseCount > 1 && (
-          <Notice
-            tone="info"
-            icon="layers-outline"
-            title={t('review.coversCases', { count: caseCount })}
-            message={t('review.coversCasesDetail')}
-          />
-        )}
-        {anomalies.map((shown) => (
-          <EvidenceCard key={shown.id} anomaly={shown} record={record} />
-        ))}
-        <CaseEssentials record={record} shownAnomalies={anomalies} />
-      </DoubleTapGuard>
+      <DecisionHistory anomaly={anomaly} />
+      {caseCount > 1 && (
+        <Notice
+          tone="info"
+          icon="layers-outline"
+          title={t('review.coversCases', { count: caseCount })}
+          message={t('review.coversCasesDetail')}
+        />
+      )}
+      {anomalies.map((shown) => (
+        <EvidenceCard key={shown.id} anomaly={shown} record={record} />
+      ))}
+      <CaseEssentials record={record} shownAnomalies={anomalies} />
     </Screen>
   );
 }

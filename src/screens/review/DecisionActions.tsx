@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Hint } from '@/components/Hint';
 import { canResolve, isRejected } from '@/domain/anomalies';
 import { buildDraftKey } from '@/domain/drafts';
@@ -61,8 +60,7 @@ export function DecisionActions({ anomaly, village, hasNext, onDone }: DecisionA
           />
         </View>
       ) : (
-        // These can appear under a finger that was on its way to Clear.
-        <DoubleTapGuard>
+        <>
           {!anomaly.resolved && (
             <Hint
               isCentered
@@ -80,7 +78,7 @@ export function DecisionActions({ anomaly, village, hasNext, onDone }: DecisionA
             />
           )}
           <Button label={t(hasNext ? 'review.next' : 'review.done')} onPress={onDone} />
-        </DoubleTapGuard>
+        </>
       )}
       {decision && (
         <DecisionDialog {...decision} village={village} onSaved={onDone} onClose={() => setDecision(undefined)} />

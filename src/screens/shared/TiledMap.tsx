@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAcceptTap } from '@/components/DoubleTap';
 import { Text } from '@/components/Text';
 import { useDevice } from '@/device/DeviceContext';
 import type { MapViewProps } from '@/device/map/types';
@@ -11,15 +12,26 @@ import { selectReference } from '@/store/reference';
 type TiledMapProps = Omit<MapViewProps, 'tiles' | 'accessibilityLabel' | 'onTileAvailabilityChange'>;
 
 /** The map with the server's tile settings, and a note while the tiles do not load. */
-export function TiledMap(props: TiledMapProps): ReactNode {
+export function TiledMap({ onPressMarker, ...props }: TiledMapProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const tiles = useAppSelector((state) => selectReference(state).settings);
   const [hasTiles, setHasTiles] = useState(true);
+  const acceptTap = useAcceptTap();
+
+  function handlePressMarker(id: string): void {
+    if (acceptTap({})) onPressMarker?.(id);
+  }
 
   return (
     <View className="flex-1">
-      <MapView {...props} tiles={tiles} accessibilityLabel={t('map.title')} onTileAvailabilityChange={setHasTiles} />
+      <MapView
+        {...props}
+        tiles={tiles}
+        onPressMarker={onPressMarker && handlePressMarker}
+        accessibilityLabel={t('map.title')}
+        onTileAvailabilityChange={setHasTiles}
+      />
       {!hasTiles && (
         <View pointerEvents="none" className="absolute inset-x-0 bottom-0 bg-warning-tint px-3 py-0.5">
           <Text variant="caption" color="warning" className="text-center">

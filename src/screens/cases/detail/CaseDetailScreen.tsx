@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { verificationStyles } from '@/components/caseIcons';
-import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { Header } from '@/components/Header';
 import { Hint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
@@ -125,13 +124,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
           {syncState && <CaseSyncStatus state={syncState} />}
         </Header>
       }
-      footer={
-        step && (
-          <DoubleTapGuard key={step}>
-            <NextStepAction record={record} step={step} />
-          </DoubleTapGuard>
-        )
-      }
+      footer={step && <NextStepAction key={step} record={record} step={step} />}
       refreshControl={refreshControl}
     >
       {record.status !== 'cancelled' && <ProgressSteps status={record.status} />}

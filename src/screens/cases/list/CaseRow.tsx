@@ -2,12 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InlineStatus } from '@/components/Badge';
 import { speciesIcons } from '@/components/caseIcons';
 import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
+import { Pressable } from '@/components/Pressable';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';

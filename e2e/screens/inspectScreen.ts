@@ -20,14 +20,6 @@ const CONTRAST_AND_LABEL_RULES = [
   'role-img-alt',
 ];
 const SMALL_PHONE = { width: 320, height: 568 };
-const LARGE_TEXT_SCALE = 1.3;
-/** A browser has no system font scale, so the theme's sizes are overridden instead. */
-const LARGE_TEXT_STYLE = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 22, '2xl': 28 })
-  .map(
-    ([name, size]) =>
-      `.text-${name}${name === 'base' ? ', input' : ''} { font-size: ${size * LARGE_TEXT_SCALE}px !important; line-height: 1.33 !important }`,
-  )
-  .join('\n');
 
 /**
  * Waits for text, then scans the screen with axe. The screenshots project instead saves it to build/screenshots,
@@ -51,7 +43,7 @@ export async function inspectScreen(phone: Phone, name: string, text: string | R
   await page.evaluate(() => window.phone!.changeLanguage('en'));
 
   const viewport = page.viewportSize()!;
-  const largeText = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+  const largeText = await phone.enlargeText();
   await page.setViewportSize(SMALL_PHONE);
   await saveScreenshot(phone, `${name}-small`);
   await largeText.evaluate((element: Element) => element.remove());

@@ -8,6 +8,14 @@ type Name = string | RegExp;
 
 /** The duration of each press and of the gap between them, in which the app renders the result of the first. */
 const DOUBLE_TAP_DELAY_MS = 50;
+const LARGE_TEXT_SCALE = 1.3;
+/** A browser has no system font scale, so the theme's sizes are overridden instead. */
+const LARGE_TEXT_STYLE = Object.entries({ xs: 12, sm: 14, base: 16, lg: 18, xl: 22, '2xl': 28 })
+  .map(
+    ([name, size]) =>
+      `.text-${name}${name === 'base' ? ', input' : ''} { font-size: ${size * LARGE_TEXT_SCALE}px !important; line-height: 1.33 !important }`,
+  )
+  .join('\n');
 
 /** Drives the app as its user would: by the words on the screen that is in front. */
 export class Phone {
@@ -36,6 +44,10 @@ export class Phone {
       .and(this.page.locator(':not([aria-hidden="true"] *)'))
       .filter({ visible: true })
       .first();
+  }
+
+  getToast(title: string) {
+    return this.page.getByRole('alert').filter({ hasText: title });
   }
 
   /** The Leaflet page of the screen that is in front. */
@@ -115,6 +127,11 @@ export class Phone {
 
   async goOnline() {
     await this.setState({ isAirplaneMode: false });
+  }
+
+  /** Resolves to the style element, whose removal restores the text size. */
+  enlargeText() {
+    return this.page.addStyleTag({ content: LARGE_TEXT_STYLE });
   }
 
   async restartApp() {

@@ -10,13 +10,16 @@ import { Pressable } from '@/components/Pressable';
 import { Text } from '@/components/Text';
 import { getDayStart } from '@/domain/dateRange';
 import { formatNumber } from '@/format/numberText';
-import { formatDate, formatDateRange, formatPattern } from '@/format/timeText';
+import { formatDateRange, formatPattern } from '@/format/timeText';
 import { colors } from '@/theme';
 import type { Report, TrendRow } from '@/types/api';
 
 const PLOT_HEIGHT = 96;
 const PLOT_MARGIN = 8;
 const MAX_LABEL_COUNT = 4;
+const LABEL_WIDTH = 60;
+/** How far a label can extend beyond the plot before the card clips it. The value axis adds room on the left. */
+const LABEL_OVERHANG = { left: 22, right: 12 };
 /** With more rows than this, only the selected one has a dot. */
 const MAX_DOT_COUNT = 14;
 
@@ -32,6 +35,11 @@ function listGridValues(axisMaximum: number): number[] {
 
 function getColumnCentre(index: number, columnCount: number, width: number): number {
   return ((index + 0.5) / columnCount) * width;
+}
+
+function getLabelLeft(centre: number, plotWidth: number): number {
+  const maxLeft = plotWidth + LABEL_OVERHANG.right - LABEL_WIDTH;
+  return Math.max(-LABEL_OVERHANG.left, Math.min(centre - LABEL_WIDTH / 2, maxLeft));
 }
 
 interface TrendChartProps {
@@ -52,9 +60,7 @@ export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: Tre
   const formatValue = (row: TrendRow): string =>
     t('reports.trendValue', { period: formatDateRange(row, now), count: row.caseCount });
   const formatLabel = ({ from }: TrendRow): string =>
-    trendBucket === 'month'
-      ? formatPattern(getDayStart(from), t('time.shortMonthPattern'))
-      : formatDate(getDayStart(from), now);
+    formatPattern(getDayStart(from), t(trendBucket === 'month' ? 'time.shortMonthPattern' : 'time.datePattern'));
 
   return (
     <Card className="px-3 pb-3">
@@ -91,8 +97,11 @@ export function TrendChart({ report: { trend, trendBucket }, onOpenPeriod }: Tre
                 index % labelInterval === 0 && (
                   <View
                     key={row.from}
-                    className="absolute -ml-10 w-20"
-                    style={{ left: getColumnCentre(index, trend.length, width) }}
+                    className="absolute"
+                    style={{
+                      width: LABEL_WIDTH,
+                      left: getLabelLeft(getColumnCentre(index, trend.length, width), width),
+                    }}
                   >
                     <Text variant="caption" color="secondary" allowFontScaling={false} className="text-center">
                       {formatLabel(row)}

@@ -12,7 +12,7 @@ import { formatRegion } from '@/format/caseText';
 import { formatNumber } from '@/format/numberText';
 import type { Region, Report } from '@/types/api';
 
-import { type Basis, formatTonnes, getQuantities, type Quantities } from './figures';
+import { type Basis, formatTonnes, getQuantities, getTonneDecimalCount, type Quantities } from './figures';
 
 const COLLAPSED_ROW_COUNT = 6;
 
@@ -47,6 +47,12 @@ export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTabl
       return sort.isDescending ? -order : order;
     });
   const hiddenCount = isExpanded ? 0 : Math.max(0, rows.length - COLLAPSED_ROW_COUNT);
+  const totals = getQuantities(report.totals, basis);
+  const formatCells = ({ caseCount, head, weightKg }: Quantities): string[] => [
+    formatNumber(caseCount),
+    formatNumber(head),
+    formatTonnes(weightKg, getTonneDecimalCount(totals.weightKg)),
+  ];
 
   return (
     <Section title={t('reports.byUnit')}>
@@ -56,7 +62,7 @@ export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTabl
           <TableRow
             key={region.id}
             name={formatRegion(region)}
-            quantities={quantities}
+            cells={formatCells(quantities)}
             className={index % 2 === 1 ? 'bg-mist' : 'bg-white'}
             onPress={() => onOpenRegion(region)}
           />
@@ -72,7 +78,7 @@ export function UnitTable({ report, basis, onOpenRegion, onOpenTotal }: UnitTabl
         <TableRow
           isTotal
           name={t('reports.total')}
-          quantities={getQuantities(report.totals, basis)}
+          cells={formatCells(totals)}
           className="bg-panel"
           onPress={onOpenTotal}
         />
@@ -121,7 +127,7 @@ function TableHeader({ sort, onSortChange }: { sort: Sort; onSortChange: (sort: 
 
 interface TableRowProps {
   name: string;
-  quantities?: Quantities;
+  cells?: string[];
   icon?: IconName;
   isTotal?: boolean;
   className: string;
@@ -130,26 +136,23 @@ interface TableRowProps {
 
 function TableRow({
   name,
-  quantities,
+  cells,
   icon = 'chevron-right',
   isTotal = false,
   className,
   onPress,
 }: TableRowProps): ReactNode {
   const variant = isTotal ? 'labelStrong' : 'label';
-  const cells = quantities
-    ? [formatNumber(quantities.caseCount), formatNumber(quantities.head), formatTonnes(quantities.weightKg)]
-    : [];
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className={clsx('min-h-touch flex-row items-center py-1 pl-3 pr-1 active:opacity-70', className)}
     >
-      <Text variant={variant} color={quantities ? 'ink' : 'brand'} className="flex-[1.5]">
+      <Text variant={variant} color={cells ? 'ink' : 'brand'} className="flex-[1.5]">
         {name}
       </Text>
-      {cells.map((cell, index) => (
+      {cells?.map((cell, index) => (
         <Text key={index} variant={variant} className="flex-1 text-right">
           {cell}
         </Text>

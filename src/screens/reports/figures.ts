@@ -19,10 +19,17 @@ export function getQuantities(figures: ReportFigures, basis: Basis): Quantities 
   return { caseCount: figures.caseCount, head: figures[`${basis}Head`], weightKg: figures[`${basis}WeightKg`] };
 }
 
-/** One decimal, or three for a weight that would round to nothing. */
-export function formatTonnes(weightKg: number): string {
-  const maximumFractionDigits = weightKg < 100 ? 3 : 1;
-  return new Intl.NumberFormat('en', { minimumFractionDigits: 1, maximumFractionDigits }).format(
-    weightKg / KILOGRAMS_PER_TONNE,
-  );
+/** Returns the decimals for a column of tonnes: as many as its total has room for, down to the kilogram. */
+export function getTonneDecimalCount(totalWeightKg: number): number {
+  const totalTonnes = totalWeightKg / KILOGRAMS_PER_TONNE;
+  if (totalTonnes < 100) return 3;
+  return totalTonnes < 1000 ? 2 : 1;
+}
+
+export function formatTonnes(weightKg: number, decimalCount = 1): string {
+  const format = new Intl.NumberFormat('en', {
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
+  });
+  return format.format(weightKg / KILOGRAMS_PER_TONNE);
 }

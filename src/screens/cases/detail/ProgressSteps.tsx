@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,9 +10,16 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import { PROGRESS_STATUSES } from '@/domain/transitions';
 import type { CaseStatus } from '@/types/api';
 
+const MIN_LABEL_GAP = 3;
+
+/** Each step has a label if all of them fit. Otherwise one line names the current step. */
 export function ProgressSteps({ status }: { status: CaseStatus }): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const [labelWidths, setLabelWidths] = useState<Record<string, number>>({});
+  const maxLabelWidth = rowWidth / PROGRESS_STATUSES.length - MIN_LABEL_GAP;
+  const hasLabels = !isNarrow && Object.values(labelWidths).every((width) => width <= maxLabelWidth);
   const currentIndex = PROGRESS_STATUSES.findIndex((step) => step === status);
   const lastIndex = PROGRESS_STATUSES.length - 1;
   const label = t('caseDetail.progress', {
@@ -23,7 +30,7 @@ export function ProgressSteps({ status }: { status: CaseStatus }): ReactNode {
 
   return (
     <View accessible role="img" aria-label={label}>
-      <View className="-mx-2 flex-row">
+      <View className="-mx-2 flex-row" onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
         {PROGRESS_STATUSES.map((step, index) => {
           const isCurrent = index === currentIndex;
           const isReached = index <= currentIndex;
@@ -58,21 +65,25 @@ export function ProgressSteps({ status }: { status: CaseStatus }): ReactNode {
                   )}
                 />
               </View>
-              {!isNarrow && (
+              {/* A hidden label stays mounted, so that it is measured again when the language or the text size changes. */}
+              <View className={clsx('items-center self-stretch', !hasLabels && 'h-0 overflow-hidden')}>
                 <Text
                   variant={isCurrent ? 'captionStrong' : 'caption'}
                   color={isCurrent ? 'brand' : isReached ? 'ink' : 'secondary'}
                   numberOfLines={1}
                   adjustsFontSizeToFit
+                  onLayout={({ nativeEvent: { layout } }) =>
+                    setLabelWidths((widths) => ({ ...widths, [step]: layout.width }))
+                  }
                 >
                   {t(`terms.status.${step}`)}
                 </Text>
-              )}
+              </View>
             </View>
           );
         })}
       </View>
-      {isNarrow && (
+      {!hasLabels && (
         <Text variant="captionStrong" color="brand" className="text-center">
           {label}
         </Text>

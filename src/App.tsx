@@ -11,7 +11,8 @@ import { Provider } from 'react-redux';
 
 import { DoubleTapProvider } from './components/DoubleTap';
 import { NowContext } from './components/NowContext';
-import { ToastHost } from './components/Toast';
+import { ToastStack } from './components/Toast';
+import { ToastLayoutProvider } from './components/ToastLayout';
 import { DeviceContext } from './device/DeviceContext';
 import { Routes } from './routes/Routes';
 import { CrashScreen } from './screens/shared/CrashScreen';
@@ -32,12 +33,13 @@ export function App({ services }: { services: Services }): ReactNode {
                 <NowProvider clock={services.clock}>
                   <StatusBar style="dark" />
                   <DoubleTapProvider>
-                    <ToastHost>
+                    <ToastLayoutProvider>
                       {/* The services live outside React, so the outbox keeps sending behind the fallback. */}
                       <ErrorBoundary FallbackComponent={CrashScreen}>
                         <Routes />
                       </ErrorBoundary>
-                    </ToastHost>
+                      <ToastStack />
+                    </ToastLayoutProvider>
                   </DoubleTapProvider>
                 </NowProvider>
               </DeviceContext>

@@ -173,7 +173,7 @@ test.describe('a second dispatcher assigns a case', () => {
   test('and the toast stays clear of the buttons of the Conflict screen', async ({ openPhone, api }) => {
     const phone = await openPhone('dispatcher');
     await assignSecond(phone, api);
-    const toast = phone.page.getByRole('alert').filter({ hasText: 'not accepted' });
+    const toast = phone.getToast('not accepted');
 
     await reviewConflict(phone);
 

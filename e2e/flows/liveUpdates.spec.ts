@@ -60,8 +60,8 @@ test('a toast stays above both buttons of the conflict screen', async ({ openPho
     isEpidemicSuspected: true,
   });
 
-  const toast = phone.page.getByRole('alert').filter({ hasText: 'Suspected epidemic' });
-  // Hovering waits until the toast has stopped sliding.
+  const toast = phone.getToast('Suspected epidemic');
+  // Hovering waits until the toast has stopped growing.
   await toast.hover();
   const toastBox = (await toast.boundingBox())!;
   const upperButtonBox = (await phone.getButton('Keep server copy').boundingBox())!;

@@ -1,3 +1,5 @@
+import '@/i18n';
+
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
 
@@ -22,7 +24,7 @@ function Controls(): ReactNode {
   );
 }
 
-function tapButton(name: string | RegExp, { x, y }: TapPosition = FIRST_POSITION): void {
+function tapButton(name: string, { x, y }: TapPosition = FIRST_POSITION): void {
   fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { pageX: x, pageY: y } });
 }
 
@@ -68,7 +70,7 @@ test('a control acts at once on a screen reader’s press, which has no position
 });
 
 test('a stepper counts every one of several fast taps', () => {
-  for (let index = 0; index < 3; index++) tapButton(/increase/i);
+  for (let index = 0; index < 3; index++) tapButton('Increase Head');
 
   expect(onIncrease).toHaveBeenCalledTimes(3);
   expect(queryOverlay()).toBeNull();
@@ -77,7 +79,7 @@ test('a stepper counts every one of several fast taps', () => {
 test('a stepper ignores the second half of a double tap on another control', () => {
   tapButton('Accept');
 
-  tapButton(/increase/i);
+  tapButton('Increase Head');
 
   expect(onIncrease).not.toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { DoubleTapOverlay } from './DoubleTap';
+import { usePauseAlerts } from './ToastLayout';
 
 /**
  * iOS refuses to present a modal while another is still being dismissed, and React Native does not try again.
@@ -20,6 +21,7 @@ interface NativeModalProps {
 /** An edge-to-edge Modal that is open while it is rendered, and can replace another in the same render. */
 export function NativeModal({ title, isTransparent = false, onClose, children }: NativeModalProps): ReactNode {
   const [isVisible, setIsVisible] = useState(Platform.OS !== 'ios');
+  usePauseAlerts();
 
   useEffect(() => {
     if (isVisible) return undefined;

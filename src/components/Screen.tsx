@@ -9,7 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastAboveFooter } from './Toast';
+import { BottomPanel } from './ToastLayout';
 
 /** Room for a field's error message above the keyboard, and for its label below the header. */
 const FIELD_MARGIN = 48;
@@ -46,7 +46,6 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<ViewInstance>(null);
-  useToastAboveFooter(footer ? footerHeight : 0, hasTabBar);
 
   function scrollToView(view: ViewInstance): void {
     if (!contentRef.current) return;
@@ -75,12 +74,12 @@ export function Screen({
       )}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
+          <BottomPanel
             className={clsx('gap-2 bg-white px-4 py-3', !hasTabBar && 'border-t border-border')}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </BottomPanel>
         </KeyboardStickyView>
       ) : null}
     </View>

@@ -1,108 +1,134 @@
-import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { createContext, type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useReducer, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
+import { useDevice } from '@/device/DeviceContext';
 import { floatingShadow } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useToastLayout } from './ToastLayout';
+import { isAlert, listVisibleToasts, type QueuedToast, reduceToasts, type Toast, type ToastEvent } from './toastQueue';
 import { useIsNarrow } from './useIsNarrow';
 
-const NOTICE_DURATION_MS = 2_500;
-const ACTION_DURATION_MS = 8_000;
-/** Clears the tab bar, or a footer with one button. */
-const MIN_BOTTOM_OFFSET = 84;
-const FOOTER_MARGIN = 7;
+const SHORT_DURATION_MS = 2_500;
+export const LONG_DURATION_MS = 8_000;
+const ENTERING_DURATION_MS = 150;
 
-const SetBottomOffsetContext = createContext<((offset: number) => void) | undefined>(undefined);
-
-/** ToastMessage reads its own offset only when a toast appears. A margin also moves one that is showing. */
-const BottomMarginContext = createContext(0);
-
-interface Toast {
-  title: string;
-  message?: string;
-  icon?: IconName;
-  action?: { label: string; onPress: () => void };
-}
+let dispatchToStack: ((event: ToastEvent) => void) | undefined;
+let lastToastId = 0;
 
 export function showToast(toast: Toast): void {
-  const visibilityTime = toast.action || toast.message ? ACTION_DURATION_MS : NOTICE_DURATION_MS;
-  ToastMessage.show({ type: 'pill', props: toast, visibilityTime });
+  dispatchToStack?.({ type: 'show', toast: { ...toast, id: ++lastToastId } });
   AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join('. '));
 }
 
-function ToastPill({ title, message, icon = 'check', action }: Toast): ReactNode {
+/** Removes the toasts that have an action, including those still queued. */
+export function dismissAlerts(): void {
+  dispatchToStack?.({ type: 'dismissAlerts' });
+}
+
+/** Shows the toasts above the focused screen's bottom panel and the keyboard. The app renders it once, over its screens. */
+export function ToastStack(): ReactNode {
+  const { system } = useDevice();
+  const insets = useSafeAreaInsets();
+  const { bottomOffset, isModalOpen } = useToastLayout();
+  const isInForeground = useSyncExternalStore(system.addListener, system.isInForeground);
+  const [toasts, dispatch] = useReducer(reduceToasts, []);
+  const dismissToast = useCallback((id: number) => dispatch({ type: 'dismiss', id }), []);
+
+  // A layout effect runs before the screens' effects, which can show a toast.
+  useLayoutEffect(() => {
+    dispatchToStack = dispatch;
+    return () => (dispatchToStack = undefined);
+  }, []);
+
+  return (
+    <KeyboardStickyView
+      pointerEvents="box-none"
+      offset={{ opened: insets.bottom }}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: insets.bottom + bottomOffset, gap: 8 }}
+    >
+      {listVisibleToasts(toasts).map((toast) => (
+        <Animated.View key={toast.id} pointerEvents="box-none" entering={ZoomIn.duration(ENTERING_DURATION_MS)}>
+          <ToastPill
+            toast={toast}
+            isPaused={isAlert(toast) && (isModalOpen || !isInForeground)}
+            onDismiss={dismissToast}
+          />
+        </Animated.View>
+      ))}
+    </KeyboardStickyView>
+  );
+}
+
+interface ToastPillProps {
+  toast: QueuedToast;
+  /** While the user cannot see the toast. Its duration starts again afterwards. */
+  isPaused: boolean;
+  onDismiss: (id: number) => void;
+}
+
+function ToastPill({ toast, isPaused, onDismiss }: ToastPillProps): ReactNode {
+  const { id, title, message, icon = 'check', action } = toast;
+  const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const marginBottom = use(BottomMarginContext);
+  const durationMs = action || message ? LONG_DURATION_MS : SHORT_DURATION_MS;
+
+  useEffect(() => {
+    if (isPaused) return undefined;
+    const timer = setTimeout(() => onDismiss(id), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, id, isPaused, onDismiss]);
 
   function handlePress(): void {
-    ToastMessage.hide();
+    onDismiss(id);
     action?.onPress();
   }
 
   return (
-    <Pressable
-      role="alert"
-      onPress={handlePress}
-      style={[floatingShadow, { marginBottom }]}
-      className="mx-4 min-h-[60px] flex-row items-center gap-2 self-stretch rounded-[30px] bg-slate py-2 pl-2.5 pr-4"
-    >
-      {!isNarrow && (
-        <View className="size-10 items-center justify-center rounded-full bg-highlight">
-          <Icon name={icon} size={22} color="action" />
+    <View style={floatingShadow} className="mx-4 flex-row items-center rounded-[30px] bg-slate pr-1.5">
+      <Pressable
+        role="alert"
+        onPress={handlePress}
+        className="min-h-[60px] flex-1 flex-row items-center gap-2 py-2 pl-2.5 active:opacity-70"
+      >
+        {!isNarrow && (
+          <View className="size-10 items-center justify-center rounded-full bg-highlight">
+            <Icon name={icon} size={22} color="action" />
+          </View>
+        )}
+        <View className={clsx('flex-1', isNarrow && 'pl-2')}>
+          <Text variant="labelStrong" color="white">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="caption" color="secondary-on-slate" numberOfLines={3}>
+              {message}
+            </Text>
+          )}
         </View>
-      )}
-      <View className={clsx('flex-1', isNarrow && 'pl-2')}>
-        <Text variant="labelStrong" color="white">
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="caption" color="secondary-on-slate">
-            {message}
+        {action && !isNarrow && (
+          <Text variant="labelStrong" color="highlight">
+            {action.label}
           </Text>
         )}
-      </View>
+      </Pressable>
       {action && (
-        <Text variant="labelStrong" color="white">
-          {action.label}
-        </Text>
+        <IconButton
+          icon="close"
+          color="white"
+          background="slate"
+          accessibilityLabel={t('common.dismiss')}
+          onPress={() => onDismiss(id)}
+        />
       )}
-    </Pressable>
+    </View>
   );
-}
-
-const config: ToastConfig = { pill: ({ props, isVisible }) => isVisible && <ToastPill {...(props as Toast)} /> };
-
-/** Shows toasts over children. */
-export function ToastHost({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  const [bottomOffset, setBottomOffset] = useState(MIN_BOTTOM_OFFSET);
-  return (
-    <SetBottomOffsetContext value={setBottomOffset}>
-      {children}
-      <BottomMarginContext value={insets.bottom + bottomOffset}>
-        <ToastMessage config={config} position="bottom" bottomOffset={0} />
-      </BottomMarginContext>
-    </SetBottomOffsetContext>
-  );
-}
-
-/** Keeps toasts above a screen's footer while the screen is in focus. A toast can outlast the screen that showed it. */
-export function useToastAboveFooter(footerHeight: number, hasTabBar: boolean): void {
-  const setBottomOffset = use(SetBottomOffsetContext);
-  const navigation = use(NavigationContext);
-  const offset = hasTabBar
-    ? MIN_BOTTOM_OFFSET + footerHeight
-    : Math.max(MIN_BOTTOM_OFFSET, footerHeight + FOOTER_MARGIN);
-
-  useEffect(() => {
-    const applyOffset = (): void => setBottomOffset?.(offset);
-    if (!navigation || navigation.isFocused()) applyOffset();
-    return navigation?.addListener('focus', applyOffset);
-  }, [navigation, offset, setBottomOffset]);
 }

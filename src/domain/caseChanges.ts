@@ -3,7 +3,7 @@ import type { Case, Revision, User } from '@/types/api';
 export type CaseChange =
   | { type: 'cancellation' | 'reassignment' | 'vehicle' }
   | { type: 'followUp'; caseNo: string }
-  | { type: 'report'; revisions: Revision[] };
+  | { type: 'pin' | 'report'; revisions: Revision[] };
 
 /** Returns what people other than user changed between two server copies of a case, the most important first. */
 export function listCaseChanges(earlier: Case, current: Case, user: User): CaseChange[] {
@@ -23,5 +23,7 @@ export function listCaseChanges(earlier: Case, current: Case, user: User): CaseC
   const revisions = current.revisions
     .slice(earlier.revisions.length)
     .filter(({ recordType, by }) => recordType === 'case' && by.id !== user.id);
-  return revisions.length > 0 ? [...changes, { type: 'report', revisions }] : changes;
+  if (revisions.length === 0) return changes;
+  const hasPinMoved = current.lat !== earlier.lat || current.lng !== earlier.lng;
+  return hasPinMoved ? [{ type: 'pin', revisions }, ...changes] : [...changes, { type: 'report', revisions }];
 }

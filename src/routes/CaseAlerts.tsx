@@ -3,10 +3,10 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/Icon';
-import { showToast } from '@/components/Toast';
+import { dismissAlerts, showToast } from '@/components/Toast';
 import { useDevice } from '@/device/DeviceContext';
 import { usePermission } from '@/screens/shared/usePermission';
-import { useUserServices } from '@/services/ServicesContext';
+import { useUser, useUserServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectPreferences } from '@/store/preferences';
 import type { Case } from '@/types/api';
@@ -15,6 +15,7 @@ import type { Case } from '@/types/api';
 export function CaseAlerts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { role } = useUser();
   const { notifications } = useDevice();
   const { assignments, caseChangeAlerts, epidemicAlerts, preferences } = useUserServices();
   const { hasSeenNotificationPrompt } = useAppSelector(selectPreferences);
@@ -33,11 +34,14 @@ export function CaseAlerts(): ReactNode {
     return () => removeListeners.forEach((removeListener) => removeListener());
   }, [assignments, caseChangeAlerts, epidemicAlerts, navigation, notifications, t]);
 
+  // The alerts name this user's cases, so they end with the session.
+  useEffect(() => dismissAlerts, []);
+
   useEffect(() => {
-    if (status !== 'askable' || hasSeenNotificationPrompt) return;
+    if (role === 'plant' || status !== 'askable' || hasSeenNotificationPrompt) return;
     preferences.update({ hasSeenNotificationPrompt: true });
     void ensurePermission();
-  }, [ensurePermission, hasSeenNotificationPrompt, preferences, status]);
+  }, [ensurePermission, hasSeenNotificationPrompt, preferences, role, status]);
 
   return permissionModal;
 }

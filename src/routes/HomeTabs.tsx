@@ -79,7 +79,7 @@ export function HomeTabs(): ReactNode {
           />
         ))}
       </Tab.Navigator>
-      {role !== 'plant' && <CaseAlerts />}
+      <CaseAlerts />
     </>
   );
 }

@@ -15,7 +15,8 @@ export interface CaseChangeAlerts extends Pick<Announcer, 'addListener'> {
 }
 
 export function createCaseChangeAlerts({ user, device, clock, getState }: UserContext): CaseChangeAlerts {
-  const { announceCase, addListener } = createAnnouncer(device);
+  // A collector who is driving can miss a toast, and must still learn that the trip has changed.
+  const { announceCase, addListener } = createAnnouncer(device, { isUrgent: user.role === 'collector' });
 
   function isOfConcern({ type }: CaseChange, earlier: Case): boolean {
     if (type === 'followUp') return user.role === 'dispatcher' || earlier.collectorId === user.id;
@@ -31,6 +32,7 @@ export function createCaseChangeAlerts({ user, device, clock, getState }: UserCo
         return record.collectorName;
       case 'vehicle':
         return record.vehiclePlate;
+      case 'pin':
       case 'report':
         return joinDetails(
           ...change.revisions.flatMap((revision) => listRevisionChanges(revision, record, clock.getTime())),

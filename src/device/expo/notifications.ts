@@ -7,6 +7,16 @@ import { toPermissionStatus } from './permission';
 
 const CHANNEL_ID = 'assignments';
 
+// In the foreground a toast stands in for the banner. Without a handler, the notification would be discarded.
+ExpoNotifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 /** Android 13 shows the permission prompt only once a channel exists. On iOS this does nothing. */
 async function createChannel(): Promise<void> {
   await ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
@@ -25,9 +35,9 @@ export const notifications: Notifications = {
 
   async show({ caseId, title, body }) {
     await createChannel();
+    // Each gets a new identifier, so that it does not replace an unread one of the same case.
     await ExpoNotifications.scheduleNotificationAsync({
-      identifier: caseId,
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, data: { caseId } },
       trigger: { channelId: CHANNEL_ID },
     });
   },
@@ -36,7 +46,8 @@ export const notifications: Notifications = {
     const handleResponse = (response: ExpoNotifications.NotificationResponse | null): void => {
       if (!response) return;
       ExpoNotifications.clearLastNotificationResponse();
-      listener(response.notification.request.identifier);
+      const caseId = response.notification.request.content.data?.caseId;
+      if (typeof caseId === 'string') listener(caseId);
     };
     // A press that launched the app came before any listener.
     handleResponse(ExpoNotifications.getLastNotificationResponse());

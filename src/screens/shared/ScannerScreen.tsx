@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { ScanFrame } from '@/components/ScanFrame';
 import { Text } from '@/components/Text';
+import { BottomPanel } from '@/components/ToastLayout';
 
 import { CameraFrame } from './CameraFrame';
 import { usePermission } from './usePermission';
@@ -78,7 +79,7 @@ export function ScannerScreen({
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
           {children}
         </ScrollView>
-        <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+        <BottomPanel className="gap-2 border-t border-border px-4 py-3">{footer}</BottomPanel>
       </View>
       {permissionModal}
     </KeyboardAvoidingView>

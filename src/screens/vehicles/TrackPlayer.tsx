@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { BottomPanel } from '@/components/ToastLayout';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { createPlayback } from '@/domain/playback';
 import { formatVillage } from '@/format/caseText';
@@ -62,7 +63,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
       <View className="min-h-40 flex-1">
         <TiledMap {...layers} cursor={cursor} onPressMarker={(id) => openStop(stops[Number(id) - 1])} />
       </View>
-      <View className="shrink overflow-hidden rounded-t-3xl bg-white">
+      <BottomPanel className="shrink overflow-hidden rounded-t-3xl bg-white">
         <ScrollView contentContainerClassName="gap-2 px-4 pb-3 pt-4">
           {!isNarrow && totals}
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -107,7 +108,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
           <SpeedChips player={player} />
           {isNarrow && totals}
         </ScrollView>
-      </View>
+      </BottomPanel>
       {sharedStop && (
         <Dialog title={t('playback.chooseCase')} onClose={() => setSharedStop(undefined)}>
           <RowCard>

@@ -10,6 +10,7 @@ import { ChipBar } from '@/components/ChipBar';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ScreenBannerContext } from '@/components/Screen';
+import { BottomPanel } from '@/components/ToastLayout';
 import type { ShownVehicle } from '@/domain/vehicleStatus';
 import { formatFailure } from '@/format/failureText';
 import { TiledMap } from '@/screens/shared/TiledMap';
@@ -94,7 +95,7 @@ export function VehicleMapScreen(): ReactNode {
           )}
           {isListShown && <VehicleList vehicles={vehicles} onSelect={showOnMap} />}
         </View>
-        <View pointerEvents="box-none" className="absolute inset-x-4 bottom-7 flex-row justify-between">
+        <BottomPanel pointerEvents="box-none" className="absolute inset-x-4 bottom-0 flex-row justify-between pb-7">
           <Button
             isCompact
             variant="floating"
@@ -111,7 +112,7 @@ export function VehicleMapScreen(): ReactNode {
               onPress={vehicleMap.showAllVehicles}
             />
           )}
-        </View>
+        </BottomPanel>
       </View>
       {hasSheet && <VehicleSheet vehicle={selectedVehicle} onClose={() => selectVehicle()} />}
     </View>

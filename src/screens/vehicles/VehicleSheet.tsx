@@ -14,6 +14,7 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { BottomPanel } from '@/components/ToastLayout';
 import type { ShownVehicle } from '@/domain/vehicleStatus';
 import { formatAnimals, formatRegion } from '@/format/caseText';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
@@ -29,7 +30,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onCl
   const { driverPhone, driverName, currentCases } = vehicle;
 
   return (
-    <View className="max-h-[58%] gap-3 rounded-t-3xl border-t border-border bg-white px-4 pb-3 pt-4">
+    <BottomPanel className="max-h-[58%] gap-3 rounded-t-3xl border-t border-border bg-white px-4 pb-3 pt-4">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -81,6 +82,6 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onCl
         onPress={() => navigation.navigate('Playback', { vehicleId: vehicle.id })}
       />
       {dialerDialog}
-    </View>
+    </BottomPanel>
   );
 }

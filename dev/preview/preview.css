@@ -4,7 +4,7 @@ textarea:focus {
   outline: none;
 }
 
-/* A phone's screen does not scroll to a view that is parked outside it, such as a hidden toast. */
+/* A phone's screen does not scroll to a view that is parked outside it. */
 #root {
   overflow: clip;
 }
@@ -89,4 +89,34 @@ textarea:focus {
 :placeholder-shown,
 ::placeholder {
   color: var(--placeholderTextColor) !important;
+}
+
+.time-picker {
+  display: flex;
+  gap: 8px;
+}
+
+.time-picker label {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 4px;
+  color: #54617d;
+  font:
+    500 14px/20px Roboto,
+    system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+.time-picker select {
+  height: 64px;
+  border: 1px solid #c9d0dc;
+  border-radius: 16px;
+  background: #f4f4f4;
+  color: #030e25;
+  font: inherit;
+  font-size: 28px;
+  font-weight: 700;
+  text-align: center;
 }

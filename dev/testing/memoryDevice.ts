@@ -114,6 +114,7 @@ export function createDeviceProcess(state: PhoneState): DeviceProcess {
     shareFile: async () => undefined,
     printer: { printHtml: async () => undefined, sharePdf: async () => undefined },
     SignaturePad: () => null,
+    TimePicker: () => null,
     camera: { ...grantedPermission, Preview: () => null },
     links: { openUrl: async () => true, openSettings: async () => undefined },
     MapView: () => null,

@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 
 import type { Stroke } from '@/domain/signature';
 import type { Position } from '@/types/position';
@@ -78,6 +78,14 @@ export interface SignaturePadProps {
   onStrokesChange: (strokes: Stroke[]) => void;
 }
 
+/** Picks the hour and the minute in UTC+8, and keeps the day. Times are in epoch milliseconds. */
+export interface TimePickerProps {
+  time: number;
+  onChange: (time: number) => void;
+  /** Draws the control that opens the picker, on a platform whose picker is a dialog. */
+  renderButton: (openPicker: () => void) => ReactNode;
+}
+
 /** What FormData accepts as a file: React Native's descriptor, or a Blob. */
 export type UploadPart = { uri: string; name: string; type: string } | Blob;
 
@@ -146,6 +154,7 @@ export interface Device {
   shareFile: (file: SharedFile) => Promise<void>;
   printer: Printer;
   SignaturePad: ComponentType<SignaturePadProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   photoFiles: PhotoFiles;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;

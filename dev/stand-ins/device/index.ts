@@ -18,6 +18,7 @@ import { CameraPreview } from './CameraPreview';
 import { logActivity, phoneControls, type PhoneState } from './controls';
 import { FramePageHost } from './FramePageHost';
 import { SignaturePad } from './SignaturePad';
+import { TimePicker } from './TimePicker';
 
 const TOKEN_KEY = 'dev/token';
 const SIGNED_OUT_TOKENS_KEY = 'dev/signedOutTokens';
@@ -114,6 +115,7 @@ export const previewDevice: Device = {
   shareFile: downloadFile,
   printer: { printHtml: openPage, sharePdf: openPage },
   SignaturePad,
+  TimePicker,
   storage: AsyncStorage,
   system: previewSystem,
   MapView: createLeafletMapView(FramePageHost),

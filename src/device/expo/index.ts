@@ -13,6 +13,7 @@ import { printer } from './printer';
 import { secureStorage } from './secureStorage';
 import { shareFile } from './shareFile';
 import { SignaturePad } from './SignaturePad';
+import { TimePicker } from './TimePicker';
 import { WebViewPageHost } from './WebViewPageHost';
 
 export const expoDevice: Device = {
@@ -21,6 +22,7 @@ export const expoDevice: Device = {
   camera,
   printer,
   SignaturePad,
+  TimePicker,
   links,
   location,
   notifications,

@@ -14,7 +14,9 @@ paths:
   /auth/login:
     post:
       operationId: login
-      description: 401 for a wrong password, 403 for an unknown or disabled account, 429 with `Retry-After` when throttled.
+      description: |
+        401 for a wrong password, 403 for an unknown or disabled account, 429 with `Retry-After` when throttled.
+        A first password without `newPassword` gets 403 `password_change_required`, and no session.
       security: []
       requestBody:
         required: true
@@ -748,6 +750,7 @@ components:
         - request_too_large
         - unauthenticated
         - wrong_password
+        - password_change_required
         - account_not_enabled
         - too_many_attempts
         - too_many_requests
@@ -803,6 +806,7 @@ components:
       properties:
         username: { $ref: '#/components/schemas/ShortText' }
         password: { type: string, minLength: 1, maxLength: 200 }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
         deviceToken: { $ref: '#/components/schemas/DeviceToken' }
     DeviceToken:
       type: string
@@ -817,7 +821,8 @@ components:
       required: [currentPassword, newPassword]
       properties:
         currentPassword: { type: string, minLength: 1, maxLength: 200 }
-        newPassword: { type: string, minLength: 8, maxLength: 72, description: "At most 72 bytes in UTF-8, and not `currentPassword`." }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+    NewPassword: { type: string, minLength: 8, maxLength: 72, description: 'At most 72 bytes in UTF-8, and not the current password.' }
     Session:
       type: object
       required: [token, user]
@@ -878,6 +883,10 @@ components:
         parentId: { type: string }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
+        isRetired:
+          type: boolean
+          description: The region was retired, merged or moved. It keeps its cases, and is not offered for new ones.
+          x-go-type-skip-optional-pointer: true
     RegionList:
       type: object
       required: [items]

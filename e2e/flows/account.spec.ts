@@ -1,3 +1,4 @@
+import { withConnection } from '../../dev/environment/database';
 import { signInToApi } from '../../dev/seed/apiSession';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
@@ -104,4 +105,32 @@ test('a session that the server ends returns the user to sign-in', async ({ open
   });
 
   await phone.expectText('Your session has ended');
+});
+
+async function signInWithFirstPassword(phone: Phone, databaseUrl: string) {
+  await withConnection(databaseUrl, (client) => client.query('UPDATE users SET must_change_password = true'));
+  await phone.submitCredentials('collector', 'clearherd-dev');
+  await phone.fill('New password', 'my own password');
+  await phone.fill('Repeat the new password', 'my own password');
+}
+
+test('a first password is replaced before the first screen', async ({ openPhone, server }) => {
+  const phone = await openPhone();
+  await signInWithFirstPassword(phone, server.databaseUrl);
+
+  await phone.press('Save and sign in');
+
+  await phone.expectText('Collector · Wuxue county');
+});
+
+test('a new password whose response was lost signs in at the second try', async ({ openPhone, server }) => {
+  const phone = await openPhone();
+  await signInWithFirstPassword(phone, server.databaseUrl);
+  await phone.page.route('**/auth/login', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.press('Save and sign in');
+  await phone.expectText('No connection');
+
+  await phone.press('Save and sign in');
+
+  await phone.expectText('Collector · Wuxue county');
 });

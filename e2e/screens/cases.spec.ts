@@ -1,8 +1,16 @@
+import { withConnection } from '../../dev/environment/database';
 import { seedToday } from '../../dev/seed/workingDays';
 import { expect, test } from '../support/fixtures';
 import { fillNewCase, openCase, takeInspectionPhotos } from '../support/steps';
 import { GRANTED, HUDA_VILLAGE_ID } from '../support/testData';
 import { inspectScreen, scrollDown } from './inspectScreen';
+
+test('a first password', async ({ openPhone, server }) => {
+  await withConnection(server.databaseUrl, (client) => client.query('UPDATE users SET must_change_password = true'));
+  const phone = await openPhone();
+  await phone.submitCredentials('collector', 'clearherd-dev');
+  await inspectScreen(phone, 'first-password', 'Choose your password');
+});
 
 test('sign-in and an empty county', async ({ openPhone }) => {
   const phone = await openPhone();

@@ -16,6 +16,7 @@ const tree = buildRegionTree([
   buildRegion('dahujia', 'village', '大胡家村', 'Dahujia', 'meichuan'),
   buildRegion('yangxigang', 'village', '洋西港村', 'Yangxigang', 'huaqiao'),
   buildRegion('lvsi', 'village', '吕四村', 'Lvsi', 'county'),
+  { ...buildRegion('shiniu', 'village', '石牛村', 'Shiniu', 'meichuan'), isRetired: true },
 ]);
 
 const searchIds = (text: string) => searchVillages(tree, text).map(({ village }) => village.id);
@@ -62,4 +63,18 @@ test('townships are in pinyin order, with the county standing in for a skipped l
 
 test("a village without a centre takes its nearest ancestor's", () => {
   expect(findNearestCentre(tree, 'yangxigang')).toEqual(countyCentre);
+});
+
+test('a retired village is not found', () => {
+  expect(searchIds('shiniu')).toEqual([]);
+});
+
+test('a retired village is not listed under its township', () => {
+  const actual = tree.townships.find(({ parent }) => parent.id === 'meichuan')!.villages;
+
+  expect(actual.map(({ village }) => village.id)).toEqual(['dahujia', 'meichuan-hujia']);
+});
+
+test('a retired village keeps its name for the cases that it has', () => {
+  expect(tree.villagesById.get('shiniu')?.village.name).toBe('石牛村');
 });

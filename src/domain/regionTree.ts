@@ -20,7 +20,9 @@ export interface TownshipEntry {
 
 export interface RegionTree {
   regionsById: Map<string, Region>;
+  /** Has the retired villages too, which stored cases and drafts can name. */
   villagesById: Map<string, VillageEntry>;
+  /** The villages that a new case can be in. */
   townships: TownshipEntry[];
 }
 
@@ -35,6 +37,7 @@ export function buildRegionTree(regions: readonly Region[]): RegionTree {
     const township = parent.level === 'township' ? parent : undefined;
     const entry = { village, township, terms: buildVillageTerms(village, township) };
     villagesById.set(village.id, entry);
+    if (village.isRetired) continue;
     const townshipEntry = townshipsById.get(parent.id) ?? { parent, villages: [] };
     townshipEntry.villages.push(entry);
     townshipsById.set(parent.id, townshipEntry);
@@ -47,6 +50,7 @@ export function buildRegionTree(regions: readonly Region[]): RegionTree {
 export function searchVillages(tree: RegionTree, searchText: string): VillageEntry[] {
   const query = normalizeSearchText(searchText);
   return [...tree.villagesById.values()]
+    .filter(({ village }) => !village.isRetired)
     .flatMap((entry) => {
       const rank = rankVillage(entry.terms, query);
       return rank === undefined ? [] : [{ entry, rank }];

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"strings"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/text/unicode/norm"
@@ -23,8 +24,9 @@ type account struct {
 // SignIn checks credentials that a client at address has sent, and starts a session.
 func (s Service) SignIn(ctx context.Context, credentials api.Credentials, address string) (api.Session, error) {
 	found := account{username: strings.ToLower(strings.TrimSpace(norm.NFKC.String(credentials.Username)))}
-	err := s.Pool.QueryRow(ctx, `SELECT id, password_hash FROM users WHERE username = $1 AND active`, found.username).
-		Scan(&found.userID, &found.passwordHash)
+	var mustChangePassword bool
+	err := s.Pool.QueryRow(ctx, `SELECT id, password_hash, must_change_password FROM users WHERE username = $1 AND active`, found.username).
+		Scan(&found.userID, &found.passwordHash, &mustChangePassword)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Session{}, problem.New(api.ProblemCodeAccountNotEnabled, "the account is unknown or disabled")
 	}
@@ -42,6 +44,14 @@ func (s Service) SignIn(ctx context.Context, credentials api.Credentials, addres
 	}
 	if !isMatch {
 		return api.Session{}, problem.New(api.ProblemCodeWrongPassword, "the password is wrong").WithField("password")
+	}
+	if credentials.NewPassword != nil {
+		change := api.PasswordChange{CurrentPassword: credentials.Password, NewPassword: *credentials.NewPassword}
+		if err := s.replacePassword(ctx, found.userID, change, uuid.Nil); err != nil {
+			return api.Session{}, err
+		}
+	} else if mustChangePassword {
+		return api.Session{}, problem.New(api.ProblemCodePasswordChangeRequired, "a first password requires newPassword").WithField("newPassword")
 	}
 
 	if err := s.storeKnownDevice(ctx, found.userID, sender); err != nil {
@@ -69,10 +79,14 @@ func (s Service) ChangePassword(ctx context.Context, actor Actor, change api.Pas
 	if !isMatch {
 		return problem.NewInvalidField("currentPassword", "does not match the stored password")
 	}
-	if change.NewPassword == change.CurrentPassword {
-		return problem.NewInvalidField("newPassword", "equals currentPassword")
-	}
+	return s.replacePassword(ctx, actor.UserID, change, actor.SessionID)
+}
 
+// replacePassword stores change.NewPassword, and ends each of the user's sessions but keptSessionID.
+func (s Service) replacePassword(ctx context.Context, userID string, change api.PasswordChange, keptSessionID uuid.UUID) error {
+	if change.NewPassword == change.CurrentPassword {
+		return problem.NewInvalidField("newPassword", "equals the current password")
+	}
 	newHash, err := bcrypt.GenerateFromPassword([]byte(change.NewPassword), bcrypt.DefaultCost)
 	if errors.Is(err, bcrypt.ErrPasswordTooLong) {
 		return problem.NewInvalidField("newPassword", "is longer than 72 bytes")
@@ -82,8 +96,8 @@ func (s Service) ChangePassword(ctx context.Context, actor Actor, change api.Pas
 	}
 	if _, err := s.Pool.Exec(ctx, `
 		WITH ended AS (DELETE FROM sessions WHERE user_id = $1 AND id <> $2)
-		UPDATE users SET password_hash = $3 WHERE id = $1`,
-		actor.UserID, actor.SessionID, string(newHash)); err != nil {
+		UPDATE users SET password_hash = $3, must_change_password = false WHERE id = $1`,
+		userID, keptSessionID, string(newHash)); err != nil {
 		return fmt.Errorf("store password: %w", err)
 	}
 	return nil

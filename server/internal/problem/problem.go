@@ -61,7 +61,7 @@ func getStatus(code api.ProblemCode) int {
 		return http.StatusBadRequest
 	case api.ProblemCodeUnauthenticated, api.ProblemCodeWrongPassword:
 		return http.StatusUnauthorized
-	case api.ProblemCodeAccountNotEnabled, api.ProblemCodeForbidden:
+	case api.ProblemCodeAccountNotEnabled, api.ProblemCodePasswordChangeRequired, api.ProblemCodeForbidden:
 		return http.StatusForbidden
 	case api.ProblemCodeNotFound:
 		return http.StatusNotFound

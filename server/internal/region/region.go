@@ -13,7 +13,7 @@ import (
 	"clearherd/server/internal/problem"
 )
 
-const selectRegions = `SELECT id, code, name, pinyin_name, level, parent_id, lat, lng FROM regions `
+const selectRegions = `SELECT id, code, name, pinyin_name, level, parent_id, lat, lng, NOT active AS is_retired FROM regions `
 
 // Placement is a region's position in the tree.
 type Placement struct {
@@ -44,7 +44,7 @@ func ListSubtree(ctx context.Context, db database.Querier, scopeID, rootID strin
 		return nil, err
 	}
 	return database.SelectRows[api.Region](ctx, db,
-		selectRegions+`WHERE path @> ARRAY[$1::text] AND level <= $2 ORDER BY code COLLATE "C"`, rootID, maxLevel)
+		selectRegions+`WHERE path @> ARRAY[$1::text] AND level <= $2 ORDER BY code COLLATE "C", id`, rootID, maxLevel)
 }
 
 // ListPath returns the regions from the province down to regionID.

@@ -95,7 +95,9 @@ func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report
 		result.BySpecies = append(result.BySpecies, api.SpeciesRow{Species: species, ReportFigures: groups[groupKey{Species: species}].ReportFigures})
 	}
 	for _, child := range children {
-		result.ByRegion = append(result.ByRegion, api.RegionRow{Region: child, ReportFigures: groups[groupKey{ChildID: child.ID}].ReportFigures})
+		if sums, hasCases := groups[groupKey{ChildID: child.ID}]; hasCases || !child.IsRetired {
+			result.ByRegion = append(result.ByRegion, api.RegionRow{Region: child, ReportFigures: sums.ReportFigures})
+		}
 	}
 	for index := range result.Trend {
 		result.Trend[index].ReportFigures = groups[groupKey{BucketNumber: index + 1}].ReportFigures

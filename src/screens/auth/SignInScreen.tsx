@@ -12,10 +12,10 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { getLanguage, LANGUAGE_NAMES } from '@/i18n';
-import { useServices } from '@/services/ServicesContext';
 import type { SessionEnd } from '@/store/session';
 
+import { BrandRow } from './BrandRow';
+import { FirstPasswordScreen } from './FirstPasswordScreen';
 import { useSignInForm } from './useSignInForm';
 
 const ILLUSTRATION_HEIGHT_RATIO = 0.28;
@@ -25,12 +25,15 @@ const SMALL_PHONE_HEIGHT = 700;
 export function SignInScreen({ sessionEnd }: { sessionEnd: SessionEnd }): ReactNode {
   const { expiredUsername, isAfterRestore } = sessionEnd;
   const { t } = useTranslation();
-  const { control, failureText, submitForm } = useSignInForm(expiredUsername ?? '');
+  const { control, failureText, submitForm, firstCredentials, clearFirstCredentials } = useSignInForm(
+    expiredUsername ?? '',
+  );
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const isNarrow = useIsNarrow();
   const isCompact = isKeyboardVisible || height < SMALL_PHONE_HEIGHT || expiredUsername !== undefined;
 
+  if (firstCredentials) return <FirstPasswordScreen credentials={firstCredentials} onCancel={clearFirstCredentials} />;
   return (
     <Screen
       header={<BrandRow />}
@@ -84,27 +87,5 @@ export function SignInScreen({ sessionEnd }: { sessionEnd: SessionEnd }): ReactN
       />
       <Hint text={t('signIn.forgotPassword')} />
     </Screen>
-  );
-}
-
-function BrandRow(): ReactNode {
-  const { t } = useTranslation();
-  const { changeLanguage } = useServices();
-  const otherLanguage = getLanguage() === 'en' ? 'zh' : 'en';
-  return (
-    <View className="flex-row items-center gap-2 px-4 pb-4 pt-2">
-      <Image aria-hidden source={require('../../../assets/art/logo.svg')} style={{ width: 40, height: 40 }} />
-      <Text variant="heading" className="flex-1">
-        {t('signIn.appName')}
-        <Text color="secondary">{`  ${t('signIn.otherAppName')}`}</Text>
-      </Text>
-      <Button
-        isCompact
-        variant="outline"
-        icon="translate"
-        label={LANGUAGE_NAMES[otherLanguage]}
-        onPress={() => changeLanguage(otherLanguage)}
-      />
-    </View>
   );
 }

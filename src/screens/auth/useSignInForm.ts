@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -14,12 +15,16 @@ interface SignInForm {
   control: Control<z.infer<typeof schema>>;
   failureText?: string;
   submitForm: () => Promise<unknown>;
+  /** Set once the server has accepted a first password, which the user must replace. */
+  firstCredentials?: Credentials;
+  clearFirstCredentials: () => void;
 }
 
 export function useSignInForm(initialUsername: string): SignInForm {
   const { session } = useServices();
   const { attemptAction, failureText } = useAttempt();
-  const { control, handleSubmit, setError } = useForm({
+  const [firstCredentials, setFirstCredentials] = useState<Credentials>();
+  const { control, handleSubmit, resetField, setError } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { username: initialUsername, password: '' },
   });
@@ -28,10 +33,20 @@ export function useSignInForm(initialUsername: string): SignInForm {
     try {
       await session.signIn(credentials);
     } catch (error) {
+      if (isApiFailure(error, 'password_change_required')) {
+        resetField('password');
+        return setFirstCredentials(credentials);
+      }
       if (!isApiFailure(error, 'wrong_password')) throw error;
       setError('password', { message: 'wrongPassword' }, { shouldFocus: true });
     }
   }
 
-  return { control, failureText, submitForm: handleSubmit((credentials) => attemptAction(() => signIn(credentials))) };
+  return {
+    control,
+    failureText,
+    firstCredentials,
+    submitForm: handleSubmit((credentials) => attemptAction(() => signIn(credentials))),
+    clearFirstCredentials: () => setFirstCredentials(undefined),
+  };
 }

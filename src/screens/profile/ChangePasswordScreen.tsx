@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { isApiFailure } from '@/api/ApiError';
 import { Button } from '@/components/Button';
@@ -11,35 +10,21 @@ import { Header } from '@/components/Header';
 import { ErrorHint, Hint } from '@/components/Hint';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
+import { NewPasswordFields, passwordChangeSchema, type PasswordChangeValues } from '@/screens/shared/NewPasswordFields';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useUserServices } from '@/services/ServicesContext';
 import type { ScreenProps } from '@/types/navigation';
-
-const schema = z
-  .object({
-    currentPassword: z.string().min(1, 'required'),
-    newPassword: z.string().min(8, 'passwordTooShort'),
-    repeatedPassword: z.string(),
-  })
-  .refine((values) => values.newPassword !== values.currentPassword, {
-    path: ['newPassword'],
-    message: 'passwordUnchanged',
-  })
-  .refine((values) => values.repeatedPassword === values.newPassword, {
-    path: ['repeatedPassword'],
-    message: 'passwordsDiffer',
-  });
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactNode {
   const { t } = useTranslation();
   const { api } = useUserServices();
   const { attemptAction, failureText } = useAttempt();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(schema),
+    resolver: zodResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
   });
 
-  async function changePassword({ currentPassword, newPassword }: z.output<typeof schema>): Promise<void> {
+  async function changePassword({ currentPassword, newPassword }: PasswordChangeValues): Promise<void> {
     try {
       await api.post('/auth/password', { body: { currentPassword, newPassword } });
     } catch (error) {
@@ -75,19 +60,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         label={t('profile.currentPassword')}
         autoComplete="current-password"
       />
-      <PasswordField
-        hasNextInput
-        control={control}
-        name="newPassword"
-        label={t('profile.newPassword')}
-        autoComplete="new-password"
-      />
-      <PasswordField
-        control={control}
-        name="repeatedPassword"
-        label={t('profile.repeatedPassword')}
-        autoComplete="new-password"
-      />
+      <NewPasswordFields control={control} />
       <Hint text={t('profile.passwordHint')} />
     </Screen>
   );

@@ -48,7 +48,9 @@ export function VillagePicker({ onPick, onClose }: VillagePickerProps): ReactNod
   function listEntries(): PickerEntry[] {
     if (isSearching) return searchVillages(tree, searchText);
     if (township) return township.villages;
-    const recentVillages = recentVillageIds.flatMap((id) => tree.villagesById.get(id) ?? []);
+    const recentVillages = recentVillageIds
+      .flatMap((id) => tree.villagesById.get(id) ?? [])
+      .filter(({ village }) => !village.isRetired);
     return [
       ...(recentVillages.length > 0 ? [t('villagePicker.recent'), ...recentVillages] : []),
       ...(tree.townships.length > 0 ? [t('villagePicker.townships'), ...tree.townships] : []),

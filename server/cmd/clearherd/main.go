@@ -1,4 +1,4 @@
-// Command clearherd migrates the database and serves the ClearHerd API. "clearherd finish-restore" ends the restore of a backup.
+// Command clearherd migrates the database and serves the ClearHerd API. With arguments, it runs an administrator's command.
 package main
 
 import (
@@ -10,11 +10,8 @@ import (
 	"os"
 	"os/signal"
 	"runtime/debug"
-	"strings"
 	"syscall"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/events"
@@ -23,7 +20,6 @@ import (
 	"clearherd/server/internal/metrics"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/photoqueue"
-	"clearherd/server/internal/restore"
 )
 
 const (
@@ -42,48 +38,29 @@ const (
 )
 
 func main() {
-	debug.SetGCPercent(gcPercent)
-	debug.SetMemoryLimit(softMemoryLimitBytes)
-	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	if err := runCommand(logger, os.Args[1:]); err != nil {
-		logger.Error("server stopped", "error", err)
+	if err := run(os.Args[1:]); err != nil {
 		os.Exit(1)
 	}
 }
 
-func runCommand(logger *slog.Logger, args []string) error {
+// run reports its own error: the server's in its log, and a command's as text, which can have many lines.
+func run(args []string) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
 
-	switch command := strings.Join(args, " "); command {
-	case "":
-		return runServer(ctx, logger)
-	case "finish-restore":
-		return finishRestore(ctx, logger)
-	default:
-		return fmt.Errorf("unknown command %q; usage: clearherd [finish-restore]", command)
-	}
-}
-
-// finishRestore migrates first, because the backup may be of an earlier release.
-func finishRestore(ctx context.Context, logger *slog.Logger) error {
-	settings, err := env.ParseAs[struct {
-		DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	}]()
-	if err != nil {
+	if len(args) > 0 {
+		if err = runCommand(ctx, logger, args[0], args[1:]); err != nil {
+			fmt.Fprintln(os.Stderr, "clearherd:", err)
+		}
 		return err
 	}
-	pool, err := database.Open(ctx, settings.DatabaseURL)
-	if err != nil {
-		return err
+	debug.SetGCPercent(gcPercent)
+	debug.SetMemoryLimit(softMemoryLimitBytes)
+	if err = runServer(ctx, logger); err != nil {
+		logger.Error("server stopped", "error", err)
 	}
-	defer pool.Close()
-	epoch, err := restore.Finish(ctx, pool, time.Now())
-	if err != nil {
-		return err
-	}
-	logger.Info("restore finished", "epoch", epoch)
-	return nil
+	return err
 }
 
 func runServer(ctx context.Context, logger *slog.Logger) error {

@@ -70,7 +70,7 @@ func (w Writer) insertProvisionalFarm(ctx context.Context, report Report) (uuid.
 	args["county_id"], args["now"] = w.Actor.RegionID, w.Now
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO farms (id, county_id, region_id, keeper_name, phones, lat, lng, is_provisional, created_at)
-		VALUES (@id, @county_id, @village_id, trim(@name), `+reportedPhonesSQL+`, @lat, @lng, true, @now)`, args); err != nil {
+		VALUES (@id, @county_id, get_farm_village(@village_id), trim(@name), `+reportedPhonesSQL+`, @lat, @lng, true, @now)`, args); err != nil {
 		return uuid.Nil, fmt.Errorf("insert farm in village %s: %w", report.VillageID, err)
 	}
 	return farmID, nil

@@ -14,10 +14,11 @@ CREATE TRIGGER stamp_write BEFORE UPDATE ON farms FOR EACH ROW
 CREATE FUNCTION find_farm(village_id text, phone text, name text) RETURNS uuid STABLE LANGUAGE plpgsql AS $$
 DECLARE
     phone_line text := get_phone_line(phone);
+    farm_village_id text := get_farm_village(village_id);
 BEGIN
     RETURN (
         SELECT f.id FROM farms listed JOIN farms f ON f.id = coalesce(listed.merged_into_id, listed.id)
-        WHERE listed.region_id = village_id
+        WHERE listed.region_id = farm_village_id
           AND CASE WHEN phone_line IS NULL THEN compact_name(listed.keeper_name) = compact_name(name) ELSE phone_line = ANY(f.phone_lines) END
         ORDER BY f.created_at, f.id LIMIT 1);
 END $$;

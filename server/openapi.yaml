@@ -1155,6 +1155,7 @@ components:
         receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
+        isMocked: { type: boolean, description: 'True if the phone reported the position as simulated, and otherwise absent.' }
         distanceM: { type: integer, description: 'For an arrival, the distance from the pin.' }
         reason: { type: string }
         collectorId: { type: string, description: 'For an assignment, the collector.' }
@@ -1555,6 +1556,18 @@ components:
         gaps: { type: array, description: In time order., items: { $ref: '#/components/schemas/TrackGap' } }
         distanceM: { type: integer, description: Along the drawn line and without the gaps. }
         omittedPointCount: { type: integer, description: Points left out as jumps that no truck could make. }
+        vehiclePlate: { type: string, description: 'Only from `GET /tracks`, which also serves a retired vehicle.' }
+        offDutyPeriods:
+          type: array
+          x-go-type-skip-optional-pointer: true
+          description: Only from `GET /tracks`. The parts of `gaps` in which the vehicle had no work to record, in time order.
+          items: { $ref: '#/components/schemas/Period' }
+    Period:
+      type: object
+      required: [startedAt, endedAt]
+      properties:
+        startedAt: { $ref: '#/components/schemas/Time' }
+        endedAt: { $ref: '#/components/schemas/Time' }
     TrackPoint:
       type: object
       required: [ts, lat, lng, speedKmh]

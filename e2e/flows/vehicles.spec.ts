@@ -1,11 +1,14 @@
+import type { Locator } from '@playwright/test';
+
 import type { Vehicle } from '@/types/api';
 
 import { withConnection } from '../../dev/environment/database';
 import type { CaseBuilder } from '../../dev/seed/caseBuilder';
-import { seedYesterday } from '../../dev/seed/workingDays';
+import { farms, seedYesterday } from '../../dev/seed/workingDays';
 import { ACCEPTANCE, expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
-import { pressDay } from '../support/steps';
+import { choosePastDays, fillNewCase, listCases, pressDay, transitionAsDispatcher } from '../support/steps';
+import { buildWorkingDays, parkVehiclesAtPlant } from '../support/trip';
 
 const PLATE = '鄂J·5K218';
 const TILE_URL = /\/\d+\/\d+\/\d+\.svg$/;
@@ -26,9 +29,28 @@ async function openPlayback(phone: Phone, plate: string) {
 
 async function playYesterday(phone: Phone) {
   await openPlayback(phone, PLATE);
-  await phone.press(/^Dates:/);
-  await pressDay(phone, 1);
-  await phone.press('Confirm');
+  await choosePastDays(phone, 1);
+}
+
+async function playThreeDays(phone: Phone) {
+  await openPlayback(phone, PLATE);
+  await choosePastDays(phone, 3);
+  await phone.expectText('Next: stop 1');
+}
+
+/** Counts the pairs of elements whose boxes overlap. */
+function countOverlaps(elements: Locator) {
+  return elements.evaluateAll((all) => {
+    const boxes = all.map((element) => element.getBoundingClientRect());
+    return boxes.flatMap((first, index) =>
+      boxes
+        .slice(index + 1)
+        .filter(
+          ({ left, right, top, bottom }) =>
+            first.left < right && left < first.right && first.top < bottom && top < first.bottom,
+        ),
+    ).length;
+  });
 }
 
 test(
@@ -114,6 +136,34 @@ test('a thousand vehicles are drawn as a few dozen clusters', async ({ openPhone
   expect(await symbols.count()).toBeLessThan(60);
 });
 
+test('a cluster at a plant opens into vehicles that can each be tapped', async ({ openPhone, server }) => {
+  await parkVehiclesAtPlant(server.databaseUrl);
+  const phone = await openPhone('dispatcher');
+  await phone.openTab('Map');
+
+  await phone.getMap().locator('.cluster').click();
+
+  await expect(phone.getMap().locator('.vehicle')).toHaveCount(3);
+  await phone.getMap().getByRole('button', { name: PLATE }).click();
+  await phone.expectText('Driver Chen Wei');
+  await phone.getMap().getByRole('button', { name: '2H731' }).click();
+  await phone.expectText('Driver Sun Hao');
+});
+
+test('a plant is drawn under the vehicles that stand at it', async ({ openPhone, server }) => {
+  await parkVehiclesAtPlant(server.databaseUrl);
+  const phone = await openPhone('dispatcher');
+
+  await phone.openTab('Map');
+
+  const getZIndex = (selector: string) =>
+    phone
+      .getMap()
+      .locator(selector)
+      .evaluate((element) => Number(element.style.zIndex));
+  expect(await getZIndex('.cluster')).toBeGreaterThan(await getZIndex('.plant'));
+});
+
 test('without tiles the markers still show, and a note says why', async ({ openPhone, api }) => {
   await postPoint(api, 0);
   const phone = await openPhone('dispatcher');
@@ -150,6 +200,23 @@ test("a collector's open case shares the vehicle's position", async ({ openPhone
   await expect.poll(findVehicle).toMatchObject({ status: 'idle', lastLat: 30.1, lastLng: 115.7 });
 });
 
+test('Take this case uses the vehicle that the collector is driving', async ({ openPhone, api }) => {
+  const record = await api.buildCase({ ...farms.huda, status: 'new' });
+  await transitionAsDispatcher(api, record, {
+    toStatus: 'assigned',
+    collectorId: 'collector',
+    vehicleId: 'vehicle-collector2',
+  });
+  const phone = await openPhone('collector');
+  await fillNewCase(phone);
+  await phone.press('Save case');
+
+  await phone.press('Take this case');
+
+  const listVehicleIds = async () => (await listCases(api)).map(({ vehicleId }) => vehicleId);
+  await expect.poll(listVehicleIds).toEqual(['vehicle-collector2', 'vehicle-collector2']);
+});
+
 test(
   "yesterday's track draws with its stops, and the slider moves the marker",
   ACCEPTANCE,
@@ -183,13 +250,74 @@ test('Play advances the time at the marker', async ({ openPhone, api }) => {
 });
 
 test('a stop on the slider opens its case', async ({ openPhone, api }) => {
-  const [, secondCase] = await seedYesterday(api);
+  const [, , thirdCase] = await seedYesterday(api);
   const phone = await openPhone('county');
   await playYesterday(phone);
 
-  await phone.press('Stop 2, Wanglong');
+  await phone.press('Stop 3, Jiajia');
 
-  await phone.expectText(secondCase.caseNo);
+  await phone.expectText(thirdCase.caseNo);
+});
+
+test('a double tap on a stop of the map opens its case once', async ({ openPhone, api }) => {
+  const [firstCase] = await seedYesterday(api);
+  const phone = await openPhone('county');
+  await playYesterday(phone);
+
+  await phone.getMap().locator('.caseStop').first().dblclick();
+  await phone.expectText(firstCase.caseNo);
+  await phone.press('Back');
+
+  await expect(phone.getButton('Play')).toBeVisible();
+});
+
+test('the nights between working days are no loss of signal', async ({ openPhone, api }) => {
+  await buildWorkingDays(api, 3);
+  const phone = await openPhone('county');
+
+  await playThreeDays(phone);
+
+  await phone.expectText(/^0 min$/);
+  await expect(phone.getMap().locator('.track-line')).toHaveCount(3);
+  await expect(phone.getMap().locator('.gap-line')).toHaveCount(0);
+});
+
+test('no stop mark or label of a playback covers another', async ({ openPhone, api }) => {
+  await buildWorkingDays(api, 3);
+  const phone = await openPhone('county');
+
+  await playThreeDays(phone);
+
+  await expect(phone.getMap().locator('.caseStop').first()).toBeVisible();
+  expect(await countOverlaps(phone.getButton(/^Stops? \d/))).toBe(0);
+  expect(await countOverlaps(phone.getMap().locator('.caseStop'))).toBe(0);
+  expect(await countOverlaps(phone.getMap().locator('.label').filter({ visible: true }))).toBe(0);
+});
+
+test('a mark for several stops asks which case to open', async ({ openPhone, api }) => {
+  const [, , thirdCase] = await buildWorkingDays(api, 3);
+  const phone = await openPhone('county');
+  await playThreeDays(phone);
+
+  await phone.getMap().getByRole('button', { name: '2…' }).click();
+  await phone.press(new RegExp(thirdCase.caseNo));
+
+  await phone.expectStatus('Delivered');
+  await phone.expectText(thirdCase.caseNo);
+});
+
+test("a retired vehicle's playback has its plate", async ({ openPhone, api, server }) => {
+  const [record] = await buildWorkingDays(api, 1);
+  await withConnection(server.databaseUrl, (client) =>
+    client.query(`UPDATE vehicles SET active = false WHERE id = 'vehicle-collector'`),
+  );
+  const phone = await openPhone('county');
+  await phone.openTab('Trace');
+  await phone.search(record.caseNo);
+
+  await phone.press('Playback');
+
+  await expect(phone.getButton(`Vehicle: ${PLATE}`)).toBeVisible();
 });
 
 test('a vehicle without points has no track in this period', async ({ openPhone }) => {

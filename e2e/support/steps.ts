@@ -110,3 +110,11 @@ export async function pressDay(phone: Phone, daysAgo: number) {
   if (!(await phone.getButton(name).isVisible())) await phone.press('Decrease Month');
   await phone.press(name);
 }
+
+/** In Playback, chooses the dayCount days before today. */
+export async function choosePastDays(phone: Phone, dayCount: number) {
+  await phone.press(/^Dates:/);
+  await pressDay(phone, 1);
+  if (dayCount > 1) await pressDay(phone, dayCount);
+  await phone.press('Confirm');
+}

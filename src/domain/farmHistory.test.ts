@@ -1,13 +1,14 @@
+import type { Anomaly } from '@/types/api';
+
 import { buildCase } from '../../dev/testing/records';
 import { buildTransition, PIN } from '../../dev/testing/writes';
 import { findKnownFarm, listLikelyDuplicates } from './farmHistory';
 
 const phone = buildCase().reporterPhone;
-const gate = { lat: 30.02, lng: 115.7 };
-const visitedCase = buildCase(
-  { id: 'visited', status: 'assigned', collectorId: 'collector' },
-  buildTransition(1, 'on_site', gate),
-);
+const gate = { lat: PIN.lat + 0.002, lng: PIN.lng };
+const buildVisit = (arrival: object) =>
+  buildCase({ id: 'visited', status: 'assigned', collectorId: 'collector' }, buildTransition(1, 'on_site', arrival));
+const visitedCase = buildVisit(gate);
 
 test('an unknown phone number has no farm', () => {
   expect(findKnownFarm([visitedCase], '13800000000')).toBeUndefined();
@@ -29,6 +30,18 @@ test('an arrival in another village is ignored', () => {
   const actual = findKnownFarm([buildCase({ regionId: 'another-village' }), visitedCase], phone);
 
   expect(actual?.isPositionConfirmed).toBe(false);
+});
+
+test.each([
+  ['5 km from the pin', buildVisit({ ...gate, lat: PIN.lat + 0.045, reason: 'Road blocked' })],
+  ['with a mocked position', buildVisit({ ...gate, isMocked: true })],
+  ['far from where the pin was later moved', { ...visitedCase, lng: PIN.lng + 0.05 }],
+  ['for animals that the keeper brought in', { ...visitedCase, isBroughtInByKeeper: true }],
+  ['at an unconfirmed site', { ...visitedCase, anomalies: [{ type: 'site_unconfirmed', resolved: false } as Anomaly] }],
+])('an arrival %s confirms no position', (_, record) => {
+  const actual = findKnownFarm([buildCase(), record], phone);
+
+  expect(actual).toMatchObject({ position: PIN, isPositionConfirmed: false });
 });
 
 test('a hotline has no farm', () => {

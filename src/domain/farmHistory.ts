@@ -1,8 +1,9 @@
 import type { Case } from '@/types/api';
 import type { Position } from '@/types/position';
 
-import { findEvent } from './caseFacts';
-import { getPosition } from './distance';
+import { isRejected } from './anomalies';
+import { listArrivals } from './caseFacts';
+import { getPosition, MAX_ARRIVAL_DISTANCE_M, measureDistanceM } from './distance';
 import { isSameCaller } from './phone';
 import { normalizeSearchText } from './text';
 import { isOpen } from './transitions';
@@ -10,7 +11,7 @@ import { isOpen } from './transitions';
 export interface KnownFarm {
   latestCase: Case;
   position: Position;
-  /** True if a collector has arrived there. Otherwise position is the pin of the latest call. */
+  /** True if a collector's arrival has confirmed it. Otherwise position is the pin of the latest call. */
   isPositionConfirmed: boolean;
 }
 
@@ -44,10 +45,24 @@ export function listLikelyDuplicates(
   );
 }
 
-/** Returns where a collector last arrived in a village, among cases that are ordered newest first. */
+/** Returns the last confirmed arrival in a village, among cases that are ordered newest first. */
 export function findLastArrival(cases: readonly Case[], villageId: string): Position | undefined {
   return cases
     .filter((record) => record.regionId === villageId)
-    .map((record) => getPosition(findEvent(record, 'on_site')))
-    .find((position) => position !== undefined);
+    .flatMap(listConfirmedArrivals)
+    .at(0);
+}
+
+/** Returns the positions of the arrivals with a real fix near the case's current pin, newest first. */
+function listConfirmedArrivals(record: Case): Position[] {
+  const isSiteInDoubt = record.anomalies.some(
+    (anomaly) => anomaly.type === 'site_unconfirmed' && (!anomaly.resolved || isRejected(anomaly)),
+  );
+  // Animals that the keeper brought in were inspected at the plant.
+  if (isSiteInDoubt || record.isBroughtInByKeeper) return [];
+  return listArrivals(record)
+    .filter(({ isMocked }) => !isMocked)
+    .flatMap((arrival) => getPosition(arrival) ?? [])
+    .filter((position) => measureDistanceM(position, record) <= MAX_ARRIVAL_DISTANCE_M)
+    .reverse();
 }

@@ -1,4 +1,4 @@
-import { createPlayback, IDLE_PLAYBACK_MS, splitAtGaps } from './playback';
+import { createPlayback, IDLE_PLAYBACK_MS, listSignalLosses, measureOnDutyMs, splitAtGaps } from './playback';
 
 const MINUTE_MS = 60_000;
 const START = Date.parse('2027-01-09T00:00:00Z');
@@ -73,4 +73,23 @@ test('a track of one point plays as that point', () => {
   const actual = createPlayback(buildTrack([[0, 30]])).getFrame(0);
 
   expect(actual).toMatchObject({ time: START, lat: 30 });
+});
+
+describe('an off-duty period', () => {
+  const addOffDuty = (startMinute: number) => ({
+    ...trackWithGap,
+    offDutyPeriods: [{ startedAt: atMinute(startMinute), endedAt: atMinute(61) }],
+  });
+
+  test('that fills a gap leaves no signal loss', () => {
+    expect(listSignalLosses(addOffDuty(1))).toEqual([]);
+  });
+
+  test('that is part of a gap shortens the signal loss', () => {
+    expect(listSignalLosses(addOffDuty(21))).toMatchObject([{ durationMs: 20 * MINUTE_MS }]);
+  });
+
+  test("is no part of the track's duration", () => {
+    expect(measureOnDutyMs(addOffDuty(1), { startedAt: atMinute(0), endedAt: atMinute(62) })).toBe(2 * MINUTE_MS);
+  });
 });

@@ -1,5 +1,7 @@
-import type { Track } from '@/types/api';
+import type { Period, Track, TrackGap } from '@/types/api';
 import type { Position } from '@/types/position';
+
+import { measureDurationMs } from './tripGaps';
 
 /** A stop or a gap, however long, takes this much of the playback, so that idle hours are skipped. */
 export const IDLE_PLAYBACK_MS = 45_000;
@@ -118,6 +120,29 @@ export function splitAtGaps({ points, gaps }: Track): Position[][] {
   return runs;
 }
 
-export function sumGapDurationMs({ gaps }: Track): number {
-  return gaps.reduce((sum, { startedAt, endedAt }) => sum + Date.parse(endedAt) - Date.parse(startedAt), 0);
+export interface SignalLoss extends TrackGap {
+  /** The gap's duration without its off-duty periods. */
+  durationMs: number;
+}
+
+/** Returns the gaps in which the vehicle had work, and so should have sent points. */
+export function listSignalLosses(track: Track): SignalLoss[] {
+  return track.gaps
+    .map((gap) => ({ ...gap, durationMs: measureOnDutyMs(track, gap) }))
+    .filter(({ durationMs }) => durationMs > 0);
+}
+
+/** Returns the duration of period without the off-duty periods that start within it. */
+export function measureOnDutyMs({ offDutyPeriods = [] }: Track, period: Period): number {
+  return offDutyPeriods
+    .filter(({ startedAt }) => containsTime(period, Date.parse(startedAt)))
+    .reduce((remainderMs, offDuty) => remainderMs - measureDurationMs(offDuty), measureDurationMs(period));
+}
+
+export function isOffDuty({ offDutyPeriods = [] }: Track, time: number): boolean {
+  return offDutyPeriods.some((period) => containsTime(period, time));
+}
+
+function containsTime({ startedAt, endedAt }: Period, time: number): boolean {
+  return Date.parse(startedAt) <= time && time < Date.parse(endedAt);
 }

@@ -1,14 +1,9 @@
-import type { TripTrack } from '@/types/api';
+import type { Period, TripTrack } from '@/types/api';
 
 /** Exactly this long without a point is no gap, as on the server. */
 const MAX_POINT_INTERVAL_MS = 10 * 60_000;
 /** The server cuts a trip's track at this length. */
 const MAX_TRACK_DURATION_MS = 7 * 24 * 3_600_000;
-
-export interface Period {
-  startedAt: string;
-  endedAt: string;
-}
 
 export function measureDurationMs({ startedAt, endedAt }: Period): number {
   return Date.parse(endedAt) - Date.parse(startedAt);

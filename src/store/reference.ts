@@ -1,7 +1,9 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { findCurrentVehicle } from '@/domain/currentVehicle';
 import type { Collector, Dispatcher, Plant, Settings, Vehicle } from '@/types/api';
 
+import { selectCases } from './cases';
 import { selectUser } from './session';
 
 /** The lists that the administrator maintains. */
@@ -34,7 +36,8 @@ export const referenceSlice = createSlice({
 export const { referenceStored, vehiclesLoaded } = referenceSlice.actions;
 export const { selectReference } = referenceSlice.selectors;
 
+/** The vehicle that the signed-in collector is driving now. */
 export const selectOwnVehicle = createSelector(
-  [selectReference, selectUser],
-  ({ vehicles }, user) => user && vehicles.find(({ driverUserId }) => driverUserId === user.id),
+  [selectReference, selectCases, selectUser],
+  ({ vehicles }, cases, user) => user && findCurrentVehicle(vehicles, cases, user.id),
 );

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isWithCollector } from '@/domain/transitions';
+import { findDrivenCase } from '@/domain/currentVehicle';
 import type { TimeRange } from '@/types/ranges';
 import { findQueuedMove } from '@/writes/followUp';
 import { getWorstState, type OutboxItem } from '@/writes/item';
@@ -37,11 +37,8 @@ function findUnsettledLoadVehicleId(items: OutboxItem[]): string | undefined {
 export const selectTrackedVehicleId = createSelector(
   [selectCases, selectItemsBySubjectId, selectUser],
   (cases, itemsBySubjectId, user) => {
-    const ownCases = cases.filter(({ collectorId, status }) => isWithCollector(status) && collectorId === user?.id);
-    return (
-      ownCases.find(({ status }) => status === 'collected')?.vehicleId ??
-      [...itemsBySubjectId.values()].map(findUnsettledLoadVehicleId).find(Boolean) ??
-      ownCases.at(-1)?.vehicleId
-    );
+    const drivenCase = findDrivenCase(cases, user?.id);
+    if (drivenCase?.status === 'collected') return drivenCase.vehicleId;
+    return [...itemsBySubjectId.values()].map(findUnsettledLoadVehicleId).find(Boolean) ?? drivenCase?.vehicleId;
   },
 );

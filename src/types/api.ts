@@ -63,6 +63,7 @@ export type Trace = Schemas['Trace'];
 export type TraceList = Schemas['TraceList'];
 export type Track = Schemas['Track'];
 export type TrackBatch = Schemas['TrackBatch'];
+export type Period = Schemas['Period'];
 export type TrackGap = Schemas['TrackGap'];
 export type TrackStop = Schemas['TrackStop'];
 export type Transition = Schemas['Transition'];

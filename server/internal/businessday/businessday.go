@@ -23,6 +23,11 @@ func GetEnd(date time.Time) time.Time {
 	return GetStart(date).AddDate(0, 0, 1)
 }
 
+// IsSameDay reports whether two instants are in one business day.
+func IsSameDay(first, second time.Time) bool {
+	return GetStart(first.In(Zone)).Equal(GetStart(second.In(Zone)))
+}
+
 // AddRange narrows filter to the rows whose timeColumn is between two inclusive business days. A nil day sets no limit.
 func AddRange(filter *database.Filter, timeColumn string, firstDay, lastDay *types.Date) {
 	if firstDay != nil {

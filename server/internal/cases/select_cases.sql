@@ -35,7 +35,7 @@ SELECT json_build_object(
     'events', ARRAY(
         SELECT json_build_object(
             'id', e.id::text, 'fromStatus', from_status, 'toStatus', to_status, 'at', at, 'lat', lat, 'lng', lng,
-            'distanceM', distance_m, 'reason', reason, 'collectorId', e.collector_id,
+            'isMocked', nullif(is_mocked, false), 'distanceM', distance_m, 'reason', reason, 'collectorId', e.collector_id,
             'collectorName', (SELECT name FROM users WHERE id = e.collector_id),
             'vehicleId', e.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = e.vehicle_id),
             'seenVehiclePlate', (SELECT plate FROM vehicles WHERE id = e.seen_vehicle_id),

@@ -34,6 +34,15 @@ func TestMockedArrivalRaisesAnAnomaly(t *testing.T) {
 	assert.Equal(t, buildMockFigures(api.MockedStepArrival, 1), getAnomalyFigures(actual))
 }
 
+func TestMockedArrivalIsMarkedOnItsEvent(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	actual := moveWithMockedFlag(server, server.CreateCase(api.CaseStatusAssigned), api.CaseStatusOnSite, true).Events
+
+	assert.Equal(t, new(true), actual[len(actual)-1].IsMocked)
+}
+
 func TestArrivalThatIsNotMockedRaisesNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

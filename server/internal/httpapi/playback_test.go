@@ -40,7 +40,15 @@ func TestRangeWithoutPointsGivesAnEmptyTrack(t *testing.T) {
 
 	actual := server.GetTrack()
 
-	assert.Equal(t, api.Track{Points: []api.TrackPoint{}, Stops: []api.TrackStop{}, Gaps: []api.TrackGap{}}, actual)
+	assert.Equal(t, api.Track{Points: []api.TrackPoint{}, Stops: []api.TrackStop{}, Gaps: []api.TrackGap{}, VehiclePlate: new("鄂J00001")}, actual)
+}
+
+func TestTrackOfARetiredVehicleHasItsPlate(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ExecSQL(`UPDATE vehicles SET active = false WHERE id = 'vehicle'`)
+
+	assert.Equal(t, new("鄂J00001"), server.GetTrack().VehiclePlate)
 }
 
 func TestPlaybackRangeIsAtMostSevenDays(t *testing.T) {

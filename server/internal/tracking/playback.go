@@ -27,15 +27,28 @@ func GetTrack(ctx context.Context, db database.Querier, actor auth.Actor, params
 	if params.To.Sub(params.From) > maxPlaybackRange {
 		return api.Track{}, problem.New(api.ProblemCodeRangeTooLong, "to is over 7 days after from").WithField("to")
 	}
-	isInScope, err := database.SelectValue[bool](ctx, db,
-		`SELECT EXISTS (SELECT FROM vehicles WHERE id = $1 AND county_id = ANY($2::text[]))`, params.VehicleID, actor.CountyIDs)
+	plate, err := database.SelectValue[*string](ctx, db,
+		`SELECT (SELECT plate FROM vehicles WHERE id = $1 AND county_id = ANY($2::text[]))`, params.VehicleID, actor.CountyIDs)
 	if err != nil {
 		return api.Track{}, fmt.Errorf("read vehicle %s: %w", params.VehicleID, err)
 	}
-	if !isInScope {
+	if plate == nil {
 		return api.Track{}, problem.NewNotFound("vehicle", params.VehicleID).WithField("vehicleId")
 	}
-	return loadTrack(ctx, db, actor, []span{{params.VehicleID, params.From, params.To}})
+	requested := span{params.VehicleID, params.From, params.To}
+	track, err := loadTrack(ctx, db, actor, []span{requested})
+	if err != nil {
+		return api.Track{}, err
+	}
+	duties, err := selectDuties(ctx, db, requested)
+	if err != nil {
+		return api.Track{}, err
+	}
+	track.VehiclePlate = plate
+	for _, gap := range track.Gaps {
+		track.OffDutyPeriods = append(track.OffDutyPeriods, listOffDutyPeriods(gap, duties)...)
+	}
+	return track, nil
 }
 
 // GetTripTrack returns the track of a case that the actor may see, or nil if the case has not been collected.

@@ -35,6 +35,7 @@ export function createLeafletMapView(PageHost: ComponentType<PageHostProps>): Co
       if (message.type === 'ready') setPageLoadCount((count) => count + 1);
       if (message.type === 'pickPosition') props.onPickPosition?.(message.position);
       if (message.type === 'pressMarker') props.onPressMarker?.(message.id);
+      if (message.type === 'pressStops') props.onPressStops?.(message.ids);
       if (message.type === 'tileAvailability') props.onTileAvailabilityChange?.(message.isAvailable);
     }
 

@@ -50,8 +50,10 @@ export interface MapViewProps extends MapState {
   accessibilityLabel: string;
   /** Called with the position that the user tapped or dragged the pin to. */
   onPickPosition?: (position: Position) => void;
-  /** Called with the id of a marker or a vehicle. */
+  /** Called with the id of a pin or a vehicle. */
   onPressMarker?: (id: string) => void;
+  /** Case stops that would overlap share a mark. Called with the ids of all that the pressed mark stands for. */
+  onPressStops?: (ids: string[]) => void;
   onTileAvailabilityChange?: (isAvailable: boolean) => void;
 }
 
@@ -63,6 +65,7 @@ export type PageMessage =
   | { type: 'ready' }
   | { type: 'pickPosition'; position: Position }
   | { type: 'pressMarker'; id: string }
+  | { type: 'pressStops'; ids: string[] }
   | { type: 'tileAvailability'; isAvailable: boolean };
 
 export interface PageHostHandle {

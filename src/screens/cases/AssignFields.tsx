@@ -9,6 +9,7 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { useField } from '@/components/fields/useField';
 import { IconCircle } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { findCurrentVehicle } from '@/domain/currentVehicle';
 import { isWithCollector } from '@/domain/transitions';
 import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
@@ -43,7 +44,7 @@ export function CollectorField({ control, onSelect }: CollectorFieldProps): Reac
               key={id}
               leading={<Avatar name={name} size={40} />}
               title={name}
-              subtitle={vehicles.find(({ driverUserId }) => driverUserId === id)?.plate ?? t('assign.noVehicle')}
+              subtitle={findCurrentVehicle(vehicles, activeCases, id)?.plate ?? t('assign.noVehicle')}
               trailing={
                 count > 0 ? (
                   <Badge icon="clipboard-text-outline" tone="neutral" label={t('assign.openCases', { count })} />

@@ -7,12 +7,14 @@ import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { canReassign, getNextStep } from '@/domain/caseAccess';
+import { findCurrentVehicle } from '@/domain/currentVehicle';
 import { formatCaseSummary } from '@/format/caseText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
+import { selectCases } from '@/store/cases';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Case, User } from '@/types/api';
@@ -43,6 +45,7 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
   const draftForm = useAssignForm(record);
   const { form } = draftForm;
   const { collectors, vehicles } = useAppSelector(selectReference);
+  const cases = useAppSelector(selectCases);
   const download = useRead(reads.refreshLists, undefined);
   const isReassignment = record.status !== 'new';
   const canChooseCollector = user.role === 'dispatcher' && record.status !== 'collected';
@@ -62,7 +65,7 @@ function AssignForm({ record: currentRecord }: { record: Case }): ReactNode {
   }
 
   function selectVehicleOf(collectorId: string): void {
-    const vehicle = vehicles.find(({ driverUserId }) => driverUserId === collectorId);
+    const vehicle = findCurrentVehicle(vehicles, cases, collectorId);
     form.setValue('vehicleId', vehicle?.id ?? '', { shouldValidate: form.formState.isSubmitted });
   }
 

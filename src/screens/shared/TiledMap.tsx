@@ -12,7 +12,7 @@ import { selectReference } from '@/store/reference';
 type TiledMapProps = Omit<MapViewProps, 'tiles' | 'accessibilityLabel' | 'onTileAvailabilityChange'>;
 
 /** The map with the server's tile settings, and a note while the tiles do not load. */
-export function TiledMap({ onPressMarker, ...props }: TiledMapProps): ReactNode {
+export function TiledMap({ onPressMarker, onPressStops, ...props }: TiledMapProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const tiles = useAppSelector((state) => selectReference(state).settings);
@@ -23,12 +23,17 @@ export function TiledMap({ onPressMarker, ...props }: TiledMapProps): ReactNode 
     if (acceptTap({})) onPressMarker?.(id);
   }
 
+  function handlePressStops(ids: string[]): void {
+    if (acceptTap({})) onPressStops?.(ids);
+  }
+
   return (
     <View className="flex-1">
       <MapView
         {...props}
         tiles={tiles}
         onPressMarker={onPressMarker && handlePressMarker}
+        onPressStops={onPressStops && handlePressStops}
         accessibilityLabel={t('map.title')}
         onTileAvailabilityChange={setHasTiles}
       />

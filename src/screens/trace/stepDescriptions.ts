@@ -3,14 +3,14 @@ import { getCollectionPlate, listAssignments } from '@/domain/caseHistory';
 import { getPosition } from '@/domain/distance';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
-import { isTrackTruncated, listTripGaps, measureDurationMs, type Period } from '@/domain/tripGaps';
+import { isTrackTruncated, listTripGaps, measureDurationMs } from '@/domain/tripGaps';
 import { formatAnimals, formatCause, formatVillageWithTownship } from '@/format/caseText';
 import { formatDisinfection, formatEventDetail, type TimedSubject } from '@/format/historyText';
 import { joinDetails } from '@/format/listText';
 import { formatCoordinates, formatDistance, formatWeight } from '@/format/numberText';
 import { formatDuration, formatTime, formatTimeRange } from '@/format/timeText';
 import { i18n } from '@/i18n';
-import type { Case, Disinfection, DisinfectionPlace, Trace, TripTrack } from '@/types/api';
+import type { Case, Disinfection, DisinfectionPlace, Period, Trace, TripTrack } from '@/types/api';
 
 /** The others are on the map. */
 const MAX_LISTED_GAP_COUNT = 3;

@@ -44,13 +44,14 @@ export function PlaybackScreen({ route }: ScreenProps<'Playback'>): ReactNode {
             label={t('terms.field.vehicleId')}
             icon="truck"
             trailingIcon="chevron-down"
-            text={vehicles.find(({ id }) => id === vehicleId)?.plate ?? t('terms.field.vehicleId')}
+            text={
+              track?.vehiclePlate ?? vehicles.find(({ id }) => id === vehicleId)?.plate ?? t('terms.field.vehicleId')
+            }
             onPress={() => setOpenPicker('vehicle')}
           />
           <PickerButton
             label={t('playback.dates')}
             icon="calendar-blank-outline"
-            trailingIcon="chevron-down"
             text={formatDateRange(toDateRange(range), now)}
             onPress={() => setOpenPicker('dates')}
           />

@@ -3,22 +3,19 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { RowCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Dialog } from '@/components/Dialog';
 import { IconButton } from '@/components/IconButton';
 import { useNow } from '@/components/NowContext';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { BottomPanel } from '@/components/ToastLayout';
 import { useIsNarrow } from '@/components/useIsNarrow';
-import { createPlayback } from '@/domain/playback';
-import { formatVillage } from '@/format/caseText';
+import { createPlayback, isOffDuty, listSignalLosses, measureOnDutyMs } from '@/domain/playback';
 import { formatClockTime, formatDay, formatTime } from '@/format/timeText';
 import { TiledMap } from '@/screens/shared/TiledMap';
 import type { Track } from '@/types/api';
 
 import { PlaybackSlider } from './PlaybackSlider';
+import { StopCasesDialog } from './StopCasesDialog';
 import { buildTrackLines, buildTrackMarkers, type CaseStop, listCaseStops } from './trackLayers';
 import { TrackTotals } from './TrackTotals';
 import { type Player, SPEEDS, usePlayer } from './usePlayer';
@@ -31,37 +28,45 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
   // On a small phone the controls come first, so that they are in view with the map.
   const isNarrow = useIsNarrow();
   const playback = useMemo(() => createPlayback(track), [track]);
-  const stops = useMemo(() => listCaseStops(track), [track]);
+  const stops = listCaseStops(track);
+  const signalLosses = useMemo(() => listSignalLosses(track), [track]);
   const layers = useMemo(() => {
     const viewpoint = {
       positions: track.points.map(({ lat, lng }) => ({ lat, lng })),
     };
-    return { viewpoint, lines: buildTrackLines(track), markers: buildTrackMarkers(track) };
-  }, [track]);
+    return { viewpoint, lines: buildTrackLines(track), markers: buildTrackMarkers(track, t) };
+  }, [track, t]);
   const player = usePlayer(playback.durationMs);
-  const [sharedStop, setSharedStop] = useState<CaseStop>();
+  const [pressedStops, setPressedStops] = useState<CaseStop[]>();
   const { time, speedKmh, ...cursor } = playback.getFrame(player.offset);
   const timestamp = new Date(time).toISOString();
   const nextStop = stops.find(({ startedAt }) => Date.parse(startedAt) > time);
   const [startTime = '', endTime = ''] = [track.points[0]?.ts, track.points.at(-1)?.ts];
 
   function openCase(caseId: string): void {
-    setSharedStop(undefined);
+    setPressedStops(undefined);
     navigation.dispatch(StackActions.push('CaseDetail', { caseId }));
   }
 
-  function openStop(stop: CaseStop | undefined): void {
-    const [onlyCase, secondCase] = stop?.cases ?? [];
-    if (secondCase) setSharedStop(stop);
+  function openStops(group: CaseStop[]): void {
+    const [onlyCase, secondCase] = group.flatMap(({ cases }) => cases);
+    if (secondCase) setPressedStops(group);
     else if (onlyCase) openCase(onlyCase.id);
   }
 
-  const totals = <TrackTotals track={track} durationMs={Date.parse(endTime) - Date.parse(startTime)} />;
+  const totals = (
+    <TrackTotals track={track} durationMs={measureOnDutyMs(track, { startedAt: startTime, endedAt: endTime })} />
+  );
+  const gapText = t(isOffDuty(track, time) ? 'playback.offDuty' : 'playback.noSignal');
 
   return (
     <View className="flex-1 bg-panel">
       <View className="min-h-40 flex-1">
-        <TiledMap {...layers} cursor={cursor} onPressMarker={(id) => openStop(stops[Number(id) - 1])} />
+        <TiledMap
+          {...layers}
+          cursor={cursor}
+          onPressStops={(ids) => openStops(stops.filter(({ number }) => ids.includes(String(number))))}
+        />
       </View>
       <BottomPanel className="shrink overflow-hidden rounded-t-3xl bg-white">
         <ScrollView contentContainerClassName="gap-2 px-4 pb-3 pt-4">
@@ -70,7 +75,7 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
             <Text variant="heading">
               {formatClockTime(timestamp)}
               <Text variant="label" color="secondary">
-                {`  ${formatDay(timestamp, now)} · ${speedKmh === undefined ? t('playback.noSignal') : t('vehicles.speed', { value: speedKmh })}`}
+                {`  ${formatDay(timestamp, now)} · ${speedKmh === undefined ? gapText : t('vehicles.speed', { value: speedKmh })}`}
               </Text>
             </Text>
             <Text variant="caption" color="secondary">
@@ -93,8 +98,8 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
                 playback={playback}
                 player={player}
                 stops={stops}
-                gaps={track.gaps}
-                onPressStop={openStop}
+                gaps={signalLosses}
+                onPressStops={openStops}
               />
               <View className="flex-row justify-between">
                 {[startTime, endTime].map((edgeTime, index) => (
@@ -109,14 +114,8 @@ export function TrackPlayer({ track }: { track: Track }): ReactNode {
           {isNarrow && totals}
         </ScrollView>
       </BottomPanel>
-      {sharedStop && (
-        <Dialog title={t('playback.chooseCase')} onClose={() => setSharedStop(undefined)}>
-          <RowCard>
-            {sharedStop.cases.map(({ id, caseNo, village }) => (
-              <Row key={id} title={formatVillage(village)} subtitle={caseNo} onPress={() => openCase(id)} />
-            ))}
-          </RowCard>
-        </Dialog>
+      {pressedStops && (
+        <StopCasesDialog stops={pressedStops} onSelect={openCase} onClose={() => setPressedStops(undefined)} />
       )}
     </View>
   );

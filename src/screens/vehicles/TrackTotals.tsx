@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TotalsCard } from '@/components/TotalsCard';
-import { sumGapDurationMs } from '@/domain/playback';
+import { listSignalLosses } from '@/domain/playback';
 import { formatNumber } from '@/format/numberText';
 import { splitDuration } from '@/format/timeText';
 import type { Track } from '@/types/api';
@@ -15,6 +15,7 @@ export function TrackTotals({ track, durationMs }: { track: Track; durationMs: n
     totalMs < HOUR_MS
       ? { value: String(splitDuration(totalMs).value), unit: t('time.minuteUnit') }
       : { value: (totalMs / HOUR_MS).toFixed(1), unit: t('time.hourUnit') };
+  const signalLossMs = listSignalLosses(track).reduce((sum, loss) => sum + loss.durationMs, 0);
   return (
     <TotalsCard
       totals={[
@@ -25,7 +26,7 @@ export function TrackTotals({ track, durationMs }: { track: Track; durationMs: n
           unit: t('playback.kilometres'),
         },
         { icon: 'timer-outline', label: t('playback.duration'), ...toTotal(durationMs) },
-        { icon: 'signal-off', label: t('playback.noSignal'), ...toTotal(sumGapDurationMs(track)) },
+        { icon: 'signal-off', label: t('playback.noSignal'), ...toTotal(signalLossMs) },
       ]}
     />
   );

@@ -1,8 +1,10 @@
+import type { TFunction } from 'i18next';
+
 import type { MapLine, MapMarker } from '@/device/map/types';
-import { splitAtGaps } from '@/domain/playback';
+import { listSignalLosses, splitAtGaps } from '@/domain/playback';
+import { measureDurationMs } from '@/domain/tripGaps';
 import { formatRegion } from '@/format/caseText';
 import { formatClockTime, formatDuration } from '@/format/timeText';
-import { i18n } from '@/i18n';
 import type { Track, TrackStop } from '@/types/api';
 
 export interface CaseStop extends TrackStop {
@@ -24,17 +26,12 @@ export function listCaseStops({ stops }: Track): CaseStop[] {
 export function buildTrackLines(track: Track): MapLine[] {
   return [
     ...splitAtGaps(track).map((positions) => ({ positions, isGap: false })),
-    ...track.gaps.map(({ from, to }) => ({ positions: [from, to], isGap: true })),
+    ...listSignalLosses(track).map(({ from, to }) => ({ positions: [from, to], isGap: true })),
   ];
 }
 
-function formatPeriod({ startedAt, endedAt }: { startedAt: string; endedAt: string }): string {
-  return formatDuration(Date.parse(endedAt) - Date.parse(startedAt));
-}
-
-export function buildTrackMarkers(track: Track): MapMarker[] {
-  const { t } = i18n;
-  const { points, stops, gaps } = track;
+export function buildTrackMarkers(track: Track, t: TFunction): MapMarker[] {
+  const { points, stops } = track;
   // A vehicle returns to the same plant again and again, so only its last visit is labelled.
   const plantStops = stops.filter(({ kind }) => kind === 'plant');
   const startsAtStop = stops.some(({ startedAt }) => startedAt === points[0]?.ts);
@@ -52,18 +49,18 @@ export function buildTrackMarkers(track: Track): MapMarker[] {
         kind: 'otherStop',
         lat: stop.lat,
         lng: stop.lng,
-        label: t('playback.otherStop', { duration: formatPeriod(stop) }),
+        label: t('playback.otherStop', { duration: formatDuration(measureDurationMs(stop)) }),
       })),
     ...plantStops.map(({ lat, lng, startedAt }, index): MapMarker => {
       const label =
         index === plantStops.length - 1 ? t('playback.plant', { time: formatClockTime(startedAt) }) : undefined;
       return { kind: 'plant', lat, lng, label };
     }),
-    ...gaps
+    ...listSignalLosses(track)
       .filter(({ from, to }) => from.lat !== to.lat || from.lng !== to.lng)
       .map((gap): MapMarker => {
         const middle = { lat: (gap.from.lat + gap.to.lat) / 2, lng: (gap.from.lng + gap.to.lng) / 2 };
-        return { kind: 'gap', ...middle, label: t('playback.gap', { duration: formatPeriod(gap) }) };
+        return { kind: 'gap', ...middle, label: t('playback.gap', { duration: formatDuration(gap.durationMs) }) };
       }),
     ...listCaseStops(track).map(({ number, lat, lng, villageName, startedAt }): MapMarker => {
       return {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useNow } from '@/components/NowContext';
 import type { MapMarker, MapState, MapVehicle, MapViewpoint } from '@/device/map/types';
@@ -13,6 +13,7 @@ import { type Read, useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
+import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import type { Position } from '@/types/position';
@@ -82,6 +83,12 @@ export function useVehicleMap(): VehicleMap {
   const [selectedId, selectVehicle] = useState<string>();
   const [viewpoint, setViewpoint] = useState<MapViewpoint>();
   const { reload } = download;
+  const isOffline = useAppSelector(selectIsOffline);
+  const wasUnreachable = download.failure?.code === 'unreachable';
+
+  useEffect(() => {
+    if (wasUnreachable && !isOffline) void reload();
+  }, [wasUnreachable, isOffline, reload]);
 
   useFocusEffect(
     useCallback(() => {

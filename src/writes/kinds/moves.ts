@@ -186,5 +186,15 @@ export function buildEvent(record: Case, transition: Omit<Transition, 'version'>
   const position = getPosition(transition);
   const distanceM = toStatus === 'on_site' && position ? measureDistanceM(position, seenPin) : undefined;
   const by = toPerson(user);
-  return { id: `${toStatus}@${at}`, fromStatus: record.status, toStatus, by, at, reason, ...position, distanceM };
+  return {
+    id: `${toStatus}@${at}`,
+    fromStatus: record.status,
+    toStatus,
+    by,
+    at,
+    reason,
+    ...position,
+    isMocked: transition.isMocked || undefined,
+    distanceM,
+  };
 }

@@ -1,5 +1,7 @@
 import * as L from 'leaflet';
 
+export const TARGET_SIZE_PIXELS = 48;
+
 /** Leaflet reads a string as HTML, so all text is given to it inside an element. */
 export function createElement(className: string, textContent = ''): HTMLElement {
   return Object.assign(document.createElement('span'), { className, textContent });
@@ -13,11 +15,11 @@ export function createGlyph(path: string, rotationDegrees = 0): HTMLElement {
   return glyph;
 }
 
-/** A symbol with a label under it, centred in a touch target of 48 pixels. */
+/** A symbol with a label under it, centred in a touch target. */
 export function createIcon(className: string, content: HTMLElement, label?: string): L.DivIcon {
   const root = createElement('marker');
   const symbol = createElement('symbol');
   symbol.append(content);
   root.append(symbol, ...(label ? [createElement('label', label)] : []));
-  return L.divIcon({ className, html: root, iconSize: [48, 48] });
+  return L.divIcon({ className, html: root, iconSize: [TARGET_SIZE_PIXELS, TARGET_SIZE_PIXELS] });
 }

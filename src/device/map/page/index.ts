@@ -7,6 +7,8 @@ import * as L from 'leaflet';
 import type { MapViewpoint, PartMessage } from '../types';
 import { sendMessage } from './bridge';
 import { createCursor, renderLines, renderMarkers, sendPickedPosition } from './markers';
+import { hideCollidingLabels } from './overlap';
+import { createStopLayer } from './stops';
 import { renderTiles } from './tiles';
 import { createVehicleLayer } from './vehicles';
 
@@ -25,6 +27,7 @@ L.control.attribution({ prefix: false }).addTo(map);
 const tileLayer = L.layerGroup().addTo(map);
 const lineLayer = L.layerGroup().addTo(map);
 const markerLayer = L.layerGroup().addTo(map);
+const renderStops = createStopLayer(map);
 const renderVehicles = createVehicleLayer(map);
 const moveCursor = createCursor(map);
 
@@ -52,14 +55,19 @@ function renderPart(part: PartMessage): void {
     case 'lines':
       return renderLines(lineLayer, part.value ?? []);
     case 'markers':
-      return renderMarkers(markerLayer, part.value ?? []);
+      renderMarkers(markerLayer, part.value?.filter(({ kind }) => kind !== 'caseStop') ?? []);
+      renderStops(part.value?.filter(({ kind }) => kind === 'caseStop') ?? []);
+      return hideCollidingLabels();
     case 'vehicles':
-      return renderVehicles(part.value ?? []);
+      renderVehicles(part.value ?? []);
+      return hideCollidingLabels();
     case 'cursor':
       return moveCursor(part.value);
   }
 }
 
+// The layers' own listeners were added first, so they have redrawn by now.
+map.on('moveend', hideCollidingLabels);
 map.on('click', (event) => sendPickedPosition(event.latlng));
 window.addEventListener('message', (event: MessageEvent<string>) => renderPart(JSON.parse(event.data) as PartMessage));
 sendMessage({ type: 'ready' });

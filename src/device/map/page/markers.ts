@@ -5,8 +5,7 @@ import colors from '../../../theme/colors.json';
 import type { MapLine, MapMarker, MapState } from '../types';
 import { sendMessage } from './bridge';
 import { createElement, createGlyph, createIcon } from './elements';
-
-const CURSOR_Z_INDEX = 1000;
+import { getZIndexOffset } from './overlap';
 
 export function sendPickedPosition(latLng: L.LatLng): void {
   const { lat, lng } = latLng.wrap();
@@ -23,6 +22,7 @@ export function renderMarkers(layer: L.LayerGroup, markers: MapMarker[]): void {
       draggable: isDraggable,
       interactive: isDraggable || id !== undefined,
       keyboard: id !== undefined,
+      zIndexOffset: getZIndexOffset(kind),
     });
     marker.on('dragend', () => sendPickedPosition(marker.getLatLng())).addTo(layer);
     if (id !== undefined) marker.on('click', () => sendMessage({ type: 'pressMarker', id }));
@@ -42,7 +42,12 @@ export function renderLines(layer: L.LayerGroup, lines: MapLine[]): void {
 /** Returns the function that moves the playback's marker, and touches nothing else on the map. */
 export function createCursor(map: L.Map): (position: MapState['cursor']) => void {
   const icon = createIcon('cursor', createGlyph(mdiTruck));
-  const marker = L.marker([0, 0], { icon, interactive: false, keyboard: false, zIndexOffset: CURSOR_Z_INDEX });
+  const marker = L.marker([0, 0], {
+    icon,
+    interactive: false,
+    keyboard: false,
+    zIndexOffset: getZIndexOffset('cursor'),
+  });
   return (position) => {
     if (position) marker.setLatLng(position).addTo(map);
     else marker.remove();

@@ -112,6 +112,13 @@ body,
   color: var(--secondary);
 }
 
+.caseStop .symbol {
+  width: auto;
+  min-width: 32px;
+  padding: 0 5px;
+  border-radius: 16px;
+}
+
 .plant .symbol {
   border-radius: 10px;
   background: var(--slate);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { MapMarker } from '@/device/map/types';
 import { measureDistanceM } from '@/domain/distance';
@@ -10,8 +9,6 @@ import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
-
-import { RouteButton } from './RouteButton';
 
 export function CaseMap({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +25,5 @@ export function CaseMap({ record }: { record: Case }): ReactNode {
     });
   }
 
-  return (
-    <MapPreview height={128} viewpoint={{ center, zoom: 15 }} markers={markers}>
-      <View className="absolute right-2 top-2">
-        <RouteButton record={record} variant="floating" />
-      </View>
-    </MapPreview>
-  );
+  return <MapPreview height={128} viewpoint={{ center, zoom: 15 }} markers={markers} />;
 }

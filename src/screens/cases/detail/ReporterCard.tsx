@@ -53,7 +53,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
           onPress={() => dialPhone(record.reporterPhone)}
           className="flex-1"
         />
-        <RouteButton record={record} variant="tint" className="flex-1" />
+        <RouteButton record={record} className="flex-1" />
       </View>
       {dialerDialog}
     </Card>

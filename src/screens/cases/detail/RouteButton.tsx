@@ -15,11 +15,10 @@ import type { Case } from '@/types/api';
 
 interface RouteButtonProps {
   record: Case;
-  variant: 'tint' | 'floating';
   className?: string;
 }
 
-export function RouteButton({ record, ...buttonProps }: RouteButtonProps): ReactNode {
+export function RouteButton({ record, className }: RouteButtonProps): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
   const [dialog, setDialog] = useState<{ missingApp?: MapApp }>();
@@ -33,7 +32,14 @@ export function RouteButton({ record, ...buttonProps }: RouteButtonProps): React
 
   return (
     <>
-      <Button isCompact icon="directions" label={t('map.route')} onPress={() => setDialog({})} {...buttonProps} />
+      <Button
+        isCompact
+        variant="tint"
+        icon="directions"
+        label={t('map.route')}
+        onPress={() => setDialog({})}
+        className={className}
+      />
       {dialog && (
         <Dialog title={t('map.routeTitle')} onClose={() => setDialog(undefined)}>
           <RowCard>

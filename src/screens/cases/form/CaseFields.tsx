@@ -16,8 +16,7 @@ import { useDialer } from '@/screens/shared/useDialer';
 import { useUser } from '@/services/ServicesContext';
 
 import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
-import { PinField } from './PinField';
-import { VillageField } from './VillageField';
+import { LocationFields } from './LocationFields';
 
 interface CaseFieldsProps {
   form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
@@ -70,8 +69,7 @@ export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): Reac
           autoCapitalize="words"
         />
       </FieldPair>
-      <VillageField control={control} />
-      <PinField control={control} />
+      <LocationFields form={form} />
       <SpeciesField control={control} name="species" label={t('terms.field.species')} />
       <FieldPair>
         <HeadField hasNextInput control={control} name="reportedHead" label={t('terms.field.reportedHead')} />

@@ -32,7 +32,9 @@ interface PinPickerProps {
 export function PinPicker({ start, initialPin, onConfirm, onClose }: PinPickerProps): ReactNode {
   const { t } = useTranslation();
   const [view, setView] = useState(start);
-  const [pin, setPin] = useState(initialPin ?? start.center);
+  // The map opens near the farm and not at it, so there is no pin until the user sets one.
+  const [pin, setPin] = useState(initialPin);
+  const [hasTriedWithoutPin, setHasTriedWithoutPin] = useState(false);
   const { findMyPosition, failureText, permissionModal } = useMyPosition((position) => {
     setPin(position);
     setView(({ moveCount = 0 }) => ({ center: position, zoom: FARM_ZOOM, moveCount: moveCount + 1 }));
@@ -41,20 +43,26 @@ export function PinPicker({ start, initialPin, onConfirm, onClose }: PinPickerPr
   return (
     <FullScreenModal title={t('terms.field.lat')} onClose={onClose}>
       <Screen
-        header={<Header title={t('terms.field.lat')} subtitle={formatCoordinates(pin)} onBack={onClose} />}
+        header={
+          <Header
+            title={t('terms.field.lat')}
+            subtitle={pin ? formatCoordinates(pin) : t('map.noPin')}
+            onBack={onClose}
+          />
+        }
         isScrollable={false}
         hasBanner={false}
         footer={
           <>
-            <ErrorHint text={failureText} />
-            <Button label={t('map.confirmPin')} onPress={() => onConfirm(pin)} />
+            <ErrorHint text={failureText ?? (hasTriedWithoutPin && !pin ? t('map.tapFirst') : undefined)} />
+            <Button label={t('map.confirmPin')} onPress={() => (pin ? onConfirm(pin) : setHasTriedWithoutPin(true))} />
           </>
         }
       >
-        <TiledMap viewpoint={view} markers={[{ kind: 'pin', ...pin }]} onPickPosition={setPin} />
+        <TiledMap viewpoint={view} markers={pin ? [{ kind: 'pin', ...pin }] : []} onPickPosition={setPin} />
         <View pointerEvents="none" className="absolute top-3 self-center rounded-full bg-action px-4 py-2">
           <Text variant="label" color="white">
-            {t('map.pickHint')}
+            {t(pin ? 'map.pickHint' : 'map.firstPickHint')}
           </Text>
         </View>
         <View className="absolute bottom-8 right-4">

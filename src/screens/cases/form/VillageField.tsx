@@ -11,7 +11,13 @@ import { selectRegionTree } from '@/store/regions';
 import type { CaseFormControl, CaseFormInput, CaseFormOutput } from './caseFormSchema';
 import { VillagePicker } from './VillagePicker';
 
-export function VillageField({ control }: { control: CaseFormControl }): ReactNode {
+interface VillageFieldProps {
+  control: CaseFormControl;
+  /** Called when the user replaces a village with another. */
+  onReplace: (villageId: string) => void;
+}
+
+export function VillageField({ control, onReplace }: VillageFieldProps): ReactNode {
   const { t } = useTranslation();
   const label = t('terms.field.regionId');
   const { value, onChange, focusRef, errorText } = useField<string, CaseFormInput, CaseFormOutput>({
@@ -23,6 +29,7 @@ export function VillageField({ control }: { control: CaseFormControl }): ReactNo
   const [isOpen, setIsOpen] = useState(false);
 
   function pickVillage(villageId: string): void {
+    if (value && villageId !== value) onReplace(villageId);
     onChange(villageId);
     setIsOpen(false);
   }

@@ -73,7 +73,7 @@ function buildDisagreement(from: Position, to: Position, distanceM: number): { l
 
 /** Returns what the map of an anomaly shows: the positions that it is about, over the trip's track. */
 export function buildMapScene(input: SceneInput): MapScene {
-  const { anomaly, record, track } = input;
+  const { anomaly, record, track, t } = input;
   const { stopPosition, durationMinutes, distanceM, arrivalDistanceM, observations } = anomaly.figures;
   let markerCount = 0;
   const landmarks = listLandmarks(input).map((landmark) =>
@@ -87,7 +87,7 @@ export function buildMapScene(input: SceneInput): MapScene {
   // A stop's distance is from the truck's way, and not from another landmark.
   const apartM = stopPosition ? undefined : (distanceM ?? arrivalDistanceM);
   const disagreement = from && to && apartM !== undefined ? buildDisagreement(from, to, apartM) : undefined;
-  const plantMarkers = track && !observations ? buildTrackMarkers(track).filter(({ kind }) => kind === 'plant') : [];
+  const plantMarkers = track && !observations ? buildTrackMarkers(track, t).filter(({ kind }) => kind === 'plant') : [];
 
   // Two positions that disagree fill the map. Anything else is judged against the whole trip.
   const framed = disagreement ? markers : [...markers, ...(track?.points ?? [])];

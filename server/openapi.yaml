@@ -173,6 +173,10 @@ paths:
           in: query
           description: The plant that the case is bound for, or that received it.
           schema: { $ref: '#/components/schemas/Key' }
+        - name: farmId
+          in: query
+          description: A farm, or an alias of it.
+          schema: { $ref: '#/components/schemas/Id' }
         - name: since
           in: query
           description: |
@@ -248,6 +252,111 @@ paths:
         '200':
           description: The case. It is unchanged if it was accepted before, or has since been cancelled or reassigned.
           content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /farms:
+    get:
+      operationId: listFarms
+      description: For every role but the plant operator. Aliases are left out.
+      parameters:
+        - name: searchText
+          in: query
+          description: Part of a keeper's name in any of its spellings, a phone number or a registration number. A village, a township or both.
+          schema: { type: string, maxLength: 100, pattern: '^[^\x00]*$' }
+        - { $ref: '#/components/parameters/ReportScope' }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: Up to 30 farms, newest first.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmList' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createFarm
+      description: For dispatchers. A registration number of another farm is 422 `registration_no_taken`.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewFarm' } } }
+      responses:
+        '201':
+          description: The new farm.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Farm' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /farms/changes:
+    get:
+      operationId: listFarmChanges
+      description: Fills the offline copy that a dispatcher or a collector has of their county's farms, aliases included.
+      parameters:
+        - name: since
+          in: query
+          description: An earlier `syncCursor`. Selects the farms written after it. May repeat a farm, never skips one.
+          schema: { type: string, maxLength: 2000, pattern: '^[0-9]{1,18}(_[0-9]{1,18})*$' }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`.
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: Up to 1,000 farms, without the names of their village and township.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmChanges' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /farms/{id}:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: getFarm
+      description: For every role but the plant operator.
+      responses:
+        '200':
+          description: The farm, or for an alias the farm that it was merged into.
+          content: { application/json: { schema: { $ref: '#/components/schemas/FarmDetail' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: editFarm
+      description: For dispatchers. A stale version, and any edit of an alias, is 409 with `serverFarm`.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmEdit' } } }
+      responses:
+        '200':
+          description: The edited farm.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Farm' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /farms/{id}/merge:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    post:
+      operationId: mergeFarm
+      description: |
+        For dispatchers. The farm becomes an alias of `intoFarmId`, which gains its cases, phones and names, and any value that it
+        lacks. Two registered farms are 422 `farms_both_registered`. Two farms that are already one stay as they are.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmMerge' } } }
+      responses:
+        '200':
+          description: The farm that remains.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Farm' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /farms/{id}/export:
+    parameters: [{ $ref: '#/components/parameters/RecordId' }]
+    get:
+      operationId: exportFarm
+      description: For dispatchers and supervisors.
+      parameters:
+        - { name: language, in: query, description: Defaults to `en`., schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: A workbook with the farm, its totals by species and a ledger of one row per case.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet: { schema: { type: string, format: binary } }
         default: { $ref: '#/components/responses/Error' }
 
   /inspections:
@@ -635,6 +744,7 @@ components:
       type: string
       maxLength: 500
       pattern: '^[^\x00]*[^\x00\s\v\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000][^\x00]*$'
+    OptionalText: { type: string, maxLength: 60, pattern: '^[^\x00]*$', description: Blank text stands for no value. }
     Notes: { type: string, maxLength: 500, pattern: '^[^\x00]*$' }
     Phone:
       type: string
@@ -665,6 +775,13 @@ components:
     RegionLevel: { type: string, enum: [province, city, county, township, village] }
     Species: { type: string, enum: [pig, cattle, sheep, poultry, other] }
     CaseStatus: { type: string, enum: [new, assigned, on_site, collected, delivered, disposed, cancelled] }
+    CaseOrigin:
+      type: string
+      description: |
+        `farm` when absent. A `cull` was ordered on a farm. An `ownerless` case has no farm: its `reporterPhone` is a finder's or
+        a hotline's, and its `reporterName` may be empty. Every other case needs a name. It cannot change after Collect.
+      enum: [farm, ownerless, cull]
+    FarmKind: { type: string, enum: [household, commercial] }
     TagMethod: { type: string, enum: [scan, manual] }
     PhotoKind: { type: string, enum: [carcass, site, tag, disinfection, receipt, signature] }
     PhotoSize: { type: string, enum: [original, thumbnail] }
@@ -774,6 +891,8 @@ components:
         - range_too_long
         - export_too_large
         - already_resolved
+        - registration_no_taken
+        - farms_both_registered
         - internal_error
         - service_unavailable
     Problem:
@@ -787,6 +906,7 @@ components:
         detail: { type: string }
         field: { type: string, description: The request field at fault., x-go-type-skip-optional-pointer: true }
         serverCopy: { $ref: '#/components/schemas/Case' }
+        serverFarm: { $ref: '#/components/schemas/Farm' }
         missingRequirements:
           type: array
           items: { $ref: '#/components/schemas/CollectRequirement' }
@@ -1011,6 +1131,7 @@ components:
         village: { $ref: '#/components/schemas/RegionName' }
         township: { $ref: '#/components/schemas/RegionName' }
         farmId: { $ref: '#/components/schemas/Id' }
+        origin: { $ref: '#/components/schemas/CaseOrigin' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         reporterName: { type: string }
@@ -1076,14 +1197,14 @@ components:
         Without a `farmId` of its county, the case joins the farm with its `reporterPhone` and village, or creates one.
       additionalProperties: false
       required:
-        [id, regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
+        [id, regionId, lat, lng, reporterPhone, sourceCallPhone, sourceCallAt, species, reportedHead,
          estimatedWeightKg, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         regionId: { $ref: '#/components/schemas/Key' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
-        reporterName: { $ref: '#/components/schemas/ShortText' }
+        reporterName: { $ref: '#/components/schemas/OptionalText' }
         reporterPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
@@ -1095,6 +1216,7 @@ components:
         createdAt: { $ref: '#/components/schemas/Time' }
         originalCaseId: { $ref: '#/components/schemas/Id' }
         farmId: { $ref: '#/components/schemas/Id' }
+        origin: { $ref: '#/components/schemas/CaseOrigin' }
     Acceptance:
       type: object
       additionalProperties: false
@@ -1110,7 +1232,7 @@ components:
         regionId: { $ref: '#/components/schemas/Key' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
-        reporterName: { $ref: '#/components/schemas/ShortText' }
+        reporterName: { $ref: '#/components/schemas/OptionalText' }
         reporterPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallPhone: { $ref: '#/components/schemas/Phone' }
         sourceCallAt: { $ref: '#/components/schemas/Time' }
@@ -1119,6 +1241,7 @@ components:
         estimatedWeightKg: { $ref: '#/components/schemas/WeightKg' }
         isEpidemicSuspected: { type: boolean }
         isBroughtInByKeeper: { type: boolean, description: Only a dispatcher may change it. }
+        origin: { $ref: '#/components/schemas/CaseOrigin' }
     Transition:
       type: object
       description: |
@@ -1277,6 +1400,143 @@ components:
         tagNos: { type: array, description: The first 20 tags of another species., items: { type: string } }
         otherTagNo: { type: string, description: The tag of another case that `tagNo` resembles. }
         collectedHead: { type: integer }
+
+    # Farms
+    FarmPhones: { type: array, maxItems: 50, description: The main one first. None is a hotline., items: { $ref: '#/components/schemas/Phone' } }
+    HerdSizes:
+      type: object
+      description: The head kept of each species.
+      additionalProperties: false
+      properties:
+        pig: { $ref: '#/components/schemas/HerdSize' }
+        cattle: { $ref: '#/components/schemas/HerdSize' }
+        sheep: { $ref: '#/components/schemas/HerdSize' }
+        poultry: { $ref: '#/components/schemas/HerdSize' }
+        other: { $ref: '#/components/schemas/HerdSize' }
+    HerdSize: { type: integer, minimum: 0, maximum: 100000000 }
+    Farm:
+      type: object
+      required: [id, countyId, regionId, keeperName, phones, kind, createdAt, version]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        countyId: { type: string }
+        regionId: { type: string, description: The village. }
+        village: { $ref: '#/components/schemas/RegionName' }
+        township: { $ref: '#/components/schemas/RegionName' }
+        keeperName: { type: string }
+        otherNames:
+          type: array
+          description: The other spellings that the farm has reported under, and the keepers of the farms merged into it.
+          items: { type: string }
+          x-go-type-skip-optional-pointer: true
+        phones: { type: array, items: { type: string } }
+        kind: { $ref: '#/components/schemas/FarmKind' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        isPinConfirmed:
+          type: boolean
+          description: The pin is an arrival with a real fix where the evidence was then recorded. A dispatcher's later correction replaces it.
+          x-go-type-skip-optional-pointer: true
+        herdSizes: { $ref: '#/components/schemas/HerdSizes' }
+        registrationNo: { type: string, description: 'In upper case, without spaces and dashes.' }
+        insurer: { type: string }
+        policyNo: { type: string }
+        mergedIntoId: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Time' }
+        version: { type: integer, description: Raised by an edit or a merge. }
+    FarmList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Farm' } }
+        nextCursor: { type: string }
+    FarmChanges:
+      type: object
+      required: [items, syncCursor, isWhole]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Farm' } }
+        nextCursor: { type: string }
+        syncCursor: { type: string, description: Pass the first page's value as the next `since`. }
+        isWhole: { type: boolean, description: 'The pages have every farm, as without `since` or after a restore, so they replace the copy.' }
+    FarmFigures:
+      type: object
+      description: The sums of a farm's cases, counted as in a report.
+      required: [totals, bySpecies, yearTotals, months]
+      properties:
+        totals: { $ref: '#/components/schemas/ReportFigures' }
+        bySpecies: { type: array, description: Each species with a case. Like `totals` it covers all cases., items: { $ref: '#/components/schemas/SpeciesRow' } }
+        yearTotals: { $ref: '#/components/schemas/ReportFigures' }
+        months: { type: array, description: 'This month and the 11 before it, which `yearTotals` sums.', items: { $ref: '#/components/schemas/TrendRow' } }
+    FarmDetail:
+      allOf:
+        - { $ref: '#/components/schemas/Farm' }
+        - { $ref: '#/components/schemas/FarmFigures' }
+        - type: object
+          required: [revisions, likelyDuplicates]
+          properties:
+            revisions: { type: array, description: Newest first. Those of its aliases are included., items: { $ref: '#/components/schemas/FarmRevision' } }
+            likelyDuplicates:
+              type: array
+              description: For a dispatcher, up to 5 farms of the county that share a phone with this one, or a name and the village.
+              items: { $ref: '#/components/schemas/Farm' }
+    FarmRevision:
+      type: object
+      description: One edit or merge. Both maps have the changed fields' API names as keys.
+      required: [id, previousValues, newValues, by, at]
+      properties:
+        id: { type: string }
+        mergedFarm:
+          type: object
+          description: For a merge, the farm that became an alias.
+          required: [id, keeperName, caseCount]
+          properties:
+            id: { $ref: '#/components/schemas/Id' }
+            keeperName: { type: string }
+            caseCount: { type: integer }
+        previousValues: { type: object, additionalProperties: true }
+        newValues: { type: object, additionalProperties: true }
+        by: { $ref: '#/components/schemas/Person' }
+        at: { $ref: '#/components/schemas/Time' }
+    NewFarm:
+      type: object
+      additionalProperties: false
+      required: [id, regionId, keeperName, phones]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        regionId: { $ref: '#/components/schemas/Key' }
+        keeperName: { $ref: '#/components/schemas/ShortText' }
+        phones: { $ref: '#/components/schemas/FarmPhones' }
+        kind: { $ref: '#/components/schemas/FarmKind' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        herdSizes: { $ref: '#/components/schemas/HerdSizes' }
+        registrationNo: { $ref: '#/components/schemas/OptionalText' }
+        insurer: { $ref: '#/components/schemas/OptionalText' }
+        policyNo: { $ref: '#/components/schemas/OptionalText' }
+    FarmEdit:
+      type: object
+      additionalProperties: false
+      required: [version]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        regionId: { $ref: '#/components/schemas/Key' }
+        keeperName: { $ref: '#/components/schemas/ShortText' }
+        phones: { $ref: '#/components/schemas/FarmPhones' }
+        kind: { $ref: '#/components/schemas/FarmKind' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        herdSizes: { $ref: '#/components/schemas/HerdSizes' }
+        registrationNo: { $ref: '#/components/schemas/OptionalText' }
+        insurer: { $ref: '#/components/schemas/OptionalText' }
+        policyNo: { $ref: '#/components/schemas/OptionalText' }
+        at: { type: string, format: date-time, description: When the user made the edit. An arrival after it still confirms the pin. }
+    FarmMerge:
+      type: object
+      additionalProperties: false
+      required: [version, intoFarmId]
+      properties:
+        version: { $ref: '#/components/schemas/Version' }
+        intoFarmId: { $ref: '#/components/schemas/Id' }
 
     # Evidence
     Inspection:

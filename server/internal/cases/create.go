@@ -4,12 +4,12 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/farm"
-	"clearherd/server/internal/problem"
 	"clearherd/server/internal/region"
 )
 
@@ -21,7 +21,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if err := cmp.Or(roleError, reporterPhoneError, sourceCallPhoneError); err != nil {
 		return api.Case{}, err
 	}
-	countyID, err := w.getCountyOfVillage(ctx, input.RegionID)
+	countyID, err := region.GetCountyOfVillage(ctx, w.Tx, w.Actor.RegionID, input.RegionID)
 	if err != nil {
 		return api.Case{}, err
 	}
@@ -36,8 +36,13 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			return api.Case{}, err
 		}
 	}
+	origin := *cmp.Or(evidenceTakeover.original.Origin, input.Origin, new(api.CaseOriginFarm))
+	reporterName := strings.TrimSpace(*cmp.Or(input.ReporterName, new("")))
+	if err := requireKeeperName(origin, reporterName); err != nil {
+		return api.Case{}, err
+	}
 	farmID, err := w.getFarmWriter().LinkCase(ctx, cmp.Or(input.FarmID, evidenceTakeover.original.FarmID), farm.Report{
-		VillageID: input.RegionID, KeeperName: input.ReporterName, Phone: reporterPhone, Lat: input.Lat, Lng: input.Lng,
+		Origin: origin, VillageID: input.RegionID, KeeperName: reporterName, Phone: reporterPhone, Lat: input.Lat, Lng: input.Lng,
 	})
 	if err != nil {
 		return api.Case{}, err
@@ -49,17 +54,17 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	}
 
 	if _, err := w.Tx.Exec(ctx, `
-		INSERT INTO cases (id, case_no, county_id, region_id, farm_id, lat, lng, reporter_name, reporter_phone,
+		INSERT INTO cases (id, case_no, county_id, region_id, origin, farm_id, lat, lng, reporter_name, reporter_phone,
 		                   source_call_phone, source_call_at, source_call_sent_at, species, reported_head, estimated_weight_kg,
 		                   is_epidemic_suspected, is_brought_in_by_keeper, plant_id, original_case_id, created_by, created_at, updated_at)
-		VALUES (@id, @case_no, @county_id::text, @region_id, @farm_id, @lat, @lng, trim(@reporter_name), @reporter_phone,
+		VALUES (@id, @case_no, @county_id::text, @region_id, @origin, @farm_id, @lat, @lng, nullif(@reporter_name, ''), @reporter_phone,
 		        @source_call_phone, @source_call_at, @source_call_sent_at, @species, @reported_head, @estimated_weight_kg,
 		        @is_epidemic_suspected, @is_brought_in_by_keeper,
 		        (SELECT plant_id FROM plant_counties WHERE county_id = @county_id AND is_default),
 		        @original_case_id, @user_id, @created_at, @now)`,
 		pgx.StrictNamedArgs{
-			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID, "farm_id": farmID,
-			"lat": input.Lat, "lng": input.Lng, "reporter_name": input.ReporterName, "reporter_phone": reporterPhone,
+			"id": input.ID, "case_no": caseNo, "county_id": countyID, "region_id": input.RegionID, "origin": origin, "farm_id": farmID,
+			"lat": input.Lat, "lng": input.Lng, "reporter_name": reporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
 			"is_epidemic_suspected": input.IsEpidemicSuspected, "source_call_sent_at": input.SourceCallAt,
@@ -78,19 +83,4 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	}
 	w.AnnounceCase(input.ID)
 	return w.getCase(ctx, input.ID)
-}
-
-func (w Writer) getFarmWriter() farm.Writer {
-	return farm.Writer{Context: w.Context}
-}
-
-func (w Writer) getCountyOfVillage(ctx context.Context, regionID string) (string, error) {
-	placement, err := region.GetPlacement(ctx, w.Tx, w.Actor.RegionID, "regionId", regionID)
-	if err != nil {
-		return "", err
-	}
-	if placement.Level != api.RegionLevelVillage {
-		return "", problem.NewInvalidField("regionId", "%s is a %s, not a village", regionID, placement.Level)
-	}
-	return *placement.CountyID, nil
 }

@@ -4,11 +4,14 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/geo"
+	"clearherd/server/internal/region"
 )
 
 // EditCase changes the reported details. The county's dispatchers and the case's creator may do so.
@@ -19,19 +22,22 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	}
 	reporterPhone, reporterPhoneError := normalizeOptionalPhone("reporterPhone", edit.ReporterPhone)
 	sourceCallPhone, sourceCallPhoneError := normalizeOptionalPhone("sourceCallPhone", edit.SourceCallPhone)
+	origin, reporterName := *cmp.Or(edit.Origin, before.Origin), strings.TrimSpace(*cmp.Or(edit.ReporterName, &before.ReporterName))
 	if err := cmp.Or(
 		w.requireCaseEditor(before, edit),
 		requireVersion(before, before.Version, edit.Version),
 		requireOpen(getHeader(before)),
-		requireWholePosition(edit.Lat, edit.Lng),
+		geo.RequireWholePosition(edit.Lat, edit.Lng),
 		reporterPhoneError,
 		sourceCallPhoneError,
+		requireKeeperName(origin, reporterName),
+		requireOriginChangeable(before, origin),
 	); err != nil {
 		return api.Case{}, err
 	}
 	if edit.RegionID != nil {
 		// An editor's region is one county, so the village is in the county of the case number.
-		if _, err := w.getCountyOfVillage(ctx, *edit.RegionID); err != nil {
+		if _, err := region.GetCountyOfVillage(ctx, w.Tx, w.Actor.RegionID, *edit.RegionID); err != nil {
 			return api.Case{}, err
 		}
 	}
@@ -39,7 +45,8 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	if _, err := w.Tx.Exec(ctx, `
 		UPDATE cases SET
 			region_id = coalesce(@region_id, region_id), lat = coalesce(@lat, lat), lng = coalesce(@lng, lng),
-			reporter_name = coalesce(trim(@reporter_name), reporter_name),
+			reporter_name = nullif(@reporter_name, ''),
+			origin = @origin::case_origin, farm_id = CASE WHEN @origin <> 'ownerless' THEN farm_id END,
 			reporter_phone = coalesce(@reporter_phone, reporter_phone),
 			source_call_phone = coalesce(@source_call_phone, source_call_phone),
 			source_call_at = coalesce(@source_call_at, source_call_at),
@@ -52,7 +59,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 		WHERE id = @id`,
 		pgx.StrictNamedArgs{
 			"id": caseID, "region_id": edit.RegionID, "lat": edit.Lat, "lng": edit.Lng,
-			"reporter_name": edit.ReporterName, "reporter_phone": reporterPhone,
+			"origin": origin, "reporter_name": reporterName, "reporter_phone": reporterPhone,
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveOptionalTime(edit.SourceCallAt),
 			"source_call_sent_at": edit.SourceCallAt,
 			"species":             edit.Species, "reported_head": edit.ReportedHead, "estimated_weight_kg": edit.EstimatedWeightKg,
@@ -65,6 +72,9 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 		return api.Case{}, err
 	}
 	if err := w.storeRevision(ctx, revision{caseID, api.RecordTypeCase, caseID, before, after, false}); err != nil {
+		return api.Case{}, err
+	}
+	if err := w.getFarmWriter().FollowCaseEdit(ctx, before, after); err != nil {
 		return api.Case{}, err
 	}
 	if err := w.getChecker().CheckReportEdit(ctx, after); err != nil {

@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/geo"
 	"clearherd/server/internal/problem"
 )
 
@@ -23,7 +24,7 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 	if err := cmp.Or(
 		w.Actor.RequireRole(api.RoleCollector),
 		accessError,
-		requireWholePosition(input.Lat, input.Lng),
+		geo.RequireWholePosition(input.Lat, input.Lng),
 		phoneError,
 	); err != nil {
 		return nil, err

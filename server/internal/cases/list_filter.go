@@ -48,6 +48,11 @@ func buildFilter(ctx context.Context, db database.Querier, actor auth.Actor, sou
 	if params.IDs != nil {
 		caseFilter.AddCondition("c.id = ANY(@ids)", pgx.NamedArgs{"ids": *params.IDs})
 	}
+	if params.FarmID != nil {
+		caseFilter.AddCondition(`c.id IN (
+			SELECT id FROM cases WHERE farm_id = (SELECT coalesce(merged_into_id, id) FROM farms WHERE id = @farm_id))`,
+			pgx.NamedArgs{"farm_id": *params.FarmID})
+	}
 	if params.IsOwn {
 		caseFilter.AddCondition("coalesce(c.collector_id, c.created_by) = @owner_id", pgx.NamedArgs{"owner_id": actor.UserID})
 	}

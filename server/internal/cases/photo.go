@@ -12,6 +12,7 @@ import (
 
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/geo"
 	"clearherd/server/internal/photo"
 	"clearherd/server/internal/photoqueue"
 	"clearherd/server/internal/photoreuse"
@@ -68,7 +69,7 @@ func (w Writer) admitPhoto(ctx context.Context, input api.NewPhoto) error {
 		return fmt.Errorf("read case %s: %w", input.CaseID, err)
 	}
 	_, accessError := w.admitEvidence(ctx, header)
-	if err := cmp.Or(accessError, w.requirePhotoKindOfRole(input.Kind), requireWholePosition(input.Lat, input.Lng)); err != nil {
+	if err := cmp.Or(accessError, w.requirePhotoKindOfRole(input.Kind), geo.RequireWholePosition(input.Lat, input.Lng)); err != nil {
 		return err
 	}
 	if isIDUsed {

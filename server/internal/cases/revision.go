@@ -29,7 +29,7 @@ func (w Writer) storeRevision(ctx context.Context, edit revision) error {
 		       jsonb_object_agg(key, before.value), jsonb_object_agg(key, after.value), @user_id, @now, @is_late,
 		       (SELECT status FROM cases WHERE id = @case_id)
 		FROM jsonb_each(@before) before FULL JOIN jsonb_each(@after) after USING (key)
-		WHERE before.value IS DISTINCT FROM after.value AND key NOT IN ('version', 'updatedAt', 'sentAt', 'receivedAt', 'sourceCallSentAt')
+		WHERE before.value IS DISTINCT FROM after.value AND key NOT IN ('version', 'updatedAt', 'farmId', 'sentAt', 'receivedAt', 'sourceCallSentAt')
 		HAVING count(*) > 0`,
 		pgx.StrictNamedArgs{
 			"case_id": edit.caseID, "record_type": edit.recordType, "record_id": edit.recordID,

@@ -13,10 +13,10 @@ inspection_documents AS NOT MATERIALIZED (
 case_links AS NOT MATERIALIZED (
     SELECT id, original_case_id, json_build_object('id', id, 'caseNo', case_no, 'createdBy', created_by) AS link FROM visible_cases)
 SELECT json_build_object(
-    'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id, 'farmId', c.farm_id,
+    'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id, 'farmId', c.farm_id, 'origin', c.origin,
     'village', village.region_name,
     'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
-    'lat', c.lat, 'lng', c.lng, 'reporterName', c.reporter_name, 'reporterPhone', c.reporter_phone,
+    'lat', c.lat, 'lng', c.lng, 'reporterName', coalesce(c.reporter_name::text, ''), 'reporterPhone', c.reporter_phone,
     'sourceCallPhone', c.source_call_phone, 'sourceCallAt', c.source_call_at,
     'sourceCallSentAt', format_sent_at(c.source_call_sent_at, c.source_call_at),
     'species', c.species, 'reportedHead', c.reported_head, 'estimatedWeightKg', c.estimated_weight_kg,

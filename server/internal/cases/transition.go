@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/geo"
 	"clearherd/server/internal/problem"
 )
 
@@ -21,7 +22,7 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 	if err := cmp.Or(
 		w.Actor.RequireRole(api.RoleDispatcher, api.RoleCollector, api.RolePlant),
 		requireVersion(lockedCase, lockedCase.Version, input.Version),
-		requireWholePosition(input.Lat, input.Lng),
+		geo.RequireWholePosition(input.Lat, input.Lng),
 	); err != nil {
 		return api.Case{}, err
 	}

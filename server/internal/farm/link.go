@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"clearherd/server/internal/api"
 	"clearherd/server/internal/database"
 	"clearherd/server/internal/write"
 )
@@ -17,6 +18,7 @@ type Writer struct{ write.Context }
 
 // Report is what a case says about its farm. Phone is in its normal form.
 type Report struct {
+	Origin     api.CaseOrigin
 	VillageID  string
 	KeeperName string
 	Phone      string
@@ -40,18 +42,22 @@ func (w Writer) lockCounty(ctx context.Context) error {
 
 // LinkCase returns the farm of a new case: chosenID or the farm that it was merged into, else the farm with the report's
 // phone and village, else a new one. A chosenID that the county lacks, as after a restore, is ignored and refuses no case.
-func (w Writer) LinkCase(ctx context.Context, chosenID *uuid.UUID, report Report) (uuid.UUID, error) {
-	if err := w.lockCounty(ctx); err != nil {
-		return uuid.Nil, err
+// An ownerless case gets nil.
+func (w Writer) LinkCase(ctx context.Context, chosenID *uuid.UUID, report Report) (farmID *uuid.UUID, err error) {
+	if report.Origin == api.CaseOriginOwnerless {
+		return farmID, nil
 	}
-	farmID, err := w.findFarm(ctx, chosenID, report)
-	if err != nil {
-		return uuid.Nil, err
+	if err := w.lockCounty(ctx); err != nil {
+		return nil, err
+	}
+	if farmID, err = w.findFarm(ctx, chosenID, report); err != nil {
+		return nil, err
 	}
 	if farmID == nil {
-		return w.insertProvisionalFarm(ctx, report)
+		farmID = new(uuid.New())
+		return farmID, w.insertProvisionalFarm(ctx, *farmID, report)
 	}
-	return *farmID, w.addReport(ctx, *farmID, report)
+	return farmID, w.addReport(ctx, *farmID, report)
 }
 
 func (w Writer) findFarm(ctx context.Context, chosenID *uuid.UUID, report Report) (*uuid.UUID, error) {
@@ -64,23 +70,22 @@ func (w Writer) findFarm(ctx context.Context, chosenID *uuid.UUID, report Report
 	return farmID, nil
 }
 
-func (w Writer) insertProvisionalFarm(ctx context.Context, report Report) (uuid.UUID, error) {
-	farmID := uuid.New()
+func (w Writer) insertProvisionalFarm(ctx context.Context, farmID uuid.UUID, report Report) error {
 	args := report.buildArgs(farmID)
 	args["county_id"], args["now"] = w.Actor.RegionID, w.Now
 	if _, err := w.Tx.Exec(ctx, `
 		INSERT INTO farms (id, county_id, region_id, keeper_name, phones, lat, lng, is_provisional, created_at)
-		VALUES (@id, @county_id, get_farm_village(@village_id), trim(@name), `+reportedPhonesSQL+`, @lat, @lng, true, @now)`, args); err != nil {
-		return uuid.Nil, fmt.Errorf("insert farm in village %s: %w", report.VillageID, err)
+		VALUES (@id, @county_id, get_farm_village(@village_id), @name::text, `+reportedPhonesSQL+`, @lat, @lng, true, @now)`, args); err != nil {
+		return fmt.Errorf("insert farm in village %s: %w", report.VillageID, err)
 	}
-	return farmID, nil
+	return nil
 }
 
 // addReport keeps a new spelling of the keeper's name, and the report's pin unless the farm has one that somebody entered.
 func (w Writer) addReport(ctx context.Context, farmID uuid.UUID, report Report) error {
 	args := report.buildArgs(farmID)
 	for _, sql := range []string{
-		`UPDATE farms SET other_names = other_names || trim(@name) WHERE id = @id AND trim(@name) <> ALL(keeper_name::text || other_names)`,
+		`UPDATE farms SET other_names = other_names || @name::text WHERE id = @id AND @name::text <> ALL(keeper_name::text || other_names)`,
 		`UPDATE farms SET lat = @lat::float8, lng = @lng::float8
 		 WHERE id = @id AND (lat IS NULL OR (is_provisional AND pin_corrected_at IS NULL AND (lat, lng) <> (@lat, @lng)))`,
 	} {

@@ -5,6 +5,7 @@ import (
 	"math"
 
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/problem"
 )
 
 const (
@@ -50,4 +51,16 @@ func MeasureDistanceToLineM(position, start, end api.Position) float64 {
 		fraction = min(max((eastM*endEastM+northM*endNorthM)/squaredLength, 0), 1)
 	}
 	return math.Hypot(eastM-fraction*endEastM, northM-fraction*endNorthM)
+}
+
+// RequireWholePosition refuses a request that has only one of lat and lng.
+func RequireWholePosition(lat, lng *float64) error {
+	switch {
+	case lat != nil && lng == nil:
+		return problem.NewInvalidField("lng", "is required with lat")
+	case lat == nil && lng != nil:
+		return problem.NewInvalidField("lat", "is required with lng")
+	default:
+		return nil
+	}
 }

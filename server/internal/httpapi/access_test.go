@@ -42,6 +42,9 @@ var (
 	supervisorCreates         = statuses{403, 403, 403, 403, 201, 201, 201, 404, 404, 404, 404, 401}
 	supervisorReads           = statuses{403, 403, 403, 403, 200, 200, 200, 403, 403, 403, 200, 401}
 	supervisorUpdates         = statuses{403, 403, 403, 403, 200, 200, 200, 404, 404, 404, 404, 401}
+	fieldStaffReads           = statuses{200, 200, 200, 403, 403, 403, 403, 200, 200, 403, 403, 401}
+	dispatcherCreatesFarm     = statuses{403, 403, 201, 403, 403, 403, 403, 403, 404, 403, 403, 401}
+	dispatcherUpdatesFarm     = statuses{403, 403, 200, 403, 403, 403, 403, 404, 404, 403, 404, 401}
 	// The role of a photo's sender is checked before the body, which names the case, is read.
 	collectorUploads          = statuses{201, 403, 403, 403, 403, 403, 403, 404, 403, 404, 403, 401}
 	operatorUploads           = statuses{403, 403, 403, 201, 403, 403, 403, 404, 403, 404, 403, 401}
@@ -87,6 +90,22 @@ var accessTable = map[string]struct {
 	"resolveAnomaly": {supervisorUpdates, useCase(api.CaseStatusAssigned, func(s *apitest.Server, c api.Case) apitest.Request {
 		return buildResolution(flagCase(s, c))
 	})},
+
+	"listFarms":       {mapUsersInScope, useRequest(apitest.Get("/farms?scope=county"))},
+	"listFarmChanges": {fieldStaffReads, useRequest(apitest.Get("/farms/changes"))},
+	"getFarm": {mapUsersInScope, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request {
+		return apitest.Get("/farms/" + c.FarmID.String())
+	})},
+	"exportFarm": {reportUsersInScope, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request {
+		return apitest.Get("/farms/" + c.FarmID.String() + "/export")
+	})},
+	"createFarm": {dispatcherCreatesFarm, func(*apitest.Server) apitest.Request { return buildFarm() }},
+	"editFarm": {dispatcherUpdatesFarm, func(s *apitest.Server) apitest.Request {
+		return buildFarmEdit(createFarm(s, nil), apitest.Fields{"kind": "commercial"})
+	}},
+	"mergeFarm": {dispatcherUpdatesFarm, func(s *apitest.Server) apitest.Request {
+		return buildMerge(createFarm(s, nil), createFarm(s, nil))
+	}},
 
 	"createCase": {countyStaffCreate, (*apitest.Server).BuildCase},
 	"getCase": {usersInScope, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request {

@@ -63,7 +63,7 @@ func TestLedgerRowHoldsTheWholeCase(t *testing.T) {
 		"Collector": "collector", "Plate": "鄂J00001", "Plant": "Main plant", "Disposal method": "Rendering",
 		"Created at": "2027-01-10 10:00", "Assigned at": "2027-01-10 10:00", "Arrived at": "2027-01-10 10:00",
 		"Collected at": "2027-01-10 10:00", "Delivered at": "2027-01-10 10:30", "Disposed at": "2027-01-10 11:30",
-		"Open anomalies": "Weight gap; Head count gap", "Cleared anomalies": "Route gap",
+		"Open anomalies": "Weight gap; Head count gap", "Origin": "Farm", "Cleared anomalies": "Route gap",
 	}}
 
 	actual := readLedger(t, exportWorkbook(t, server.CountySupervisor, api.LanguageEn))

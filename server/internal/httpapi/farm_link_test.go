@@ -11,10 +11,6 @@ import (
 	"clearherd/server/internal/httpapi/apitest"
 )
 
-func reportCase(server *apitest.Server, fields apitest.Fields) api.Case {
-	return apitest.Decode[api.Case](server.Dispatcher.Send(server.BuildCase().With(fields)))
-}
-
 func TestCaseJoinsTheFarmWithItsPhoneAndVillage(t *testing.T) {
 	t.Parallel()
 
@@ -38,7 +34,7 @@ func TestCaseJoinsTheFarmWithItsPhoneAndVillage(t *testing.T) {
 			t.Parallel()
 			server := apitest.NewServer(t)
 
-			first, second := reportCase(server, example.first), reportCase(server, example.second)
+			first, second := createCaseWith(server, example.first), createCaseWith(server, example.second)
 
 			assert.Equal(t, example.expectsOneFarm, *first.FarmID == *second.FarmID)
 		})
@@ -48,9 +44,9 @@ func TestCaseJoinsTheFarmWithItsPhoneAndVillage(t *testing.T) {
 func TestCaseWithFarmIDJoinsThatFarmFromAnyPhone(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	expected := reportCase(server, nil).FarmID
+	expected := createCaseWith(server, nil).FarmID
 
-	actual := reportCase(server, apitest.Fields{"farmId": expected, "reporterPhone": "13700000000"}).FarmID
+	actual := createCaseWith(server, apitest.Fields{"farmId": expected, "reporterPhone": "13700000000"}).FarmID
 
 	assert.Equal(t, expected, actual)
 }
@@ -60,7 +56,7 @@ func TestCaseDoesNotJoinAFarmOfAnotherCounty(t *testing.T) {
 	server := apitest.NewServer(t)
 	otherFarmID := server.CreateOtherCase().FarmID
 
-	actual := reportCase(server, apitest.Fields{"farmId": otherFarmID}).FarmID
+	actual := createCaseWith(server, apitest.Fields{"farmId": otherFarmID}).FarmID
 
 	assert.NotEqual(t, otherFarmID, actual)
 }
@@ -92,5 +88,103 @@ func TestUpgradeLinksTheStoredCasesByPhoneAndVillage(t *testing.T) {
 	require.Equal(t, 3, server.CountRows("farms"))
 	assert.Equal(t, stored[0].FarmID, stored[1].FarmID)
 	assert.Equal(t, 1, server.CountRows(`farms WHERE keeper_name = '王建国' AND other_names = '{王健国}' AND phones = '{07136221234}'`))
-	assert.Equal(t, stored[2].FarmID, reportCase(server, nil).FarmID)
+	assert.Equal(t, stored[2].FarmID, createCaseWith(server, nil).FarmID)
+}
+
+func editCaseReport(server *apitest.Server, c api.Case, fields apitest.Fields) api.Case {
+	return apitest.Decode[api.Case](server.Dispatcher.Send(apitest.Patch("/cases", c.ID, apitest.Fields{"version": c.Version}).With(fields)))
+}
+
+func TestCorrectionOfAFirstCallCorrectsItsFarm(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := createCaseWith(server, nil)
+
+	editCaseReport(server, c, apitest.Fields{"reporterName": "Li Guifang", "reporterPhone": "13700000000"})
+
+	actual := getFarm(server.Dispatcher, *c.FarmID)
+	assert.Equal(t, "Li Guifang", actual.KeeperName)
+	assert.Equal(t, []string{"13700000000"}, actual.Phones)
+}
+
+func TestCorrectedPhoneMovesTheCaseAndLeavesNoFarmBehind(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := createCaseWith(server, nil).FarmID
+	mistyped := createCaseWith(server, apitest.Fields{"reporterPhone": "13800000009"})
+
+	actual := editCaseReport(server, mistyped, apitest.Fields{"reporterPhone": "13800000000"})
+
+	assert.Equal(t, expected, actual.FarmID)
+	assert.Equal(t, []string{expected.String()}, listIDs(server.Dispatcher, "/farms"))
+}
+
+func TestCorrectionOfOneCallLeavesTheFarmOfTheOthers(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	first, second := createCaseWith(server, nil), createCaseWith(server, nil)
+
+	actual := editCaseReport(server, second, apitest.Fields{"reporterPhone": "13700000000"})
+
+	assert.NotEqual(t, first.FarmID, actual.FarmID)
+	assert.Equal(t, []string{"13800000000"}, getFarm(server.Dispatcher, *first.FarmID).Phones)
+}
+
+func TestChosenFarmSurvivesACorrectionOfTheCallersPhone(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := createCaseWith(server, nil).FarmID
+	c := createCaseWith(server, apitest.Fields{"farmId": expected, "reporterPhone": "13700000000"})
+
+	actual := editCaseReport(server, c, apitest.Fields{"reporterPhone": "13700000001"})
+
+	assert.Equal(t, expected, actual.FarmID)
+}
+
+var ownerlessReport = apitest.Fields{"origin": "ownerless", "reporterName": "", "reporterPhone": "12345"}
+
+func TestOwnerlessCaseNeedsNoKeeperAndHasNoFarm(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	actual := createCaseWith(server, ownerlessReport)
+
+	assert.Equal(t, api.CaseOriginOwnerless, *actual.Origin)
+	assert.Nil(t, actual.FarmID)
+	assert.Zero(t, server.CountRows("farms"))
+}
+
+func TestCullNeedsAKeeper(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	server.Dispatcher.Send(server.BuildCase().With(apitest.Fields{"origin": "cull", "reporterName": " "})).RequireInvalidField("reporterName")
+}
+
+func TestOwnerlessCaseJoinsAFarmWhenItsKeeperIsFound(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	expected := createCaseWith(server, nil).FarmID
+
+	actual := editCaseReport(server, createCaseWith(server, ownerlessReport),
+		apitest.Fields{"origin": "farm", "reporterName": "Wang Jianguo", "reporterPhone": "13800000000"})
+
+	assert.Equal(t, expected, actual.FarmID)
+}
+
+func TestCaseLeavesItsFarmWhenItProvesOwnerless(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	actual := editCaseReport(server, createCaseWith(server, nil), ownerlessReport)
+
+	assert.Nil(t, actual.FarmID)
+}
+
+func TestOriginCannotChangeAfterCollect(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusCollected)
+
+	server.Dispatcher.Send(apitest.Patch("/cases", c.ID, apitest.Fields{"version": c.Version, "origin": "cull"})).RequireInvalidField("origin")
 }

@@ -17,7 +17,13 @@ func (s *server) GetReport(w http.ResponseWriter, r *http.Request, params api.Ge
 }
 
 func (s *server) ExportReport(w http.ResponseWriter, r *http.Request, params api.ExportReportParams) {
-	workbook, err := s.buildWorkbook(r, params)
+	s.serveWorkbook(w, r, fmt.Sprintf("clearherd-%s-%s.xlsx", params.From, params.To), func() (*excelize.File, error) {
+		return report.Export(r.Context(), s.reportPool, getActor(r), s.now(), params)
+	})
+}
+
+func (s *server) serveWorkbook(w http.ResponseWriter, r *http.Request, fileName string, export func() (*excelize.File, error)) {
+	workbook, err := s.buildWorkbook(r, export)
 	if err != nil {
 		s.writeError(w, r, err)
 		return
@@ -25,7 +31,7 @@ func (s *server) ExportReport(w http.ResponseWriter, r *http.Request, params api
 	defer workbook.Close()
 
 	w.Header().Set("Content-Type", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet")
-	w.Header().Set("Content-Disposition", fmt.Sprintf(`attachment; filename="clearherd-%s-%s.xlsx"`, params.From, params.To))
+	w.Header().Set("Content-Disposition", fmt.Sprintf(`attachment; filename="%s"`, fileName))
 	w.Header().Set("Cache-Control", "no-store")
 	// A workbook is a ZIP file already.
 	w.Header().Set(gzhttp.HeaderNoCompression, "true")
@@ -39,11 +45,11 @@ func (s *server) ExportReport(w http.ResponseWriter, r *http.Request, params api
 }
 
 // buildWorkbook waits for its turn, because a large export takes much memory, and holds a connection of the small pool for seconds.
-func (s *server) buildWorkbook(r *http.Request, params api.ExportReportParams) (*excelize.File, error) {
+func (s *server) buildWorkbook(r *http.Request, export func() (*excelize.File, error)) (*excelize.File, error) {
 	select {
 	case s.exportSemaphore <- struct{}{}:
 		defer func() { <-s.exportSemaphore }()
-		return report.Export(r.Context(), s.reportPool, getActor(r), s.now(), params)
+		return export()
 	case <-r.Context().Done():
 		return nil, r.Context().Err()
 	}

@@ -48,6 +48,11 @@ func IsMobile(number string) bool {
 	return mobileNumber.MatchString(number)
 }
 
+// IsHotline reports whether number, in its normal form, is a hotline's.
+func IsHotline(number string) bool {
+	return hotlineNumber.MatchString(number)
+}
+
 // GetLocalNumber returns a landline number without its area code, or "" if number is no landline with one.
 func GetLocalNumber(number string) string {
 	if groups := areaCodeAndLocal.FindStringSubmatch(number); groups != nil {

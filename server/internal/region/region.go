@@ -37,6 +37,18 @@ func GetPlacement(ctx context.Context, db database.Querier, scopeID, field, regi
 	return placement, nil
 }
 
+// GetCountyOfVillage returns the county of the request's regionId, which must be a village in the subtree of scopeID.
+func GetCountyOfVillage(ctx context.Context, db database.Querier, scopeID, regionID string) (string, error) {
+	placement, err := GetPlacement(ctx, db, scopeID, "regionId", regionID)
+	if err != nil {
+		return "", err
+	}
+	if placement.Level != api.RegionLevelVillage {
+		return "", problem.NewInvalidField("regionId", "%s is a %s, not a village", regionID, placement.Level)
+	}
+	return *placement.CountyID, nil
+}
+
 // ListSubtree returns rootID and its descendants down to maxLevel, ordered by code.
 // rootID must be in the subtree of scopeID.
 func ListSubtree(ctx context.Context, db database.Querier, scopeID, rootID string, maxLevel api.RegionLevel) ([]api.Region, error) {

@@ -38,10 +38,10 @@ func Export(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, now time.
 		if err := book.translateRegionNames(ctx, tx, &summary); err != nil {
 			return err
 		}
-		if err := book.writeSummary(summary, selected, now); err != nil {
+		if err := book.writeSummary(book.buildSummaryRows(summary, selected, now)); err != nil {
 			return fmt.Errorf("write summary sheet: %w", err)
 		}
-		return book.writeLedger(ctx, tx, actor, selected)
+		return book.writeLedger(ctx, tx, actor, selected.buildFilter("s.created_at"))
 	}); err != nil {
 		return nil, errors.Join(err, book.file.Close())
 	}

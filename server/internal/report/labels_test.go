@@ -14,7 +14,7 @@ func TestEveryEnumValueInAWorkbookHasALabel(t *testing.T) {
 	spec, err := api.GetSpec()
 	require.NoError(t, err)
 
-	for _, schemaName := range []string{"CaseStatus", "Species", "DisposalMethod", "AnomalyType", "Verification"} {
+	for _, schemaName := range []string{"CaseStatus", "Species", "DisposalMethod", "AnomalyType", "Verification", "CaseOrigin", "FarmKind"} {
 		for _, value := range spec.Components.Schemas[schemaName].Value.Enum {
 			assert.Contains(t, labels, value, schemaName)
 		}

@@ -12,7 +12,8 @@ SELECT c.case_no, s.status::text AS status, format_region_name(county, @language
        s.verification::text,
        collector.name::text AS collector, vehicle.plate::text, plant.name::text AS plant, r.disposal_method,
        c.created_at, times.assigned_at, times.arrived_at, times.collected_at, times.delivered_at, r.disposed_at,
-       found.open_anomalies, found.cleared_anomalies, found.rejected_anomalies, c.cancel_reason::text
+       found.open_anomalies, found.cleared_anomalies, found.rejected_anomalies, c.cancel_reason::text,
+       c.origin::text, (SELECT registration_no::text FROM farms WHERE id = c.farm_id)
 FROM case_summaries s
 LEFT JOIN inspections i ON i.case_id = s.case_id AND NOT i.is_late
 JOIN cases c ON c.id = s.case_id

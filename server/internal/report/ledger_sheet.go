@@ -28,13 +28,12 @@ var (
 	}
 	// These columns hold label keys, separated by spaces.
 	translatedColumns = []string{
-		"status", "species", "epidemic_suspected", "verification", "disposal_method", "open_anomalies", "cleared_anomalies", "rejected_anomalies",
+		"status", "origin", "species", "epidemic_suspected", "verification", "disposal_method", "open_anomalies", "cleared_anomalies", "rejected_anomalies",
 	}
 )
 
 // writeLedger passes each row from the database to the sheet's temporary file, so memory holds one row at a time.
-func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, actor auth.Actor, selected selection) error {
-	filter := selected.buildFilter("s.created_at")
+func (b *workbook) writeLedger(ctx context.Context, tx pgx.Tx, actor auth.Actor, filter *database.Filter) error {
 	filter.Args["can_read_flags"] = anomaly.CanReadFlags(actor)
 	filter.Args["language"] = string(b.language)
 	rows, err := tx.Query(ctx, ledgerSQL+`WHERE `+filter.BuildSQL()+` ORDER BY s.created_at, c.case_no`, database.PlanForArguments, filter.Args)

@@ -21,6 +21,8 @@ import (
 const maxRangeDayCount = 1830
 
 var (
+	snapshotOptions = pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
+
 	statuses = []api.CaseStatus{
 		api.CaseStatusNew, api.CaseStatusAssigned, api.CaseStatusOnSite, api.CaseStatusCollected,
 		api.CaseStatusDelivered, api.CaseStatusDisposed, api.CaseStatusCancelled,
@@ -64,7 +66,7 @@ func readSnapshot(ctx context.Context, pool *pgxpool.Pool, actor auth.Actor, par
 	if countDays(params.From.Time, params.To.Time) > maxRangeDayCount {
 		return problem.New(api.ProblemCodeRangeTooLong, "the range is over %d days", maxRangeDayCount).WithField("to")
 	}
-	return pgx.BeginTxFunc(ctx, pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, func(tx pgx.Tx) error {
+	return pgx.BeginTxFunc(ctx, pool, snapshotOptions, func(tx pgx.Tx) error {
 		scope, err := region.GetScope(ctx, tx, actor.RegionID, *cmp.Or(params.Scope, &actor.RegionID))
 		if err != nil {
 			return err

@@ -36,7 +36,7 @@ func (b *workbook) translateRegionNames(ctx context.Context, tx pgx.Tx, summary 
 	return nil
 }
 
-func (b *workbook) writeSummary(summary api.Report, selected selection, now time.Time) error {
+func (b *workbook) writeSummary(rows [][]any) error {
 	sheet, err := b.file.NewStreamWriter(b.translate("summary"))
 	if err != nil {
 		return err
@@ -47,7 +47,7 @@ func (b *workbook) writeSummary(summary api.Report, selected selection, now time
 	if err := sheet.SetColWidth(2, 1+len(figureKeys), figureColumnWidth); err != nil {
 		return err
 	}
-	for index, values := range b.buildSummaryRows(summary, selected, now) {
+	for index, values := range rows {
 		if err := b.writeRow(sheet, index+1, values); err != nil {
 			return err
 		}
@@ -69,19 +69,8 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 		{b.newHeading("open_anomaly_count"), summary.OpenAnomalyCount},
 		{b.newHeading("row_limit"), summary.ExportRowLimit},
 	}
-	startTable := func(key string) {
-		headings := []any{b.newHeading(key)}
-		for _, figureKey := range figureKeys {
-			headings = append(headings, b.newHeading(figureKey))
-		}
-		rows = append(rows, nil, headings)
-	}
-	addFigures := func(label string, f api.ReportFigures) {
-		rows = append(rows, []any{
-			label, f.CaseCount, f.ReportedHead, f.ReportedWeightKg, f.InspectedHead, f.InspectedWeightKg, f.ReceivedHead, f.ReceivedWeightKg,
-			f.VerifiedHead, f.VerifiedWeightKg, f.ReviewHead, f.ReviewWeightKg, f.RejectedHead, f.RejectedWeightKg,
-		})
-	}
+	startTable := func(key string) { rows = append(rows, nil, b.buildFigureHeadings(key)) }
+	addFigures := func(label string, f api.ReportFigures) { rows = append(rows, buildFigureRow(label, f)) }
 
 	startTable("region")
 	for _, row := range summary.ByRegion {
@@ -105,6 +94,21 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 		addFigures(formatPeriod(row.From.Time, row.To.Time), row.ReportFigures)
 	}
 	return rows
+}
+
+func (b *workbook) buildFigureHeadings(firstKey string) []any {
+	headings := []any{b.newHeading(firstKey)}
+	for _, figureKey := range figureKeys {
+		headings = append(headings, b.newHeading(figureKey))
+	}
+	return headings
+}
+
+func buildFigureRow(label string, f api.ReportFigures) []any {
+	return []any{
+		label, f.CaseCount, f.ReportedHead, f.ReportedWeightKg, f.InspectedHead, f.InspectedWeightKg, f.ReceivedHead, f.ReceivedWeightKg,
+		f.VerifiedHead, f.VerifiedWeightKg, f.ReviewHead, f.ReviewWeightKg, f.RejectedHead, f.RejectedWeightKg,
+	}
 }
 
 func formatPeriod(firstDay, lastDay time.Time) string {

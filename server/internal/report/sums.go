@@ -51,13 +51,9 @@ type group struct {
 
 // sumSummaries returns every row of the report that has a case.
 func sumSummaries(ctx context.Context, tx pgx.Tx, selected selection, trend []api.TrendRow) (map[groupKey]group, error) {
-	bucketStarts := make([]time.Time, len(trend))
-	for index, row := range trend {
-		bucketStarts[index] = businessday.GetStart(row.From.Time)
-	}
 	filter := database.NewFilter()
 	filter.AddCondition(selected.scope.BuildCondition("s"))
-	filter.Args["bucket_starts"], filter.Args["root_id"] = bucketStarts, selected.scope.ID
+	filter.Args["bucket_starts"], filter.Args["root_id"] = listBucketStarts(trend), selected.scope.ID
 	unitColumn, unitCondition := "region_id", "path @> ARRAY[@root_id::text]"
 	if selected.scope.IsAboveCounty() {
 		unitColumn, unitCondition = "county_id", "level = 'county' AND @root_id = ANY(path)"
@@ -81,12 +77,23 @@ func sumSummaries(ctx context.Context, tx pgx.Tx, selected selection, trend []ap
 	if err != nil {
 		return nil, err
 	}
+	return indexGroups(rows), savepoint.Rollback(ctx)
+}
 
+func listBucketStarts(trend []api.TrendRow) []time.Time {
+	bucketStarts := make([]time.Time, len(trend))
+	for index, row := range trend {
+		bucketStarts[index] = businessday.GetStart(row.From.Time)
+	}
+	return bucketStarts
+}
+
+func indexGroups(rows []group) map[groupKey]group {
 	groups := make(map[groupKey]group, len(rows))
 	for _, row := range rows {
 		groups[row.groupKey] = row
 	}
-	return groups, savepoint.Rollback(ctx)
+	return groups
 }
 
 // buildCellsSQL returns a query that reads each summary once, into one cell per combination of the report's keys.

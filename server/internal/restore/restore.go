@@ -24,6 +24,7 @@ func Finish(ctx context.Context, pool *pgxpool.Pool, now time.Time) (epoch int64
 			DELETE FROM sessions;
 			-- A dump keeps the transaction ids of its cluster. Each case would look newly written once this cluster reached its id.
 			UPDATE cases SET write_transaction_id = '0' WHERE write_transaction_id >= pg_current_xact_id();
+			UPDATE farms SET write_transaction_id = '0' WHERE write_transaction_id >= pg_current_xact_id();
 			-- A dump has no planner statistics.
 			ANALYZE`)
 		return err

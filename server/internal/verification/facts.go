@@ -22,6 +22,7 @@ type facts struct {
 	Status                  api.CaseStatus
 	CalledAt, AssignedAt    time.Time
 	CollectorID, PlantID    string
+	Origin                  api.CaseOrigin
 	IsBroughtInByKeeper     bool
 	IsDisposedBeforeUpgrade bool
 	// MayHaveUncollectedAnimals is false for a case that was collected with its only inspection.

@@ -26,7 +26,7 @@ records AS (
     FROM disinfections d JOIN photos p ON p.id = d.photo_id WHERE d.case_id = $1 AND NOT d.is_late AND place = 'site')
 SELECT json_build_object(
     'status', c.status, 'calledAt', c.source_call_at, 'collectorId', c.collector_id, 'plantId', c.plant_id,
-    'isBroughtInByKeeper', c.is_brought_in_by_keeper,
+    'origin', c.origin, 'isBroughtInByKeeper', c.is_brought_in_by_keeper,
     'isDisposedBeforeUpgrade', (SELECT is_before_upgrade FROM receipts WHERE case_id = $1),
     'mayHaveUncollectedAnimals', c.status NOT IN ('collected', 'delivered', 'disposed')
         OR EXISTS (SELECT FROM inspections WHERE case_id = $1 AND is_late)

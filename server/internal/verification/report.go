@@ -118,6 +118,10 @@ func listKeeperChanges(before, after report) (findings []anomaly.Finding) {
 
 // checkKeeperPhone tries the phone at Collect too, so that a later edit does not remove the finding.
 func checkKeeperPhone(f facts) []anomaly.Finding {
+	// Staff find carcasses too, and an ownerless case pays no keeper.
+	if f.Origin == api.CaseOriginOwnerless {
+		return nil
+	}
 	reports := f.listReports()
 	for _, member := range f.Staff {
 		if phone.IsSameLine(member.Phone, getReportAtCollection(reports).ReporterPhone) ||

@@ -9,6 +9,16 @@ END $$;
 CREATE TRIGGER stamp_write BEFORE UPDATE ON farms FOR EACH ROW
     WHEN (NEW.write_transaction_id = OLD.write_transaction_id) EXECUTE FUNCTION stamp_farm();
 
+-- A farm in the shape of the API's Farm, without the names of its village and township. The newer of an arrival and a
+-- dispatcher's correction is its pin.
+CREATE VIEW farm_documents AS
+SELECT f.*, jsonb_strip_nulls(jsonb_build_object(
+    'id', id, 'countyId', county_id, 'regionId', region_id, 'keeperName', keeper_name, 'otherNames', other_names, 'phones', phones,
+    'kind', kind, 'herdSizes', nullif(herd_sizes, '{}'), 'registrationNo', registration_no, 'insurer', insurer, 'policyNo', policy_no,
+    'lat', CASE WHEN is_pin_confirmed THEN arrival_lat ELSE lat END, 'lng', CASE WHEN is_pin_confirmed THEN arrival_lng ELSE lng END,
+    'isPinConfirmed', is_pin_confirmed, 'mergedIntoId', merged_into_id, 'createdAt', created_at, 'version', version)) AS document
+FROM farms f, LATERAL (SELECT arrived_at > coalesce(pin_corrected_at, '-infinity') AS is_pin_confirmed) pin;
+
 -- The farm of a report: the oldest with its phone in its village, which may be the village of an alias.
 -- A hotline is nobody's number, so the keeper's name stands in for it.
 CREATE FUNCTION find_farm(village_id text, phone text, name text) RETURNS uuid STABLE LANGUAGE plpgsql AS $$

@@ -5,6 +5,9 @@ export const failures = defineSection({
     range_too_long: 'That date range is too long.',
     export_too_large: 'There are too many cases for one workbook. Choose a shorter range or a smaller area.',
     already_resolved: 'This anomaly was already resolved.',
+    registration_no_taken: 'Another farm has this registration number. Correct it, or merge the two farms.',
+    farms_both_registered:
+      'Each farm has a registration number of its own. If they are one farm, remove the wrong number first.',
     unreachable: 'No connection to the server. Check your signal and try again.',
     timeout: 'The server is taking too long to answer. Try again.',
     upload_failed: 'Upload stopped after 3 retries.',
@@ -50,6 +53,8 @@ export const failures = defineSection({
     range_too_long: '所选日期范围过长。',
     export_too_large: '工单过多，无法导出为一个表格，请缩短时段或缩小范围。',
     already_resolved: '此异常此前已核处。',
+    registration_no_taken: '其他养殖场户已使用此备案号，请更正，或将两者合并。',
+    farms_both_registered: '两个养殖场户各有备案号。如确属同一户，请先删除错误的备案号。',
     unreachable: '无法连接服务器，请检查信号后重试。',
     timeout: '服务器响应超时，请重试。',
     upload_failed: '重试 3 次后仍上传失败。',

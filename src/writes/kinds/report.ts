@@ -61,9 +61,10 @@ export const reportKinds: WriteKinds<ReportWrite> = {
 };
 
 function buildCase({ body, names }: CaseCreation, user: User): Case {
-  const { originalCaseId, ...fields } = body;
+  const { originalCaseId, reporterName = '', ...fields } = body;
   return {
     ...fields,
+    reporterName,
     ...names,
     caseNo: '',
     countyId: user.regionId,

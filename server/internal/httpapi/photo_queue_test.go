@@ -50,13 +50,19 @@ func TestRunningWorkerMakesTheThumbnailOfAnUpload(t *testing.T) {
 	assert.Equal(t, []string{photo.RemoteKey}, listPhotoFiles(t, server, "thumbnail"))
 }
 
-func TestQueueAdvancesWhileARequestIsInProgress(t *testing.T) {
+func TestQueueAdvancesWhileRequestsHoldMostOfThePool(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
-	server.AddEvidence(server.CreateCase(api.CaseStatusOnSite))
-	connection, err := server.Pool.Acquire(t.Context())
-	require.NoError(t, err)
-	defer connection.Release()
+	c := server.CreateCase(api.CaseStatusOnSite)
+	// This is more than the worker runs at once, so that a job follows a pause.
+	for range 5 {
+		uploadSitePhoto(server, c)
+	}
+	for range server.Pool.Config().MaxConns - 1 {
+		connection, err := server.Pool.Acquire(t.Context())
+		require.NoError(t, err)
+		defer connection.Release()
+	}
 
 	server.StartPhotoWorker()
 

@@ -4,7 +4,9 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"runtime"
 	"runtime/debug"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -16,14 +18,16 @@ import (
 const (
 	// pollInterval is how soon an idle worker finds a retry, or a job that it was not woken for.
 	pollInterval = 5 * time.Second
-	// While requests are in progress, the worker pauses for this multiple of each job's time. It then takes a fifth of
-	// one core, and no load stops the queue.
-	pauseFactor = 4
+	// maxConcurrency leaves most of the pool to the requests.
+	maxConcurrency = 4
+	// While the server is busy, the worker pauses after each job. It then takes about 1/pauseFactor of one core, and no
+	// load stops the queue.
+	pauseFactor = 5
 
 	cleanupInterval = time.Hour
 )
 
-// Worker runs the jobs of one server instance, one at a time.
+// Worker runs the jobs of one server instance, on the cores that the requests leave free.
 type Worker struct {
 	pool   *pgxpool.Pool
 	store  photo.Store
@@ -49,14 +53,23 @@ func (w *Worker) Wake() {
 
 // Run runs jobs, and deletes the files of interrupted uploads, until ctx is cancelled.
 func (w *Worker) Run(ctx context.Context) {
-	var cleanedAt time.Time
-	for ctx.Err() == nil {
-		if time.Since(cleanedAt) > cleanupInterval {
-			cleanedAt = time.Now()
-			if err := w.store.DeleteAbandonedFiles(cleanedAt); err != nil {
-				w.logger.ErrorContext(ctx, "photo cleanup failed", "error", err)
-			}
+	// One core is left to the requests.
+	concurrency := min(max(runtime.GOMAXPROCS(0)-1, 1), maxConcurrency)
+	var loops sync.WaitGroup
+	for range concurrency {
+		loops.Go(func() { w.runJobs(ctx, concurrency) })
+	}
+	for ; ctx.Err() == nil; waitForSignal(ctx, nil, cleanupInterval) {
+		if err := w.store.DeleteAbandonedFiles(time.Now()); err != nil {
+			w.logger.ErrorContext(ctx, "photo cleanup failed", "error", err)
 		}
+	}
+	loops.Wait()
+}
+
+// runJobs is one of concurrency loops, each of which runs one job at a time.
+func (w *Worker) runJobs(ctx context.Context, concurrency int) {
+	for ctx.Err() == nil {
 		start := time.Now()
 		hasRun, err := w.RunNextJob(ctx)
 		if err != nil && ctx.Err() == nil {
@@ -65,9 +78,9 @@ func (w *Worker) Run(ctx context.Context) {
 		switch {
 		case !hasRun:
 			waitForSignal(ctx, w.wakeups, pollInterval)
-		// Between jobs the worker holds no connection, so one in use is a request's.
-		case w.pool.Stat().AcquiredConns() > 0:
-			waitForSignal(ctx, nil, min(pauseFactor*time.Since(start), pollInterval))
+		// Each other loop holds at most one connection, so several requests are in progress.
+		case int(w.pool.Stat().AcquiredConns()) > concurrency:
+			waitForSignal(ctx, nil, min(time.Duration(pauseFactor*concurrency)*time.Since(start), pollInterval))
 		}
 	}
 }

@@ -83,6 +83,12 @@ paths:
   /vehicles:
     get:
       operationId: listVehicles
+      parameters:
+        - { name: vehicleId, in: query, description: Selects only this vehicle., schema: { $ref: '#/components/schemas/Key' } }
+        - name: isBrief
+          in: query
+          description: True leaves every `currentCases` empty, so that the response does not grow with the open cases.
+          schema: { type: boolean, x-go-type-skip-optional-pointer: true }
       responses:
         '200':
           description: The active vehicles in the user's scope.

@@ -106,11 +106,28 @@ test("a vehicle's current cases show after a restart without signal", async ({ o
   await expect(phone.getButton(/^Yangxigang Pig × 3 · Huaqiao Assigned/)).toBeVisible();
 });
 
+test("a vehicle's cases that fail to load say so, and load on a retry", async ({ openPhone, api }) => {
+  await postPoint(api, 0);
+  const phone = await openPhone('dispatcher');
+  await phone.openTab('Map');
+  await phone.page.route(
+    /vehicles\?vehicleId=/,
+    (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    { times: 1 },
+  );
+  await phone.getMap().getByRole('button', { name: PLATE }).click();
+  await phone.expectText("This vehicle's cases did not load");
+
+  await phone.press('Retry');
+
+  await phone.expectText('No open case on this vehicle.');
+});
+
 test('a failed refresh says so, and calls no vehicle offline', async ({ openPhone, api }) => {
   await postPoint(api, 6);
   const phone = await openPhone('dispatcher');
   await phone.goOffline();
-  await phone.page.route('**/vehicles', (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await phone.page.route('**/vehicles?*', (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
   await phone.goOnline();
   await phone.restartApp();
 

@@ -13,6 +13,7 @@ import type {
   TraceList,
   TraceQuery,
   TrackQuery,
+  VehicleCase,
 } from '@/types/api';
 
 import type { DatedQueue } from './anomalyQueue';
@@ -32,6 +33,7 @@ export const { endpoints: reads } = readsApi.injectEndpoints({
   endpoints: ({ query, infiniteQuery }) => ({
     getReport: query(defineRead(({ reports }, filter: ReportQuery) => reports.fetchReport(filter))),
     getTrack: query(defineRead(({ api }, filter: TrackQuery) => api.get('/tracks', { query: filter }))),
+    listVehicleCases: query(defineRead(listVehicleCases)),
     listUpperRegions: query(defineRead(listUpperRegions)),
     getAnomalyQueue: query({
       queryFn: buildQueryFn<void, DatedQueue>(({ anomalyQueue }) => anomalyQueue.fetchQueue()),
@@ -63,6 +65,11 @@ export const { endpoints: reads } = readsApi.injectEndpoints({
 
 function listCases({ caseCache }: UserServices, query: CaseQuery): Promise<CaseList> {
   return caseCache.fetchCases(query);
+}
+
+async function listVehicleCases({ api }: UserServices, vehicleId: string): Promise<VehicleCase[]> {
+  const { items } = await api.get('/vehicles', { query: { vehicleId } });
+  return items.find(({ id }) => id === vehicleId)?.currentCases ?? [];
 }
 
 async function listUpperRegions({ api }: UserServices, rootId: string): Promise<Region[]> {

@@ -1,6 +1,7 @@
 import { canCreateCase } from '@/domain/caseAccess';
 import { type ReferenceData, referenceStored, vehiclesLoaded } from '@/store/reference';
 import { type CountyRegions, countyStored, selectCounty } from '@/store/regions';
+import type { Vehicle } from '@/types/api';
 
 import type { UserContext } from './userContext';
 
@@ -17,6 +18,11 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
   const storedLists = openCache<ReferenceData>('reference');
   const storedCounties = openCache<CountyRegions>('regions');
 
+  // The vehicles' cases grow with the open work, so the map fetches only those of the selected vehicle.
+  async function fetchVehicles(): Promise<Vehicle[]> {
+    return (await api.get('/vehicles', { query: { isBrief: true } })).items;
+  }
+
   return {
     async load() {
       const [lists, county] = await Promise.all([storedLists.load('lists'), storedCounties.load(user.regionId)]);
@@ -28,27 +34,24 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
       const [collectors, dispatchers, vehicles, plants, settings] = await Promise.all([
         api.get('/collectors'),
         api.get('/dispatchers'),
-        api.get('/vehicles'),
+        fetchVehicles(),
         api.get('/plants'),
         api.get('/settings'),
       ]);
       const lists = {
         collectors: collectors.items,
         dispatchers: dispatchers.items,
-        vehicles: vehicles.items,
+        vehicles,
         plants: plants.items,
         settings,
       };
       dispatch(referenceStored({ ...lists, vehiclesLoadedAt: clock.getTimestamp() }));
-      // The vehicles' cases grow with the county's work, and the case cache has them.
-      await storedLists.save({
-        lists: { ...lists, vehicles: lists.vehicles.map((vehicle) => ({ ...vehicle, currentCases: [] })) },
-      });
+      await storedLists.save({ lists });
     },
 
     async refreshVehicles() {
-      const { items } = await api.get('/vehicles');
-      dispatch(vehiclesLoaded({ vehicles: items, vehiclesLoadedAt: clock.getTimestamp() }));
+      const vehicles = await fetchVehicles();
+      dispatch(vehiclesLoaded({ vehicles, vehiclesLoadedAt: clock.getTimestamp() }));
     },
 
     async refreshRegions() {

@@ -73,6 +73,7 @@ export type TripTrack = Schemas['TripTrack'];
 export type Urgency = Schemas['Urgency'];
 export type User = Schemas['User'];
 export type Vehicle = Schemas['Vehicle'];
+export type VehicleCase = Schemas['VehicleCase'];
 export type VehicleStatus = Schemas['VehicleStatus'];
 export type Verification = Schemas['Verification'];
 export type Voiding = Schemas['Voiding'];

@@ -11,8 +11,8 @@ func (s *server) GetSettings(w http.ResponseWriter, r *http.Request) {
 	s.writeResult(w, r, s.settings, nil)
 }
 
-func (s *server) ListVehicles(w http.ResponseWriter, r *http.Request) {
-	vehicles, err := fleet.ListVehicles(r.Context(), s.pool, getActor(r), s.now())
+func (s *server) ListVehicles(w http.ResponseWriter, r *http.Request, params api.ListVehiclesParams) {
+	vehicles, err := fleet.ListVehicles(r.Context(), s.pool, getActor(r), s.now(), params)
 	s.writeResult(w, r, api.VehicleList{Items: vehicles}, err)
 }
 

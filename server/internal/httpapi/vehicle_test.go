@@ -134,6 +134,38 @@ func TestVehicleNamesTheCollectorOfItsLoadBeforeThatOfANewerAssignment(t *testin
 	assert.Equal(t, new("collector"), server.GetVehicle().DriverName)
 }
 
+func TestBriefListNamesTheCollectorAndLeavesOutTheCases(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.ExecSQL(`UPDATE vehicles SET driver_user_id = NULL`)
+	server.CreateCase(api.CaseStatusAssigned)
+	expected := server.GetVehicle()
+	expected.CurrentCases = []api.VehicleCase{}
+
+	actual := apitest.Decode[api.VehicleList](server.Dispatcher.Get("/vehicles?isBrief=true")).Items[0]
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestVehicleIDSelectsOneVehicleWithItsCases(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.CreateCase(api.CaseStatusAssigned)
+
+	actual := apitest.Decode[api.VehicleList](server.Dispatcher.Get("/vehicles?vehicleId=vehicle")).Items
+
+	assert.Equal(t, []api.Vehicle{server.GetVehicle()}, actual)
+}
+
+func TestVehicleIDOutsideTheScopeSelectsNothing(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	actual := apitest.Decode[api.VehicleList](server.OtherDispatcher.Get("/vehicles?vehicleId=vehicle")).Items
+
+	assert.Empty(t, actual)
+}
+
 func TestPlantOperatorGetsNoVehiclePosition(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

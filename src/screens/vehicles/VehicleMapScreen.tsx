@@ -114,7 +114,9 @@ export function VehicleMapScreen(): ReactNode {
           )}
         </BottomPanel>
       </View>
-      {hasSheet && <VehicleSheet vehicle={selectedVehicle} onClose={() => selectVehicle()} />}
+      {hasSheet && (
+        <VehicleSheet vehicle={selectedVehicle} casesRead={vehicleMap.casesRead} onClose={() => selectVehicle()} />
+      )}
     </View>
   );
 }

@@ -10,19 +10,29 @@ import { speciesIcons } from '@/components/caseIcons';
 import { Hint } from '@/components/Hint';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
+import { Skeleton } from '@/components/Skeleton';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { BottomPanel } from '@/components/ToastLayout';
 import type { ShownVehicle } from '@/domain/vehicleStatus';
 import { formatAnimals, formatRegion } from '@/format/caseText';
+import { formatFailure } from '@/format/failureText';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { useDialer } from '@/screens/shared/useDialer';
+import type { Read } from '@/screens/shared/useRead';
 
 import { formatDriverAndAge, formatVehicleStatus, vehicleStyles } from './vehicleText';
 
-export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onClose: () => void }): ReactNode {
+interface VehicleSheetProps {
+  vehicle: ShownVehicle;
+  casesRead: Read<unknown>;
+  onClose: () => void;
+}
+
+export function VehicleSheet({ vehicle, casesRead, onClose }: VehicleSheetProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -56,7 +66,7 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onCl
       </View>
       <ScrollView>
         {currentCases.length === 0 ? (
-          <Hint text={t('vehicles.noCases')} />
+          <EmptyCases casesRead={casesRead} />
         ) : (
           <RowCard>
             {currentCases.map((entry) => (
@@ -83,5 +93,20 @@ export function VehicleSheet({ vehicle, onClose }: { vehicle: ShownVehicle; onCl
       />
       {dialerDialog}
     </BottomPanel>
+  );
+}
+
+function EmptyCases({ casesRead }: { casesRead: Read<unknown> }): ReactNode {
+  const { t } = useTranslation();
+  if (casesRead.isLoading) return <Skeleton rowCount={1} />;
+  if (!casesRead.failure) return <Hint text={t('vehicles.noCases')} />;
+  return (
+    <Notice
+      tone="danger"
+      icon="cloud-alert-outline"
+      title={t('vehicles.casesFailed')}
+      message={formatFailure(casesRead.failure)}
+      action={<Button isCompact variant="outline" label={t('common.retry')} onPress={casesRead.reload} />}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useNow } from '@/components/NowContext';
@@ -16,6 +17,7 @@ import { selectCases } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
+import type { VehicleCase } from '@/types/api';
 import type { Position } from '@/types/position';
 
 import { useVehicles } from './useVehicles';
@@ -36,6 +38,8 @@ interface VehicleMap {
   status?: ShownStatus;
   setStatus: (status?: ShownStatus) => void;
   selectedVehicle?: ShownVehicle;
+  /** The download of the selected vehicle's cases. */
+  casesRead: Read<unknown>;
   selectVehicle: (vehicleId?: string) => void;
   /** Selects a vehicle and moves the map to it. */
   showVehicle: (vehicle: ShownVehicle) => void;
@@ -56,12 +60,15 @@ function toMapVehicle(vehicle: ShownVehicle, isSelected: boolean, now: number): 
   return position ? [{ id, status, headingDegrees, label, accessibilityLabel, isSelected, ...position }] : [];
 }
 
-/** The phone does not store a vehicle's cases, so until they are downloaded the case cache supplies them and their driver. */
-function useCachedCasesIfMissing(vehicle: ShownVehicle | undefined, download: Read<unknown>): ShownVehicle | undefined {
-  const isMissing = vehicle?.currentCases.length === 0 && (download.isLoading || download.failure !== undefined);
-  const cases = useAppSelector((state) => (isMissing ? selectCases(state) : undefined));
+/** Adds the cases of casesRead to vehicle. Until they are downloaded, the case cache supplies them and their driver. */
+function useVehicleWithCases(
+  vehicle: ShownVehicle | undefined,
+  casesRead: Read<VehicleCase[]>,
+): ShownVehicle | undefined {
+  const cases = useAppSelector((state) => (vehicle && !casesRead.result ? selectCases(state) : undefined));
   const { collectors } = useAppSelector(selectReference);
-  if (!vehicle || !cases) return vehicle;
+  if (!vehicle) return undefined;
+  if (!cases) return { ...vehicle, currentCases: casesRead.result ?? [] };
   const currentCases = cases
     .filter(({ vehicleId, status }) => vehicleId === vehicle.id && isWithCollector(status))
     .map((record) => ({ ...record, species: getLoad(record).species, head: getLoad(record).head }));
@@ -69,6 +76,23 @@ function useCachedCasesIfMissing(vehicle: ShownVehicle | undefined, download: Re
   if (!driverCase) return vehicle;
   const driverPhone = collectors.find(({ id }) => id === driverCase.collectorId)?.phone;
   return { ...vehicle, currentCases, driverName: driverCase.collectorName, driverPhone };
+}
+
+/** Reloads a read at an interval, and as soon as the server can be reached again. */
+function usePolling({ reload, failure }: Read<unknown>): void {
+  const isOffline = useAppSelector(selectIsOffline);
+  const wasUnreachable = failure?.code === 'unreachable';
+
+  useEffect(() => {
+    if (wasUnreachable && !isOffline) void reload();
+  }, [wasUnreachable, isOffline, reload]);
+
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(reload, REFRESH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [reload]),
+  );
 }
 
 export function useVehicleMap(): VehicleMap {
@@ -82,20 +106,9 @@ export function useVehicleMap(): VehicleMap {
   const status = statuses.find((choice) => choice === chosenStatus);
   const [selectedId, selectVehicle] = useState<string>();
   const [viewpoint, setViewpoint] = useState<MapViewpoint>();
-  const { reload } = download;
-  const isOffline = useAppSelector(selectIsOffline);
-  const wasUnreachable = download.failure?.code === 'unreachable';
-
-  useEffect(() => {
-    if (wasUnreachable && !isOffline) void reload();
-  }, [wasUnreachable, isOffline, reload]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setInterval(reload, REFRESH_INTERVAL_MS);
-      return () => clearInterval(timer);
-    }, [reload]),
-  );
+  const casesRead = useRead(reads.listVehicleCases, selectedId ?? skipToken);
+  usePolling(download);
+  usePolling(casesRead);
 
   const vehicles = useMemo(
     () => allVehicles.filter((vehicle) => !status || vehicle.status === status),
@@ -105,9 +118,9 @@ export function useVehicleMap(): VehicleMap {
     () => vehicles.flatMap((vehicle) => toMapVehicle(vehicle, vehicle.id === selectedId, now)),
     [vehicles, selectedId, now],
   );
-  const selectedVehicle = useCachedCasesIfMissing(
+  const selectedVehicle = useVehicleWithCases(
     vehicles.find(({ id }) => id === selectedId),
-    download,
+    casesRead,
   );
   const markers: MapMarker[] = [
     ...plants.map(({ lat, lng }): MapMarker => ({ kind: 'plant', lat, lng })),
@@ -137,6 +150,7 @@ export function useVehicleMap(): VehicleMap {
     status,
     setStatus,
     selectedVehicle,
+    casesRead,
     selectVehicle,
     showAllVehicles: () => setViewpoint(buildOverview()),
     mapState: { viewpoint: viewpoint ?? buildOverview(), vehicles: mapVehicles, markers },

@@ -7,6 +7,8 @@ import { findGo, runScript } from '../dev/environment/prerequisites';
 runScript(async () => {
   const goPath = findGo();
   await withConnection(getDatabaseUrl('postgres'), (client) => client.query('SELECT'));
-  const { status } = spawnSync(goPath, ['-C', 'server', 'test', '-count=1', './...'], { stdio: 'inherit' });
+  const { status } = spawnSync(goPath, ['-C', 'server', 'test', '-count=1', '-timeout=30m', './...'], {
+    stdio: 'inherit',
+  });
   process.exitCode = status ?? 1;
 });

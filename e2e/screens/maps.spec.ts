@@ -9,7 +9,7 @@ test('vehicles in one yard, and a map that cannot refresh', async ({ openPhone, 
   await phone.openTab('Map');
   await phone.getMap().locator('.cluster').click();
   await inspectScreen(phone, 'vehicle-map-yard', 'Idle 3');
-  await phone.page.route('**/vehicles', (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await phone.page.route('**/vehicles?*', (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
   await phone.restartApp();
   await phone.openTab('Map');
   await inspectScreen(phone, 'vehicle-map-failed', 'Positions are not updating');

@@ -9,13 +9,14 @@ import (
 
 	"github.com/google/uuid"
 
+	"clearherd/server/internal/farm"
 	"clearherd/server/internal/phone"
 	"clearherd/server/internal/plaintext"
 )
 
 const (
 	maxHerdSize   = 10_000_000
-	maxPhoneCount = 10
+	maxPhoneCount = 50
 )
 
 const selectFarmsSQL = `
@@ -33,7 +34,7 @@ var farmSheet = sheet{
 			{"household", label{"Household", "散养户"}, []string{"散养", "散户"}},
 			{"commercial", label{"Commercial", "规模场"}, []string{"规模", "规模养殖场"}},
 		}},
-		{key: "registration_no", label: label{"Registration number", "备案号"}, aliases: []string{"registration_no", "畜禽养殖代码", "登记号"}, parse: parseDocumentNumber},
+		{key: "registration_no", label: label{"Registration number", "备案号"}, aliases: []string{"registration_no", "畜禽养殖代码", "登记号"}, parse: parseRegistrationNo},
 		{key: "insurer", label: label{"Insurer", "保险公司"}, aliases: []string{"承保公司"}, parse: parseName},
 		{key: "policy_no", label: label{"Policy number", "保单号"}, aliases: []string{"policy_no"}, parse: parseDocumentNumber},
 		newLatitudeColumn(false), newLongitudeColumn(false),
@@ -92,6 +93,11 @@ func parseDocumentNumber(t tables, text string) (string, error) {
 	return parseName(t, number)
 }
 
+func parseRegistrationNo(t tables, text string) (string, error) {
+	number, err := parseDocumentNumber(t, text)
+	return farm.NormalizeRegistrationNo(number), err
+}
+
 func parseUUID(_ tables, text string) (string, error) {
 	id, err := uuid.Parse(text)
 	if err != nil {
@@ -117,7 +123,7 @@ func parseFarmVillage(t tables, text string) (string, error) {
 
 // listFarmIdentities follows the rule by which a case finds its farm.
 func listFarmIdentities(r *row) []string {
-	identities := []string{strings.ToUpper(plaintext.Compact(r.get("registration_no")))}
+	identities := []string{r.get("registration_no")}
 	villageCode := getFinalSuccessorCode(r.table.all["regions"], r.get("village_code"))
 	numbers := splitList(r.get("phones"))
 	for _, number := range numbers {
@@ -137,7 +143,7 @@ func isSameFarm(r, candidate *row) bool {
 	case r.get(idColumn.key) == candidate.get(idColumn.key):
 		return true
 	case number != "" && candidateNumber != "":
-		return strings.EqualFold(plaintext.Compact(number), plaintext.Compact(candidateNumber))
+		return number == candidateNumber
 	}
 	return r.get(idColumn.key) == ""
 }
@@ -163,8 +169,12 @@ func completeFarm(r *row) {
 func validateFarms(t tables) {
 	for _, r := range t["farms"].listChangedRows() {
 		r.requirePosition()
-		if phoneCount := len(splitList(r.get("phones"))); phoneCount > maxPhoneCount {
-			r.addError("phones", "the farm would have %d phones, and the limit is %d", phoneCount, maxPhoneCount)
+		numbers := splitList(r.get("phones"))
+		if len(numbers) > maxPhoneCount {
+			r.addError("phones", "the farm would have %d phones, and the limit is %d", len(numbers), maxPhoneCount)
+		}
+		if slices.ContainsFunc(numbers, phone.IsHotline) {
+			r.addError("phones", "a hotline is no farm's own number")
 		}
 	}
 }

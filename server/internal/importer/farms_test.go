@@ -20,7 +20,7 @@ func TestRowUpdatesTheFarmThatACaseCreated(t *testing.T) {
 
 	mustImport(t, server, buildFarms([]any{"胡国庆", reported.ReporterPhone, "石牛村", "R-1"}))
 
-	assert.Equal(t, []string{"R-1"}, selectTexts(t, server, `SELECT coalesce(registration_no, 'none') FROM farms`))
+	assert.Equal(t, []string{"R1"}, selectTexts(t, server, `SELECT coalesce(registration_no, 'none') FROM farms`))
 }
 
 func TestRegistrationNumberFindsAFarmWithANewPhone(t *testing.T) {

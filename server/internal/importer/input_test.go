@@ -78,6 +78,7 @@ func TestBadInputIsRefusedWithItsCellAndCause(t *testing.T) {
 		"Vehicles!C2 (Driver): dispatcher is not a collector":                 {"Vehicles": {vehicles, {"鄂J12345", "421182", "dispatcher"}}},
 		"Vehicles!C2 (Driver): collector also drives 鄂J00001":                 {"Vehicles": {vehicles, {"鄂J12345", "421182", "collector"}}},
 		"Vehicles!A2 (Plate): another record already has \"鄂J00002\"":         {"Vehicles": {{"Plate", "System ID"}, {"鄂J00002", "vehicle"}}},
+		"Farms!C2 (Phone): a hotline":                                         {"Farms": {{"Keeper", "Village", "Phone"}, {"胡", "石牛村", 12345}}},
 		"Farms!C2 (Pigs): \"2.5\" is not a whole number":                      {"Farms": {{"Keeper", "Village", "Pigs"}, {"胡", "石牛村", 2.5}}},
 		"Size classes!D2 (Minimum weight): the weights overlap those of 大":    {"Size classes": {classes, {"小", "42", "Pig", 0, 20}, {"大", "42", "Pig", 15}}},
 		"Spare-tag ranges!B2 (Last tag): does not have the prefix":            {"Spare-tag ranges": {ranges, {"B0001", "C0100", "collector"}}},

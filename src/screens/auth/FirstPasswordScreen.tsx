@@ -62,7 +62,9 @@ export function FirstPasswordScreen({ credentials, onCancel }: FirstPasswordScre
         <Text color="secondary">{t('signIn.choosePasswordDetail', { username: credentials.username })}</Text>
       </View>
       <NewPasswordFields control={control} />
-      <Button variant="outline" label={t('signIn.useOtherAccount')} onPress={onCancel} />
+      <View className="items-center pt-4">
+        <Button isCompact variant="outline" label={t('signIn.useOtherAccount')} onPress={onCancel} />
+      </View>
     </Screen>
   );
 }

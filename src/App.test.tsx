@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Modal, RefreshControl, StatusBar, StyleSheet, Text } from 'react-native';
 import { getWarnings } from 'react-native-css-interop/test';
@@ -277,4 +278,13 @@ describe('an error in rendering', () => {
 
     expect(await screen.findByRole('tab', { name: t('common.tabs.Cases'), selected: true })).toBeOnTheScreen();
   });
+});
+
+test('a sign-out erases the cached photos', async () => {
+  await startApp('collector');
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+
+  await scenario.phone.services.session.signOut();
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
 });

@@ -1,10 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
+import { Image } from 'expo-image';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { iconFont } from '@/components/Icon';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { runInBackground } from '@/services/background';
 import { SignedInContext, useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { selectSession, selectUser } from '@/store/session';
@@ -26,6 +28,11 @@ export function Routes(): ReactNode {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  // The image library keeps its own copies of the photos and signatures that the user has seen.
+  useEffect(() => {
+    if (session.status === 'signedOut') runInBackground(Image.clearDiskCache());
+  }, [session.status]);
 
   if (!isReady) return null;
   if (!signedIn) return <SignInScreen sessionEnd={session.status === 'signedOut' ? session : {}} />;

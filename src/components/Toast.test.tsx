@@ -104,7 +104,18 @@ test('Dismiss removes its alert without running the action', async () => {
 test('dismissAlerts also removes the queued alerts', async () => {
   await showAlerts('Alert 1', 'Alert 2', 'Alert 3');
 
-  act(dismissAlerts);
+  act(() => dismissAlerts());
 
   expect(listTitles()).toEqual([]);
+});
+
+test('dismissAlerts with a subject leaves the other alerts', async () => {
+  await showAlerts('Alert 1');
+  await act(async () =>
+    showToast({ title: 'Alert 2', subjectId: 'case-a', action: { label: 'Open', onPress: jest.fn() } }),
+  );
+
+  act(() => dismissAlerts('case-a'));
+
+  expect(listTitles()).toEqual(['Alert 1']);
 });

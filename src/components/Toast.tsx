@@ -29,9 +29,9 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility([toast.title, toast.message].filter(Boolean).join('. '));
 }
 
-/** Removes the toasts that have an action, including those still queued. */
-export function dismissAlerts(): void {
-  dispatchToStack?.({ type: 'dismissAlerts' });
+/** Removes the alerts with subjectId, or all of them, including those still queued. */
+export function dismissAlerts(subjectId?: string): void {
+  dispatchToStack?.({ type: 'dismissAlerts', subjectId });
 }
 
 /** Shows the toasts above the focused screen's bottom panel and the keyboard. The app renders it once, over its screens. */
@@ -93,7 +93,10 @@ function ToastPill({ toast, isPaused, onDismiss }: ToastPillProps): ReactNode {
   }
 
   return (
-    <View style={floatingShadow} className="mx-4 flex-row items-center rounded-[30px] bg-slate pr-1.5">
+    <View
+      style={floatingShadow}
+      className="mx-4 flex-row items-center rounded-[30px] border border-white bg-slate pr-1.5"
+    >
       <Pressable
         role="alert"
         onPress={handlePress}

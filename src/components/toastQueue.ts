@@ -7,6 +7,8 @@ export interface Toast {
   title: string;
   message?: string;
   icon?: IconName;
+  /** Names what the alert is about, for dismissAlerts. */
+  subjectId?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -15,7 +17,9 @@ export interface QueuedToast extends Toast {
 }
 
 export type ToastEvent =
-  { type: 'show'; toast: QueuedToast } | { type: 'dismiss'; id: number } | { type: 'dismissAlerts' };
+  | { type: 'show'; toast: QueuedToast }
+  | { type: 'dismiss'; id: number }
+  | { type: 'dismissAlerts'; subjectId?: string };
 
 /** A toast with an action is an alert, which nothing replaces. Any other is a confirmation, which the next one replaces. */
 export function isAlert({ action }: Toast): boolean {
@@ -29,7 +33,7 @@ export function reduceToasts(toasts: QueuedToast[], event: ToastEvent): QueuedTo
     case 'dismiss':
       return toasts.filter(({ id }) => id !== event.id);
     case 'dismissAlerts':
-      return toasts.filter((toast) => !isAlert(toast));
+      return toasts.filter((toast) => (event.subjectId ? toast.subjectId !== event.subjectId : !isAlert(toast)));
   }
 }
 

@@ -23,11 +23,19 @@ export function CaseAlerts(): ReactNode {
 
   useEffect(() => {
     const openCase = (caseId: string): void => navigation.dispatch(StackActions.push('CaseDetail', { caseId }));
-    const buildListener = (icon: IconName) => (record: Case, title: string, message: string) =>
-      showToast({ icon, title, message, action: { label: t('common.open'), onPress: () => openCase(record.id) } });
+    const buildListener =
+      (icon: IconName, { endsOnOpen = false } = {}) =>
+      (record: Case, title: string, message: string) =>
+        showToast({
+          icon,
+          title,
+          message,
+          subjectId: endsOnOpen ? record.id : undefined,
+          action: { label: t('common.open'), onPress: () => openCase(record.id) },
+        });
     const removeListeners = [
       notifications.addPressListener(openCase),
-      assignments.addListener(buildListener('bell-ring')),
+      assignments.addListener(buildListener('bell-ring', { endsOnOpen: true })),
       caseChangeAlerts.addListener(buildListener('bell-alert-outline')),
       epidemicAlerts.addListener(buildListener('biohazard')),
     ];

@@ -19,7 +19,7 @@ const PLOT_MARGIN = 8;
 const MAX_LABEL_COUNT = 4;
 const LABEL_WIDTH = 60;
 /** How far a label can extend beyond the plot before the card clips it. The value axis adds room on the left. */
-const LABEL_OVERHANG = { left: 22, right: 12 };
+const LABEL_OVERHANG = { left: 19, right: 12 };
 /** With more rows than this, only the selected one has a dot. */
 const MAX_DOT_COUNT = 14;
 

@@ -116,7 +116,11 @@ function TableHeader({ sort, onSortChange }: { sort: Sort; onSortChange: (sort: 
           {column === sort.column && (
             <Icon name={sort.isDescending ? 'arrow-down' : 'arrow-up'} size={14} color="white" />
           )}
-          <Text variant="captionStrong" color="white" className="shrink text-right">
+          <Text
+            variant="captionStrong"
+            color="white"
+            className={clsx('shrink text-right', column !== 'name' && 'pl-1')}
+          >
             {headings[column]}
           </Text>
         </Pressable>

@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { dismissAlerts } from '@/components/Toast';
 import { type Total, TotalsCard } from '@/components/TotalsCard';
 import { isRejected } from '@/domain/anomalies';
 import { getNextStep } from '@/domain/caseAccess';
@@ -60,6 +61,9 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactNod
   useEffect(() => {
     if (isUnread && isFocused) assignments.markRead(caseId);
   }, [assignments, caseId, isFocused, isUnread]);
+
+  // The toast of the case's assignment would only cover the case itself.
+  useEffect(() => dismissAlerts(caseId), [caseId]);
 
   return (
     <CaseLoader caseId={caseId} title={t('caseDetail.title')}>

@@ -22,7 +22,8 @@ const (
 	maxConcurrency = 4
 	// While the server is busy, the worker pauses after each job. It then takes about 1/pauseFactor of one core, and no
 	// load stops the queue.
-	pauseFactor = 5
+	pauseFactor       = 5
+	busyCheckInterval = 200 * time.Millisecond
 
 	cleanupInterval = time.Hour
 )
@@ -75,13 +76,19 @@ func (w *Worker) runJobs(ctx context.Context, concurrency int) {
 		if err != nil && ctx.Err() == nil {
 			w.logger.ErrorContext(ctx, "photo job failed", "error", err)
 		}
-		switch {
-		case !hasRun:
+		if hasRun {
+			w.pauseWhileBusy(ctx, concurrency, min(time.Duration(pauseFactor*concurrency)*time.Since(start), pollInterval))
+		} else {
 			waitForSignal(ctx, w.wakeups, pollInterval)
-		// Each other loop holds at most one connection, so several requests are in progress.
-		case int(w.pool.Stat().AcquiredConns()) > concurrency:
-			waitForSignal(ctx, nil, min(time.Duration(pauseFactor*concurrency)*time.Since(start), pollInterval))
 		}
+	}
+}
+
+// pauseWhileBusy waits for up to maxPause while several requests are in progress. Each other loop holds at most one connection.
+func (w *Worker) pauseWhileBusy(ctx context.Context, concurrency int, maxPause time.Duration) {
+	deadline := time.Now().Add(maxPause)
+	for ctx.Err() == nil && time.Now().Before(deadline) && int(w.pool.Stat().AcquiredConns()) > concurrency {
+		waitForSignal(ctx, nil, busyCheckInterval)
 	}
 }
 

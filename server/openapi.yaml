@@ -187,8 +187,12 @@ paths:
           in: query
           description: |
             An earlier `syncCursor`. Selects the cases written after it. May repeat a case, never skips one.
-            After the database has been restarted or restored, it selects every case.
-          schema: { type: string, pattern: '^[0-9]{1,18}(_[0-9]{1,18})?$' }
+            After a restore or a failover of the database, it selects every case.
+          schema: { type: string, pattern: '^[0-9]{1,18}(_[0-9]{1,18})*$' }
+        - name: isBrief
+          in: query
+          description: True returns up to 300 `stamps` instead of `items`, and no `statusCounts`.
+          schema: { type: boolean, x-go-type-skip-optional-pointer: true }
         - name: cursor
           in: query
           description: The previous page's `nextCursor`.
@@ -210,6 +214,49 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Case' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /case-deltas:
+    get:
+      operationId: listCaseDeltas
+      parameters:
+        - name: ids
+          in: query
+          required: true
+          x-go-name: IDs
+          description: Case ids separated by commas. One that is unknown or outside the user's scope is left out.
+          explode: false
+          schema: { type: array, minItems: 1, maxItems: 30, items: { $ref: '#/components/schemas/Id' } }
+        - name: writeCounts
+          in: query
+          required: true
+          description: The `writeCount` of the client's copy of each case, or 0 for the whole case.
+          explode: false
+          schema: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/WriteCount' } }
+        - name: includesDetails
+          in: query
+          description: True returns `details` even if no write has changed them. A name or another case may have.
+          schema: { type: boolean, x-go-type-skip-optional-pointer: true }
+      responses:
+        '200':
+          description: What was written to each case after the client's copy.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CaseDeltaList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /writes:
+    post:
+      operationId: runWriteBatch
+      description: |
+        Runs writes in order, each in a transaction of its own and as its own route would. A refusal does not stop the
+        next write. The batch ends early after a 5xx, after a refusal with `serverCopy`, or after 5 seconds.
+      requestBody:
+        required: true
+        description: As `application/gzip`, it is the same JSON, compressed.
+        content:
+          application/json: { schema: { $ref: '#/components/schemas/WriteBatch' } }
+          application/gzip: { schema: { type: string, format: binary } }
+      responses:
+        '200':
+          description: The result of each write that ran.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WriteBatchResult' } } }
+        default: { $ref: '#/components/responses/Error' }
   /cases/{id}:
     parameters: [{ $ref: '#/components/parameters/RecordId' }]
     get:
@@ -399,7 +446,8 @@ paths:
       description: |
         A tag of another non-cancelled case is refused with `tag_duplicate` and logged as an anomaly. These are refused and
         not logged: `tag_is_case_code`, a case's code or number; `tag_is_range`, such as B0001-B0040; `tag_digit_count`, a
-        national number without exactly 15 digits; `tag_near_duplicate`, another case's number with a digit added or dropped.
+        national number without exactly 15 digits; `tag_near_duplicate`, another case's number with a digit added or dropped;
+        `tag_limit_reached`, a new number on a case that has 20,000.
       parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
       requestBody:
         required: true
@@ -677,6 +725,7 @@ paths:
       operationId: streamEvents
       description: |
         A WebSocket. The client's first message is `{"token": "..."}`; the server then sends `LiveEvent` messages.
+        With `"acceptsDeltas": true` beside the token, an event that has a `caseDelta` is a binary message of gzipped JSON.
         The server closes with code 4401 when the token is refused or its session ends.
       security: []
       responses:
@@ -735,6 +784,7 @@ components:
     SchemaVersion:
       type: integer
       description: Rises with each migration of the database. A copy of a case with a lower one may lack fields.
+    WriteCount: { type: integer, format: int64, x-go-type: int, minimum: 0, maximum: 9007199254740991 }
     Version: { type: integer, minimum: 0, maximum: 1000000 }
     Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
     Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
@@ -892,6 +942,7 @@ components:
         - tag_digit_count
         - tag_is_case_code
         - tag_is_range
+        - tag_limit_reached
         - invalid_image
         - photo_in_use
         - range_too_long
@@ -1106,7 +1157,8 @@ components:
       type: string
       description: |
         `ready`: from now on no change is missed, so fetch those since the last `syncCursor`.
-        `case_changed`: a case in the user's scope was written. `heartbeat`: sent after 2 seconds without another message.
+        `case_changed`: a case in the user's scope was written. Without `caseDelta`, fetch the changes as after `ready`.
+        A session gets none for the case whose delta its batch returns. `heartbeat`: sent after 2 seconds without another message.
       enum: [ready, case_changed, heartbeat]
     LiveEvent:
       type: object
@@ -1114,6 +1166,84 @@ components:
       properties:
         type: { $ref: '#/components/schemas/LiveEventType' }
         caseId: { $ref: '#/components/schemas/Id' }
+        caseDelta: { $ref: '#/components/schemas/CaseDelta' }
+
+    # Sync
+    CaseStamp:
+      type: object
+      description: Names one state of a case.
+      additionalProperties: false
+      required: [id, writeCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        writeCount: { $ref: '#/components/schemas/WriteCount' }
+    CaseDelta:
+      type: object
+      description: |
+        What was written to a case after `baseWriteCount`. It applies to a copy of the same `schemaVersion` whose `writeCount`
+        is at least that, and with 0 it needs no copy. A record replaces the one with its id, and none is ever removed.
+        `details` is the case with those five lists empty, and is absent when only they have changed.
+      required: [id, baseWriteCount, writeCount, schemaVersion]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        baseWriteCount: { $ref: '#/components/schemas/WriteCount' }
+        writeCount: { $ref: '#/components/schemas/WriteCount' }
+        schemaVersion: { $ref: '#/components/schemas/SchemaVersion' }
+        details: { $ref: '#/components/schemas/Case' }
+        events: { type: array, items: { $ref: '#/components/schemas/CaseEvent' }, x-go-type-skip-optional-pointer: true }
+        earTags: { type: array, items: { $ref: '#/components/schemas/EarTag' }, x-go-type-skip-optional-pointer: true }
+        photos: { type: array, items: { $ref: '#/components/schemas/Photo' }, x-go-type-skip-optional-pointer: true }
+        disinfections: { type: array, items: { $ref: '#/components/schemas/Disinfection' }, x-go-type-skip-optional-pointer: true }
+        revisions: { type: array, items: { $ref: '#/components/schemas/Revision' }, x-go-type-skip-optional-pointer: true }
+    CaseDeltaList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/CaseDelta' } }
+    WriteBatch:
+      type: object
+      description: With `case`, the result has that case's delta from the given `writeCount`.
+      additionalProperties: false
+      required: [writes]
+      properties:
+        writes: { type: array, minItems: 1, maxItems: 100, items: { $ref: '#/components/schemas/BatchedWrite' } }
+        case: { $ref: '#/components/schemas/CaseStamp' }
+    BatchedWrite:
+      type: object
+      additionalProperties: false
+      required: [route, idempotencyKey, body]
+      properties:
+        route:
+          type: string
+          description: The method and path of any route that takes an `Idempotency-Key` and JSON.
+          example: POST /eartags
+          maxLength: 200
+          pattern: '^(POST|PATCH) (/[A-Za-z0-9-]+)+$'
+        idempotencyKey: { $ref: '#/components/schemas/Key' }
+        body: { type: object, additionalProperties: true, x-go-type: json.RawMessage }
+    WriteBatchResult:
+      type: object
+      required: [results]
+      properties:
+        results:
+          type: array
+          description: In the order of `writes`. A write without a result has not run.
+          minItems: 1
+          items: { $ref: '#/components/schemas/WriteResult' }
+        caseDelta: { $ref: '#/components/schemas/CaseDelta' }
+    WriteResult:
+      type: object
+      description: Has either `record` or `problem`.
+      properties:
+        record: { $ref: '#/components/schemas/WrittenRecord' }
+        problem: { $ref: '#/components/schemas/Problem' }
+    WrittenRecord:
+      type: object
+      description: The `id` and `version` in the response of the write's own route. A repeat of its key returns only these.
+      required: [id]
+      properties:
+        id: { type: string }
+        version: { type: integer }
 
     # Cases
     CaseLink:
@@ -1188,6 +1318,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Case' } }
         nextCursor: { type: string }
+        stamps: { type: array, items: { $ref: '#/components/schemas/CaseStamp' }, x-go-type-skip-optional-pointer: true }
         syncCursor: { type: string, description: Pass the first page's value as the next `since`. }
         schemaVersion: { $ref: '#/components/schemas/SchemaVersion' }
         statusCounts:
@@ -1771,7 +1902,7 @@ components:
         version: { $ref: '#/components/schemas/Version' }
         receivedHead: { $ref: '#/components/schemas/HeadCount' }
         receivedWeightKg: { $ref: '#/components/schemas/WeightKg' }
-        tagNos: { type: array, maxItems: 5000, items: { $ref: '#/components/schemas/TagText' } }
+        tagNos: { type: array, maxItems: 20000, items: { $ref: '#/components/schemas/TagText' } }
         disposalMethod: { $ref: '#/components/schemas/DisposalMethod' }
         disposedAt: { $ref: '#/components/schemas/Time' }
 

@@ -156,7 +156,7 @@ export async function startTeam(serverUrl: string): Promise<Team> {
   return {
     dispatcher,
     openPhone,
-    fetchCase: (caseId) => supervisor.userServices.caseCache.fetchCase(caseId),
+    fetchCase: (caseId) => supervisor.userServices.api.get('/cases/{id}', { path: { id: caseId } }),
 
     async createCase(collectorId) {
       const caseId = randomUUID();

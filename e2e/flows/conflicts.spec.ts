@@ -191,7 +191,7 @@ test.describe('a second dispatcher assigns a case', () => {
 test('a write that keeps meeting a server error says so', async ({ openPhone, api }) => {
   await api.buildCase({ status: 'assigned' });
   const phone = await openPhone('collector');
-  await phone.page.route(/\/acceptance$/, (route) =>
+  await phone.page.route(/\/writes$/, (route) =>
     route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
   await openCase(phone);

@@ -137,7 +137,7 @@ test('an error in rendering', async ({ openPhone, api }) => {
   const phone = await openPhone();
   // React logs the error that the boundary catches.
   phone.page.removeAllListeners('console');
-  await phone.page.route(/\/cases\?|\/cases$/, async (route) => {
+  await phone.page.route(/\/cases\?|\/cases$|\/case-deltas/, async (route) => {
     const response = await route.fetch();
     const malformedBody = (await response.text()).replace(/"reporterName":"[^"]*"/, '"reporterName":{"isText":false}');
     await route.fulfill({ response, body: malformedBody });

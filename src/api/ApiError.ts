@@ -41,11 +41,13 @@ export function toApiError(error: unknown): ApiError {
   if (problem?.code === 'too_many_attempts') {
     return new ApiError({ code: problem.code, lockMinutes: Math.ceil(retryAfterSeconds / 60) || undefined });
   }
-  if (problem) {
-    const { code, field, otherCaseNo, digitCount, missingRequirements, serverCopy } = problem;
-    return new ApiError({ code, field, otherCaseNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);
-  }
+  if (problem) return toProblemError(problem, retryAfterMs);
   return new ApiError({ code: getProxyFailureCode(response.status) }, retryAfterMs);
+}
+
+export function toProblemError(problem: Problem, retryAfterMs?: number): ApiError {
+  const { code, field, otherCaseNo, digitCount, missingRequirements, serverCopy } = problem;
+  return new ApiError({ code, field, otherCaseNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);
 }
 
 function getProxyFailureCode(status: number): FailureCode {

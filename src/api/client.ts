@@ -1,17 +1,12 @@
 import type { AxiosRequestConfig } from 'axios';
 
-import type { PhotoSize } from '@/types/api';
+import type { UploadPart } from '@/device/types';
+import type { CaseStamp, PhotoSize, WriteBatchResult, WrittenRecord } from '@/types/api';
 
 import { ApiError } from './ApiError';
 import type { ContentOf, Method, PathWith, RequestArguments, RequestOf, ResponseOf } from './operations';
 import { createTransport, type TransportOptions } from './transport';
-import { buildWriteConfig, type WriteRequest } from './writeRequest';
-
-/** The case or record that a write created or changed. A receipt has no version. */
-export interface WrittenRecord {
-  id: string;
-  version?: number;
-}
+import { buildBatchConfig, buildUploadConfig, type WriteRequest } from './writeRequest';
 
 interface ImageSource {
   uri: string;
@@ -41,7 +36,9 @@ export interface ApiClient {
     path: P,
     request: RequestOf<P, 'get'> & { mimeType: keyof ContentOf<P, 'get'> },
   ) => Promise<Uint8Array>;
-  sendWrite: (request: WriteRequest) => Promise<WrittenRecord>;
+  /** With stamp, the result also has what was written to that case after it. */
+  sendWrites: (requests: WriteRequest[], stamp?: CaseStamp) => Promise<WriteBatchResult>;
+  sendUpload: (request: WriteRequest, file: UploadPart) => Promise<WrittenRecord>;
   getPhotoSource: (photoId: string, size: PhotoSize) => ImageSource;
 }
 
@@ -74,7 +71,9 @@ export function createApiClient(options: TransportOptions): ApiClient {
       return new Uint8Array(data);
     },
 
-    sendWrite: async (request) => (await sendRequest<WrittenRecord>(buildWriteConfig(request))).data,
+    sendWrites: async (requests, stamp) =>
+      (await sendRequest<WriteBatchResult>(buildBatchConfig(requests, stamp))).data,
+    sendUpload: async (request, file) => (await sendRequest<WrittenRecord>(buildUploadConfig(request, file))).data,
 
     getPhotoSource: (photoId, size) => ({
       uri: `${options.baseUrl}/photos/${photoId}?size=${size}`,

@@ -1,6 +1,7 @@
 import { type AxiosError, type AxiosRequestConfig, type AxiosResponse, create } from 'axios';
 
 import { ApiError, readProblem, toApiError } from './ApiError';
+import { BATCH_PATH } from './writeRequest';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -47,9 +48,10 @@ export function createTransport(options: TransportOptions): SendRequest {
   };
 }
 
-/** A Wi-Fi portal answers any request with a success of its own. The API answers every write with a record. */
+/** A Wi-Fi portal answers any request with a success of its own. The API answers an upload with a record, and a batch with results. */
 function isApiResponse(config: AxiosRequestConfig, { status, data }: AxiosResponse<unknown>): boolean {
   const isObject = typeof data === 'object' && data !== null;
   if (config.headers?.['Idempotency-Key']) return isObject && 'id' in data;
+  if (config.url === BATCH_PATH) return isObject && 'results' in data;
   return isObject || status === 204 || status === 304;
 }

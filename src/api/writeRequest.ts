@@ -1,10 +1,14 @@
 import type { AxiosRequestConfig } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 
 import type { UploadPart } from '@/device/types';
+import type { CaseStamp } from '@/types/api';
 import type { paths } from '@/types/api.generated';
 
 /** A photo of 400 kB needs far longer than other requests on a 2G signal. */
 const UPLOAD_TIMEOUT_MS = 120_000;
+/** So does a larger batch than this, such as the receipt of a large herd. */
+const MIN_UPLOAD_BYTE_COUNT = 16_000;
 
 type WriteMethod = 'post' | 'patch';
 
@@ -20,24 +24,33 @@ export type WriteRoute<Body> = {
 }[keyof paths];
 
 export interface WriteRequest {
+  /** The method and the path, such as `POST /cases`. */
   route: string;
-  /** The value of the route's `{id}`. */
-  pathId: string;
-  body: object;
   idempotencyKey: string;
-  file?: UploadPart;
+  body: object;
 }
 
-export function buildWriteConfig({ route, pathId, body, idempotencyKey, file }: WriteRequest): AxiosRequestConfig {
-  const [method, url] = route.replace('{id}', pathId).split(' ');
-  const headers = { 'Idempotency-Key': idempotencyKey };
-  if (!file) return { method, url, headers, data: body };
+/** The most writes that the server takes in one request. */
+export const MAX_BATCH_SIZE = 100;
+
+export const BATCH_PATH = '/writes';
+
+/** The type names the compression, because React Native on Android removes Content-Encoding from a binary body. */
+export function buildBatchConfig(writes: WriteRequest[], stamp?: CaseStamp): AxiosRequestConfig {
+  // axios sends the whole buffer of a typed array, which slice() cuts to the array's length.
+  const data = gzipSync(strToU8(JSON.stringify({ writes, case: stamp }))).slice().buffer;
+  const timeout = data.byteLength > MIN_UPLOAD_BYTE_COUNT ? UPLOAD_TIMEOUT_MS : undefined;
+  return { method: 'POST', url: BATCH_PATH, headers: { 'Content-Type': 'application/gzip' }, data, timeout };
+}
+
+export function buildUploadConfig({ route, body, idempotencyKey }: WriteRequest, file: UploadPart): AxiosRequestConfig {
+  const [method, url] = route.split(' ');
   return {
     method,
     url,
     data: buildUploadForm(body, file),
-    // Without this, axios in React Native labels the form as URL-encoded. The platform adds the boundary.
-    headers: { ...headers, 'Content-Type': 'multipart/form-data' },
+    // Without the type, axios in React Native labels the form as URL-encoded. The platform adds the boundary.
+    headers: { 'Idempotency-Key': idempotencyKey, 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   };
 }

@@ -9,6 +9,9 @@ import { compactText } from './text';
 /** Two farms' shorter numbers often differ by one digit. */
 const MIN_NEAR_DUPLICATE_LENGTH = 8;
 
+/** The most valid tags of a case, and the most of a receipt. */
+export const MAX_TAG_COUNT = 20_000;
+
 // These two match text without separators.
 const COMPACT_CASE_CODE = /^[0-9A-F]{12}[1-8][0-9A-F]{3}[89AB][0-9A-F]{15}$/;
 const COMPACT_CASE_NO = /^\d{6}20[2-9]\d(0[1-9]|1[0-2])[0-3]\d{4,7}$/;
@@ -40,6 +43,17 @@ export function parseNewEarTag(enteredText: string, storedTagNos: readonly strin
   const digitCount = countMiscountedDigits(compact);
   if (digitCount > 0 && !isNationalTag(tagNo ?? '')) return { refusal: { code: 'tag_digit_count', digitCount } };
   return tagNo ? { tagNo } : { refusal: { code: 'invalid_field' } };
+}
+
+/** Like parseNewEarTag, for a case or a receipt that already has tagNos and takes no more than MAX_TAG_COUNT. */
+export function parseNextEarTag(
+  enteredText: string,
+  tagNos: readonly string[],
+  storedTagNos: readonly string[],
+): ParsedTag {
+  const parsed = parseNewEarTag(enteredText, storedTagNos);
+  const isOverLimit = tagNos.length >= MAX_TAG_COUNT && parsed.tagNo && !tagNos.includes(parsed.tagNo);
+  return isOverLimit ? { refusal: { code: 'tag_limit_reached' } } : parsed;
 }
 
 /** A descending pair such as 2023-0045 is a year and a serial. */

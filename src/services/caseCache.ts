@@ -1,12 +1,13 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import { ApiError } from '@/api/ApiError';
+import { applyDelta } from '@/domain/caseDelta';
 import { isDisposedToday } from '@/domain/caseFacts';
 import { migrateCase } from '@/domain/storedAnomalies';
 import { isOpen } from '@/domain/transitions';
 import { casesRemoved, casesStored, selectServerCopies, selectSortedServerCopies } from '@/store/cases';
 import { selectItemsBySubjectId } from '@/store/outbox';
-import type { Case, CaseList, CaseQuery } from '@/types/api';
+import type { Case, CaseDelta, CaseList, CaseQuery, CaseStamp } from '@/types/api';
 
 import { runInBackground } from './background';
 import { keyById } from './collection';
@@ -15,6 +16,8 @@ import type { UserContext } from './userContext';
 export const MAX_RECENT_CASE_COUNT = 500;
 /** More than the case list draws before it is scrolled. */
 const FIRST_SCREEN_CASE_COUNT = 30;
+/** A case with the most tags is about 800 kB. */
+const WHOLE_CASE_TIMEOUT_MS = 60_000;
 
 /** The phone's copies of the server's cases. Every fetch goes through it, so whatever was seen is there offline. */
 export interface CaseCache {
@@ -23,7 +26,13 @@ export interface CaseCache {
   /** Loads the other cases, once. Every method that fetches or changes cases waits for it. */
   loadRemainingCases: () => Promise<void>;
   fetchCases: (query: CaseQuery) => Promise<CaseList>;
-  fetchCase: (caseId: string) => Promise<Case>;
+  fetchCase: (caseId: string) => Promise<void>;
+  /** Fetches what the copies of up to 30 cases lack, and resolves to the ids of those that are in the user's scope. */
+  fetchDeltas: (caseIds: string[]) => Promise<string[]>;
+  /** Resolves to false if the delta does not fit the cached copy. */
+  storeDelta: (delta: CaseDelta) => Promise<boolean>;
+  /** Names the cached copy, so that the server can leave out what it has. */
+  getStamp: (caseId: string) => Promise<CaseStamp>;
   storeCases: (cases: Case[]) => Promise<void>;
   /** Removes the matching cases, except those with unsent work. */
   removeCases: (isMatch: (record: Case) => boolean) => Promise<void>;
@@ -62,10 +71,7 @@ export function createCaseCache({ user, api, clock, dispatch, getState, signal, 
   async function storeCases(cases: Case[]): Promise<void> {
     await loadRemainingCases();
     const serverCopies = selectServerCopies(getState());
-    const newerCases = cases
-      // A replayed write can return a response that an earlier release stored.
-      .map((record) => migrateCase(record, user.role))
-      .filter((record) => isNewerCopy(record, serverCopies[record.id]));
+    const newerCases = cases.filter((record) => isNewerCopy(record, serverCopies[record.id]));
     if (signal.aborted) return;
     newerCases.forEach((record) => unsavedCases.set(record.id, record));
     if (newerCases.length > 0) dispatch(casesStored(newerCases));
@@ -76,6 +82,38 @@ export function createCaseCache({ user, api, clock, dispatch, getState, signal, 
       unreadableIds.delete(record.id);
       if (unsavedCases.get(record.id) === record) unsavedCases.delete(record.id);
     }
+  }
+
+  /** Resolves to the deltas that do not fit the cached copies. */
+  async function storeDeltas(deltas: CaseDelta[]): Promise<CaseDelta[]> {
+    await loadRemainingCases();
+    const serverCopies = selectServerCopies(getState());
+    const cases = deltas.map((delta) => applyDelta(serverCopies[delta.id], delta));
+    await storeCases(cases.filter((record) => record !== undefined));
+    return deltas.filter((_, index) => !cases[index]);
+  }
+
+  async function getStamp(caseId: string): Promise<CaseStamp> {
+    await loadRemainingCases();
+    return { id: caseId, writeCount: selectServerCopies(getState())[caseId]?.writeCount ?? 0 };
+  }
+
+  async function requestDeltas(stamps: CaseStamp[], includesDetails?: true): Promise<CaseDelta[]> {
+    const query = {
+      ids: stamps.map(({ id }) => id),
+      writeCounts: stamps.map(({ writeCount }) => writeCount),
+      includesDetails,
+    };
+    const timeoutMs = query.writeCounts.includes(0) ? WHOLE_CASE_TIMEOUT_MS : undefined;
+    return (await api.get('/case-deltas', { query, timeoutMs })).items;
+  }
+
+  async function fetchDeltas(caseIds: string[], includesDetails?: true): Promise<string[]> {
+    const deltas = await requestDeltas(await Promise.all(caseIds.map(getStamp)), includesDetails);
+    // A migration has outdated these copies, or they were evicted during the request.
+    const emptyStamps = (await storeDeltas(deltas)).map(({ id }) => ({ id, writeCount: 0 }));
+    if (emptyStamps.length > 0) await storeDeltas(await requestDeltas(emptyStamps));
+    return deltas.map(({ id }) => id);
   }
 
   async function removeCases(isMatch: (record: Case) => boolean): Promise<void> {
@@ -100,6 +138,9 @@ export function createCaseCache({ user, api, clock, dispatch, getState, signal, 
     storeCases,
     removeCases,
     loadRemainingCases,
+    getStamp,
+    fetchDeltas,
+    storeDelta: async (delta) => (await storeDeltas([delta])).length === 0,
     load: async () => loadCases((await storedIndex.load('newest')) ?? []),
 
     listOutdatedCaseIds() {
@@ -123,16 +164,10 @@ export function createCaseCache({ user, api, clock, dispatch, getState, signal, 
     },
 
     async fetchCase(caseId) {
-      await loadRemainingCases();
-      try {
-        const record = await api.get('/cases/{id}', { path: { id: caseId } });
-        await storeCases([record]);
-        return record;
-      } catch (error) {
-        const hasLeftScope = error instanceof ApiError && error.failure.code === 'not_found';
-        if (hasLeftScope) await removeCases((record) => record.id === caseId);
-        throw error;
-      }
+      // The details also show names and other cases, which change without a write to this one.
+      if ((await fetchDeltas([caseId], true)).length > 0) return;
+      await removeCases((record) => record.id === caseId);
+      throw new ApiError({ code: 'not_found' });
     },
 
     async evictOldCases(keptIds = []) {
@@ -144,7 +179,7 @@ export function createCaseCache({ user, api, clock, dispatch, getState, signal, 
   };
 }
 
-/** Responses can arrive out of order, and a replayed write returns its first response, which a migration may have outdated. */
+/** Responses can arrive out of order, also from before and after a migration. */
 function isNewerCopy(copy: Case, cached: Case | undefined): boolean {
   if (!cached || copy.writeCount !== cached.writeCount) return copy.writeCount > (cached?.writeCount ?? 0);
   const isEqual = copyWithStructuralSharing(cached, copy) === cached;

@@ -5,7 +5,8 @@ import { selectCases } from '@/store/cases';
 
 import { buildCase } from '../../dev/testing/records';
 import { type Scenario, startScenario } from '../../dev/testing/scenario';
-import { buildCaseCreation } from '../../dev/testing/writes';
+import { waitUntil } from '../../dev/testing/waitUntil';
+import { buildAssignment, buildCaseCreation } from '../../dev/testing/writes';
 
 let scenario: Scenario;
 afterEach(() => scenario.stop());
@@ -51,6 +52,49 @@ describe('for a collector', () => {
     await phone.userServices.caseSync.syncChanges();
 
     expect(phone.select(selectCases)).toHaveLength(1);
+  });
+
+  test('a sync that was cut fetches only the cases that it had not stored', async () => {
+    const { api, phone } = scenario;
+    const { caseCache, caseSync } = phone.userServices;
+    await waitUntil(() => api.countSockets() === 1);
+    api.silenceSockets();
+    await caseSync.syncChanges();
+    createServerCases(65);
+    const { fetchDeltas } = caseCache;
+    const spy = jest.spyOn(caseCache, 'fetchDeltas');
+    spy.mockImplementationOnce(fetchDeltas).mockRejectedValueOnce(new ApiError({ code: 'unreachable' }));
+    await expect(caseSync.syncChanges()).rejects.toThrow();
+    spy.mockClear();
+
+    await caseSync.syncChanges();
+
+    expect(spy.mock.calls.flatMap(([caseIds]) => caseIds)).toHaveLength(35);
+    expect(phone.select(selectCases)).toHaveLength(65);
+  });
+
+  test('a sync does not fetch a change that an event has brought', async () => {
+    const { api, phone, listStatuses } = scenario;
+    await waitUntil(() => api.countSockets() === 1);
+    await phone.userServices.caseSync.syncChanges();
+    createServerCases(1);
+    await waitUntil(() => phone.select(selectCases).length === 1);
+
+    await phone.userServices.caseSync.syncChanges();
+
+    expect(listStatuses('GET /case-deltas')).toEqual([]);
+  });
+
+  test('an event for a case that the phone lacks starts a sync', async () => {
+    const { api, phone, seedCase, writeAs } = scenario;
+    await waitUntil(() => api.countSockets() === 1);
+    const { id } = await seedCase('new');
+    await phone.userServices.caseCache.dropCases([id]);
+
+    writeAs('dispatcher', id, buildAssignment(1));
+
+    await waitUntil(() => phone.findCase(id));
+    expect(phone.findCase(id)).toEqual(scenario.getServerCase(id));
   });
 
   test('a sync of the open cases drops one that the server no longer lists', async () => {

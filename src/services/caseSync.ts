@@ -2,15 +2,15 @@ import { ApiError, ignoreNotFound } from '@/api/ApiError';
 import { splitIntoBatches } from '@/domain/batches';
 import { isOpen, OPEN_STATUSES } from '@/domain/transitions';
 import { selectServerCopies, selectSortedServerCopies } from '@/store/cases';
-import type { Case, CaseList, CaseQuery } from '@/types/api';
+import type { Case, CaseList, CaseQuery, CaseStamp } from '@/types/api';
 
 import { getBackoffDelayMs } from './backoff';
 import type { CaseCache } from './caseCache';
 import { coalesceCalls } from './taskQueue';
 import type { UserContext } from './userContext';
 
-/** After a long absence, fetching the open cases again is quicker than replaying more pages of changes than this. */
-const MAX_CHANGE_PAGE_COUNT = 10;
+/** A province has thousands of open cases, and a supervisor works on none. */
+const MAX_SUPERVISOR_OPEN_CASE_COUNT = 30;
 const MAX_THROTTLED_RETRY_COUNT = 3;
 /** The most that one request may name. */
 export const MAX_CASE_ID_COUNT = 30;
@@ -30,10 +30,10 @@ export interface CaseSync {
   fetchCasesById: (caseIds: string[]) => Promise<Case[]>;
 }
 
-interface Pages {
-  /** That of the first page: a case that changes while the later pages load is fetched again. */
+interface Stamps {
+  /** That of the first page: a case that changes while the later pages load is listed again. */
   syncCursor: string;
-  caseIds: Set<string>;
+  stamps: CaseStamp[];
   isComplete: boolean;
 }
 
@@ -43,38 +43,52 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
   const missingIds = new Set<string>();
   let lastRedirectCheckTime = -Infinity;
 
-  /** Waits out a 429 or a 503, because a list with more pages than the rate limit allows at once would otherwise never load. */
-  async function fetchPage(query: CaseQuery, retryCount = 0): Promise<CaseList> {
+  /** Waits out a 429 or a 503, because a sync of more requests than the server allows at once would otherwise never end. */
+  async function retryThrottled<Result>(sendRequest: () => Promise<Result>, retryCount = 0): Promise<Result> {
     try {
-      return await cache.fetchCases(query);
+      return await sendRequest();
     } catch (error) {
       const delayMs =
         error instanceof ApiError && (error.retryAfterMs ?? (error.isThrottled && getBackoffDelayMs(retryCount + 1)));
       if (!delayMs || retryCount === MAX_THROTTLED_RETRY_COUNT) throw error;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
       if (signal.aborted) throw error;
-      return fetchPage(query, retryCount + 1);
+      return retryThrottled(sendRequest, retryCount + 1);
     }
   }
 
-  async function fetchPages(query: CaseQuery, maxPageCount: number): Promise<Pages> {
-    let page = await fetchPage(query);
-    const { syncCursor } = page;
-    const caseIds = new Set(page.items.map(({ id }) => id));
+  const fetchPage = (query: CaseQuery): Promise<CaseList> => retryThrottled(() => cache.fetchCases(query));
+
+  async function listStamps(query: CaseQuery, maxPageCount = Infinity): Promise<Stamps> {
+    let page = await fetchPage({ ...query, isBrief: true });
+    const { syncCursor, stamps = [] } = page;
     for (let pageCount = 1; page.nextCursor && pageCount < maxPageCount; pageCount++) {
-      page = await fetchPage({ ...query, cursor: page.nextCursor });
-      page.items.forEach(({ id }) => caseIds.add(id));
+      page = await fetchPage({ ...query, isBrief: true, cursor: page.nextCursor });
+      stamps.push(...(page.stamps ?? []));
     }
-    return { syncCursor, caseIds, isComplete: !page.nextCursor };
+    return { syncCursor, stamps, isComplete: !page.nextCursor };
+  }
+
+  /** Fetches only the cases whose copies are behind stamps, so a sync that was cut resumes, and none repeats a change. */
+  async function fetchNewerCases(stamps: CaseStamp[]): Promise<void> {
+    const serverCopies = selectServerCopies(getState());
+    const caseIds = stamps
+      .filter(({ id, writeCount }) => (serverCopies[id]?.writeCount ?? 0) < writeCount)
+      .map(({ id }) => id);
+    for (const batchIds of splitIntoBatches(caseIds, MAX_CASE_ID_COUNT)) {
+      if (signal.aborted) return;
+      await retryThrottled(() => cache.fetchDeltas(batchIds));
+    }
   }
 
   async function fetchOpenCases(): Promise<string> {
     await cache.loadRemainingCases();
     const earlierCopies = selectServerCopies(getState());
-    const { syncCursor, caseIds } = await fetchPages(
-      { status: [...OPEN_STATUSES] },
-      user.role === 'supervisor' ? 1 : Infinity,
-    );
+    const isSupervisor = user.role === 'supervisor';
+    const { syncCursor, stamps } = await listStamps({ status: [...OPEN_STATUSES] }, isSupervisor ? 1 : Infinity);
+    const keptStamps = isSupervisor ? stamps.slice(0, MAX_SUPERVISOR_OPEN_CASE_COUNT) : stamps;
+    await fetchNewerCases(keptStamps);
+    const caseIds = new Set(keptStamps.map(({ id }) => id));
     // A copy that was stored during the fetch is newer than its result.
     await cache.removeCases(
       (record) => isOpen(record.status) && !caseIds.has(record.id) && record === earlierCopies[record.id],
@@ -87,15 +101,18 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
     const loads = selectSortedServerCopies(getState()).filter(({ status }) => status === 'collected');
     if (loads.length === 0 || performance.now() - lastRedirectCheckTime < REDIRECT_CHECK_INTERVAL_MS) return;
     lastRedirectCheckTime = performance.now();
-    const { caseIds } = await fetchPages({ status: ['collected'] }, Infinity);
+    const { stamps } = await listStamps({ status: ['collected'] });
+    await fetchNewerCases(stamps);
     for (const { id } of loads) {
-      if (!caseIds.has(id)) await cache.fetchCase(id).catch(ignoreNotFound);
+      if (!stamps.some((stamp) => stamp.id === id)) await cache.fetchCase(id).catch(ignoreNotFound);
     }
   }
 
   async function fetchChanges(): Promise<void> {
     const since = await stored.load('cursor');
-    const changes = since === undefined ? undefined : await fetchPages({ since }, MAX_CHANGE_PAGE_COUNT);
+    // After a long absence, the open cases are fewer than the changes beyond the first page.
+    const changes = since === undefined ? undefined : await listStamps({ since }, 1);
+    await fetchNewerCases(changes?.stamps ?? []);
     const cursor = changes?.isComplete ? changes.syncCursor : await fetchOpenCases();
     // After the session ends the cache stores nothing, so the cursor must not pass those cases.
     if (cursor !== since && !signal.aborted) await stored.save({ cursor });
@@ -127,7 +144,7 @@ export function createCaseSync({ user, getState, signal, openCache }: UserContex
     },
 
     async syncDisposedCases(firstDate) {
-      await fetchPages({ disposedFrom: firstDate }, Infinity);
+      await fetchNewerCases((await listStamps({ disposedFrom: firstDate })).stamps);
     },
   };
 }

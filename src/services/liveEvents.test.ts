@@ -1,3 +1,5 @@
+import { gzipSync, strToU8 } from 'fflate';
+
 import type { LiveEvent } from '@/types/api';
 
 import {
@@ -14,11 +16,12 @@ let sockets: FakeSocket[];
 let controller: AbortController;
 let liveEvents: LiveEvents;
 const onSyncDue = jest.fn();
+const onDelta = jest.fn();
 
 class FakeSocket {
   onopen?: () => void;
   onclose?: () => void;
-  onmessage?: (message: { data: string }) => void;
+  onmessage?: (message: { data: string | ArrayBufferLike }) => void;
   send = jest.fn();
   close = jest.fn();
 
@@ -41,7 +44,13 @@ beforeEach(() => {
   Object.assign(globalThis, { WebSocket: FakeSocket });
   sockets = [];
   controller = new AbortController();
-  liveEvents = startLiveEvents({ apiUrl: 'https://api.test', token: 'token', onSyncDue, signal: controller.signal });
+  liveEvents = startLiveEvents({
+    apiUrl: 'https://api.test',
+    token: 'token',
+    onSyncDue,
+    onDelta,
+    signal: controller.signal,
+  });
   onSyncDue.mockClear();
 });
 
@@ -54,13 +63,22 @@ test('the token goes in the first message and not in the URL', () => {
   connectSocket();
 
   expect(getSocket().url).toBe('wss://api.test/events');
-  expect(getSocket().send.mock.calls).toEqual([['{"token":"token"}']]);
+  expect(getSocket().send.mock.calls).toEqual([['{"token":"token","acceptsDeltas":true}']]);
 });
 
 test.each(['ready', 'case_changed'] as const)('a %s event starts a sync', (type) => {
   receiveEvent(type);
 
   expect(onSyncDue).toHaveBeenCalledTimes(1);
+});
+
+test('an event with a delta passes it on and starts no sync', () => {
+  const caseDelta = { id: 'case-a', baseWriteCount: 1, writeCount: 2 };
+
+  getSocket().onmessage?.({ data: gzipSync(strToU8(JSON.stringify({ type: 'case_changed', caseDelta }))).buffer });
+
+  expect(onDelta).toHaveBeenCalledWith(caseDelta);
+  expect(onSyncDue).not.toHaveBeenCalled();
 });
 
 test('a connected phone polls every 60 s', () => {

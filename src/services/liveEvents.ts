@@ -1,4 +1,6 @@
-import type { LiveEvent } from '@/types/api';
+import { gunzipSync, strFromU8 } from 'fflate';
+
+import type { CaseDelta, LiveEvent } from '@/types/api';
 
 import { getBackoffDelayMs } from './backoff';
 
@@ -14,6 +16,8 @@ export interface LiveEventOptions {
   token: string;
   /** Called whenever cases may have changed on the server. */
   onSyncDue: () => void;
+  /** Called instead of onSyncDue for an event that has its change. */
+  onDelta: (delta: CaseDelta) => void;
   signal: AbortSignal;
 }
 
@@ -25,7 +29,7 @@ export interface LiveEvents {
 type Timer = ReturnType<typeof setTimeout>;
 
 /** Listens on the event socket, and polls instead while it is down, until signal aborts. */
-export function startLiveEvents({ apiUrl, token, onSyncDue, signal }: LiveEventOptions): LiveEvents {
+export function startLiveEvents({ apiUrl, token, onSyncDue, onDelta, signal }: LiveEventOptions): LiveEvents {
   let socket: WebSocket | undefined;
   let isReady = false;
   let failureCount = 0;
@@ -47,8 +51,9 @@ export function startLiveEvents({ apiUrl, token, onSyncDue, signal }: LiveEventO
   function openSocket(): void {
     const opened = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
     socket = opened;
-    opened.onopen = () => opened.send(JSON.stringify({ token }));
-    opened.onmessage = ({ data }) => handleEvent(JSON.parse(String(data)) as LiveEvent);
+    opened.binaryType = 'arraybuffer';
+    opened.onopen = () => opened.send(JSON.stringify({ token, acceptsDeltas: true }));
+    opened.onmessage = ({ data }) => handleEvent(parseEvent(data));
     // A close follows every error. If the session has ended, the sync that follows gets the 401.
     opened.onerror = () => undefined;
     opened.onclose = handleDisconnection;
@@ -66,12 +71,13 @@ export function startLiveEvents({ apiUrl, token, onSyncDue, signal }: LiveEventO
     closed.close();
   }
 
-  function handleEvent({ type }: LiveEvent): void {
+  function handleEvent({ type, caseDelta }: LiveEvent): void {
     // Android's WebSocket has no ping or read timeout, so only silence reveals a half-open socket.
     setSocketTimer(handleDisconnection, SILENCE_TIMEOUT_MS);
     isReady = true;
     failureCount = 0;
-    if (type !== 'heartbeat') syncAndSchedulePoll();
+    if (caseDelta) onDelta(caseDelta);
+    else if (type !== 'heartbeat') syncAndSchedulePoll();
   }
 
   function handleDisconnection(): void {
@@ -95,4 +101,11 @@ export function startLiveEvents({ apiUrl, token, onSyncDue, signal }: LiveEventO
       if (!socket && !signal.aborted) openSocket();
     },
   };
+}
+
+/** A binary message is gzipped, because the WebSocket of iOS does not negotiate compression. */
+function parseEvent(message: string | ArrayBuffer): LiveEvent {
+  return JSON.parse(
+    typeof message === 'string' ? message : strFromU8(gunzipSync(new Uint8Array(message))),
+  ) as LiveEvent;
 }

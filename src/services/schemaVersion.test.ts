@@ -38,6 +38,15 @@ test.each([
   expect(phone.findCase(closedCase.id)).toEqual(closedCase);
 });
 
+test('a delta is not applied to a copy of a lower schema version', async () => {
+  const { caseCache } = phone.userServices;
+  await caseCache.storeCases([{ ...closedCase, schemaVersion: 1, events: [] }]);
+
+  await caseCache.fetchDeltas([closedCase.id]);
+
+  expect(phone.findCase(closedCase.id)).toEqual(closedCase);
+});
+
 test('a case of the present schema version is not fetched again', async () => {
   const { api, caseCache, caseSync } = phone.userServices;
   await caseCache.fetchCase(closedCase.id);

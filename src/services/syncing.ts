@@ -4,6 +4,7 @@ import { selectServerCopies } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
 import { invalidateAnomalyQueue } from '@/store/reads';
 import { selectTrackedVehicleId } from '@/store/tracking';
+import type { CaseDelta } from '@/types/api';
 
 import { runInBackground } from './background';
 import { startLiveEvents } from './liveEvents';
@@ -25,10 +26,14 @@ export function startSyncing(
   const { assignments, caseCache, caseSync, epidemicAlerts, lostWork, outbox, referenceCache, slipImages, tracking } =
     services;
   let hasRefreshFailed = false;
-  const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges });
+  const liveEvents = startLiveEvents({ apiUrl, token, signal, onSyncDue: syncChanges, onDelta: storeDelta });
 
   function syncChanges(): void {
     runInBackground(caseSync.syncChanges().then(resumeDownloads));
+  }
+
+  function storeDelta(delta: CaseDelta): void {
+    runInBackground(caseCache.storeDelta(delta).then((isStored) => isStored || syncChanges()));
   }
 
   /** Runs after a sync. Running whenever the server answers again would loop: its own responses count as such answers. */

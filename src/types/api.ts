@@ -9,9 +9,11 @@ export type AnomalyQueue = Schemas['AnomalyQueue'];
 export type AnomalyResolution = Schemas['AnomalyResolution'];
 export type AnomalyType = Schemas['AnomalyType'];
 export type Case = Schemas['Case'];
+export type CaseDelta = Schemas['CaseDelta'];
 export type CaseEdit = Schemas['CaseEdit'];
 export type CaseEvent = Schemas['CaseEvent'];
 export type CaseList = Schemas['CaseList'];
+export type CaseStamp = Schemas['CaseStamp'];
 export type CaseStatus = Schemas['CaseStatus'];
 export type Collector = Schemas['Collector'];
 export type CollectRequirement = Schemas['CollectRequirement'];
@@ -77,6 +79,10 @@ export type VehicleCase = Schemas['VehicleCase'];
 export type VehicleStatus = Schemas['VehicleStatus'];
 export type Verification = Schemas['Verification'];
 export type Voiding = Schemas['Voiding'];
+export type WriteBatch = Schemas['WriteBatch'];
+export type WriteBatchResult = Schemas['WriteBatchResult'];
+export type WriteResult = Schemas['WriteResult'];
+export type WrittenRecord = Schemas['WrittenRecord'];
 
 /** The parts of a photo upload other than the file. */
 export type NewPhoto = Omit<Schemas['NewPhoto'], 'file'>;

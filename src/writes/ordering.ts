@@ -1,5 +1,5 @@
 import { createIncrementalReducer } from './incrementalReducer';
-import type { OutboxItem } from './item';
+import { getTargetId, type OutboxItem } from './item';
 import type { Order } from './kind';
 import { getKind } from './kinds';
 import { orderKeys } from './kinds/order';
@@ -71,8 +71,11 @@ export function listDependentItems(items: readonly OutboxItem[], removedItems: r
 
 /** Returns each refused record that the user has voided, with its voiding. Neither needs to reach the server. */
 export function listWithdrawnItems(items: readonly OutboxItem[]): OutboxItem[] {
-  return items
-    .filter(({ state }) => state === 'failed')
+  const failedItems = items.filter(({ state }) => state === 'failed');
+  if (failedItems.length === 0) return [];
+  const voidedIds = new Set(items.filter(({ write }) => 'voidReason' in write.body).map(getTargetId));
+  return failedItems
+    .filter((failedItem) => voidedIds.has(getTargetId(failedItem)))
     .flatMap((failedItem) => {
       const dependentItems = listDependentItems(items, [failedItem]);
       const isVoided = dependentItems.length > 0 && dependentItems.every(({ write }) => 'voidReason' in write.body);

@@ -6,16 +6,18 @@ import { toBusinessClock } from '@/domain/businessTime';
 import { compareNewestFirst } from '@/domain/caseFacts';
 import { findTagHolder } from '@/domain/earTag';
 import { parseNewEarTag } from '@/domain/earTagInput';
-import type { Case, CaseList, NewEarTag, User } from '@/types/api';
+import type { Case, CaseDelta, CaseList, CaseStamp, NewEarTag, User } from '@/types/api';
 import type { Write } from '@/writes/kinds';
 
+import { buildDelta } from './deltas';
 import { isInScope, PLANT } from './organisation';
 import { findEvidence, isLateEvidence } from './records';
 import { ProblemError } from './reply';
 import { applyAcceptedWrite, copyEvidence } from './writeEffects';
 import { checkWrite } from './writeRules';
 
-const PAGE_SIZE = 30;
+const CASE_PAGE_SIZE = 30;
+const STAMP_PAGE_SIZE = 300;
 
 interface CommittedWrite {
   userId: string;
@@ -28,13 +30,16 @@ export interface CaseStore {
   committedWrites: CommittedWrite[];
   getCase: (user: User, caseId: string) => Case;
   listCases: (user: User, query: URLSearchParams) => CaseList;
+  findDelta: (user: User, stamp: CaseStamp) => CaseDelta | undefined;
   findCaseIdOfEvidence: (evidenceId: string) => string | undefined;
   /** Checks and applies write, and returns the case after it. */
   commitWrite: (user: User, caseId: string, write: Write) => Case;
 }
 
-export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStore {
+export function createCaseStore(onCaseWritten: (record: Case, delta: CaseDelta) => void): CaseStore {
   const casesById = new Map<string, Case>();
+  /** Every state of each case, by its id and write count. */
+  const history = new Map<string, Case>();
   const transactionIdsByCaseId = new Map<string, number>();
   const committedWrites: CommittedWrite[] = [];
   let lastTransactionId = 0;
@@ -47,9 +52,11 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
 
   function saveCase(record: Case): Case {
     const saved = { ...record, writeCount: record.writeCount + 1 };
+    const delta = buildDelta(casesById.get(saved.id), saved);
     casesById.set(saved.id, saved);
+    history.set(`${saved.id}/${saved.writeCount}`, saved);
     transactionIdsByCaseId.set(saved.id, ++lastTransactionId);
-    onCaseWritten(saved);
+    onCaseWritten(saved, delta);
     return saved;
   }
 
@@ -83,6 +90,13 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
     findCaseIdOfEvidence: (evidenceId) =>
       [...casesById.values()].find((record) => findEvidence(record, evidenceId))?.id,
 
+    findDelta(user, { id, writeCount }) {
+      const record = casesById.get(id);
+      return record && isInScope(user, record.countyId)
+        ? buildDelta(history.get(`${id}/${writeCount}`), record)
+        : undefined;
+    },
+
     listCases(user, query) {
       const statuses = query.get('status')?.split(',');
       const ids = query.get('ids')?.split(',');
@@ -92,9 +106,12 @@ export function createCaseStore(onCaseWritten: (record: Case) => void): CaseStor
         .filter(({ id }) => (transactionIdsByCaseId.get(id) ?? 0) > Number(query.get('since')))
         .sort(compareNewestFirst);
       const startIndex = Number(query.get('cursor'));
-      const endIndex = startIndex + PAGE_SIZE;
+      const endIndex = startIndex + (query.has('isBrief') ? STAMP_PAGE_SIZE : CASE_PAGE_SIZE);
+      const page = matches.slice(startIndex, endIndex);
       return {
-        items: matches.slice(startIndex, endIndex),
+        ...(query.has('isBrief')
+          ? { items: [], stamps: page.map(({ id, writeCount }) => ({ id, writeCount })) }
+          : { items: page }),
         nextCursor: endIndex < matches.length ? String(endIndex) : undefined,
         syncCursor: String(lastTransactionId),
       };

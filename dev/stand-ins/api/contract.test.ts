@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { gunzipSync } from 'node:zlib';
 
 import { WebSocket } from 'ws';
 
+import { toProblemError } from '@/api/ApiError';
 import { type ApiClient, createApiClient } from '@/api/client';
+import { applyDelta } from '@/domain/caseDelta';
+import { buildRequest } from '@/services/outbox/sender';
 import type { LiveEvent } from '@/types/api';
 import { getKind, type Write } from '@/writes/kinds';
 
@@ -11,6 +15,7 @@ import type { RunningServer } from '../../environment/server';
 import { readSeedFile } from '../../seed/organisation';
 import { getCredentials } from '../../testing/credentials';
 import { SERVER_START_TIMEOUT_MS, startRealServer } from '../../testing/realServer';
+import { buildItem } from '../../testing/records';
 import { waitUntil } from '../../testing/waitUntil';
 import {
   buildAcceptance,
@@ -30,6 +35,7 @@ import {
 } from '../../testing/writes';
 import { startApiStandIn } from '.';
 import { COUNTY_ID, type Username, VILLAGE } from './organisation';
+import { findEvidence } from './records';
 
 const photoFile = new Blob([new Uint8Array(readSeedFile('pictures/site.jpg'))], { type: 'image/jpeg' });
 
@@ -45,10 +51,15 @@ describe.each([
     (await createClient().post('/auth/login', { body: getCredentials(username) })).token;
   const signIn = async (username: Username) => createClient(await createToken(username));
 
-  function sendWrite(client: ApiClient, caseId: string, write: Write, id = randomUUID()) {
-    const { route, getFileId } = getKind(write);
-    const pathId = 'recordId' in write ? write.recordId : caseId;
-    return client.sendWrite({ route, pathId, body: write.body, idempotencyKey: id, file: getFileId && photoFile });
+  /** Sends write as the outbox does, and resolves to the case or record that it wrote, as that is afterwards. */
+  async function sendWrite(client: ApiClient, caseId: string, write: Write, id = randomUUID()) {
+    const request = buildRequest(buildItem(write, { id, subject: { type: 'case', id: caseId } }));
+    if (getKind(write).getFileId) return client.sendUpload(request, photoFile);
+    const { results, caseDelta } = await client.sendWrites([request], { id: caseId, writeCount: 0 });
+    const [{ record, problem }] = results;
+    if (problem) throw toProblemError(problem);
+    const written = applyDelta(undefined, caseDelta);
+    return record.id === caseId ? written : (findEvidence(written, record.id) ?? record);
   }
 
   async function sendWrites(client: ApiClient, caseId: string, writes: Write[]) {
@@ -65,8 +76,10 @@ describe.each([
   function openSocket(token: string) {
     const socket = new WebSocket(`${server.url.replace('http', 'ws')}/events`);
     const events: LiveEvent[] = [];
-    socket.on('open', () => socket.send(JSON.stringify({ token })));
-    socket.on('message', (message) => events.push(JSON.parse(String(message))));
+    socket.on('open', () => socket.send(JSON.stringify({ token, acceptsDeltas: true })));
+    socket.on('message', (message, isBinary) =>
+      events.push(JSON.parse(String(isBinary ? gunzipSync(message as Buffer) : message))),
+    );
     return { socket, events };
   }
 
@@ -135,11 +148,11 @@ describe.each([
 
   test('answers a replay with the first response, although the version has changed', async () => {
     const [caseId, itemId] = [await createAssignedCase(), randomUUID()];
-    const arrival = buildArrival(2);
-    const expected = await sendWrite(collector, caseId, arrival, itemId);
+    const arrival = buildRequest(buildItem(buildArrival(2), { id: itemId, subject: { type: 'case', id: caseId } }));
+    const expected = await collector.sendWrites([arrival]);
     await sendWrite(dispatcher, caseId, buildCaseEdit(3, { reportedHead: 2 }));
 
-    const actual = await sendWrite(collector, caseId, arrival, itemId);
+    const actual = await collector.sendWrites([arrival]);
 
     expect(actual).toEqual(expected);
   });
@@ -293,6 +306,22 @@ describe.each([
     expect(actual.items).toContainEqual(expect.objectContaining({ id: caseId, status: 'cancelled' }));
   });
 
+  test('lists the write count of a changed case, and returns only what a copy lacks', async () => {
+    const caseId = await createAssignedCase();
+    const cached = await collector.get('/cases/{id}', { path: { id: caseId } });
+    const { syncCursor } = await collector.get('/cases', { query: { isBrief: true } });
+    const tag = await sendWrite(collector, caseId, buildEarTag(caseId));
+
+    const { stamps } = await collector.get('/cases', { query: { since: syncCursor, isBrief: true } });
+    const { items } = await collector.get('/case-deltas', {
+      query: { ids: [caseId], writeCounts: [cached.writeCount] },
+    });
+
+    expect(stamps).toContainEqual({ id: caseId, writeCount: cached.writeCount + 1 });
+    expect(items).toMatchObject([{ earTags: [tag] }]);
+    expect(items[0].events ?? []).toEqual([]);
+  });
+
   test('announces a written case on the event socket', async () => {
     const { socket, events } = openSocket(await createToken('collector'));
     await waitUntil(() => events.some(({ type }) => type === 'ready'));
@@ -301,7 +330,10 @@ describe.each([
 
     await waitUntil(() => events.some((event) => event.caseId === caseId));
     socket.terminate();
-    expect(events).toContainEqual({ type: 'case_changed', caseId });
+    expect(events.find((event) => event.caseId === caseId)).toMatchObject({
+      type: 'case_changed',
+      caseDelta: { baseWriteCount: 0, details: { id: caseId } },
+    });
   });
 
   test('closes the event socket with 4401 for an ended session', async () => {

@@ -1,9 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { gzipSync } from 'node:zlib';
 
 import { type WebSocket, WebSocketServer } from 'ws';
 
-import type { Case, LiveEvent, User } from '@/types/api';
+import type { Case, CaseDelta, LiveEvent, User } from '@/types/api';
 
 import { isInScope } from './organisation';
 import type { Sessions } from './sessions';
@@ -13,7 +14,7 @@ const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
 export interface EventSockets {
   acceptUpgrade: (message: IncomingMessage, connection: Duplex, head: Buffer) => void;
-  publishCase: (record: Case) => void;
+  publishCase: (record: Case, delta: CaseDelta) => void;
   /** Returns the number of authenticated sockets that still receive events. */
   countSockets: () => number;
   dropSockets: () => void;
@@ -51,9 +52,9 @@ export function createEventSockets(sessions: Sessions): EventSockets {
     countSockets: () => subscribers.size,
     silenceSockets: () => subscribers.clear(),
 
-    publishCase({ id, countyId }) {
+    publishCase({ id, countyId }, caseDelta) {
       for (const [socket, user] of subscribers) {
-        if (isInScope(user, countyId)) sendEvent(socket, { type: 'case_changed', caseId: id });
+        if (isInScope(user, countyId)) sendEvent(socket, { type: 'case_changed', caseId: id, caseDelta });
       }
     },
 
@@ -66,5 +67,6 @@ export function createEventSockets(sessions: Sessions): EventSockets {
 }
 
 function sendEvent(socket: WebSocket, event: LiveEvent): void {
-  socket.send(JSON.stringify(event));
+  const json = JSON.stringify(event);
+  socket.send(event.caseDelta ? gzipSync(json) : json);
 }

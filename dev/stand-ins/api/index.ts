@@ -7,10 +7,12 @@ import path from 'node:path';
 
 import type { TrackBatch } from '@/types/api';
 
+import { BATCH_ROUTE, serveBatch } from './batches';
 import { type CaseStore, createCaseStore } from './caseStore';
 import { createEventSockets, type EventSockets } from './eventSockets';
 import { createFaults, type Faults } from './faults';
-import { readRequest } from './request';
+import type { Reply } from './reply';
+import { type ApiRequest, getToken, readRequest } from './request';
 import { createRouter } from './routes';
 import { createSessions, type Sessions } from './sessions';
 
@@ -33,6 +35,7 @@ export interface ApiStandIn
   photoDirectory: string;
   /** The accepted uploads of track points, in order. */
   trackBatches: TrackBatch[];
+  /** A batch appears as its writes. */
   requests: LoggedRequest[];
   /** While false, every connection is reset, as for a phone without signal. */
   setReachable: (isReachable: boolean) => void;
@@ -51,13 +54,22 @@ export async function startApiStandIn(): Promise<ApiStandIn> {
   const requests: LoggedRequest[] = [];
   let isReachable = true;
 
+  async function getReply(request: ApiRequest): Promise<Reply | undefined> {
+    if (request.route === BATCH_ROUTE) {
+      const user = sessions.findUser(getToken(request));
+      return serveBatch(request, getReply, (stamp) => user && cases.findDelta(user, stamp));
+    }
+    const reply = isReachable ? faults.interceptRequest(request.route, () => routeRequest(request)) : undefined;
+    requests.push({ route: request.route, status: reply?.status });
+    await faults.waitUntilResumed(request.route);
+    return reply;
+  }
+
   async function serveRequest(message: IncomingMessage, response: ServerResponse): Promise<void> {
     // Reading fails when the connection closes in the middle of the body.
     const request = await readRequest(message).catch(() => undefined);
     if (!request) return void response.destroy();
-    const reply = isReachable ? faults.interceptRequest(request.route, () => routeRequest(request)) : undefined;
-    requests.push({ route: request.route, status: reply?.status });
-    await faults.waitUntilResumed(request.route);
+    const reply = await getReply(request);
     if (!reply) return void response.destroy();
     response.writeHead(reply.status, { 'Content-Type': 'application/json', ...reply.headers });
     response.end(typeof reply.body === 'object' ? JSON.stringify(reply.body) : reply.body);

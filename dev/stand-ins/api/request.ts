@@ -1,5 +1,6 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
 
 const UUID = /[0-9a-f]{8}-[0-9a-f-]{27}/;
 
@@ -18,16 +19,25 @@ export interface ApiRequest {
 export async function readRequest(message: IncomingMessage): Promise<ApiRequest> {
   const { pathname, searchParams } = new URL(message.url ?? '/', 'http://127.0.0.1');
   const contentType = message.headers['content-type'] ?? '';
-  const content = await buffer(message);
+  const sentContent = await buffer(message);
+  const content = contentType === 'application/gzip' ? gunzipSync(sentContent) : sentContent;
   return {
-    route: `${message.method} ${pathname.replace(UUID, '{id}')}`,
-    pathId: UUID.exec(pathname)?.[0] ?? '',
+    ...parseRoute(`${message.method} ${pathname}`),
     query: searchParams,
     headers: message.headers,
     ...(contentType.startsWith('multipart/form-data')
       ? await parsePhotoForm(content, contentType)
       : { body: JSON.parse(content.toString() || '{}') as ApiRequest['body'] }),
   };
+}
+
+export function getToken({ headers }: ApiRequest): string {
+  return headers.authorization?.replace('Bearer ', '') ?? '';
+}
+
+/** line is a method and a path. */
+export function parseRoute(line: string): Pick<ApiRequest, 'route' | 'pathId'> {
+  return { route: line.replace(UUID, '{id}'), pathId: UUID.exec(line)?.[0] ?? '' };
 }
 
 async function parsePhotoForm(content: Buffer, contentType: string): Promise<Pick<ApiRequest, 'body' | 'file'>> {

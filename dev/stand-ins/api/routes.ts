@@ -1,9 +1,9 @@
-import type { Credentials, TrackBatch, User } from '@/types/api';
+import type { CaseStamp, Credentials, TrackBatch, User } from '@/types/api';
 
 import type { CaseStore } from './caseStore';
 import { isInScope, listRegions, PLANT, users, vehicles } from './organisation';
 import { buildProblemReply, ProblemError, type Reply } from './reply';
-import type { ApiRequest } from './request';
+import { type ApiRequest, getToken } from './request';
 import type { Sessions } from './sessions';
 import { createWriteHandler, isWriteRoute } from './writeRoutes';
 
@@ -16,9 +16,9 @@ export function createRouter(
   const handleWrite = createWriteHandler(cases, photoDirectory);
 
   function routeRequest(request: ApiRequest): Reply {
-    const { route, headers } = request;
+    const { route } = request;
     if (route === 'POST /auth/login') return { status: 200, body: sessions.signIn(request.body as Credentials) };
-    const token = headers.authorization?.replace('Bearer ', '') ?? '';
+    const token = getToken(request);
     const user = sessions.findUser(token);
     if (!user) throw new ProblemError('unauthenticated');
 
@@ -53,6 +53,8 @@ export function createRouter(
         return { items: [PLANT] };
       case 'GET /cases':
         return cases.listCases(user, query);
+      case 'GET /case-deltas':
+        return { items: parseStamps(query).flatMap((stamp) => cases.findDelta(user, stamp) ?? []) };
       case 'GET /cases/{id}':
         return cases.getCase(user, pathId);
       default:
@@ -68,6 +70,11 @@ export function createRouter(
       throw error;
     }
   };
+}
+
+function parseStamps(query: URLSearchParams): CaseStamp[] {
+  const [ids = [], writeCounts = []] = ['ids', 'writeCounts'].map((name) => query.get(name)?.split(','));
+  return ids.map((id, index) => ({ id, writeCount: Number(writeCounts[index]) }));
 }
 
 function buildRegionsReply({ query, headers }: ApiRequest, user: User): Reply {

@@ -82,5 +82,5 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 		}
 	}
 	w.AnnounceCase(input.ID)
-	return w.getCase(ctx, input.ID)
+	return w.getResultCase(ctx, input.ID)
 }

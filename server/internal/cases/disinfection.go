@@ -13,7 +13,7 @@ import (
 
 // CreateDisinfection stores a disinfection of the site, the vehicle or the plant.
 func (w Writer) CreateDisinfection(ctx context.Context, input api.NewDisinfection) (*api.Disinfection, error) {
-	header, err := w.lockCaseHeader(ctx, input.CaseID)
+	header, err := w.lockCaseForRecord(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}

@@ -19,7 +19,7 @@ import (
 // CreateEarTag reserves a tag number for a case. A repeat within the case returns the existing tag.
 // A late tag reserves nothing and is always stored.
 func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.EarTag, error) {
-	header, err := w.lockCaseHeader(ctx, input.CaseID)
+	header, err := w.lockCaseForRecord(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}
@@ -30,7 +30,7 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 		return nil, err
 	}
 	if !isLate {
-		if err := w.refuseNearDuplicateTag(ctx, input); err != nil {
+		if err := cmp.Or(w.refuseNearDuplicateTag(ctx, input), w.refuseTagOverLimit(ctx, header, input.TagNo)); err != nil {
 			return nil, err
 		}
 	}
@@ -100,6 +100,26 @@ func (w Writer) refuseNearDuplicateTag(ctx context.Context, tag api.NewEarTag) e
 	return w.nameTagHolder(ctx, refusal, holderCaseID)
 }
 
+// refuseTagOverLimit returns nil unless tagNo is new to a case that has MaxTagCount others.
+func (w Writer) refuseTagOverLimit(ctx context.Context, header Header, tagNo string) error {
+	if !header.mayBeFull {
+		return nil
+	}
+	otherCount, err := database.SelectValue[int](ctx, w.Tx,
+		`SELECT count(*) FROM ear_tags WHERE case_id = $1 AND is_reserved AND tag_no <> $2`, header.ID, tagNo)
+	if err != nil {
+		return fmt.Errorf("count ear tags of case %s: %w", header.ID, err)
+	}
+	if otherCount >= MaxTagCount {
+		return newTagLimitReached(header.CaseNo)
+	}
+	return nil
+}
+
+func newTagLimitReached(caseNo string) error {
+	return problem.New(api.ProblemCodeTagLimitReached, "case %s cannot have more than %d ear tags", caseNo, MaxTagCount)
+}
+
 // nameTagHolder returns refusal with the number of the holding case, if that is in the actor's scope.
 func (w Writer) nameTagHolder(ctx context.Context, refusal *problem.Error, holderCaseID uuid.UUID) (err error) {
 	args := pgx.NamedArgs{"case_id": holderCaseID}
@@ -113,7 +133,7 @@ func (w Writer) nameTagHolder(ctx context.Context, refusal *problem.Error, holde
 
 // LogRefusedTag logs a tag that the phone refused offline as a duplicate, if another case still holds its number.
 func (w Writer) LogRefusedTag(ctx context.Context, input api.NewTagRefusal) (api.TagRefusal, error) {
-	header, err := w.lockCaseHeader(ctx, input.CaseID)
+	header, err := w.lockCaseForRecord(ctx, input.CaseID)
 	if err != nil {
 		return api.TagRefusal{}, err
 	}

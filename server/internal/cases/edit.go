@@ -80,7 +80,7 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 	if err := w.getChecker().CheckReportEdit(ctx, after); err != nil {
 		return api.Case{}, err
 	}
-	return w.getCase(ctx, caseID)
+	return w.getResultCase(ctx, caseID)
 }
 
 func (w Writer) requireCaseEditor(lockedCase api.Case, edit api.CaseEdit) error {

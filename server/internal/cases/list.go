@@ -13,7 +13,10 @@ import (
 	"clearherd/server/internal/database"
 )
 
-const pageSize = 30
+const (
+	casePageSize  = 30
+	stampPageSize = 300
+)
 
 // List returns one page of the cases in the actor's scope that match params, newest first.
 func List(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListCasesParams) (api.CaseList, error) {
@@ -21,14 +24,14 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 	if err != nil {
 		return api.CaseList{}, err
 	}
-	list := api.CaseList{SyncCursor: syncCursor, SchemaVersion: new(database.SchemaVersion)}
+	list := api.CaseList{Items: []api.Case{}, SyncCursor: syncCursor, SchemaVersion: new(database.SchemaVersion)}
 
 	source := chooseSource(actor, params)
 	caseFilter, err := buildFilter(ctx, db, actor, source, params)
 	if err != nil {
 		return api.CaseList{}, err
 	}
-	if params.Cursor == nil && params.Since == nil {
+	if params.Cursor == nil && params.Since == nil && !params.IsBrief {
 		statusCounts, err := countByStatus(ctx, db, chooseCountTable(source, params), caseFilter)
 		if err != nil {
 			return api.CaseList{}, err
@@ -47,12 +50,22 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 		}
 	}
 
-	caseIDs, nextCursor, err := selectPage(ctx, db, source, caseFilter)
+	pageSize := casePageSize
+	if params.IsBrief {
+		pageSize = stampPageSize
+	}
+	caseIDs, nextCursor, err := selectPage(ctx, db, source, caseFilter, pageSize)
 	if err != nil {
 		return api.CaseList{}, err
 	}
 	list.NextCursor = nextCursor
-	list.Items, err = selectCases(ctx, db, actor, "c.id = ANY(@case_ids)", pgx.NamedArgs{"case_ids": caseIDs})
+	switch {
+	case len(caseIDs) == 0:
+	case params.IsBrief:
+		list.Stamps, err = selectStamps(ctx, db, caseIDs)
+	default:
+		list.Items, err = selectCases(ctx, db, actor, "c.id = ANY(@case_ids)", pgx.NamedArgs{"case_ids": caseIDs})
+	}
 	return list, err
 }
 
@@ -82,7 +95,8 @@ func countByStatus(ctx context.Context, db database.Querier, countTable string, 
 }
 
 // selectPage selects only ids, so that the large query of selectCases is planned once and not for each request.
-func selectPage(ctx context.Context, db database.Querier, source listSource, caseFilter *database.Filter) (caseIDs []uuid.UUID, nextCursor *string, err error) {
+func selectPage(ctx context.Context, db database.Querier, source listSource, caseFilter *database.Filter, pageSize int,
+) (caseIDs []uuid.UUID, nextCursor *string, err error) {
 	type pageRow struct {
 		ID        uuid.UUID
 		CreatedAt time.Time

@@ -30,6 +30,9 @@ type Header struct {
 	CaseNo      string
 	Status      api.CaseStatus
 	CollectorID *string
+
+	// mayBeFull is false for a case that cannot have MaxTagCount tags: a write adds at most one, unless it creates a follow-up.
+	mayBeFull bool
 }
 
 func getHeader(c api.Case) Header {
@@ -53,10 +56,21 @@ func Lock(ctx context.Context, writeContext write.Context, caseIDs ...uuid.UUID)
 
 // lockCaseHeader is Lock for one case.
 func (w Writer) lockCaseHeader(ctx context.Context, caseID uuid.UUID) (Header, error) {
+	return w.markCase(ctx, caseID, write.MarkCaseWrittenSQL)
+}
+
+// lockCaseForRecord is lockCaseHeader for a write that only adds tags, photos, disinfections or anomalies. Its delta
+// leaves out the case's details, unless it raises an anomaly.
+func (w Writer) lockCaseForRecord(ctx context.Context, caseID uuid.UUID) (Header, error) {
+	return w.markCase(ctx, caseID, write.MarkRecordsWrittenSQL)
+}
+
+func (w Writer) markCase(ctx context.Context, caseID uuid.UUID, markSQL string) (Header, error) {
 	header := Header{ID: caseID}
-	args := pgx.NamedArgs{"case_id": caseID}
-	err := w.Tx.QueryRow(ctx, write.MarkCaseWrittenSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
-		RETURNING case_no, status, collector_id`, args).Scan(&header.CaseNo, &header.Status, &header.CollectorID)
+	args := pgx.NamedArgs{"case_id": caseID, "max_tag_count": MaxTagCount}
+	err := w.Tx.QueryRow(ctx, markSQL+`WHERE id = @case_id AND `+w.Actor.BuildCaseScope("cases", args)+`
+		RETURNING case_no, status, collector_id, write_count > @max_tag_count OR original_case_id IS NOT NULL`,
+		args).Scan(&header.CaseNo, &header.Status, &header.CollectorID, &header.mayBeFull)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Header{}, problem.NewNotFound("case", caseID)
 	}
@@ -92,6 +106,15 @@ func (w Writer) lockCaseOfRecord(ctx context.Context, table string, recordID uui
 
 func (w Writer) getCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
 	return Get(ctx, w.Tx, w.Actor, caseID)
+}
+
+// getResultCase returns the case as the result of a write. A batch keeps only its id and version, so it reads no more.
+func (w Writer) getResultCase(ctx context.Context, caseID uuid.UUID) (api.Case, error) {
+	if !w.IsBatched {
+		return w.getCase(ctx, caseID)
+	}
+	version, err := database.SelectValue[int](ctx, w.Tx, `SELECT version FROM cases WHERE id = $1`, caseID)
+	return api.Case{ID: caseID, Version: version}, err
 }
 
 // requireVersion compares the version of the case, or of one of its records, with the one that the client saw.

@@ -28,7 +28,7 @@ func (w Writer) CreatePhoto(ctx context.Context, input api.NewPhoto, upload phot
 	if err := upload.Save(); err != nil {
 		return nil, err
 	}
-	header, err := w.lockCaseHeader(ctx, input.CaseID)
+	header, err := w.lockCaseForRecord(ctx, input.CaseID)
 	if err != nil {
 		return nil, err
 	}

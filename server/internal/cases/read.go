@@ -46,20 +46,34 @@ func GetPhotoKey(ctx context.Context, db database.Querier, actor auth.Actor, pho
 
 // selectCases returns the visible cases that match a condition on c, newest first.
 func selectCases(ctx context.Context, db database.Querier, actor auth.Actor, condition string, args pgx.NamedArgs) ([]api.Case, error) {
+	rows, err := selectCaseRows(ctx, db, actor, `SELECT *, -1 AS base_write_count FROM visible_cases c WHERE `+condition, args)
+	found := make([]api.Case, len(rows))
+	for index, row := range rows {
+		found[index] = row.Document
+	}
+	return found, err
+}
+
+// caseRow is a row of select_cases.sql.
+type caseRow struct {
+	Document      api.Case
+	IsWhole       bool
+	HasNewDetails bool
+}
+
+// selectCaseRows runs select_cases.sql with pageSQL as its page.
+func selectCaseRows(ctx context.Context, db database.Querier, actor auth.Actor, pageSQL string, args pgx.NamedArgs) ([]caseRow, error) {
 	// pgx looks for named arguments in the whole text of each query, and the long part has none.
-	pageSQL, positionalArgs, err := args.RewriteQuery(ctx, nil, `
-		WITH `+anomaly.BuildViewerSQL(actor, args)+`,
-		     page AS (SELECT * FROM visible_cases c WHERE `+condition+`),`, nil)
+	startSQL, positionalArgs, err := args.RewriteQuery(ctx, nil, `WITH `+anomaly.BuildViewerSQL(actor, args)+`, page AS (`+pageSQL+`),`, nil)
 	if err != nil {
 		return nil, err
 	}
-	rows, err := db.Query(ctx, pageSQL+anomaly.DocumentsSQL+","+selectCasesSQL, positionalArgs...)
+	rows, err := database.SelectRows[caseRow](ctx, db, startSQL+anomaly.DocumentsSQL+","+selectCasesSQL, positionalArgs...)
 	if err != nil {
 		return nil, fmt.Errorf("select cases: %w", err)
 	}
-	return pgx.CollectRows(rows, func(row pgx.CollectableRow) (api.Case, error) {
-		c, err := pgx.RowTo[api.Case](row)
-		c.SchemaVersion = new(database.SchemaVersion)
-		return c, err
-	})
+	for index := range rows {
+		rows[index].Document.SchemaVersion = new(database.SchemaVersion)
+	}
+	return rows, nil
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/verification"
@@ -48,10 +49,10 @@ func (w Writer) CreateReceipt(ctx context.Context, input api.NewReceipt) (*api.R
 	return updatedCase.Receipt, err
 }
 
-func countMatchingTags(c api.Case, tagNos []string) int {
+func countMatchingTags(c api.Case, sortedTagNos []string) int {
 	matchCount := 0
-	for _, tagNo := range tagNos {
-		if findValidEarTag(c, tagNo) != nil {
+	for _, tagNo := range listValidTagNos(c) {
+		if _, isReceived := slices.BinarySearch(sortedTagNos, tagNo); isReceived {
 			matchCount++
 		}
 	}

@@ -8,7 +8,11 @@ import (
 
 // The app repeats these rules for offline work. testdata/rule_examples.json holds both sides to the same results.
 
-const maxArrivalDistanceM = 500
+const (
+	maxArrivalDistanceM = 500
+	// MaxTagCount is the most valid tags of a case, and the most of a receipt.
+	MaxTagCount = 20_000
+)
 
 var nextStatuses = map[api.CaseStatus][]api.CaseStatus{
 	api.CaseStatusNew:       {api.CaseStatusAssigned, api.CaseStatusCancelled},

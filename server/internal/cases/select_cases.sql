@@ -1,6 +1,7 @@
 -- Each row of the "page" CTE as one JSON document in the shape of the API's Case.
 -- A single statement reads the case and its records from one snapshot.
 -- The caller starts the WITH clause and defines "page", "viewer", "visible_cases" and "anomaly_documents" in it.
+-- The five lists of records have only those written after the page's base_write_count, which is -1 for the whole case.
 inspection_documents AS NOT MATERIALIZED (
     SELECT case_id, is_late, at, received_at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
@@ -41,7 +42,7 @@ SELECT json_build_object(
             'seenVehiclePlate', (SELECT plate FROM vehicles WHERE id = e.seen_vehicle_id),
             'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM case_events e WHERE case_id = c.id ORDER BY e.id),
+        FROM case_events e WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY e.id),
 
     'inspection', (SELECT document FROM inspection_documents WHERE case_id = c.id AND NOT is_late),
     'lateInspections', ARRAY(SELECT document FROM inspection_documents WHERE case_id = c.id AND is_late ORDER BY at, received_at),
@@ -52,7 +53,7 @@ SELECT json_build_object(
             'scannedAt', scanned_at, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
             'sentAt', format_sent_at(sent_at, scanned_at), 'receivedAt', format_received_at(received_at, scanned_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM ear_tags WHERE case_id = c.id ORDER BY scanned_at, id),
+        FROM ear_tags WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY scanned_at, id),
 
     'photos', ARRAY(
         SELECT json_build_object(
@@ -60,7 +61,7 @@ SELECT json_build_object(
             'lat', lat, 'lng', lng, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
             'sentAt', format_sent_at(sent_at, taken_at), 'receivedAt', format_received_at(received_at, taken_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM photos WHERE case_id = c.id ORDER BY taken_at, id),
+        FROM photos WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY taken_at, id),
 
     'disinfections', ARRAY(
         SELECT json_build_object(
@@ -68,7 +69,7 @@ SELECT json_build_object(
             'photoId', photo_id, 'at', at, 'isLate', is_late, 'version', version,
             'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM disinfections WHERE case_id = c.id ORDER BY at, id),
+        FROM disinfections WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY at, id),
 
     'receipt', (
         SELECT json_build_object(
@@ -90,8 +91,11 @@ SELECT json_build_object(
         SELECT json_build_object(
             'id', r.id::text, 'recordType', record_type, 'recordId', record_id, 'previousValues', previous_values,
             'newValues', new_values, 'at', at, 'isLate', is_late, 'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM revisions r WHERE case_id = c.id ORDER BY r.id)
-)
+        FROM revisions r WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY r.id)
+) AS document,
+c.base_write_count < 0 AS is_whole,
+c.details_write_count > c.base_write_count
+    OR EXISTS (SELECT FROM anomalies WHERE case_id = c.id AND case_write_count > c.base_write_count) AS has_new_details
 FROM page c JOIN region_names village ON village.id = c.region_id,
 -- A follow-up can be dated before an earlier one, so their order is that of their first events.
 LATERAL (SELECT json_agg(link ORDER BY (SELECT min(id) FROM case_events WHERE case_id = f.id)) AS links

@@ -22,7 +22,7 @@ func (w Writer) FlagCase(ctx context.Context, input api.NewFlag) (api.Case, erro
 	if err := anomaly.StoreFlag(ctx, w.Context, input); err != nil {
 		return api.Case{}, err
 	}
-	return w.getCase(ctx, input.CaseID)
+	return w.getResultCase(ctx, input.CaseID)
 }
 
 // ResolveAnomaly stores a supervisor's decision on the cause of an anomaly, and returns the anomaly's case.
@@ -40,7 +40,7 @@ func (w Writer) ResolveAnomaly(ctx context.Context, anomalyID uuid.UUID, input a
 	if err := w.updateApprovedPlace(ctx, cause.Target, input); err != nil {
 		return api.Case{}, err
 	}
-	return w.getCase(ctx, cause.Target.CaseID)
+	return w.getResultCase(ctx, cause.Target.CaseID)
 }
 
 func (w Writer) updateApprovedPlace(ctx context.Context, target anomaly.State, input api.NewResolution) error {

@@ -10,28 +10,38 @@ import (
 	"clearherd/server/internal/database"
 )
 
-// A sync cursor is a transaction id and a generation: the time at which PostgreSQL started, plus the epoch. A failover
-// can reuse transaction ids and a restore undoes writes, and each changes the generation.
+// A sync cursor tells which transactions a reader could see. Its numbers, joined by "_", are:
+//
+//   - The id of the last transaction that wrote a case. It is committed, so no id up to it is used again after a crash.
+//   - The generation, a hash of the epoch, the cluster and its timeline. A restore, a move to another cluster and a
+//     failover can each reuse ids, and each changes it. A restart does not.
+//   - The lower ids that were still in progress.
+const cursorSeparator = "_"
 
-// readSyncCursor must run before the queries that it covers. Every transaction that they cannot see has an id at or
-// above the cursor's, so a later request with it as since skips nothing.
+// readSyncCursor must run before the queries that it covers, so that a later request with it as since skips nothing.
 func readSyncCursor(ctx context.Context, db database.Querier) (string, error) {
 	cursor, err := database.SelectValue[string](ctx, db, `
-		SELECT pg_snapshot_xmin(pg_current_snapshot()) || '_' || (extract(epoch FROM pg_postmaster_start_time())::bigint + epoch)
-		FROM database_epoch`)
+		SELECT array_to_string(ARRAY[last_id::text, generation::text] || ARRAY(
+			SELECT id::text FROM pg_snapshot_xip(pg_current_snapshot()) id WHERE id < last_id), $1)
+		FROM (SELECT coalesce(max(write_transaction_id), '0') AS last_id FROM cases
+		      WHERE write_transaction_id < pg_snapshot_xmax(pg_current_snapshot())) last_write,
+		     (SELECT abs(hashtext(concat_ws(' ', epoch, system_identifier, timeline_id))::bigint) AS generation
+		      FROM database_epoch, pg_control_system(), pg_control_checkpoint()) history`, cursorSeparator)
 	if err != nil {
 		return "", fmt.Errorf("read sync cursor: %w", err)
 	}
 	return cursor, nil
 }
 
-// buildSinceCondition selects the cases written after since, or every case if since is of another generation.
+// buildSinceCondition selects the cases that a transaction wrote which since could not see, or every case if since is of
+// another generation.
 func buildSinceCondition(since, currentCursor string) (string, pgx.NamedArgs) {
-	transactionID, generation, _ := strings.Cut(since, "_")
-	if _, currentGeneration, _ := strings.Cut(currentCursor, "_"); generation != currentGeneration {
+	parts, currentGeneration := strings.Split(since, cursorSeparator), strings.Split(currentCursor, cursorSeparator)[1]
+	if len(parts) < 2 || parts[1] != currentGeneration {
 		return "true", nil
 	}
 	// A dump keeps the ids of the cluster that it came from, which this one may not have reached.
-	return "c.write_transaction_id >= @since::text::xid8 AND c.write_transaction_id < pg_snapshot_xmax(pg_current_snapshot())",
-		pgx.NamedArgs{"since": transactionID}
+	return `(c.write_transaction_id > @last_id::text::xid8 AND c.write_transaction_id < pg_snapshot_xmax(pg_current_snapshot())
+	         OR c.write_transaction_id = ANY(@in_progress_ids::text::xid8[]))`,
+		pgx.NamedArgs{"last_id": parts[0], "in_progress_ids": "{" + strings.Join(parts[2:], ",") + "}"}
 }

@@ -56,7 +56,7 @@ func (w Writer) TransitionCase(ctx context.Context, caseID uuid.UUID, input api.
 	if err != nil {
 		return api.Case{}, err
 	}
-	return w.getCase(ctx, caseID)
+	return w.getResultCase(ctx, caseID)
 }
 
 // lockCaseForTransition locks the related cases too for Collect, so that of two at the same time the second sees the first.
@@ -110,6 +110,10 @@ func (w Writer) collectLoad(ctx context.Context, lockedCase api.Case, e event) e
 		refusal := problem.New(api.ProblemCodeCollectRequirementsMissing, "case %s lacks %v", lockedCase.CaseNo, missing)
 		refusal.MissingRequirements = missing
 		return refusal
+	}
+	// Late tags that count again were never checked against the limit.
+	if len(listValidTagNos(lockedCase)) > MaxTagCount {
+		return newTagLimitReached(lockedCase.CaseNo)
 	}
 	if err := w.applyEvent(ctx, lockedCase.ID, e); err != nil {
 		return err

@@ -3,6 +3,7 @@
 package events
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"sync"
@@ -14,7 +15,7 @@ import (
 	"clearherd/server/internal/auth"
 )
 
-// An event only prompts the phone to fetch what changed, so one that finds the queue full adds nothing.
+// The event that fills a queue has no delta, so the phone fetches every change, also those of the events that are then dropped.
 const subscriptionQueueLength = 16
 
 // Hub passes the database's notifications to the subscriptions of this server instance.
@@ -31,7 +32,42 @@ type Hub struct {
 type Subscription struct {
 	actor auth.Actor
 	// Events is closed when the hub ends the subscription.
-	Events chan api.LiveEvent
+	Events chan Event
+}
+
+// Event is a message for one socket.
+type Event struct {
+	api.LiveEvent
+	// Delta is nil for an event that is sent as it is.
+	Delta *SharedDelta
+}
+
+// SharedDelta is the delta of one change for all subscriptions that see the case alike, so that it is read only once.
+type SharedDelta struct {
+	base    api.CaseStamp
+	once    sync.Once
+	message []byte
+}
+
+// GetMessage returns what the first caller's build made of the state of the case before the change.
+func (d *SharedDelta) GetMessage(build func(base api.CaseStamp) []byte) []byte {
+	d.once.Do(func() { d.message = build(d.base) })
+	return d.message
+}
+
+// Exclusion names a session that needs no event for one case.
+type Exclusion struct {
+	SessionID, CaseID uuid.UUID
+}
+
+// view is what decides how a user sees a case.
+type view struct {
+	role              api.Role
+	regionID, plantID string
+}
+
+func getView(actor auth.Actor) view {
+	return view{actor.Role, actor.RegionID, *cmp.Or(actor.PlantID, new(""))}
 }
 
 // NewHub returns a hub that delivers events once Listen runs.
@@ -41,12 +77,12 @@ func NewHub(pool *pgxpool.Pool, logger *slog.Logger) *Hub {
 
 // Subscribe starts the events of actor's scope. The first is ready, as soon as the hub is listening.
 func (h *Hub) Subscribe(actor auth.Actor) *Subscription {
-	subscription := &Subscription{actor: actor, Events: make(chan api.LiveEvent, subscriptionQueueLength)}
+	subscription := &Subscription{actor: actor, Events: make(chan Event, subscriptionQueueLength)}
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	h.subscriptions[subscription] = struct{}{}
 	if h.isListening {
-		subscription.offer(api.LiveEvent{Type: api.LiveEventTypeReady})
+		subscription.offer(api.LiveEvent{Type: api.LiveEventTypeReady}, nil)
 	}
 	return subscription
 }
@@ -58,14 +94,23 @@ func (h *Hub) Unsubscribe(subscription *Subscription) {
 
 // PublishCaseChanges announces committed writes. It runs after the commit, because a NOTIFY inside the
 // transaction would serialise all commits. A lost announcement only delays phones until their next poll.
+// caseIDs has a case once for each write to it.
 func (h *Hub) PublishCaseChanges(ctx context.Context, caseIDs []uuid.UUID) {
+	h.PublishCaseChangesExcept(ctx, caseIDs, Exclusion{})
+}
+
+// PublishCaseChangesExcept is PublishCaseChanges without the event that exclusion names.
+func (h *Hub) PublishCaseChangesExcept(ctx context.Context, caseIDs []uuid.UUID, exclusion Exclusion) {
 	if len(caseIDs) == 0 {
 		return
 	}
-	// The write is committed even if its client has disconnected.
+	// The write is committed even if its client has disconnected. If another has followed it, the base is too high for
+	// the phones' copies, and they fetch the change instead.
 	if _, err := h.pool.Exec(context.WithoutCancel(ctx), `
-		SELECT pg_notify($1, json_build_object('caseId', id, 'countyId', county_id, 'plantId', plant_id)::text)
-		FROM cases WHERE id = ANY($2)`, caseChangeChannel, caseIDs); err != nil {
+		SELECT pg_notify($1, json_build_object(
+			'caseId', id, 'countyId', county_id, 'plantId', plant_id, 'excludedSessionId', CASE WHEN id = $3 THEN $4::uuid END,
+			'baseWriteCount', write_count + (SELECT epoch FROM database_epoch) - cardinality(array_positions($2, id)))::text)
+		FROM cases WHERE id = ANY($2)`, caseChangeChannel, caseIDs, exclusion.CaseID, exclusion.SessionID); err != nil {
 		h.logger.ErrorContext(ctx, "publish case changes", "error", err)
 	}
 }
@@ -73,10 +118,18 @@ func (h *Hub) PublishCaseChanges(ctx context.Context, caseIDs []uuid.UUID) {
 func (h *Hub) deliverCaseChange(change caseChange) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	deltasByView := map[view]*SharedDelta{}
 	for subscription := range h.subscriptions {
-		if subscription.actor.CanSeeCase(change.CountyID, change.PlantID) {
-			subscription.offer(api.LiveEvent{Type: api.LiveEventTypeCaseChanged, CaseID: &change.CaseID})
+		actor := subscription.actor
+		isExcluded := change.ExcludedSessionID != nil && *change.ExcludedSessionID == actor.SessionID
+		if isExcluded || !actor.CanSeeCase(change.CountyID, change.PlantID) {
+			continue
 		}
+		actorView := getView(actor)
+		if deltasByView[actorView] == nil {
+			deltasByView[actorView] = &SharedDelta{base: api.CaseStamp{ID: change.CaseID, WriteCount: change.BaseWriteCount}}
+		}
+		subscription.offer(api.LiveEvent{Type: api.LiveEventTypeCaseChanged, CaseID: &change.CaseID}, deltasByView[actorView])
 	}
 }
 
@@ -85,7 +138,7 @@ func (h *Hub) markListening() {
 	defer h.mutex.Unlock()
 	h.isListening = true
 	for subscription := range h.subscriptions {
-		subscription.offer(api.LiveEvent{Type: api.LiveEventTypeReady})
+		subscription.offer(api.LiveEvent{Type: api.LiveEventTypeReady}, nil)
 	}
 }
 
@@ -109,9 +162,12 @@ func (h *Hub) endSubscriptions(isMatch func(*Subscription) bool) {
 }
 
 // offer never blocks, so a slow socket cannot delay the others.
-func (s *Subscription) offer(event api.LiveEvent) {
+func (s *Subscription) offer(event api.LiveEvent, delta *SharedDelta) {
+	if len(s.Events) >= subscriptionQueueLength-1 {
+		delta = nil
+	}
 	select {
-	case s.Events <- event:
+	case s.Events <- Event{event, delta}:
 	default:
 	}
 }

@@ -28,3 +28,19 @@ func TestSubscriptionThatIsNeverReadDelaysNoOther(t *testing.T) {
 		}
 	})
 }
+
+func TestLastEventOfAFullQueueHasNoDelta(t *testing.T) {
+	hub := NewHub(nil, slog.Default())
+	subscription := hub.Subscribe(auth.Actor{CountyIDs: []string{"county"}})
+	for range 2 * subscriptionQueueLength {
+		hub.deliverCaseChange(caseChange{CountyID: "county"})
+	}
+	hub.Unsubscribe(subscription)
+
+	var lastEvent Event
+	for event := range subscription.Events {
+		lastEvent = event
+	}
+
+	assert.Nil(t, lastEvent.Delta)
+}

@@ -21,6 +21,9 @@ type caseChange struct {
 	CaseID   uuid.UUID `json:"caseId"`
 	CountyID string    `json:"countyId"`
 	PlantID  string    `json:"plantId"`
+	// BaseWriteCount is the case's write count before the change.
+	BaseWriteCount    int        `json:"baseWriteCount"`
+	ExcludedSessionID *uuid.UUID `json:"excludedSessionId"`
 }
 
 // Listen receives notifications until ctx is cancelled, and reconnects whenever its connection is lost.

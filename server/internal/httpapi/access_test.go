@@ -74,6 +74,8 @@ var accessTable = map[string]struct {
 	"listDispatchers": {everyUser, useRequest(apitest.Get("/dispatchers"))},
 	"listPlants":      {everyUser, useRequest(apitest.Get("/plants"))},
 	"listCases":       {usersInScope, useRequest(apitest.Get("/cases?scope=county"))},
+	"listCaseDeltas":  {everyUser, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request { return apitest.BuildDeltaQuery(c) })},
+	"runWriteBatch":   {everyUser, func(s *apitest.Server) apitest.Request { return apitest.BuildBatch(s.BuildCase()) }},
 	"streamEvents":    {upgradeRequired, useRequest(apitest.Get("/events"))},
 
 	"uploadTrack": {driverUploads, useRequest(apitest.BuildUpload(buildParkedPoints(0, 0, 0)...))},

@@ -2,13 +2,26 @@ package httpapi
 
 import (
 	"net/http"
+	"slices"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/cases"
 )
 
 func (s *server) ListCases(w http.ResponseWriter, r *http.Request, params api.ListCasesParams) {
-	list, err := cases.List(r.Context(), s.pool, getActor(r), params)
+	isFullSync := params.IsBrief && params.Since == nil
+	list, err := runQueued(r.Context(), s, isFullSync, func() (api.CaseList, error) {
+		return cases.List(r.Context(), s.pool, getActor(r), params)
+	})
+	s.writeResult(w, r, list, err)
+}
+
+func (s *server) ListCaseDeltas(w http.ResponseWriter, r *http.Request, params api.ListCaseDeltasParams) {
+	// One whole case is a new assignment, which must not wait.
+	isFullSync := len(params.IDs) > 1 && slices.Contains(params.WriteCounts, 0)
+	list, err := runQueued(r.Context(), s, isFullSync, func() (api.CaseDeltaList, error) {
+		return cases.ListDeltas(r.Context(), s.pool, getActor(r), params)
+	})
 	s.writeResult(w, r, list, err)
 }
 

@@ -37,9 +37,9 @@ func (s *server) StreamEvents(w http.ResponseWriter, r *http.Request) {
 	s.metrics.OpenSockets.Inc()
 	defer s.metrics.OpenSockets.Dec()
 
-	token, err := readToken(socket)
+	hello, err := readHello(socket)
 	if err == nil {
-		err = s.streamSessionEvents(r.Context(), socket, token)
+		err = s.streamSessionEvents(r.Context(), socket, hello)
 	}
 	closeCode := websocket.CloseTryAgainLater
 	if _, isRefusal := errors.AsType[*problem.Error](err); isRefusal {
@@ -49,22 +49,26 @@ func (s *server) StreamEvents(w http.ResponseWriter, r *http.Request) {
 	_ = socket.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, ""), time.Now().Add(socketTimeout))
 }
 
-func readToken(socket *websocket.Conn) (string, error) {
+// socketHello is the client's first message.
+type socketHello struct {
+	Token         string `json:"token"`
+	AcceptsDeltas bool   `json:"acceptsDeltas"`
+}
+
+func readHello(socket *websocket.Conn) (hello socketHello, err error) {
 	socket.SetReadLimit(maxSocketMessageBytes)
 	if err := socket.SetReadDeadline(time.Now().Add(socketTimeout)); err != nil {
-		return "", err
+		return hello, err
 	}
-	var message struct {
-		Token string `json:"token"`
+	if err := socket.ReadJSON(&hello); err != nil {
+		return hello, err
 	}
-	if err := socket.ReadJSON(&message); err != nil {
-		return "", err
-	}
-	return message.Token, socket.SetReadDeadline(time.Time{})
+	return hello, socket.SetReadDeadline(time.Time{})
 }
 
 // streamSessionEvents returns a refusal if the token is invalid or its session has ended.
-func (s *server) streamSessionEvents(ctx context.Context, socket *websocket.Conn, token string) error {
+func (s *server) streamSessionEvents(ctx context.Context, socket *websocket.Conn, hello socketHello) error {
+	token := hello.Token
 	actor, err := s.auth.Authenticate(ctx, token)
 	if err != nil {
 		return err
@@ -80,7 +84,12 @@ func (s *server) streamSessionEvents(ctx context.Context, socket *websocket.Conn
 		discardMessages(socket)
 		s.events.Unsubscribe(subscription)
 	}()
-	if err := writeEvents(socket, subscription); err != nil {
+	if err := writeEvents(socket, subscription, func(event events.Event) []byte {
+		if !hello.AcceptsDeltas || event.Delta == nil {
+			return nil
+		}
+		return event.Delta.GetMessage(func(base api.CaseStamp) []byte { return s.buildDeltaMessage(ctx, actor, base) })
+	}); err != nil {
 		return err
 	}
 	_, err = s.auth.Authenticate(ctx, token)
@@ -97,10 +106,11 @@ func discardMessages(socket *websocket.Conn) {
 }
 
 // writeEvents returns nil when the subscription ends. Heartbeats start after the first event, which is ready.
-func writeEvents(socket *websocket.Conn, subscription *events.Subscription) error {
+// An event for which getDeltaMessage returns nil is sent as it is.
+func writeEvents(socket *websocket.Conn, subscription *events.Subscription, getDeltaMessage func(events.Event) []byte) error {
 	var heartbeat <-chan time.Time
 	for {
-		event, isOpen := api.LiveEvent{Type: api.LiveEventTypeHeartbeat}, true
+		event, isOpen := events.Event{LiveEvent: api.LiveEvent{Type: api.LiveEventTypeHeartbeat}}, true
 		select {
 		case event, isOpen = <-subscription.Events:
 		case <-heartbeat:
@@ -108,12 +118,19 @@ func writeEvents(socket *websocket.Conn, subscription *events.Subscription) erro
 		if !isOpen {
 			return nil
 		}
-		if err := socket.SetWriteDeadline(time.Now().Add(socketTimeout)); err != nil {
-			return err
-		}
-		if err := socket.WriteJSON(event); err != nil {
+		if err := writeEvent(socket, event.LiveEvent, getDeltaMessage(event)); err != nil {
 			return err
 		}
 		heartbeat = time.After(heartbeatInterval)
 	}
+}
+
+func writeEvent(socket *websocket.Conn, event api.LiveEvent, deltaMessage []byte) error {
+	if err := socket.SetWriteDeadline(time.Now().Add(socketTimeout)); err != nil {
+		return err
+	}
+	if deltaMessage == nil {
+		return socket.WriteJSON(event)
+	}
+	return socket.WriteMessage(websocket.BinaryMessage, deltaMessage)
 }

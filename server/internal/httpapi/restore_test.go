@@ -117,7 +117,7 @@ func TestCursorFromBeforeARestoreIntoTheSameClusterSelectsEveryCase(t *testing.T
 	t.Parallel()
 	server := apitest.NewServer(t)
 	c := server.CreateCase(api.CaseStatusNew)
-	cursor := waitForEmptySync(server)
+	cursor := getSyncCursor(server)
 
 	server = finishRestore(t, server)
 

@@ -69,6 +69,10 @@ type server struct {
 	bodySemaphore   *semaphore.Weighted
 	exportSemaphore chan struct{}
 	rateLimiters    *rateLimiters
+
+	// batchedRoutes serves the writes of a batch.
+	batchedRoutes     http.Handler
+	fullSyncSemaphore chan struct{}
 }
 
 // NewHandler returns the whole API. Every route but sign-in and the health checks requires a session.
@@ -102,21 +106,29 @@ func NewHandler(options Options) (http.Handler, error) {
 		bodySemaphore:   semaphore.NewWeighted(maxDecodedBodyBytes),
 		exportSemaphore: make(chan struct{}, maxConcurrentExports),
 		rateLimiters:    limiters,
+
+		fullSyncSemaphore: make(chan struct{}, maxConcurrentFullSyncReads),
 	}
+	s.batchedRoutes = s.buildRoutes(s.newRequestValidator(spec), s.newBatchFilter(spec))
 	return allowOrigins(options.CORSOrigins, s.buildRouter(spec)), nil
 }
 
-func (s *server) buildRouter(spec *openapi3.T) http.Handler {
+// buildRoutes returns the operations of openapi.yaml behind middlewares, of which the last runs first.
+func (s *server) buildRoutes(middlewares ...api.MiddlewareFunc) *http.ServeMux {
 	routes := http.NewServeMux()
 	routes.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		s.writeError(w, r, problem.NewNotFound("route", r.Method+" "+r.URL.Path))
 	})
 	api.HandlerWithOptions(s, api.StdHTTPServerOptions{
 		BaseRouter:       routes,
-		Middlewares:      []api.MiddlewareFunc{s.newRequestValidator(spec), s.receiveBody}, // The last runs first.
+		Middlewares:      middlewares,
 		ErrorHandlerFunc: s.writeParameterError,
 	})
+	return routes
+}
 
+func (s *server) buildRouter(spec *openapi3.T) http.Handler {
+	routes := s.buildRoutes(s.newRequestValidator(spec), s.receiveBody, s.decompressBatch)
 	publicRoutes := s.logRequests(routes, s.limitRate(s.getAddressKey, routes))
 	sessionRoutes := s.logRequests(routes, gzhttp.GzipHandler(s.requireSession(s.limitRate(getUserKey, routes))))
 

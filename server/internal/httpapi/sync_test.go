@@ -1,21 +1,20 @@
 package httpapi_test
 
 import (
+	"context"
+	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/httpapi/apitest"
 )
 
-// waitForEmptySync returns a cursor that repeats no case. An older transaction in any database delays one.
-func waitForEmptySync(server *apitest.Server) (cursor string) {
-	server.WaitUntil("a poll returns no case", func() bool {
-		cursor = apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
-		return len(listIDs(server.Dispatcher, "/cases?since="+cursor)) == 0
-	})
-	return cursor
+func getSyncCursor(server *apitest.Server) string {
+	return apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
 }
 
 func TestSinceReturnsOnlyTheCaseWhoseRecordWasWritten(t *testing.T) {
@@ -23,7 +22,7 @@ func TestSinceReturnsOnlyTheCaseWhoseRecordWasWritten(t *testing.T) {
 	server := apitest.NewServer(t)
 	written := server.CreateCase(api.CaseStatusOnSite)
 	server.CreateCase(api.CaseStatusOnSite)
-	cursor := waitForEmptySync(server)
+	cursor := getSyncCursor(server)
 
 	server.Collector.MustSend(server.BuildEarTag(written))
 
@@ -38,7 +37,7 @@ func TestSinceReturnsAWriteThatStartedBeforeAPollAndCommittedAfterIt(t *testing.
 	slowWrite := server.Collector.StartSending(server.BuildEarTag(slowCase))
 	server.WaitForBlockedTransactions(1)
 	server.CreateCase(api.CaseStatusNew)
-	cursor := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
+	cursor := getSyncCursor(server)
 
 	release()
 	(<-slowWrite).RequireSuccess()
@@ -61,7 +60,45 @@ func TestCaseRestoredFromAnOlderClusterIsNotRepeatedInEveryPoll(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.CreateCase(api.CaseStatusNew)
 	server.ExecSQL(`UPDATE cases SET write_transaction_id = '900000000000'`)
-	cursor := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases")).SyncCursor
+	cursor := getSyncCursor(server)
 
 	assert.Empty(t, listIDs(server.Dispatcher, "/cases?since="+cursor))
+}
+
+func TestTransactionThatIsLeftOpenMakesSinceRepeatNothing(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	openTransaction, err := server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { assert.NoError(t, openTransaction.Rollback(context.Background())) })
+	_, err = openTransaction.Exec(t.Context(), `SELECT pg_current_xact_id()`)
+	require.NoError(t, err)
+	server.CreateCase(api.CaseStatusNew)
+
+	assert.Empty(t, listIDs(server.Dispatcher, "/cases?since="+getSyncCursor(server)))
+}
+
+// After a crash PostgreSQL can reuse the id of a transaction that it rolled back.
+func TestCursorDoesNotPassTheIDOfARefusedWrite(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusNew)
+	expected, _, _ := strings.Cut(getSyncCursor(server), "_")
+
+	server.Dispatcher.Send(server.BuildTransition(c, api.CaseStatusDelivered)).RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeInvalidTransition)
+
+	actual, _, _ := strings.Cut(getSyncCursor(server), "_")
+	assert.Equal(t, expected, actual)
+}
+
+func TestBriefListHasOnlyTheWriteCountOfEachCase(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := server.CreateCase(api.CaseStatusOnSite)
+	server.CreateOtherCase()
+
+	actual := apitest.Decode[api.CaseList](server.Dispatcher.Get("/cases?isBrief=true"))
+
+	assert.Equal(t, []api.CaseStamp{{ID: c.ID, WriteCount: c.WriteCount}}, actual.Stamps)
+	assert.Empty(t, actual.Items)
 }

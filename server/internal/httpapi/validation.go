@@ -22,11 +22,18 @@ const (
 	maxJSONBodyBytes      = 256 << 10
 	maxMultipartBodyBytes = photo.MaxFileBytes + maxJSONBodyBytes
 	maxTrackBodyBytes     = 2 << 20
+	// A receipt can have cases.MaxTagCount numbers of 32 characters, and a batch can have such a receipt.
+	maxReceiptBodyBytes = 1 << 20
 )
 
-// maxBodyBytesByRoute lists the routes whose handlers check their own bodies. The validator would read the parts
-// of a photo form as JSON values, and refuse a whole batch for one malformed point.
-var maxBodyBytesByRoute = map[string]int64{"POST /photos": maxMultipartBodyBytes, "POST /tracks": maxTrackBodyBytes}
+// maxBodyBytesByRoute has the routes whose limit is not maxJSONBodyBytes.
+var maxBodyBytesByRoute = map[string]int64{
+	"POST /photos": maxMultipartBodyBytes, "POST /tracks": maxTrackBodyBytes, "POST /receipts": maxReceiptBodyBytes, batchRoute: maxReceiptBodyBytes,
+}
+
+// isBodyCheckedByHandler has the routes whose bodies the validator leaves alone. It would read the parts of a photo form
+// as JSON values, and refuse a whole track for one malformed point.
+var isBodyCheckedByHandler = map[string]bool{"POST /photos": true, "POST /tracks": true}
 
 // The validator names an unknown property only in its message.
 var unknownPropertyMessage = regexp.MustCompile(`^property "(.*)" is unsupported`)
@@ -63,8 +70,6 @@ func validateRequest(spec *openapi3.T, r *http.Request) error {
 	pathItem := spec.Paths.Value(path)
 	operation := pathItem.GetOperation(method)
 
-	_, isBodyCheckedByHandler := maxBodyBytesByRoute[r.Pattern]
-
 	// requireSession has authenticated the request. Without security requirements the validator skips that step.
 	unsecuredOperation := *operation
 	unsecuredOperation.Security = openapi3.NewSecurityRequirements()
@@ -72,7 +77,7 @@ func validateRequest(spec *openapi3.T, r *http.Request) error {
 		Request:    r,
 		PathParams: map[string]string{"id": r.PathValue("id")},
 		Route:      &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: &unsecuredOperation},
-		Options:    &openapi3filter.Options{ExcludeRequestBody: isBodyCheckedByHandler, SkipSettingDefaults: true},
+		Options:    &openapi3filter.Options{ExcludeRequestBody: isBodyCheckedByHandler[r.Pattern], SkipSettingDefaults: true},
 	})
 	if err != nil {
 		return describeInvalidRequest(err)

@@ -44,7 +44,9 @@ func serveUpdate[Writer featureWriter, Input, Result any](s *server, w http.Resp
 func (s *server) serveWrite(w http.ResponseWriter, r *http.Request, idempotencyKey *string, body any, successStatus int,
 	apply func(write.Context) (any, error),
 ) {
-	request := write.Request{Actor: getActor(r), IdempotencyKey: idempotencyKey, Line: r.Method + " " + r.URL.Path, Body: body}
+	request := write.Request{
+		Actor: getActor(r), IdempotencyKey: idempotencyKey, Line: r.Method + " " + r.URL.Path, Body: body, Batch: getBatch(r),
+	}
 	result, err := s.writes.Run(r.Context(), request, apply)
 	if err != nil {
 		s.writeError(w, r, err)

@@ -62,8 +62,9 @@ func hasWeightGap(inspectedKg, receivedKg float64) bool {
 // subtractTagNos returns the sorted numbers of tagNos that excludedTagNos lacks, and never nil.
 func subtractTagNos(tagNos, excludedTagNos []string) []string {
 	difference := []string{}
+	sortedExcludedTagNos := slices.Sorted(slices.Values(excludedTagNos))
 	for _, tagNo := range tagNos {
-		if !slices.Contains(excludedTagNos, tagNo) {
+		if _, isExcluded := slices.BinarySearch(sortedExcludedTagNos, tagNo); !isExcluded {
 			difference = append(difference, tagNo)
 		}
 	}

@@ -11,8 +11,13 @@ import (
 	"clearherd/server/internal/database"
 )
 
-// MarkCaseWrittenSQL starts the statement that makes phones fetch a case again. The caller adds its WHERE clause.
-const MarkCaseWrittenSQL = `UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id() `
+// Each starts a statement that makes phones fetch what changed on a case. The caller adds its WHERE clause.
+const (
+	// MarkRecordsWrittenSQL is for a write that changes only rows with a case_write_count.
+	MarkRecordsWrittenSQL = `UPDATE cases SET write_count = write_count + 1, write_transaction_id = pg_current_xact_id() `
+	// MarkCaseWrittenSQL is for any other write. Phones also fetch the case's details again.
+	MarkCaseWrittenSQL = MarkRecordsWrittenSQL + `, details_write_count = write_count + 1 `
+)
 
 // RunScheduledCheck runs a job's check under the case's lock. Unlike a user's write, it marks the case as written only
 // after a change, so that a check that finds nothing makes no phone fetch the case.

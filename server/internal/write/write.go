@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/events"
 	"clearherd/server/internal/idempotency"
@@ -24,6 +25,8 @@ type Context struct {
 	Actor auth.Actor
 	// Now is the time at which the server received the write.
 	Now time.Time
+	// IsBatched is true if only the id and version of the write's result are used.
+	IsBatched bool
 
 	changedCaseIDs *[]uuid.UUID
 }
@@ -42,6 +45,13 @@ type Request struct {
 	Line string
 	// Body is the decoded input, with the hash of a file in place of its content.
 	Body any
+	// Batch is nil for a write that is sent alone.
+	Batch *Batch
+}
+
+// Batch collects the cases that the writes of one request change, so that AnnounceBatch announces each once.
+type Batch struct {
+	changedCaseIDs []uuid.UUID
 }
 
 // Runner runs writes for one server instance.
@@ -58,7 +68,7 @@ func (r Runner) Run(ctx context.Context, request Request, apply func(Context) (a
 	var writeError error
 	var changedCaseIDs []uuid.UUID
 	if err := pgx.BeginFunc(ctx, r.Pool, func(tx pgx.Tx) error {
-		result, writeError = applyOnce(ctx, request, Context{tx, request.Actor, r.Now(), &changedCaseIDs}, apply)
+		result, writeError = applyOnce(ctx, request, Context{tx, request.Actor, r.Now(), request.Batch != nil, &changedCaseIDs}, apply)
 		if refusal, isRefusal := errors.AsType[*problem.Error](writeError); isRefusal && refusal.CommitsTransaction {
 			return nil
 		}
@@ -66,8 +76,22 @@ func (r Runner) Run(ctx context.Context, request Request, apply func(Context) (a
 	}); err != nil {
 		return nil, err
 	}
-	r.Events.PublishCaseChanges(ctx, changedCaseIDs)
+	if request.Batch == nil {
+		r.Events.PublishCaseChanges(ctx, changedCaseIDs)
+	} else {
+		request.Batch.changedCaseIDs = append(request.Batch.changedCaseIDs, changedCaseIDs...)
+	}
 	return result, writeError
+}
+
+// AnnounceBatch announces the changes of batch. The actor's session gets no event for returnedCase, which may be nil,
+// because the response has its delta.
+func (r Runner) AnnounceBatch(ctx context.Context, batch Batch, actor auth.Actor, returnedCase *api.CaseStamp) {
+	var exclusion events.Exclusion
+	if returnedCase != nil {
+		exclusion = events.Exclusion{SessionID: actor.SessionID, CaseID: returnedCase.ID}
+	}
+	r.Events.PublishCaseChangesExcept(ctx, batch.changedCaseIDs, exclusion)
 }
 
 func applyOnce(ctx context.Context, request Request, writeContext Context, apply func(Context) (any, error)) ([]byte, error) {
@@ -76,7 +100,15 @@ func applyOnce(ctx context.Context, request Request, writeContext Context, apply
 		if err != nil {
 			return nil, err
 		}
-		return json.Marshal(result)
+		encoded, err := json.Marshal(result)
+		if err != nil || !writeContext.IsBatched {
+			return encoded, err
+		}
+		var record api.WrittenRecord
+		if err := json.Unmarshal(encoded, &record); err != nil {
+			return nil, err
+		}
+		return json.Marshal(record)
 	}
 	if request.IdempotencyKey == nil {
 		return applyAndEncode()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listValidTagNos } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
-import { findTagConflict, needsTagConfirmation, parseNewEarTag } from '@/domain/earTagInput';
+import { findTagConflict, needsTagConfirmation, parseNextEarTag } from '@/domain/earTagInput';
 import type { Failure } from '@/domain/failure';
 import { formatScanRefusal } from '@/format/failureText';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
@@ -78,7 +78,7 @@ export function useEarTags(record: Case): EarTags {
     // The camera goes on reading behind the question.
     if (question) return false;
     const tagNos = listValidTagNos(record);
-    const { tagNo, refusal } = parseNewEarTag(text, tagNos);
+    const { tagNo, refusal } = parseNextEarTag(text, tagNos, tagNos);
     setPhoneRefusal(undefined);
     if (refusal || tagNos.includes(tagNo)) {
       vibrateForScan('repeated');

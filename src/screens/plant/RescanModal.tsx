@@ -8,7 +8,7 @@ import { Hint } from '@/components/Hint';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { formatEarTag } from '@/domain/earTag';
-import { parseNewEarTag } from '@/domain/earTagInput';
+import { parseNextEarTag } from '@/domain/earTagInput';
 import { formatScanRefusal } from '@/format/failureText';
 import { TagInput } from '@/screens/ear-tags/TagInput';
 import { TagProgress } from '@/screens/ear-tags/TagProgress';
@@ -34,7 +34,7 @@ export function RescanModal(props: RescanModalProps): ReactNode {
   const tags = compareTags(expectedTagNos, scannedTagNos);
 
   async function addTag(text: string): Promise<boolean> {
-    const { tagNo, refusal } = parseNewEarTag(text, storedTagNos);
+    const { tagNo, refusal } = parseNextEarTag(text, scannedTagNos, storedTagNos);
     setWarningText(refusal && formatScanRefusal(refusal));
     if (refusal || scannedTagNos.includes(tagNo)) {
       vibrateForScan('repeated');

@@ -8,13 +8,14 @@ export interface ComparedTag {
 /** expectedTagNos is undefined while the collector's tags have not reached the server. */
 export function compareTags(expectedTagNos: string[] | undefined, scannedTagNos: string[]): ComparedTag[] {
   if (!expectedTagNos) return scannedTagNos.map((tagNo) => ({ tagNo, outcome: 'scanned' }));
+  const [expectedSet, scannedSet] = [new Set(expectedTagNos), new Set(scannedTagNos)];
   return [
     ...scannedTagNos
-      .filter((tagNo) => !expectedTagNos.includes(tagNo))
+      .filter((tagNo) => !expectedSet.has(tagNo))
       .map((tagNo): ComparedTag => ({ tagNo, outcome: 'unexpected' })),
     ...expectedTagNos.map((tagNo): ComparedTag => ({
       tagNo,
-      outcome: scannedTagNos.includes(tagNo) ? 'matched' : 'notScanned',
+      outcome: scannedSet.has(tagNo) ? 'matched' : 'notScanned',
     })),
   ];
 }

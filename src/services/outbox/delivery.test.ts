@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ApiError } from '@/api/ApiError';
 import { selectIsOffline } from '@/store/connection';
 
 import { type Scenario, startScenario } from '../../../dev/testing/scenario';
@@ -170,4 +171,38 @@ test('a tag that is moved from one case to another is not refused as a duplicate
   await phone.drainOutbox();
 
   expect(getServerCase(right.id)).toMatchObject({ earTags: [{ tagNo: tag.body.tagNo }], anomalies: [] });
+});
+
+test('the ready records of a case share one request', async () => {
+  const { phone, seedCase } = scenario;
+  const { id } = await seedCase('on_site');
+  const sendWrites = jest.spyOn(phone.userServices.api, 'sendWrites');
+
+  await phone.addWrites(id, buildInspection(id), buildEarTag(id), buildEarTag(id));
+  await phone.drainOutbox();
+
+  expect(sendWrites.mock.calls.map(([requests]) => requests.length)).toEqual([3]);
+});
+
+test('a server error counts only against its own item of a batch', async () => {
+  const { api, phone, seedCase, getServerCase } = scenario;
+  const { id } = await seedCase('on_site');
+  api.addFault('serverError', { route: 'POST /inspections', count: Infinity });
+
+  await phone.addWrites(id, buildEarTag(id), buildInspection(id), buildEarTag(id));
+  await waitUntil(() => phone.listItems().length === 1);
+
+  expect(phone.listItems()).toMatchObject([{ write: { type: 'createInspection' }, state: 'pending' }]);
+  expect(getServerCase(id).earTags).toHaveLength(2);
+});
+
+test('a refusal of a whole batch fails none of its items', async () => {
+  const { phone, seedCase } = scenario;
+  const { id } = await seedCase('on_site');
+  jest.spyOn(phone.userServices.api, 'sendWrites').mockRejectedValue(new ApiError({ code: 'not_found' }));
+
+  await phone.addWrites(id, buildEarTag(id), buildEarTag(id));
+  await waitUntil(() => phone.listItems().every(({ attempts }) => attempts > 0));
+
+  expect(phone.listItems()).toMatchObject([{ state: 'pending' }, { state: 'pending' }]);
 });

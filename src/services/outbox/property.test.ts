@@ -24,7 +24,7 @@ const RUN_COUNT = 30;
 const TIMEOUT_MS = 120_000;
 
 const caseIndex = fc.nat(CASE_COUNT - 1);
-const route = fc.constantFrom(undefined, undefined, 'POST /photos', 'GET /cases/{id}');
+const route = fc.constantFrom(undefined, undefined, 'POST /photos', 'GET /case-deltas');
 const fault = fc.constantFrom('lostRequest', 'lostResponse', 'serverError', 'portalPage');
 const step = fc.oneof(
   { weight: 8, arbitrary: fc.record({ type: fc.constant('advanceCase'), caseIndex }) },

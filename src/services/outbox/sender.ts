@@ -1,9 +1,9 @@
-import { ApiError, getFailure, ignoreNotFound, logError } from '@/api/ApiError';
-import type { WrittenRecord } from '@/api/client';
+import { ApiError, getFailure, logError, toProblemError } from '@/api/ApiError';
+import type { WriteRequest } from '@/api/writeRequest';
 import type { Failure } from '@/domain/failure';
 import { selectSubjectItems } from '@/store/outbox';
 import { invalidateReads } from '@/store/reads';
-import type { Case } from '@/types/api';
+import type { Case, WriteResult, WrittenRecord } from '@/types/api';
 import { reconcileWrite } from '@/writes/conflict';
 import { getTargetId, getVersion, type OutboxItem, replaceVersion, UNSYNCED_VERSION } from '@/writes/item';
 import { getKind } from '@/writes/kinds';
@@ -16,45 +16,72 @@ import type { ItemStore } from './itemStore';
 
 const MAX_UPLOAD_RETRY_COUNT = 3;
 
-/** Why an item stays pending, to be sent again. Only an `error` can be the item's own. */
+/** The items of one request: one upload, or records of one subject of which none waits for another. */
+export type Batch = [OutboxItem, ...OutboxItem[]];
+
+/** Why items stay pending, to be sent again. Only an `error` can be an item's own. */
 export interface Postponement {
   cause: 'offline' | 'throttling' | 'error';
+  items: OutboxItem[];
   minDelayMs?: number;
 }
 
+interface AcceptedItem {
+  item: OutboxItem;
+  record: WrittenRecord;
+}
+
 /**
- * Returns the function that sends one item and stores its outcome. It resolves to undefined once the item is gone,
- * failed, in conflict or rebased. Sending an item twice is harmless.
+ * Returns the function that sends a batch and stores its outcomes. It resolves to undefined if each item is gone, failed,
+ * in conflict or rebased, or was left for the next request. Sending an item twice is harmless.
  */
 export function createSender(
   { user, api, device, clock, dispatch, getState, trackRecorder }: UserContext,
   items: ItemStore,
   cache: CaseCache,
-): (item: OutboxItem) => Promise<Postponement | undefined> {
-  async function sendRequest({ id, subject, write }: OutboxItem): Promise<WrittenRecord> {
-    const { route, getFileId } = getKind(write);
-    // The server checks the trip's track at Deliver, so the buffered points go first.
-    if (isMoveTo(write, 'delivered')) await trackRecorder.uploadPoints().catch(ignoreRefusedPoints);
-    const file = getFileId && (await device.photoFiles.getUploadPart(getFileId(write)));
-    const pathId = 'recordId' in write ? write.recordId : subject.id;
-    return api.sendWrite({ route, pathId, body: write.body, idempotencyKey: id, file });
-  }
-
+): (batch: Batch) => Promise<Postponement | undefined> {
   /** Rejects if the item stays pending as it is. */
-  async function sendItem(item: OutboxItem): Promise<void> {
+  async function sendUpload(item: OutboxItem, fileId: string): Promise<undefined> {
     let record: WrittenRecord;
     try {
-      record = await sendRequest(item);
+      record = await api.sendUpload(buildRequest(item), await device.photoFiles.getUploadPart(fileId));
     } catch (error) {
-      return error instanceof ApiError ? handleApiError(item, error) : failItem(item, getFailure(error));
+      await (error instanceof ApiError ? handleApiError(item, error) : failItem(item, getFailure(error)));
+      return;
     }
-    // The cached case must show the write before the item stops showing it. If this fails, the item is replayed.
-    if (record.id === item.subject.id) await cache.storeCases([record as Case]);
-    else await cache.fetchCase(item.subject.id).catch(ignoreNotFound);
+    await cache.fetchDeltas([item.subject.id]);
+    await completeItems([{ item, record }]);
+  }
+
+  /** Rejects if all items stay pending as they are. */
+  async function sendRecords(batch: Batch): Promise<Postponement | undefined> {
+    // The server checks the trip's track at Deliver, so the buffered points go first.
+    if (batch.some(({ write }) => isMoveTo(write, 'delivered'))) {
+      await trackRecorder.uploadPoints().catch(ignoreRefusedPoints);
+    }
+    const { results, caseDelta } = await api
+      .sendWrites(batch.map(buildRequest), await cache.getStamp(batch[0].subject.id))
+      .catch((error: unknown) => handleBatchError(batch, error));
+    if (caseDelta && !(await cache.storeDelta(caseDelta))) await cache.fetchDeltas([caseDelta.id]);
+
+    const outcomes = batch.map((item, index): WriteResult & { item: OutboxItem } => ({ item, ...results[index] }));
+    await completeItems(outcomes.flatMap(({ item, record }) => (record ? [{ item, record }] : [])));
+    for (const { item, problem } of outcomes) {
+      try {
+        if (problem) await handleApiError(item, toProblemError(problem));
+      } catch (error) {
+        return toPostponement([item], error);
+      }
+    }
+    return undefined;
+  }
+
+  /** The cached case must show the writes before their items stop showing them, so the caller stores it first. */
+  function completeItems(acceptedItems: AcceptedItem[]): Promise<void> {
     return items.runExclusively(async () => {
-      await items.saveItems(listSuccessors(item, record));
-      await items.removeItems([item]);
-      dispatch(invalidateReads());
+      for (const { item, record } of acceptedItems) await items.saveItems(listSuccessors(item, record));
+      await items.removeItems(acceptedItems.map(({ item }) => item));
+      if (acceptedItems.length > 0) dispatch(invalidateReads());
     });
   }
 
@@ -66,14 +93,19 @@ export function createSender(
     const sentVersion = 'id' in item.write.body ? UNSYNCED_VERSION : getVersion(item.write);
     if (version === undefined || sentVersion === undefined || id !== getTargetId(item)) return [];
     return selectSubjectItems(getState(), item.subject.id)
-      .filter((later) => later.id !== item.id && getTargetId(later) === id && getVersion(later.write) === sentVersion)
+      .filter((later) => getVersion(later.write) === sentVersion && later.id !== item.id && getTargetId(later) === id)
       .map((later) => ({ ...later, write: replaceVersion(later.write, version) }));
   }
 
-  function handleApiError(item: OutboxItem, error: ApiError): Promise<void> {
+  /** A refusal of the whole request is about none of its items, so each stays pending. */
+  async function handleBatchError(batch: Batch, error: unknown): Promise<never> {
+    if (error instanceof ApiError && !isTransient(error)) await countAttempt(batch, error.failure);
+    throw error;
+  }
+
+  async function handleApiError(item: OutboxItem, error: ApiError): Promise<void> {
     const { failure, serverCopy } = error;
-    // A 401 has ended the session, and the item waits for the user's next sign-in.
-    if (error.isOffline || error.isThrottled || failure.code === 'unauthenticated') throw error;
+    if (isTransient(error)) throw error;
     if (failure.code === 'internal_error') return handleServerError(item, error);
     // The key is the item's own, so the server has stored the item as it was before resetVersions changed it.
     if (failure.code === 'idempotency_key_reused') return items.runExclusively(() => items.removeItems([item]));
@@ -81,12 +113,19 @@ export function createSender(
   }
 
   async function handleServerError(item: OutboxItem, error: ApiError): Promise<void> {
-    const attempts = item.attempts + 1;
-    if (getKind(item.write).getFileId && attempts > MAX_UPLOAD_RETRY_COUNT) {
-      return failItem({ ...item, attempts }, { code: 'upload_failed' });
+    if (getKind(item.write).getFileId && item.attempts >= MAX_UPLOAD_RETRY_COUNT) {
+      return failItem({ ...item, attempts: item.attempts + 1 }, { code: 'upload_failed' });
     }
-    await items.runExclusively(() => items.updateItem(item.id, { attempts, lastError: stampFailure(error.failure) }));
+    await countAttempt([item], error.failure);
     throw error;
+  }
+
+  function countAttempt(batch: Batch, failure: Failure): Promise<void> {
+    return items.runExclusively(async () => {
+      for (const { id, attempts } of batch) {
+        await items.updateItem(id, { attempts: attempts + 1, lastError: stampFailure(failure) });
+      }
+    });
   }
 
   async function handleStaleWrite(item: OutboxItem, serverCopy: Case, failure: Failure): Promise<void> {
@@ -114,14 +153,29 @@ export function createSender(
     return { ...failure, at: clock.getTimestamp() };
   }
 
-  return (item) => sendItem(item).then(() => undefined, toPostponement);
+  return (batch) => {
+    const [{ write }] = batch;
+    const fileId = getKind(write).getFileId?.(write);
+    const sending = fileId ? sendUpload(batch[0], fileId) : sendRecords(batch);
+    return sending.catch((error: unknown) => toPostponement(batch, error));
+  };
 }
 
-function toPostponement(error: unknown): Postponement {
+export function buildRequest({ id, subject, write }: OutboxItem): WriteRequest {
+  const pathId = 'recordId' in write ? write.recordId : subject.id;
+  return { route: getKind(write).route.replace('{id}', pathId), idempotencyKey: id, body: write.body };
+}
+
+/** Any request would meet such an error. After a 401 the items wait for the user's next sign-in. */
+function isTransient(error: ApiError): boolean {
+  return error.isOffline || error.isThrottled || error.failure.code === 'unauthenticated';
+}
+
+function toPostponement(items: OutboxItem[], error: unknown): Postponement {
   logError(error);
-  if (!(error instanceof ApiError)) return { cause: 'error' };
-  if (error.isThrottled) return { cause: 'throttling', minDelayMs: error.retryAfterMs };
-  return { cause: error.isOffline ? 'offline' : 'error' };
+  if (!(error instanceof ApiError)) return { items, cause: 'error' };
+  if (error.isThrottled) return { items, cause: 'throttling', minDelayMs: error.retryAfterMs };
+  return { items, cause: error.isOffline ? 'offline' : 'error' };
 }
 
 /** Points that the server could not take do not hold a delivery. They close its route gap when they arrive. */

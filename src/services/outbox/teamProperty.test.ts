@@ -14,6 +14,7 @@ import type { RunningServer } from '../../../dev/environment/server';
 import { startRealServer } from '../../../dev/testing/realServer';
 import { startTeam, type Team, type TeamPhone } from '../../../dev/testing/team';
 import { buildEvidence, buildTagVoiding } from '../../../dev/testing/writes';
+import { keyById } from '../collection';
 
 // Two collectors, two dispatchers' phones and an operator work on one case against the Go server.
 
@@ -195,6 +196,22 @@ function expectNoValueReplacedUnseen(run: Run, records: Case[]) {
   }
 }
 
+/** Each copy was put together from deltas. An anomaly also shows other cases, and a photo job can raise one at any time. */
+async function expectCopiesEqualServer({ caseIds }: Run) {
+  const omitChecks = ({ anomalies, verification, writeCount, photos, ...fields }: Case) => ({
+    ...fields,
+    // Photos of one millisecond are in either order.
+    photos: keyById(photos),
+  });
+  for (const phone of phones) {
+    await phone.sync();
+    for (const id of caseIds.filter((caseId) => phone.getServerCopy(caseId))) {
+      const expected = await phone.userServices.api.get('/cases/{id}', { path: { id } });
+      expect(omitChecks(phone.getServerCopy(id))).toEqual(omitChecks(expected));
+    }
+  }
+}
+
 async function checkSteps(steps: Step[]) {
   const run: Run = { caseIds: [await team.createCase('collector')], collections: [], shownValues: new Map() };
   const offlinePhones = new Set([phones[0]!, phones[3]!]);
@@ -208,6 +225,7 @@ async function checkSteps(steps: Step[]) {
   const records = await Promise.all(run.caseIds.map(team.fetchCase));
   expectEveryLoadReceived(run, records);
   expectNoValueReplacedUnseen(run, records);
+  await expectCopiesEqualServer(run);
 }
 
 test(

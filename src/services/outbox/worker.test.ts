@@ -9,6 +9,8 @@ import { createOutboxWorker } from './worker';
 
 const FIRST_DELAY_MS = 1_000;
 
+type Delay = Omit<Postponement, 'items'>;
+
 beforeEach(() => {
   jest.useFakeTimers();
   // Each delay is then its longest.
@@ -21,7 +23,7 @@ afterEach(() => {
 });
 
 /** Starts a worker on one item for each of caseCount cases, named case-0 and so on. */
-async function startWorker(caseCount: number, getPostponement: (item: OutboxItem) => Postponement | undefined) {
+async function startWorker(caseCount: number, getPostponement: (item: OutboxItem) => Delay | undefined) {
   const store = createStore();
   const caseIds = Array.from({ length: caseCount }, (_, index) => `case-${index}`);
   store.dispatch(
@@ -29,11 +31,11 @@ async function startWorker(caseCount: number, getPostponement: (item: OutboxItem
   );
   const attemptedCaseIds: string[] = [];
   const context = { getState: store.getState, signal: new AbortController().signal };
-  const worker = createOutboxWorker(context, async (item) => {
+  const worker = createOutboxWorker(context, async ([item]) => {
     attemptedCaseIds.push(item.subject.id);
     const postponement = getPostponement(item);
     if (!postponement) store.dispatch(itemsRemoved([item.id]));
-    return postponement;
+    return postponement && { ...postponement, items: [item] };
   });
   worker.skipBackoff();
   await jest.advanceTimersByTimeAsync(0);
@@ -66,7 +68,7 @@ test('a server error delays only its own item', async () => {
 });
 
 describe('after a 429 with Retry-After', () => {
-  const throttling: Postponement = { cause: 'throttling', minDelayMs: 30_000 };
+  const throttling: Delay = { cause: 'throttling', minDelayMs: 30_000 };
 
   test.each([
     [29_999, 1],

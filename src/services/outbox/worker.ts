@@ -1,10 +1,11 @@
+import { MAX_BATCH_SIZE } from '@/api/writeRequest';
 import { selectSchedule } from '@/store/outbox';
 import type { OutboxItem } from '@/writes/item';
 import { getKind } from '@/writes/kinds';
 
 import { getBackoffDelayMs } from '../backoff';
 import type { UserContext } from '../userContext';
-import type { Postponement } from './sender';
+import type { Batch, Postponement } from './sender';
 
 interface Backoff {
   /** The failures since the last success. */
@@ -27,7 +28,7 @@ export interface OutboxWorker {
 
 export function createOutboxWorker(
   { getState, signal }: Pick<UserContext, 'getState' | 'signal'>,
-  sendItem: (item: OutboxItem) => Promise<Postponement | undefined>,
+  sendBatch: (batch: Batch) => Promise<Postponement | undefined>,
 ): OutboxWorker {
   // Photos have a pool of their own, so that an ear tag never waits behind an upload.
   const uploadPool: RequestPool = { capacity: 1, sendingSubjectIds: new Set(), failureCount: 0 };
@@ -35,40 +36,59 @@ export function createOutboxWorker(
   const itemBackoffs = new Map<string, Backoff>();
 
   const getPool = ({ write }: OutboxItem): RequestPool => (getKind(write).getFileId ? uploadPool : recordPool);
-  const countFailures = ({ id }: OutboxItem): number => itemBackoffs.get(id)?.failureCount ?? 0;
+  const countFailures = ([{ id }]: Batch): number => itemBackoffs.get(id)?.failureCount ?? 0;
   const listBackoffs = (): Backoff[] => [uploadPool, recordPool, ...itemBackoffs.values()];
 
-  function canSend(item: OutboxItem): boolean {
-    const { capacity, delay, failureCount, sendingSubjectIds } = getPool(item);
-    const isDelayed = delay !== undefined || itemBackoffs.get(item.id)?.delay !== undefined;
+  /** Returns each ready upload alone, and the first ready records of each subject together. */
+  function listBatches(): Batch[] {
+    const batches: Batch[] = [];
+    const recordBatches = new Map<string, Batch>();
+    for (const item of selectSchedule(getState()).readyItems) {
+      if (itemBackoffs.get(item.id)?.delay) continue;
+      const isRecord = getPool(item) === recordPool;
+      const recordBatch = isRecord ? recordBatches.get(item.subject.id) : undefined;
+      if (!recordBatch) {
+        const batch: Batch = [item];
+        batches.push(batch);
+        if (isRecord) recordBatches.set(item.subject.id, batch);
+      } else if (recordBatch.length < MAX_BATCH_SIZE) {
+        recordBatch.push(item);
+      }
+    }
+    return batches;
+  }
+
+  function canSend([firstItem]: Batch): boolean {
+    const { capacity, delay, failureCount, sendingSubjectIds } = getPool(firstItem);
     // One request is enough to find out whether a failing pool works again.
     const hasCapacity = sendingSubjectIds.size < (failureCount > 0 ? 1 : capacity);
-    return !isDelayed && hasCapacity && !sendingSubjectIds.has(item.subject.id);
+    return !delay && hasCapacity && !sendingSubjectIds.has(firstItem.subject.id);
   }
 
   function sendReadyItems(): void {
     if (signal.aborted) return;
-    // The items take turns, so that one whose request never gets through cannot hold its pool.
-    const { readyItems } = selectSchedule(getState());
-    for (const item of [...readyItems].sort((first, second) => countFailures(first) - countFailures(second))) {
-      if (canSend(item)) void processItem(item);
+    // The batches take turns, so that one whose request never gets through cannot hold its pool.
+    for (const batch of listBatches().sort((first, second) => countFailures(first) - countFailures(second))) {
+      if (canSend(batch)) void processBatch(batch);
     }
   }
 
-  async function processItem(item: OutboxItem): Promise<void> {
-    const pool = getPool(item);
-    pool.sendingSubjectIds.add(item.subject.id);
-    const postponement = await sendItem(item);
-    pool.sendingSubjectIds.delete(item.subject.id);
+  async function processBatch(batch: Batch): Promise<void> {
+    const [firstItem] = batch;
+    const pool = getPool(firstItem);
+    pool.sendingSubjectIds.add(firstItem.subject.id);
+    const postponement = await sendBatch(batch);
+    pool.sendingSubjectIds.delete(firstItem.subject.id);
     if (signal.aborted) return;
 
-    if (postponement) {
-      const itemBackoff = itemBackoffs.get(item.id) ?? { failureCount: 0 };
-      itemBackoffs.set(item.id, itemBackoff);
-      startDelay(itemBackoff, postponement);
-    } else {
-      itemBackoffs.delete(item.id);
-    }
+    // The postponed items share one delay, so that they are sent together again.
+    const postponedItems = postponement?.items ?? [];
+    const failureCount = Math.max(0, ...postponedItems.map((item) => countFailures([item])));
+    const itemBackoff: Backoff = { failureCount };
+    batch.forEach(({ id }) => itemBackoffs.delete(id));
+    postponedItems.forEach(({ id }) => itemBackoffs.set(id, itemBackoff));
+    if (postponement) startDelay(itemBackoff, postponement);
+
     if (postponement && postponement.cause !== 'error') startDelay(pool, postponement);
     else pool.failureCount = 0;
     sendReadyItems();

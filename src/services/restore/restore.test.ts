@@ -275,7 +275,7 @@ describe('a second restore', () => {
 describe('unsent work', () => {
   /** Lasts until the session ends. */
   const holdOutbox = () =>
-    jest.spyOn(phone.userServices.api, 'sendWrite').mockRejectedValue(new ApiError({ code: 'unreachable' }));
+    jest.spyOn(phone.userServices.api, 'sendWrites').mockRejectedValue(new ApiError({ code: 'unreachable' }));
 
   async function restoreWithUnsentWork(backup: Backup, caseId: string, write: Write) {
     holdOutbox();

@@ -3,6 +3,7 @@ package apitest
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"maps"
@@ -11,6 +12,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/klauspost/compress/gzip"
 )
 
 // Fields are the members of a request body.
@@ -24,6 +26,7 @@ type Request struct {
 	Body any
 
 	isMultipart             bool
+	isCompressed            bool
 	skipsResponseValidation bool
 	headers                 map[string]string
 	// stall is called before the last byte of the body is sent.
@@ -68,6 +71,12 @@ func (r Request) WithNewIdempotencyKey() Request {
 	return r.WithHeader("Idempotency-Key", uuid.NewString())
 }
 
+// WithCompression returns a copy whose body is sent as application/gzip.
+func (r Request) WithCompression() Request {
+	r.isCompressed = true
+	return r
+}
+
 // WithoutResponseValidation returns a copy for a benchmark, or for a response that stays compressed.
 func (r Request) WithoutResponseValidation() Request {
 	r.skipsResponseValidation = true
@@ -91,6 +100,14 @@ func (r Request) newBodyReader(body []byte) io.Reader {
 }
 
 func (r Request) encodeBody() (body []byte, contentType string, err error) {
+	if r.isCompressed {
+		r.isCompressed = false
+		if body, _, err = r.encodeBody(); err != nil {
+			return nil, "", err
+		}
+		body, err = compress(body)
+		return body, "application/gzip", err
+	}
 	if r.isMultipart {
 		return encodeMultipart(r.Body.(Fields))
 	}
@@ -99,6 +116,18 @@ func (r Request) encodeBody() (body []byte, contentType string, err error) {
 	}
 	body, err = json.Marshal(r.Body)
 	return body, "application/json", err
+}
+
+// compress uses the level that allocates least, since a benchmark's clients share the server's cores.
+func compress(body []byte) ([]byte, error) {
+	var compressed bytes.Buffer
+	writer, err := gzip.NewWriterLevel(&compressed, gzip.StatelessCompression)
+	if err != nil {
+		return nil, err
+	}
+	_, err = writer.Write(body)
+	err = errors.Join(err, writer.Close())
+	return compressed.Bytes(), err
 }
 
 func encodeMultipart(fields Fields) (body []byte, contentType string, err error) {

@@ -106,8 +106,9 @@ func (h *Hub) PublishCaseChangesExcept(ctx context.Context, caseIDs []uuid.UUID,
 	}
 	// The write is committed even if its client has disconnected. If another has followed it, the base is too high for
 	// the phones' copies, and they fetch the change instead.
+	// PostgreSQL commits one NOTIFY at a time, and would wait for the disk whenever the read of a case pruned its page.
 	if _, err := h.pool.Exec(context.WithoutCancel(ctx), `
-		SELECT pg_notify($1, json_build_object(
+		SELECT set_config('synchronous_commit', 'off', true), pg_notify($1, json_build_object(
 			'caseId', id, 'countyId', county_id, 'plantId', plant_id, 'excludedSessionId', CASE WHEN id = $3 THEN $4::uuid END,
 			'baseWriteCount', write_count + (SELECT epoch FROM database_epoch) - cardinality(array_positions($2, id)))::text)
 		FROM cases WHERE id = ANY($2)`, caseChangeChannel, caseIDs, exclusion.CaseID, exclusion.SessionID); err != nil {

@@ -41,7 +41,7 @@ export function listLikelyDuplicates(
     (record) =>
       isOpen(record.status) &&
       (isSameCaller(record.reporterPhone, reporterPhone) ||
-        (record.regionId === regionId && normalizeSearchText(record.reporterName) === name)),
+        (name !== '' && record.regionId === regionId && normalizeSearchText(record.reporterName) === name)),
   );
 }
 

@@ -11,7 +11,8 @@ const MAX_SHORT_TEXT_LENGTH = 60;
 export const MAX_LONG_TEXT_LENGTH = 500;
 const MIN_MEASUREMENT = 0.1;
 
-export const shortTextSchema = z.string().trim().min(1, 'required').max(MAX_SHORT_TEXT_LENGTH, 'textTooLong');
+export const optionalTextSchema = z.string().trim().max(MAX_SHORT_TEXT_LENGTH, 'textTooLong');
+export const shortTextSchema = optionalTextSchema.min(1, 'required');
 export const notesSchema = z.string().trim().max(MAX_LONG_TEXT_LENGTH, 'textTooLong');
 export const reasonSchema = notesSchema.min(1, 'reasonRequired');
 

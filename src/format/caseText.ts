@@ -43,6 +43,16 @@ export function formatCaseSummary(record: Case): string {
   return `${formatVillageWithTownship(record)} · ${formatAnimals(getLoad(record))}`;
 }
 
+/** Returns undefined for the usual origin, a farm. */
+export function formatOrigin({ origin = 'farm' }: Pick<Case, 'origin'>): string | undefined {
+  return origin === 'farm' ? undefined : i18n.t(`terms.origin.${origin}`);
+}
+
+/** Only an ownerless case can lack a name. */
+export function formatReporter({ reporterName }: Pick<Case, 'reporterName'>): string {
+  return reporterName || i18n.t('terms.unnamedFinder');
+}
+
 export function formatCaseNo(record: Pick<Case, 'caseNo'>): string {
   return record.caseNo || i18n.t('terms.numberPending');
 }

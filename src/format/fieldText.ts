@@ -3,7 +3,15 @@ import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
 import { i18n } from '@/i18n';
 import { terms } from '@/i18n/sections';
-import type { Case, CaseStatus, DisinfectionMethod, DisinfectionPlace, DisposalMethod, Species } from '@/types/api';
+import type {
+  Case,
+  CaseOrigin,
+  CaseStatus,
+  DisinfectionMethod,
+  DisinfectionPlace,
+  DisposalMethod,
+  Species,
+} from '@/types/api';
 
 import { formatCause, formatVillageWithTownship } from './caseText';
 import { formatArea, formatCoordinates, formatWeight } from './numberText';
@@ -25,6 +33,8 @@ export type FieldValues = Partial<Record<FieldName, unknown>> &
 export function isSameField(field: FieldName, first: FieldValues, second: FieldValues): boolean {
   const [firstValue, secondValue] = [first[field] || undefined, second[field] || undefined];
   if (field === 'lat') return firstValue === secondValue && first.lng === second.lng;
+  // A case that an earlier release cached or queued has no origin.
+  if (field === 'origin') return (firstValue ?? 'farm') === (secondValue ?? 'farm');
   if (firstValue === secondValue) return true;
   return TIME_FIELDS.includes(field) && Date.parse(String(firstValue)) === Date.parse(String(secondValue));
 }
@@ -68,6 +78,8 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
       return formatCause(String(value));
     case 'species':
       return i18n.t(`terms.species.${value as Species}`);
+    case 'origin':
+      return i18n.t(`terms.origin.${value as CaseOrigin}`);
     case 'toStatus':
       return i18n.t(`terms.status.${value as CaseStatus}`);
     case 'place':

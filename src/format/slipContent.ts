@@ -6,7 +6,7 @@ import type { Signature } from '@/domain/signature';
 import { i18n } from '@/i18n';
 import type { Case, Photo, SignedFigures } from '@/types/api';
 
-import { formatAnimals, formatCause, formatVillageWithTownship } from './caseText';
+import { formatAnimals, formatCause, formatOrigin, formatReporter, formatVillageWithTownship } from './caseText';
 import { joinDetails } from './listText';
 import { formatNumber, formatWeight } from './numberText';
 import { formatPattern } from './timeText';
@@ -80,7 +80,11 @@ export function listSlipSections(record: Case, signature: Signature | undefined)
 
   return [
     buildSection(t('slip.farm'), [
-      [t('slip.keeper'), `${record.reporterName} · ${formatPhone(record.reporterPhone)}`],
+      [t('terms.field.origin'), formatOrigin(record)],
+      [
+        t(record.origin === 'ownerless' ? 'terms.finder' : 'slip.keeper'),
+        `${formatReporter(record)} · ${formatPhone(record.reporterPhone)}`,
+      ],
       [t('terms.field.regionId'), formatVillageWithTownship(record)],
       [t('terms.field.sourceCallAt'), formatFullTime((inspection ?? record).sourceCallAt)],
     ]),

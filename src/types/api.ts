@@ -14,6 +14,7 @@ export type CaseEdit = Schemas['CaseEdit'];
 export type CaseEvent = Schemas['CaseEvent'];
 export type CaseList = Schemas['CaseList'];
 export type CaseStamp = Schemas['CaseStamp'];
+export type CaseOrigin = Schemas['CaseOrigin'];
 export type CaseStatus = Schemas['CaseStatus'];
 export type Collector = Schemas['Collector'];
 export type CollectRequirement = Schemas['CollectRequirement'];

@@ -73,10 +73,10 @@ function buildCreation({ id, original, items, user }: FollowUp, arrival: Omit<Tr
   const edits = items.map(({ write }) => write).filter(({ type }) => type === 'editCase');
   const report = edits.reduce((record, edit) => applyWrite(record, edit, user) ?? record, original);
   const { regionId, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, village, township } = report;
-  const { species, reportedHead, estimatedWeightKg, isEpidemicSuspected } = report;
+  const { origin, species, reportedHead, estimatedWeightKg, isEpidemicSuspected } = report;
   const { lat, lng } = arrival.seenPin ?? report;
   const call = { regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt };
-  const animals = { species, reportedHead, estimatedWeightKg, isEpidemicSuspected };
+  const animals = { origin, species, reportedHead, estimatedWeightKg, isEpidemicSuspected };
   return {
     type: 'createCase',
     body: { id, originalCaseId: original.id, createdAt: arrival.at, ...call, ...animals },

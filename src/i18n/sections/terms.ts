@@ -80,7 +80,11 @@ export const terms = defineSection({
       site_disinfection: 'site disinfection',
       arrival: 'arrival at the site',
     },
+    finder: 'Finder',
+    unnamedFinder: 'Unnamed finder',
+    origin: { farm: 'Farm', ownerless: 'Ownerless', cull: 'Cull' },
     field: {
+      origin: 'Origin',
       regionId: 'Village',
       lat: 'Pin on the map',
       reporterName: 'Reporter name',
@@ -195,7 +199,11 @@ export const terms = defineSection({
       site_disinfection: '现场消毒',
       arrival: '确认到场',
     },
+    finder: '发现人',
+    unnamedFinder: '未留名发现人',
+    origin: { farm: '养殖场户', ownerless: '无主', cull: '扑杀' },
     field: {
+      origin: '来源',
       regionId: '所在村',
       lat: '地图位置',
       reporterName: '上报人',

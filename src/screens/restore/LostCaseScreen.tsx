@@ -31,6 +31,7 @@ import { listTimelineRows, type TimelineRow } from './timelineRows';
 
 /** In the order of the New case form. */
 const REPORT_FIELDS: FieldName[] = [
+  'origin',
   'reporterPhone',
   'sourceCallAt',
   'reporterName',

@@ -15,7 +15,7 @@ import { useIsNarrow } from '@/components/useIsNarrow';
 import { needsReview } from '@/domain/anomalies';
 import { getLoad } from '@/domain/caseFacts';
 import { formatPhone } from '@/domain/phone';
-import { formatAnimals, formatCaseNo, formatVillage } from '@/format/caseText';
+import { formatAnimals, formatCaseNo, formatReporter, formatVillage } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
 import { formatWeight } from '@/format/numberText';
 import { useDialer } from '@/screens/shared/useDialer';
@@ -74,9 +74,12 @@ export function CaseEssentials({ record, shownAnomalies }: { record: Case; shown
         </Row>
         <Row
           leading={<IconCircle name="account-outline" />}
-          title={record.reporterName}
-          subtitle={joinDetails(t('review.evidence.keeper'), formatPhone(record.reporterPhone))}
-          trailing={renderCallButton(record.reporterName, record.reporterPhone)}
+          title={formatReporter(record)}
+          subtitle={joinDetails(
+            t(record.origin === 'ownerless' ? 'terms.finder' : 'review.evidence.keeper'),
+            formatPhone(record.reporterPhone),
+          )}
+          trailing={renderCallButton(formatReporter(record), record.reporterPhone)}
         />
         {record.collectorName !== undefined && (
           <Row

@@ -4,7 +4,7 @@ import { getPosition } from '@/domain/distance';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
 import { isTrackTruncated, listTripGaps, measureDurationMs } from '@/domain/tripGaps';
-import { formatAnimals, formatCause, formatVillageWithTownship } from '@/format/caseText';
+import { formatAnimals, formatCause, formatOrigin, formatReporter, formatVillageWithTownship } from '@/format/caseText';
 import { formatDisinfection, formatEventDetail, type TimedSubject } from '@/format/historyText';
 import { joinDetails } from '@/format/listText';
 import { formatCoordinates, formatDistance, formatWeight } from '@/format/numberText';
@@ -30,7 +30,7 @@ export function describeCall(record: Case, now: number): StepDescription {
   return {
     at: sourceCallAt,
     details: [
-      joinDetails(record.reporterName, formatPhone(sourceCallPhone)),
+      joinDetails(formatOrigin(record), formatReporter(record), formatPhone(sourceCallPhone)),
       formatVillageWithTownship(record),
       creation && i18n.t('trace.loggedBy', { name: creation.by.name, time: formatTime(creation.at, now) }),
     ],

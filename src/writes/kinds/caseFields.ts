@@ -7,6 +7,7 @@ const REPORT_FIELDS = [
   'species',
   'reportedHead',
   'estimatedWeightKg',
+  'origin',
   'reporterName',
   'reporterPhone',
   'sourceCallPhone',

@@ -9,9 +9,10 @@ import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatPhone } from '@/domain/phone';
-import { formatRegion } from '@/format/caseText';
+import { formatRegion, formatReporter } from '@/format/caseText';
 import { listOtherTimes } from '@/format/historyText';
 import { formatTime } from '@/format/timeText';
+import { OriginMark } from '@/screens/shared/OriginMark';
 import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useDialer } from '@/screens/shared/useDialer';
 import type { Case } from '@/types/api';
@@ -26,7 +27,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
     <Card className="pt-1">
       <Row
         leading={<IconCircle name="account-outline" />}
-        title={record.reporterName}
+        title={formatReporter(record)}
         subtitle={[formatPhone(record.reporterPhone), record.township && formatRegion(record.township)]
           .filter(Boolean)
           .join(' · ')}
@@ -41,6 +42,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
           </View>
         }
       >
+        <OriginMark record={record} />
         <TimeNotes notes={listOtherTimes({ sentAt: record.sourceCallSentAt }, now)} />
       </Row>
       <View className="flex-row gap-2 px-3 pb-3">
@@ -49,7 +51,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
           variant="tint"
           icon="phone"
           label={t('common.call')}
-          accessibilityLabel={t('caseDetail.callPerson', { name: record.reporterName })}
+          accessibilityLabel={t('caseDetail.callPerson', { name: formatReporter(record) })}
           onPress={() => dialPhone(record.reporterPhone)}
           className="flex-1"
         />

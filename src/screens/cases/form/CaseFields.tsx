@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,12 +10,14 @@ import { SpeciesField } from '@/components/fields/SpeciesField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsNarrow } from '@/components/useIsNarrow';
 import { normalizePhone } from '@/domain/phone';
 import { useDialer } from '@/screens/shared/useDialer';
 import { useUser } from '@/services/ServicesContext';
+import type { CaseOrigin } from '@/types/api';
 
-import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import { type CaseFormInput, type CaseFormOutput, ORIGINS } from './caseFormSchema';
 import { LocationFields } from './LocationFields';
 
 interface CaseFieldsProps {
@@ -24,14 +26,22 @@ interface CaseFieldsProps {
   phoneNotice?: ReactNode;
   /** Called just before the reporter is dialled. */
   onCall?: () => void;
+  isOriginFixed?: boolean;
 }
 
-export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): ReactNode {
+export function CaseFields({ form, phoneNotice, onCall, isOriginFixed = false }: CaseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { dialPhone, dialerDialog } = useDialer();
   const user = useUser();
   const isNarrow = useIsNarrow();
   const { control } = form;
+  const origin = useWatch({ control, name: 'origin' });
+  const isOwnerless = origin === 'ownerless';
+
+  function selectOrigin(selectedOrigin: CaseOrigin): void {
+    form.setValue('origin', selectedOrigin);
+    form.clearErrors('reporterName');
+  }
 
   async function callReporter(): Promise<void> {
     await form.trigger('reporterPhone', { shouldFocus: true });
@@ -43,11 +53,19 @@ export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): Reac
 
   return (
     <>
+      {!isOriginFixed && (
+        <SegmentedControl
+          label={t('terms.field.origin')}
+          segments={ORIGINS.map((value) => ({ value, label: t(`terms.origin.${value}`) }))}
+          selectedValue={origin}
+          onSelect={selectOrigin}
+        />
+      )}
       <TextField
         hasNextInput
         control={control}
         name="reporterPhone"
-        label={t('terms.field.reporterPhone')}
+        label={t(isOwnerless ? 'caseForm.finderPhone' : 'terms.field.reporterPhone')}
         icon="phone-incoming-outline"
         inputMode="tel"
         action={
@@ -64,7 +82,7 @@ export function CaseFields({ form, phoneNotice, onCall }: CaseFieldsProps): Reac
         <TextField
           control={control}
           name="reporterName"
-          label={t('terms.field.reporterName')}
+          label={t(isOwnerless ? 'caseForm.finderName' : 'terms.field.reporterName')}
           icon="account-outline"
           autoCapitalize="words"
         />

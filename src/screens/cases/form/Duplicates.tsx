@@ -11,7 +11,7 @@ import { Row } from '@/components/Row';
 import { getLoad } from '@/domain/caseFacts';
 import { listLikelyDuplicates } from '@/domain/farmHistory';
 import { formatPhone, isSameCaller, normalizePhone } from '@/domain/phone';
-import { formatAnimals, formatCaseSummary, formatVillageWithTownship } from '@/format/caseText';
+import { formatAnimals, formatCaseSummary, formatReporter, formatVillageWithTownship } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';
 import { formatAge } from '@/format/timeText';
 import { selectCases } from '@/store/cases';
@@ -73,7 +73,7 @@ export function DuplicateDialog({ duplicates, onOpenCase, onSave, onClose }: Dup
         {duplicates.map((record) => (
           <Row
             key={record.id}
-            title={record.reporterName}
+            title={formatReporter(record)}
             subtitle={[
               formatPhone(record.reporterPhone),
               formatVillageWithTownship(record),

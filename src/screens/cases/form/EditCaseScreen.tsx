@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canEditCase } from '@/domain/caseAccess';
+import { findEvent } from '@/domain/caseFacts';
 import { pickChangedFields } from '@/domain/changedFields';
 import { buildDraftKey } from '@/domain/drafts';
 import { formatCaseNo } from '@/format/caseText';
@@ -78,7 +79,7 @@ function EditCaseForm({ record: currentRecord }: { record: Case }): ReactNode {
       saveLabel={t('common.saveChanges')}
       draftForm={draftForm}
     >
-      <CaseFields form={draftForm.form} />
+      <CaseFields form={draftForm.form} isOriginFixed={findEvent(record, 'collected') !== undefined} />
     </FormScreen>
   );
 }

@@ -51,6 +51,7 @@ export function NewCaseScreen({ navigation, route }: ScreenProps<'NewCase'>): Re
     draftKey,
     schema: useCaseFormSchema(draftKey),
     defaultValues: {
+      origin: 'farm',
       reporterPhone: '',
       sourceCallAt: clock.getTimestamp(),
       reporterName: '',

@@ -4,19 +4,22 @@ import { z } from 'zod';
 import {
   headSchema,
   measurementSchema,
+  optionalTextSchema,
   pinSchema,
-  shortTextSchema,
   speciesSchema,
   timeSchema,
 } from '@/domain/fieldSchemas';
 import { formatPhone } from '@/domain/phone';
 import { usePhoneSchema } from '@/screens/shared/usePhoneSchema';
-import type { Case } from '@/types/api';
+import type { Case, CaseOrigin } from '@/types/api';
+
+export const ORIGINS = ['farm', 'ownerless', 'cull'] as const satisfies CaseOrigin[];
 
 const caseFormSchema = z.object({
+  origin: z.enum(ORIGINS),
   reporterPhone: z.string(),
   sourceCallAt: timeSchema,
-  reporterName: shortTextSchema,
+  reporterName: optionalTextSchema,
   regionId: z.string().min(1, 'villageRequired'),
   pin: pinSchema,
   species: speciesSchema,
@@ -31,11 +34,19 @@ export type CaseFormOutput = z.output<typeof caseFormSchema>;
 export type CaseFormControl = Control<CaseFormInput, unknown, CaseFormOutput>;
 
 export function useCaseFormSchema(draftKey: string, record?: Case): z.ZodType<CaseFormOutput, CaseFormInput> {
-  return caseFormSchema.extend({ reporterPhone: usePhoneSchema(draftKey, 'reporterPhone', record?.reporterPhone) });
+  return caseFormSchema
+    .extend({ reporterPhone: usePhoneSchema(draftKey, 'reporterPhone', record?.reporterPhone) })
+    .refine(({ origin, reporterName }) => origin === 'ownerless' || reporterName !== '', {
+      path: ['reporterName'],
+      message: 'required',
+      // By default zod skips this while another field is invalid.
+      when: () => true,
+    });
 }
 
 export function toCaseFormInput(record: Case): CaseFormInput {
   return {
+    origin: record.origin ?? 'farm',
     reporterPhone: formatPhone(record.reporterPhone),
     sourceCallAt: record.sourceCallAt,
     reporterName: record.reporterName,

@@ -16,10 +16,11 @@ import { VerificationBadge } from '@/components/VerificationBadge';
 import { getLoad } from '@/domain/caseFacts';
 import { formatPhone } from '@/domain/phone';
 import { isWithCollector } from '@/domain/transitions';
-import { formatAnimals, formatCaseNo, formatRegion, formatVillage } from '@/format/caseText';
+import { formatAnimals, formatCaseNo, formatRegion, formatReporter, formatVillage } from '@/format/caseText';
 import { formatAge } from '@/format/timeText';
 import { CaseSyncStatus } from '@/screens/shared/CaseSyncStatus';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
+import { OriginMark } from '@/screens/shared/OriginMark';
 import { useUser } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { useAppSelector } from '@/store/hooks';
@@ -81,7 +82,7 @@ export const CaseRow = memo(function CaseRow({ record, target, hasKeeper }: Case
         </Text>
         {hasKeeper && (
           <View className="flex-row flex-wrap gap-x-2">
-            <Text variant="label">{record.reporterName}</Text>
+            <Text variant="label">{formatReporter(record)}</Text>
             <Text variant="label" color="secondary">
               {formatPhone(record.reporterPhone)}
             </Text>
@@ -94,6 +95,7 @@ export const CaseRow = memo(function CaseRow({ record, target, hasKeeper }: Case
             {formatCaseNo(record)}
           </Text>
         )}
+        <OriginMark record={record} />
         <EpidemicMark record={record} />
         {record.verification && record.verification !== 'verified' && (
           <VerificationBadge isInline verification={record.verification} />

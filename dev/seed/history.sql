@@ -46,6 +46,12 @@ FROM calls
 JOIN LATERAL (SELECT parent.lat, parent.lng FROM regions village JOIN regions parent ON parent.id = village.parent_id
               WHERE village.id = village_id) AS township ON true;
 
+-- Most calls repeat an earlier one of their county. A few of the first farms call often.
+UPDATE history SET (village_id, lat, lng, phone) = (first_call.village_id, first_call.lat, first_call.lng, first_call.phone)
+FROM (SELECT id, county_id, 1 + floor(power(serial * 0.618 % 1, 3) * count(*) OVER (PARTITION BY county_id) / 3) AS farm_number FROM history) repeat_call
+JOIN (SELECT *, row_number() OVER (PARTITION BY county_id ORDER BY serial) AS farm_number FROM history) first_call USING (county_id, farm_number)
+WHERE history.id = repeat_call.id;
+
 CREATE TEMPORARY VIEW disposed_history AS SELECT * FROM history WHERE NOT is_cancelled;
 
 INSERT INTO case_number_counters SELECT county_id, business_date, max(sequence) FROM history GROUP BY 1, 2;
@@ -54,8 +60,8 @@ INSERT INTO cases (id, case_no, county_id, region_id, lat, lng, reporter_name, r
                    source_call_at, species, reported_head, estimated_weight_kg, status, collector_id, vehicle_id, plant_id,
                    accepted_at, cancel_reason, created_by, created_at, updated_at, version)
 SELECT id, code || to_char(business_date, '-YYYYMMDD-') || lpad(sequence::text, 3, '0'), county_id, village_id, lat, lng,
-       pg_temp.pick_random('{Wang,Li,Zhang,Hu,Xu,Guo,Yang,Huang,Zhu,Lu}') || ' '
-           || pg_temp.pick_random('{Jianguo,Dehua,Guoqing,Xiuying,Fugui,Meilan,Yongsheng,Chunhua}'),
+       ('{Wang,Li,Zhang,Hu,Xu,Guo,Yang,Huang,Zhu,Lu}'::text[])[1 + phone::bigint % 10] || ' '
+           || ('{Jianguo,Dehua,Guoqing,Xiuying,Fugui,Meilan,Yongsheng,Chunhua}'::text[])[1 + phone::bigint / 10 % 8],
        phone, phone, called_at, species, head, ceil(weight_kg / 10) * 10,
        CASE WHEN is_cancelled THEN 'cancelled' ELSE 'disposed' END::case_status,
        collector_id, 'vehicle-' || collector_id, plant_id, called_at + interval '10 minutes',
@@ -128,4 +134,13 @@ FROM decided;
 
 DROP VIEW disposed_history;
 
+-- Wuxue's most frequent caller made their last two calls from a second phone, which leaves two farms to merge.
+UPDATE cases SET reporter_phone = '13871936688', source_call_phone = '13871936688' WHERE id IN (
+    SELECT id FROM history WHERE phone = (SELECT mode() WITHIN GROUP (ORDER BY phone) FROM history WHERE county_id = '421182')
+    ORDER BY called_at DESC LIMIT 2);
+
 SELECT rebuild_farms();
+
+UPDATE farms SET kind = 'commercial', is_provisional = false, herd_sizes = jsonb_build_object('pig', case_count * 60),
+                 registration_no = county_id || '01' || right(phones[1], 7), insurer = 'PICC', policy_no = 'PIAG' || right(phones[1], 8)
+FROM (SELECT farm_id, count(*) AS case_count FROM cases GROUP BY farm_id) calls WHERE id = farm_id AND case_count >= 8;

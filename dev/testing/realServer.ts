@@ -24,7 +24,7 @@ export async function startRealServer(): Promise<RealServer> {
   async function stop(): Promise<void> {
     await server?.stop();
     await dropDatabase(databaseUrl);
-    rmSync(photoDirectory, { recursive: true });
+    rmSync(photoDirectory, { recursive: true, force: true });
   }
 
   try {

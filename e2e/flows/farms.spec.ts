@@ -1,6 +1,78 @@
+import { reportTenTimes } from '../support/farms';
 import { expect, test } from '../support/fixtures';
-import { listCases, pickVillage } from '../support/steps';
+import { listCases, openCase, pickVillage } from '../support/steps';
 import { VILLAGE } from '../support/testData';
+
+test("one farm's ten reports, under three spellings and two phones, are merged and totalled", async ({
+  openPhone,
+  api,
+}) => {
+  await reportTenTimes(api);
+  const dispatcher = await openPhone('dispatcher');
+  await openCase(dispatcher);
+  await dispatcher.press(/^Wang Jianguo/);
+
+  await dispatcher.press(/^Merge Wang/);
+  await dispatcher.doubleTap('Merge');
+  await dispatcher.expectText('10 cases');
+
+  const supervisor = await openPhone('province');
+  await supervisor.openTab('Trace');
+  await supervisor.choose('Farms');
+  for (const searchText of ['王建国', '13871930002']) {
+    await supervisor.search('nobody');
+    await supervisor.expectText('No farm matches');
+    await supervisor.search(searchText);
+    await expect(supervisor.getButton(/^Wang Jianguo/)).toHaveCount(1);
+  }
+  await supervisor.press(/^Wang Jianguo/);
+  await supervisor.expectText('Pig × 30');
+  await supervisor.press('Export history');
+  await expect
+    .poll(async () => (await supervisor.getState()).activity.join())
+    .toContain('Farm history Wang Jianguo.xlsx');
+});
+
+test("the caller's number fills the form without signal, and the case joins their farm", async ({ openPhone, api }) => {
+  const { farmId } = await api.buildCase({ status: 'cancelled', reporterName: 'Wang Jianguo' });
+  const phone = await openPhone('dispatcher');
+  await phone.page.waitForFunction((id) => window.phone!.store.getState().farms[id], farmId!);
+  await phone.goOffline();
+  await phone.press('New case');
+
+  await phone.fill('Caller phone', '138 7193 2057');
+  await phone.press('Use');
+  await phone.fill('Caller phone', '139 7172 4406');
+  await phone.fill('Estimated weight', '90');
+  await phone.press('Save case');
+  await phone.goOnline();
+
+  await expect.poll(() => listCases(api)).toMatchObject([{ farmId, reporterName: 'Wang Jianguo' }, { farmId }]);
+});
+
+test("an offline edit of a farm survives Back, and is applied over a colleague's", async ({ openPhone, api }) => {
+  const { farmId } = await api.buildCase({ status: 'new', reporterName: 'Wang Jianguo' });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.press(/^Wang Jianguo/);
+  await phone.press('Edit farm');
+  await phone.goOffline();
+  await phone.fill('Insurer', 'PICC');
+  await phone.press('Back');
+  await phone.press('Edit farm');
+  await phone.press('Continue');
+  await phone.press('Save changes');
+  await api.dispatcher.request('PATCH', `/farms/${farmId}`, { version: 1, insurer: 'CPIC', policyNo: 'P-77' });
+
+  await phone.goOnline();
+  await phone.press(/was not sent/);
+  await phone.press('Review');
+  await phone.press('Apply my change');
+
+  await expect
+    .poll(() => api.dispatcher.request('GET', `/farms/${farmId}`))
+    .toMatchObject({ insurer: 'PICC', policyNo: 'P-77' });
+});
 
 test('carcasses in a river are logged from the hotline, without a keeper', async ({ openPhone, api }) => {
   const phone = await openPhone('dispatcher');

@@ -22,6 +22,10 @@ export function canCreateCase(user: User): boolean {
   return user.role === 'dispatcher' || user.role === 'collector';
 }
 
+export function canReadFarms(user: User): boolean {
+  return user.role !== 'plant';
+}
+
 export function canReadReports(user: User): boolean {
   return user.role === 'dispatcher' || user.role === 'supervisor';
 }

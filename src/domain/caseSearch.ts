@@ -39,7 +39,7 @@ function getOwnerId(record: Case): string {
 }
 
 /** Like normalizeSearchText, for text that can also be a phone number, or the start of one. */
-function normalizeQuery(searchText: string): string {
+export function normalizeQuery(searchText: string): string {
   return normalizePhone(searchText)?.replace(',', '') ?? normalizeSearchText(searchText).replace(/^\+86/, '');
 }
 

@@ -1,4 +1,5 @@
-export type DraftFormName = 'newCase' | 'editCase' | 'assign' | 'inspection' | 'disinfection' | 'receipt' | 'reason';
+export type DraftFormName =
+  'newCase' | 'editCase' | 'editFarm' | 'assign' | 'inspection' | 'disinfection' | 'receipt' | 'reason';
 
 export type FormValues = Record<string, unknown>;
 
@@ -15,7 +16,7 @@ export interface Draft {
   savedAt?: string;
 }
 
-/** targetId is the id of the case, or of the disinfection that is being edited. */
+/** targetId is the id of the case, or of the disinfection or the farm that is being edited. */
 export function buildDraftKey(formName: DraftFormName, targetId: string, ...qualifiers: string[]): string {
   return [formName, targetId, ...qualifiers].join(':');
 }

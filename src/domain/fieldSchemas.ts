@@ -9,6 +9,7 @@ import { lacksAreaCode, normalizePhone } from './phone';
 export const MAX_QUANTITY = 100_000;
 const MAX_SHORT_TEXT_LENGTH = 60;
 export const MAX_LONG_TEXT_LENGTH = 500;
+const MAX_HERD_SIZE_DIGIT_COUNT = 8;
 const MIN_MEASUREMENT = 0.1;
 
 export const optionalTextSchema = z.string().trim().max(MAX_SHORT_TEXT_LENGTH, 'textTooLong');
@@ -44,6 +45,13 @@ const numberSchema = z
   .pipe(z.number().positive('notPositive').max(MAX_QUANTITY, 'numberTooLarge'));
 
 export const headSchema = numberSchema.pipe(z.int('notWholeNumber'));
+
+/** A flock can be far larger than any one report. A field that is left empty has no value. */
+export const herdSizeSchema = z
+  .string()
+  .transform((text) => text.normalize('NFKC').trim())
+  .pipe(z.string().regex(/^\d*$/, 'notANumber').max(MAX_HERD_SIZE_DIGIT_COUNT, 'textTooLong'))
+  .transform((digits) => Number(digits) || undefined);
 
 /** A weight or an area. */
 export const measurementSchema = numberSchema.pipe(z.number().min(MIN_MEASUREMENT, 'numberTooSmall'));

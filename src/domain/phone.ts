@@ -39,12 +39,17 @@ export function isMobilePhone(phone: string): boolean {
   return MOBILE_NUMBER.test(phone);
 }
 
-function isHotline(phone: string): boolean {
+export function isHotline(phone: string): boolean {
   return HOTLINE_NUMBER.test(phone);
 }
 
-export function removeExtension(phone: string): string {
+function removeExtension(phone: string): string {
   return phone.replace(/,\d+$/, '');
+}
+
+/** Returns the digits that a number has with and without its area code and its extension. */
+export function getPhoneSuffix(phone: string): string {
+  return removeExtension(phone).slice(-7);
 }
 
 export function lacksAreaCode(phone: string): boolean {

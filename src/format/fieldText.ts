@@ -10,10 +10,12 @@ import type {
   DisinfectionMethod,
   DisinfectionPlace,
   DisposalMethod,
+  Farm,
   Species,
 } from '@/types/api';
 
 import { formatCause, formatVillageWithTownship } from './caseText';
+import { formatHerdSizes, formatPhones } from './farmText';
 import { formatArea, formatCoordinates, formatWeight } from './numberText';
 import { formatDayAndTime } from './timeText';
 
@@ -33,6 +35,8 @@ export type FieldValues = Partial<Record<FieldName, unknown>> &
 export function isSameField(field: FieldName, first: FieldValues, second: FieldValues): boolean {
   const [firstValue, secondValue] = [first[field] || undefined, second[field] || undefined];
   if (field === 'lat') return firstValue === secondValue && first.lng === second.lng;
+  if (field === 'phones' || field === 'herdSizes')
+    return formatField(field, first, 0) === formatField(field, second, 0);
   // A case that an earlier release cached or queued has no origin.
   if (field === 'origin') return (firstValue ?? 'farm') === (secondValue ?? 'farm');
   if (firstValue === secondValue) return true;
@@ -78,6 +82,12 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
       return formatCause(String(value));
     case 'species':
       return i18n.t(`terms.species.${value as Species}`);
+    case 'phones':
+      return formatPhones(value as Farm['phones']);
+    case 'herdSizes':
+      return formatHerdSizes(value as Farm['herdSizes']);
+    case 'kind':
+      return i18n.t(`farms.kind.${value as Farm['kind']}`);
     case 'origin':
       return i18n.t(`terms.origin.${value as CaseOrigin}`);
     case 'toStatus':

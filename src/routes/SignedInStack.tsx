@@ -2,7 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 
 import { ScreenBannerContext } from '@/components/Screen';
-import { canCreateCase, canReadReports } from '@/domain/caseAccess';
+import { canCreateCase, canReadFarms, canReadReports } from '@/domain/caseAccess';
 import { AssignScreen } from '@/screens/cases/AssignScreen';
 import { CaseCodeScreen } from '@/screens/cases/CaseCodeScreen';
 import { DeliverScreen } from '@/screens/cases/DeliverScreen';
@@ -11,6 +11,10 @@ import { EditCaseScreen } from '@/screens/cases/form/EditCaseScreen';
 import { NewCaseScreen } from '@/screens/cases/form/NewCaseScreen';
 import { DisinfectionScreen } from '@/screens/disinfection/DisinfectionScreen';
 import { EarTagsScreen } from '@/screens/ear-tags/EarTagsScreen';
+import { EditFarmScreen } from '@/screens/farms/EditFarmScreen';
+import { FarmCasesScreen } from '@/screens/farms/FarmCasesScreen';
+import { FarmConflictScreen } from '@/screens/farms/FarmConflictScreen';
+import { FarmScreen } from '@/screens/farms/FarmScreen';
 import { InspectionScreen } from '@/screens/inspection/InspectionScreen';
 import { PhotoViewerScreen } from '@/screens/photos/PhotoViewerScreen';
 import { ReceiptScreen } from '@/screens/plant/ReceiptScreen';
@@ -59,6 +63,18 @@ export function SignedInStack(): ReactNode {
         <Stack.Screen name="Slip" component={SlipScreen} />
         <Stack.Screen name="CaseTrace" component={CaseTraceScreen} />
         {user.role !== 'plant' && <Stack.Screen name="Playback" component={PlaybackScreen} />}
+        {canReadFarms(user) && (
+          <>
+            <Stack.Screen name="Farm" component={FarmScreen} />
+            <Stack.Screen name="FarmCases" component={FarmCasesScreen} />
+          </>
+        )}
+        {user.role === 'dispatcher' && (
+          <>
+            <Stack.Screen name="EditFarm" component={EditFarmScreen} />
+            <Stack.Screen name="FarmConflict" component={FarmConflictScreen} />
+          </>
+        )}
         {canReadReports(user) && (
           <>
             <Stack.Screen name="ReportCases" component={ReportCasesScreen} />

@@ -8,6 +8,7 @@ import type {
   AnomalyQuery,
   CaseList,
   CaseQuery,
+  FarmQuery,
   Region,
   ReportQuery,
   TraceList,
@@ -32,6 +33,7 @@ export interface Page<Item> {
 export const { endpoints: reads } = readsApi.injectEndpoints({
   endpoints: ({ query, infiniteQuery }) => ({
     getReport: query(defineRead(({ reports }, filter: ReportQuery) => reports.fetchReport(filter))),
+    getFarm: query(defineRead(({ farmCache }, farmId: string) => farmCache.fetchFarm(farmId))),
     getTrack: query(defineRead(({ api }, filter: TrackQuery) => api.get('/tracks', { query: filter }))),
     listVehicleCases: query(defineRead(listVehicleCases)),
     listUpperRegions: query(defineRead(listUpperRegions)),
@@ -47,12 +49,18 @@ export const { endpoints: reads } = readsApi.injectEndpoints({
     listAnomalies: infiniteQuery(
       definePagedRead(({ api }, filter: AnomalyQuery) => api.get('/anomalies', { query: filter })),
     ),
+    listFarms: infiniteQuery(definePagedRead(({ api }, filter: FarmQuery) => api.get('/farms', { query: filter }))),
     listReportCases: infiniteQuery(definePagedRead(listCases)),
     // The case list draws from the cache, which each write updates.
     listCases: infiniteQuery({ ...definePagedRead(listCases), providesTags: [] }),
 
     refreshCase: query(defineRefresh(({ caseCache }, caseId: string) => caseCache.fetchCase(caseId))),
-    refreshCases: query(defineRefresh(listCases)),
+    refreshFarms: query(defineRefresh<void>(({ farmCache }) => farmCache.syncFarms())),
+    // A sent merge gives the farm cases that the phone may lack.
+    refreshFarmCases: query({
+      ...defineRefresh((services, farmId: string) => listCases(services, { farmId })),
+      providesTags: [SERVER_DATA],
+    }),
     refreshOpenCases: query(defineRefresh<void>(({ caseSync }) => caseSync.syncOpenCases())),
     refreshDisposedCases: query(
       defineRefresh(({ caseSync }, firstDate: string) => caseSync.syncDisposedCases(firstDate)),

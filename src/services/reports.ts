@@ -21,6 +21,7 @@ export interface Reports {
   /** Falls back to the phone's copy, if its last report was for the same query. */
   fetchReport: (query: ReportQuery) => Promise<DatedReport>;
   shareWorkbook: (query: ReportQuery, fileName: string) => Promise<void>;
+  shareFarmWorkbook: (farmId: string, fileName: string) => Promise<void>;
 }
 
 export function createReports({ api, clock, device, openCache }: UserContext): Reports {
@@ -43,6 +44,16 @@ export function createReports({ api, clock, device, openCache }: UserContext): R
     async shareWorkbook(query, fileName) {
       const content = await api.downloadFile('/reports/export', {
         query: { ...query, language: getLanguage() },
+        mimeType: WORKBOOK_MIME_TYPE,
+        timeoutMs: EXPORT_TIMEOUT_MS,
+      });
+      await device.shareFile({ name: fileName, mimeType: WORKBOOK_MIME_TYPE, content });
+    },
+
+    async shareFarmWorkbook(id, fileName) {
+      const content = await api.downloadFile('/farms/{id}/export', {
+        path: { id },
+        query: { language: getLanguage() },
         mimeType: WORKBOOK_MIME_TYPE,
         timeoutMs: EXPORT_TIMEOUT_MS,
       });

@@ -45,7 +45,11 @@ export function startSyncing(
 
   function refreshReference(): void {
     hasRefreshFailed = false;
-    const refresh = Promise.all([referenceCache.refreshLists(), referenceCache.refreshRegions()]);
+    const refresh = Promise.all([
+      referenceCache.refreshLists(),
+      referenceCache.refreshRegions(),
+      services.farmCache.syncFarms(),
+    ]);
     runInBackground(
       refresh.catch((error: unknown) => {
         hasRefreshFailed = true;
@@ -83,6 +87,7 @@ export function startSyncing(
       epidemicAlerts.announceNewSuspicions();
       services.caseChangeAlerts.announceChanges(selectServerCopies(before), selectServerCopies(after));
       services.anomalyQueue.refreshAfterChanges(selectServerCopies(before), selectServerCopies(after));
+      services.farmCache.syncAfterChanges(selectServerCopies(before), selectServerCopies(after));
       runInBackground(outbox.reconcileConflicts());
     }
     if (selectTrackedVehicleId(after) !== selectTrackedVehicleId(before)) runInBackground(tracking.refresh());

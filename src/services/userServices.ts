@@ -7,6 +7,7 @@ import { type CaseChangeAlerts, createCaseChangeAlerts } from './caseChangeAlert
 import { type CaseSync, createCaseSync } from './caseSync';
 import { createDrafts, type Drafts } from './drafts';
 import { createEpidemicAlerts, type EpidemicAlerts } from './epidemicAlerts';
+import { createFarmCache, type FarmCache } from './farmCache';
 import { createOutbox, type Outbox } from './outbox';
 import { createPhotos, type Photos } from './photos';
 import { createPositionReader, type PositionReader } from './position';
@@ -30,6 +31,7 @@ export interface UserServices {
   caseSync: CaseSync;
   drafts: Drafts;
   epidemicAlerts: EpidemicAlerts;
+  farmCache: FarmCache;
   lostWork: LostWork;
   outbox: Outbox;
   photos: Photos;
@@ -58,10 +60,12 @@ export async function loadUserServices(context: UserContext): Promise<UserServic
 async function loadStoredServices(context: UserContext): Promise<UserServices> {
   const caseCache = createCaseCache(context);
   const caseSync = createCaseSync(context, caseCache);
-  const outbox = createOutbox(context, caseCache);
+  const farmCache = createFarmCache(context);
+  const outbox = createOutbox(context, caseCache, farmCache);
   const position = createPositionReader(context);
   const stored = {
     caseCache,
+    farmCache,
     outbox,
     assignments: createAssignments(context),
     drafts: createDrafts(context, outbox),

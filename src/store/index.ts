@@ -10,6 +10,7 @@ import { assignmentsSlice } from './assignments';
 import { casesSlice } from './cases';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { farmsSlice } from './farms';
 import { lostWorkSlice } from './lostWork';
 import { outboxSlice } from './outbox';
 import { preferencesSlice } from './preferences';
@@ -26,6 +27,7 @@ const reduceSlices = combineSlices(
   casesSlice,
   connectionSlice,
   draftsSlice,
+  farmsSlice,
   lostWorkSlice,
   outboxSlice,
   preferencesSlice,

@@ -7,6 +7,10 @@ interface CaseParams {
   caseId: string;
 }
 
+interface FarmParams {
+  farmId: string;
+}
+
 export type TabParamList = {
   Cases: undefined;
   Arrivals: undefined;
@@ -19,7 +23,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Home: undefined;
-  NewCase: { draftKey: string } | undefined;
+  /** With farmId, the form starts with that farm's keeper, village and pin. */
+  NewCase: { draftKey?: string; farmId?: string } | undefined;
   EditCase: CaseParams;
   Assign: CaseParams;
   CaseDetail: CaseParams;
@@ -39,6 +44,10 @@ export type RootStackParamList = {
   Anomalies: { query: ReportQuery };
   /** With isFromQueue, a decision leads to the next anomaly that waits, and otherwise back. */
   Anomaly: CaseParams & { anomalyId: string; isFromQueue?: boolean };
+  Farm: FarmParams;
+  FarmCases: FarmParams;
+  EditFarm: FarmParams;
+  FarmConflict: { itemId: string };
   ChangePassword: undefined;
   LostWork: undefined;
   LostCase: CaseParams;

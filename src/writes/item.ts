@@ -13,7 +13,7 @@ const MAX_SILENT_ATTEMPT_COUNT = 3;
 
 /** What a write belongs to. The items of one subject keep their order, and those of two never wait for each other. */
 interface Subject {
-  type: 'case';
+  type: 'case' | 'farm';
   id: string;
 }
 

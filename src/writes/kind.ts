@@ -9,6 +9,8 @@ import type { Write } from './kinds';
 
 /** Everything that the app knows about one kind of write. The outbox and its screens name no kind themselves. */
 export interface WriteKind<OwnWrite extends Write> {
+  /** A case by default. A farm's kinds change no case, and kinds/farms.ts has their effects and comparisons. */
+  subjectType?: 'farm';
   /** `{id}` stands for write.recordId or, without one, the subject's id. */
   route: WriteRoute<OwnWrite['body']>;
   /** Returns the id of the photo file that is uploaded with the body. */
@@ -32,7 +34,7 @@ export interface WriteKind<OwnWrite extends Write> {
   /** Replaces the general text of a refusal. */
   formatRefusal?: (write: OwnWrite, failure: Failure) => string;
   /** The screen on which the user corrects a refused write. */
-  fixScreen?: 'EditCase' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection' | 'Anomaly';
+  fixScreen?: 'EditCase' | 'EditFarm' | 'CaseDetail' | 'Inspection' | 'EarTags' | 'Disinfection' | 'Anomaly';
   /** Returns the write of failedItem as write corrects it, or undefined if write is new work. */
   correct?: (write: OwnWrite, failedItem: OutboxItem) => Write | undefined;
 

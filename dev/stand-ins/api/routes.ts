@@ -51,6 +51,8 @@ export function createRouter(
         return { items: listStaff(user, 'dispatcher') };
       case 'GET /plants':
         return { items: [PLANT] };
+      case 'GET /farms/changes':
+        return { items: [], syncCursor: '0_0', isWhole: true };
       case 'GET /cases':
         return cases.listCases(user, query);
       case 'GET /case-deltas':

@@ -12,6 +12,7 @@ export const drafts = defineSection({
     form: {
       newCase: 'Unsaved case',
       editCase: 'Unsaved case edit',
+      editFarm: 'Unsaved farm edit',
       assign: 'Unsaved assignment',
       inspection: 'Unsaved inspection',
       disinfection: 'Unsaved disinfection',
@@ -30,6 +31,7 @@ export const drafts = defineSection({
     form: {
       newCase: '工单草稿',
       editCase: '工单修改草稿',
+      editFarm: '养殖场户修改草稿',
       assign: '派单草稿',
       inspection: '查勘草稿',
       disinfection: '消毒草稿',

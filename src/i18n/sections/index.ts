@@ -17,6 +17,7 @@ export { drafts } from './drafts';
 export { earTags } from './earTags';
 export { epidemic } from './epidemic';
 export { failures } from './failures';
+export { farms } from './farms';
 export { history } from './history';
 export { inspection } from './inspection';
 export { lostWork } from './lostWork';

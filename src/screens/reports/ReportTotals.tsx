@@ -11,7 +11,7 @@ import type { Report } from '@/types/api';
 import { BASES, type Basis, formatTonnes, getQuantities, KILOGRAMS_PER_TONNE } from './figures';
 
 interface ReportTotalsProps {
-  report: Report;
+  report: Pick<Report, 'totals'>;
   basis: Basis;
   onBasisChange: (basis: Basis) => void;
   onPress: () => void;

@@ -16,6 +16,7 @@ import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { useUserServices } from '@/services/ServicesContext';
 import { selectDraftCase } from '@/store/cases';
+import { selectFarm } from '@/store/farms';
 import { useAppSelector } from '@/store/hooks';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -25,6 +26,7 @@ import { useDraftText } from './useDraftText';
 const screensByFormName: Record<DraftFormName, keyof RootStackParamList> = {
   newCase: 'NewCase',
   editCase: 'EditCase',
+  editFarm: 'EditFarm',
   assign: 'Assign',
   inspection: 'Inspection',
   disinfection: 'Disinfection',
@@ -63,11 +65,17 @@ function DraftRow({ draft: { key, values, savedAt }, isReplacing }: { draft: Dra
   const record = useAppSelector((state) => selectDraftCase(state, key));
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { formName, targetId } = parseDraftKey(key);
+  const farm = useAppSelector((state) => selectFarm(state, targetId));
   const title = t(`drafts.form.${formName}`);
   const lines = listLines(getDraftChanges(values));
 
   function openForm(): void {
-    const params = { caseId: record?.id ?? targetId, disinfectionId: targetId, draftKey: key };
+    const params = {
+      caseId: record?.id ?? targetId,
+      disinfectionId: targetId,
+      farmId: formName === 'editFarm' ? targetId : undefined,
+      draftKey: key,
+    };
     navigation.dispatch(StackActions[isReplacing ? 'replace' : 'push'](screensByFormName[formName], params));
   }
 
@@ -79,7 +87,11 @@ function DraftRow({ draft: { key, values, savedAt }, isReplacing }: { draft: Dra
           leading={<IconCircle name="pencil-outline" tone="info" />}
           title={title}
           titleSuffix={
-            joinDetails(record && formatVillage(record.village), savedAt && formatTime(savedAt, now)) || undefined
+            joinDetails(
+              record && formatVillage(record.village),
+              farm?.keeperName,
+              savedAt && formatTime(savedAt, now),
+            ) || undefined
           }
           onPress={openForm}
         >

@@ -16,8 +16,10 @@ const offlineModesByRoute: Partial<Record<RouteName, 'cached' | 'unavailable'>> 
   Map: 'cached',
   Trace: 'cached',
   Reports: 'cached',
+  Farm: 'cached',
   Anomalies: 'unavailable',
   ChangePassword: 'unavailable',
+  FarmCases: 'unavailable',
   Playback: 'unavailable',
   ReportCases: 'unavailable',
 };

@@ -8,30 +8,31 @@ import { RowCard } from '@/components/Card';
 import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Text } from '@/components/Text';
-import { findLastChange } from '@/domain/caseFacts';
 import { type FieldName, type FieldValues, formatField, isSameField } from '@/format/fieldText';
 import { joinDetails } from '@/format/listText';
 import { formatTime } from '@/format/timeText';
 import { useUser } from '@/services/ServicesContext';
-import type { Case } from '@/types/api';
+import type { Person } from '@/types/api';
 import type { TargetComparison } from '@/writes/conflict';
 
 interface ComparisonCardProps {
   comparison: TargetComparison;
-  serverCopy: Case;
+  /** The last change on the server. */
+  theirChange?: { by: Person; at: string };
 }
 
 /** The user's values beside the server's, with the earlier value of each field. The differing fields come first. */
-export function ComparisonCard({ comparison, serverCopy }: ComparisonCardProps): ReactNode {
+export function ComparisonCard({ comparison, theirChange }: ComparisonCardProps): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const now = useNow();
   const { items, fields, mine, theirs } = comparison;
   const isDifferent = (field: FieldName): boolean => field in mine && !isSameField(field, mine, theirs);
-  const ownChange = { by: user, at: items.at(-1)?.createdAt ?? serverCopy.updatedAt };
+  const lastItem = items.at(-1);
+  const ownChange = lastItem && { by: user, at: lastItem.createdAt };
   const columns = [
     { title: t('conflict.yours'), icon: 'cellphone', tone: 'brand', change: ownChange },
-    { title: t('conflict.server'), icon: 'cloud-outline', tone: 'neutral', change: findLastChange(serverCopy) },
+    { title: t('conflict.server'), icon: 'cloud-outline', tone: 'neutral', change: theirChange },
   ] as const;
 
   return (

@@ -118,7 +118,11 @@ function ConflictReview({ serverCopy, items }: { serverCopy: Case; items: Outbox
       />
       {user.role === 'dispatcher' && <EvidenceSummary record={serverCopy} />}
       {comparisons.map((comparison) => (
-        <ComparisonCard key={comparison.items[0]?.id} comparison={comparison} serverCopy={serverCopy} />
+        <ComparisonCard
+          key={comparison.items[0]?.id}
+          comparison={comparison}
+          theirChange={findLastChange(serverCopy)}
+        />
       ))}
       <Section title={t('conflict.queuedWork')}>
         <ItemList items={items} />

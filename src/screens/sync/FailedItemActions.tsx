@@ -25,7 +25,12 @@ export function FailedItemActions({ item }: { item: OutboxItem }): ReactNode {
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { fixScreen, formatLabel } = getKind(item.write);
   // Each screen reads the parameters that it has.
-  const fixParams = { caseId: item.subject.id, disinfectionId: getTargetId(item), anomalyId: getTargetId(item) };
+  const fixParams = {
+    caseId: item.subject.id,
+    farmId: item.subject.id,
+    disinfectionId: getTargetId(item),
+    anomalyId: getTargetId(item),
+  };
   const discardDetails = [
     t('sync.discardDetail', { title: formatLabel(item.write) }),
     dependentCount > 0 && t('sync.discardDependents', { count: dependentCount }),

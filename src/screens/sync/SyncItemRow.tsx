@@ -53,7 +53,11 @@ export const SyncItemRow = memo(function SyncItemRow({ item }: { item: OutboxIte
               isCompact
               variant="outline"
               label={t('sync.review')}
-              onPress={() => navigation.navigate('Conflict', { caseId: item.subject.id })}
+              onPress={() =>
+                item.subject.type === 'farm'
+                  ? navigation.navigate('FarmConflict', { itemId: item.id })
+                  : navigation.navigate('Conflict', { caseId: item.subject.id })
+              }
             />
           )
         }

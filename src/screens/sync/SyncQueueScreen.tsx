@@ -20,6 +20,7 @@ import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCase } from '@/store/cases';
 import { selectIsOffline } from '@/store/connection';
 import { selectDrafts } from '@/store/drafts';
+import { selectServerFarms } from '@/store/farms';
 import { useAppSelector } from '@/store/hooks';
 import { selectItems, selectItemsBySubjectId } from '@/store/outbox';
 import { getWorstState, type OutboxItem } from '@/writes/item';
@@ -33,9 +34,9 @@ function rankByUrgency(items: OutboxItem[]): number {
 export function SyncQueueScreen(): ReactNode {
   const { t } = useTranslation();
   const items = useAppSelector(selectItems);
-  const itemsByCaseId = useAppSelector(selectItemsBySubjectId);
+  const itemsBySubjectId = useAppSelector(selectItemsBySubjectId);
   const draftList = <DraftList drafts={Object.values(useAppSelector(selectDrafts))} />;
-  const groups = [...itemsByCaseId].sort(([, first], [, second]) => rankByUrgency(second) - rankByUrgency(first));
+  const groups = [...itemsBySubjectId].sort(([, first], [, second]) => rankByUrgency(second) - rankByUrgency(first));
   const totals = SYNC_STATES.map((state) => ({
     icon: syncStyles[state].icon,
     label: t(`sync.state.${state}`),
@@ -62,8 +63,10 @@ export function SyncQueueScreen(): ReactNode {
       ) : (
         <FlashList
           data={groups}
-          keyExtractor={([caseId]) => caseId}
-          renderItem={({ item: [caseId, caseItems] }) => <CaseGroup caseId={caseId} items={caseItems} />}
+          keyExtractor={([subjectId]) => subjectId}
+          renderItem={({ item: [subjectId, subjectItems] }) => (
+            <SubjectGroup subjectId={subjectId} items={subjectItems} />
+          )}
           ListHeaderComponent={<TotalsCard totals={totals} />}
           ListFooterComponent={<View className="pt-3">{draftList}</View>}
           contentContainerStyle={{ padding: 16, paddingTop: 4 }}
@@ -73,17 +76,19 @@ export function SyncQueueScreen(): ReactNode {
   );
 }
 
-function CaseGroup({ caseId, items }: { caseId: string; items: OutboxItem[] }): ReactNode {
+function SubjectGroup({ subjectId, items }: { subjectId: string; items: OutboxItem[] }): ReactNode {
   const { t } = useTranslation();
-  const record = useAppSelector((state) => selectCase(state, caseId));
+  const record = useAppSelector((state) => selectCase(state, subjectId));
+  const farm = useAppSelector((state) => selectServerFarms(state)[subjectId]);
+  const typeLabel = t(items[0]?.subject.type === 'farm' ? 'farms.title' : 'caseDetail.title');
   return (
     <RowCard className="mt-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-mist px-3 py-2">
         <Text role="heading" variant="labelStrong">
-          {record ? formatVillageWithTownship(record) : t('caseDetail.title')}
+          {record ? formatVillageWithTownship(record) : (farm?.keeperName ?? typeLabel)}
         </Text>
         <Text variant="caption" color="secondary">
-          {record && formatCaseNo(record)}
+          {record ? formatCaseNo(record) : farm && typeLabel}
         </Text>
       </View>
       {items.map((item) => (

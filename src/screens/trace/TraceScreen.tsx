@@ -1,4 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +16,16 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SearchInput } from '@/components/SearchInput';
 import { Section } from '@/components/Section';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Skeleton } from '@/components/Skeleton';
+import { canReadReports } from '@/domain/caseAccess';
 import { formatEarTag, normalizeEarTag } from '@/domain/earTag';
 import { buildTraceQuery, parseCaseCode } from '@/domain/traceSearch';
 import { CaseRow } from '@/screens/cases/list/CaseRow';
+import { FarmResults, SEARCH_DELAY_MS } from '@/screens/farms/FarmResults';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { ScannerScreen } from '@/screens/shared/ScannerScreen';
-import { useUserServices } from '@/services/ServicesContext';
+import { useUser, useUserServices } from '@/services/ServicesContext';
 import { floatingShadow } from '@/theme';
 import type { TraceQuery } from '@/types/api';
 
@@ -30,9 +34,13 @@ import { RefusedTagList } from './RefusedTagList';
 import { TraceChain } from './TraceChain';
 import { useTraces } from './useTraces';
 
-const SEARCH_DELAY_MS = 400;
+const SEARCH_KINDS = ['cases', 'farms'] as const;
 
 export function TraceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const [kind, setKind] = useState<(typeof SEARCH_KINDS)[number]>('cases');
   // A scanned case code holds an id, which users never see, so it is kept apart from the text.
   const [search, setSearch] = useState<{ text: string; caseCode?: string }>({ text: '' });
   const [debouncedText] = useDebounce(search.caseCode ?? search.text, SEARCH_DELAY_MS);
@@ -43,20 +51,40 @@ export function TraceScreen(): ReactNode {
     const caseCode = parseCaseCode(code);
     vibrateForScan('accepted');
     setSearch(caseCode ? { text: '', caseCode } : { text: formatEarTag(normalizeEarTag(code) ?? code) });
+    setKind('cases');
     setIsScanning(false);
   }
 
   return (
     <Screen
+      isScrollable={kind === 'cases'}
       header={
         <SearchHeader
           text={search.text}
+          placeholder={t(kind === 'farms' ? 'farms.search.placeholder' : 'trace.searchPlaceholder')}
           onChangeText={(text) => setSearch({ text })}
           onScan={() => setIsScanning(true)}
         />
       }
     >
-      {query ? <TraceResults query={query} /> : <RecentSearches onSelect={(text) => setSearch({ text })} />}
+      {canReadReports(user) && (
+        <View className={clsx(kind === 'farms' && 'px-4 pt-1')}>
+          <SegmentedControl
+            label={t('farms.search.kind')}
+            segments={SEARCH_KINDS.map((value) => ({ value, label: t(`farms.search.${value}`) }))}
+            selectedValue={kind}
+            onSelect={setKind}
+          />
+        </View>
+      )}
+      {kind === 'farms' && (
+        <FarmResults
+          searchText={parseCaseCode(debouncedText) ? '' : debouncedText}
+          onSelect={({ id }) => navigation.navigate('Farm', { farmId: id })}
+        />
+      )}
+      {kind === 'cases' &&
+        (query ? <TraceResults query={query} /> : <RecentSearches onSelect={(text) => setSearch({ text })} />)}
       {isScanning && <ScannerModal onCodeScanned={searchCode} onClose={() => setIsScanning(false)} />}
     </Screen>
   );
@@ -64,11 +92,12 @@ export function TraceScreen(): ReactNode {
 
 interface SearchHeaderProps {
   text: string;
+  placeholder: string;
   onChangeText: (text: string) => void;
   onScan: () => void;
 }
 
-function SearchHeader({ text, onChangeText, onScan }: SearchHeaderProps): ReactNode {
+function SearchHeader({ text, placeholder, onChangeText, onScan }: SearchHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -79,7 +108,7 @@ function SearchHeader({ text, onChangeText, onScan }: SearchHeaderProps): ReactN
       <View className="absolute inset-x-0 bottom-0 h-10 rounded-t-3xl bg-white" />
       <View className="mx-4 mb-3 flex-row items-center gap-1 rounded-full bg-white p-1" style={floatingShadow}>
         <View className="flex-1">
-          <SearchInput isPlain placeholder={t('trace.searchPlaceholder')} value={text} onChangeText={onChangeText} />
+          <SearchInput isPlain placeholder={placeholder} value={text} onChangeText={onChangeText} />
         </View>
         <IconButton
           icon="barcode-scan"

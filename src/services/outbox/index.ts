@@ -10,10 +10,11 @@ import {
   resetItem,
   UNSYNCED_VERSION,
 } from '@/writes/item';
-import type { Write } from '@/writes/kinds';
+import { getKind, type Write } from '@/writes/kinds';
 import { listDependentItems, listWithdrawnItems } from '@/writes/ordering';
 
 import type { CaseCache } from '../caseCache';
+import type { FarmCache } from '../farmCache';
 import type { UserContext } from '../userContext';
 import { createItemStore } from './itemStore';
 import { createSender } from './sender';
@@ -26,7 +27,7 @@ export interface Outbox {
    * Resolves to the ids of the items once all writes are stored on the phone, and rejects with none stored. A write
    * that the case already shows, such as a second tap on Save, is dropped. One that corrects a failed item replaces it.
    */
-  add: (caseId: string, ...writes: Write[]) => Promise<string[]>;
+  add: (subjectId: string, ...writes: Write[]) => Promise<string[]>;
   /** Sends a failed item again. */
   retry: (itemId: string) => Promise<void>;
   /** Removes unsent items, with the items that depend on them. */
@@ -40,10 +41,10 @@ export interface Outbox {
   skipBackoff: OutboxWorker['skipBackoff'];
 }
 
-export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
+export function createOutbox(context: UserContext, cache: CaseCache, farmCache: FarmCache): Outbox {
   const { user, device, clock, getState } = context;
   const items = createItemStore(context);
-  const worker = createOutboxWorker(context, createSender(context, items, cache));
+  const worker = createOutboxWorker(context, createSender(context, items, cache, farmCache));
 
   async function changeItems<Result>(change: () => Promise<Result>): Promise<Result> {
     const result = await items.runExclusively(change);
@@ -63,13 +64,13 @@ export function createOutbox(context: UserContext, cache: CaseCache): Outbox {
     return changedItems;
   }
 
-  function buildItem(caseId: string, write: Write): OutboxItem {
+  function buildItem(subjectId: string, write: Write): OutboxItem {
     return {
       formatVersion: OUTBOX_FORMAT_VERSION,
       id: device.system.createId(),
       // listChangedItems gives it the next one.
       sequence: 0,
-      subject: { type: 'case', id: caseId },
+      subject: { type: getKind(write).subjectType ?? 'case', id: subjectId },
       write,
       createdAt: clock.getTimestamp(),
       state: 'pending',

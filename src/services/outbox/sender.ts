@@ -7,10 +7,12 @@ import type { Case, WriteResult, WrittenRecord } from '@/types/api';
 import { reconcileWrite } from '@/writes/conflict';
 import { getTargetId, getVersion, type OutboxItem, replaceVersion, UNSYNCED_VERSION } from '@/writes/item';
 import { getKind } from '@/writes/kinds';
+import { type FarmWrite, isFarmWrite, isFarmWriteUnaffected, rebaseFarmItem } from '@/writes/kinds/farms';
 import { isMoveTo } from '@/writes/kinds/moves';
 import { listWithdrawnItems } from '@/writes/ordering';
 
 import type { CaseCache } from '../caseCache';
+import type { FarmCache } from '../farmCache';
 import type { UserContext } from '../userContext';
 import type { ItemStore } from './itemStore';
 
@@ -39,6 +41,7 @@ export function createSender(
   { user, api, device, clock, dispatch, getState, trackRecorder }: UserContext,
   items: ItemStore,
   cache: CaseCache,
+  farmCache: FarmCache,
 ): (batch: Batch) => Promise<Postponement | undefined> {
   /** Rejects if the item stays pending as it is. */
   async function sendUpload(item: OutboxItem, fileId: string): Promise<undefined> {
@@ -59,10 +62,12 @@ export function createSender(
     if (batch.some(({ write }) => isMoveTo(write, 'delivered'))) {
       await trackRecorder.uploadPoints().catch(ignoreRefusedPoints);
     }
+    const [{ subject }] = batch;
     const { results, caseDelta } = await api
-      .sendWrites(batch.map(buildRequest), await cache.getStamp(batch[0].subject.id))
+      .sendWrites(batch.map(buildRequest), subject.type === 'case' ? await cache.getStamp(subject.id) : undefined)
       .catch((error: unknown) => handleBatchError(batch, error));
     if (caseDelta && !(await cache.storeDelta(caseDelta))) await cache.fetchDeltas([caseDelta.id]);
+    if (subject.type === 'farm' && results.some(({ record }) => record)) await farmCache.fetchFarm(subject.id);
 
     const outcomes = batch.map((item, index): WriteResult & { item: OutboxItem } => ({ item, ...results[index] }));
     await completeItems(outcomes.flatMap(({ item, record }) => (record ? [{ item, record }] : [])));
@@ -109,6 +114,8 @@ export function createSender(
     if (failure.code === 'internal_error') return handleServerError(item, error);
     // The key is the item's own, so the server has stored the item as it was before resetVersions changed it.
     if (failure.code === 'idempotency_key_reused') return items.runExclusively(() => items.removeItems([item]));
+    if (failure.code === 'stale_version' && isFarmWrite(item.write))
+      return handleStaleFarmWrite(item, item.write, failure);
     return serverCopy ? handleStaleWrite(item, serverCopy, failure) : failItem(item, failure);
   }
 
@@ -139,6 +146,14 @@ export function createSender(
       }
       return items.updateItem(item.id, { state: 'conflict', lastError: stampFailure(failure) });
     });
+  }
+
+  async function handleStaleFarmWrite(item: OutboxItem, write: FarmWrite, failure: Failure): Promise<void> {
+    const serverFarm = await farmCache.fetchFarm(item.subject.id);
+    const changes: Partial<OutboxItem> = isFarmWriteUnaffected(write, item.subject.id, serverFarm)
+      ? { ...rebaseFarmItem(item, write, serverFarm), lastError: undefined }
+      : { state: 'conflict', lastError: stampFailure(failure) };
+    return items.runExclusively(() => items.updateItem(item.id, changes));
   }
 
   function failItem(item: OutboxItem, failure: Failure): Promise<void> {

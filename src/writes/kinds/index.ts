@@ -2,6 +2,7 @@ import type { WriteKind, WriteKinds } from '../kind';
 import { anomalyKinds, type AnomalyWrite } from './anomalies';
 import { disinfectionKinds, type DisinfectionWrite } from './disinfection';
 import { earTagKinds, type EarTagWrite } from './earTags';
+import { farmKinds, type FarmWrite } from './farms';
 import { inspectionKinds, type InspectionWrite } from './inspection';
 import { moveKinds, type MoveWrite } from './moves';
 import { photoKinds, type PhotoWrite } from './photos';
@@ -20,6 +21,7 @@ export type Write =
   | PhotoWrite
   | DisinfectionWrite
   | ReceiptWrite
+  | FarmWrite
   | AnomalyWrite;
 
 export type WriteOf<Type extends Write['type']> = Extract<Write, { type: Type }>;
@@ -32,6 +34,7 @@ export const writeKinds: WriteKinds<Write> = {
   ...photoKinds,
   ...disinfectionKinds,
   ...receiptKinds,
+  ...farmKinds,
   ...anomalyKinds,
 };
 

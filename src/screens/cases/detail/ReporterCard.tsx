@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { IconCircle } from '@/components/Icon';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { canReadFarms } from '@/domain/caseAccess';
 import { formatPhone } from '@/domain/phone';
 import { formatRegion, formatReporter } from '@/format/caseText';
 import { listOtherTimes } from '@/format/historyText';
@@ -15,13 +17,16 @@ import { formatTime } from '@/format/timeText';
 import { OriginMark } from '@/screens/shared/OriginMark';
 import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useDialer } from '@/screens/shared/useDialer';
+import { useUser } from '@/services/ServicesContext';
 import type { Case } from '@/types/api';
 
 import { RouteButton } from './RouteButton';
 
 export function ReporterCard({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const now = useNow();
+  const farmId = canReadFarms(useUser()) ? record.farmId : undefined;
   const { dialPhone, dialerDialog } = useDialer();
   return (
     <Card className="pt-1">
@@ -31,6 +36,7 @@ export function ReporterCard({ record }: { record: Case }): ReactNode {
         subtitle={[formatPhone(record.reporterPhone), record.township && formatRegion(record.township)]
           .filter(Boolean)
           .join(' · ')}
+        onPress={farmId ? () => navigation.dispatch(StackActions.push('Farm', { farmId })) : undefined}
         trailing={
           <View className="max-w-[35%] items-end">
             <Text variant="caption" color="secondary">

@@ -14,7 +14,7 @@ import { buildRouteLink, MAP_APPS, type MapApp } from '@/domain/routeLinks';
 import type { Case } from '@/types/api';
 
 interface RouteButtonProps {
-  record: Case;
+  record: Pick<Case, 'lat' | 'lng' | 'village'>;
   className?: string;
 }
 

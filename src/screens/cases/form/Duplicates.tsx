@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { useNow } from '@/components/NowContext';
 import { Row } from '@/components/Row';
 import { getLoad } from '@/domain/caseFacts';
-import { listLikelyDuplicates } from '@/domain/farmHistory';
+import { listLikelyDuplicates } from '@/domain/likelyDuplicates';
 import { formatPhone, isSameCaller, normalizePhone } from '@/domain/phone';
 import { formatAnimals, formatCaseSummary, formatReporter, formatVillageWithTownship } from '@/format/caseText';
 import { joinDetails } from '@/format/listText';

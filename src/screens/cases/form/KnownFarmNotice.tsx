@@ -1,61 +1,70 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { findKnownFarm, type KnownFarm } from '@/domain/farmHistory';
-import { normalizePhone, removeExtension } from '@/domain/phone';
-import { formatVillageWithTownship } from '@/format/caseText';
+import { getPosition } from '@/domain/distance';
+import { findCallersFarms, isCallerOf } from '@/domain/farms';
+import { normalizePhone } from '@/domain/phone';
 import { joinDetails } from '@/format/listText';
+import { useFarmVillage } from '@/screens/farms/useFarmVillage';
 import { useRead } from '@/screens/shared/useRead';
 import { reads } from '@/services/reads';
-import { selectCases } from '@/store/cases';
+import { selectFarm, selectFarms } from '@/store/farms';
 import { useAppSelector } from '@/store/hooks';
+import type { Farm } from '@/types/api';
 
 import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
 
-interface KnownFarmNoticeProps {
-  form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput>;
-  newCaseId: string;
-}
+/** A village's shared landline can be the number of many farms. */
+const MAX_OFFERED_FARM_COUNT = 3;
 
-/** Offers what earlier cases say about the typed phone number. */
-export function KnownFarmNotice({ form, newCaseId }: KnownFarmNoticeProps): ReactNode {
-  const { t } = useTranslation();
-  const [phoneText, reporterName, regionId] = useWatch({
+/** Offers the caller's farms, and then names the one that the form was filled in from. */
+export function KnownFarmNotice({ form }: { form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput> }): ReactNode {
+  const [phoneText, reporterName, regionId, origin, farmId] = useWatch({
     control: form.control,
-    name: ['reporterPhone', 'reporterName', 'regionId'],
+    name: ['reporterPhone', 'reporterName', 'regionId', 'origin', 'farmId'],
   });
-  const phone = normalizePhone(phoneText);
-  const earlierCases = useAppSelector(selectCases).filter(({ id }) => id !== newCaseId);
-  // Offline, the cached cases still know the recent farms.
-  useRead(reads.refreshCases, phone ? { searchText: removeExtension(phone) } : skipToken);
+  const reporterPhone = normalizePhone(phoneText) ?? '';
+  const caller = useMemo(() => ({ reporterPhone, reporterName, regionId }), [regionId, reporterName, reporterPhone]);
+  const farms = useAppSelector(selectFarms);
+  const callersFarms = useMemo(() => findCallersFarms(farms, caller), [caller, farms]);
+  const chosenFarm = useAppSelector((state) => selectFarm(state, farmId));
+  useRead(reads.refreshFarms, undefined);
 
-  const farm = phone && findKnownFarm(earlierCases, phone);
-  if (!farm) return null;
-  const { latestCase, isPositionConfirmed } = farm;
-  if (reporterName === latestCase.reporterName && regionId === latestCase.regionId) return null;
-
-  function fillInFarm({ position }: KnownFarm): void {
-    form.setValue('reporterName', latestCase.reporterName, { shouldValidate: true });
-    form.setValue('regionId', latestCase.regionId, { shouldValidate: true });
-    form.setValue('pin', position, { shouldValidate: true });
+  function fillInFarm(farm: Farm): void {
+    const pin = getPosition(farm);
+    form.setValue('farmId', farm.id);
+    form.setValue('reporterName', farm.keeperName, { shouldValidate: true });
+    form.setValue('regionId', farm.regionId, { shouldValidate: true });
+    // A farm without a pin must not keep that of a farm that was chosen before.
+    if (pin || chosenFarm) form.setValue('pin', pin ?? null, { shouldValidate: pin !== undefined });
   }
 
-  const farmDetails = [
-    latestCase.reporterName,
-    formatVillageWithTownship(latestCase),
-    isPositionConfirmed && t('caseForm.confirmedPosition'),
-  ];
+  if (origin === 'ownerless') return null;
+  const linkedFarm = chosenFarm && isCallerOf(chosenFarm, caller) ? chosenFarm : undefined;
+  const otherFarms = callersFarms.filter(({ id }) => id !== linkedFarm?.id).slice(0, MAX_OFFERED_FARM_COUNT);
+  return (
+    <>
+      {linkedFarm && <FarmNotice farm={linkedFarm} />}
+      {otherFarms.map((farm) => (
+        <FarmNotice key={farm.id} farm={farm} onUse={() => fillInFarm(farm)} />
+      ))}
+    </>
+  );
+}
+
+function FarmNotice({ farm, onUse }: { farm: Farm; onUse?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const villageText = useFarmVillage(farm).text;
   return (
     <Notice
-      tone="info"
-      icon="history"
-      title={t('caseForm.knownFarm')}
-      message={joinDetails(...farmDetails)}
-      action={<Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={() => fillInFarm(farm)} />}
+      tone={onUse ? 'info' : 'success'}
+      icon={onUse ? 'barn' : 'check'}
+      title={t(onUse ? 'caseForm.knownFarm' : 'caseForm.linkedFarm')}
+      message={joinDetails(farm.keeperName, villageText, farm.isPinConfirmed && t('caseForm.confirmedPosition'))}
+      action={onUse && <Button isCompact variant="outline" label={t('caseForm.useFarm')} onPress={onUse} />}
     />
   );
 }

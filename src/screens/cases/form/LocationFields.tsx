@@ -6,13 +6,17 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Position } from '@/types/position';
 
-import type { CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import type { LocationValues } from './caseFormSchema';
 import { PinField } from './PinField';
 import { VillageField } from './VillageField';
 
 /** The village and the pin. Another village removes the pin, which the user can restore if only the village was wrong. */
-export function LocationFields({ form }: { form: UseFormReturn<CaseFormInput, unknown, CaseFormOutput> }): ReactNode {
+export function LocationFields<Values extends LocationValues, Output>(props: {
+  form: UseFormReturn<Values, unknown, Output>;
+}): ReactNode {
   const { t } = useTranslation();
+  // A form is invariant in its values, although these fields touch only their own two.
+  const form = props.form as unknown as UseFormReturn<LocationValues>;
   const { control } = form;
   const [pin, villageId] = useWatch({ control, name: ['pin', 'regionId'] });
   const [removal, setRemoval] = useState<{ pin?: Position; newVillageId: string }>();

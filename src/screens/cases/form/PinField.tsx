@@ -1,5 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,41 +8,38 @@ import { FieldFrame } from '@/components/fields/FieldFrame';
 import { useField } from '@/components/fields/useField';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { findLastArrival } from '@/domain/farmHistory';
+import { findConfirmedPin } from '@/domain/farms';
 import { findNearestCentre } from '@/domain/regionTree';
 import { formatCoordinates } from '@/format/numberText';
 import { MapPreview } from '@/screens/shared/TiledMap';
-import { useRead } from '@/screens/shared/useRead';
-import { reads } from '@/services/reads';
 import { useUser } from '@/services/ServicesContext';
-import { selectCases } from '@/store/cases';
+import { selectFarms } from '@/store/farms';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
 import { selectRegionTree } from '@/store/regions';
 import type { Position } from '@/types/position';
 
-import type { CaseFormControl, CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import type { LocationControl, LocationValues } from './caseFormSchema';
 import { FARM_ZOOM, type MapStart, PinPicker } from './PinPicker';
 import { useMyPosition } from './useMyPosition';
 
 const AREA_ZOOM = 13;
 const WHOLE_COUNTRY: MapStart = { center: { lat: 34, lng: 108 }, zoom: 4 };
 
-/** Where the map opens without a pin: at the last arrival in the village, else at the nearest known centre. */
+/** Where the map opens without a pin: at a confirmed farm of the village, else at the nearest known centre. */
 function useMapStart(villageId: string): MapStart {
   const user = useUser();
-  const cases = useAppSelector(selectCases);
+  const farms = useAppSelector(selectFarms);
   const tree = useAppSelector(selectRegionTree);
   const { plants } = useAppSelector(selectReference);
-  useRead(reads.refreshCases, villageId ? { scope: villageId } : skipToken);
 
-  const lastArrival = findLastArrival(cases, villageId);
-  if (lastArrival) return { center: lastArrival, zoom: FARM_ZOOM };
+  const farmPin = useMemo(() => findConfirmedPin(farms, villageId), [farms, villageId]);
+  if (farmPin) return { center: farmPin, zoom: FARM_ZOOM };
   const centre = findNearestCentre(tree, villageId || user.regionId) ?? plants[0];
   return centre ? { center: { lat: centre.lat, lng: centre.lng }, zoom: AREA_ZOOM } : WHOLE_COUNTRY;
 }
 
-export function PinField({ control }: { control: CaseFormControl }): ReactNode {
+export function PinField({ control }: { control: LocationControl }): ReactNode {
   const { t } = useTranslation();
   const label = t('terms.field.lat');
   const {
@@ -51,7 +47,7 @@ export function PinField({ control }: { control: CaseFormControl }): ReactNode {
     onChange,
     focusRef,
     errorText,
-  } = useField<Position | null, CaseFormInput, CaseFormOutput>({ control, name: 'pin', label });
+  } = useField<Position | null, LocationValues, LocationValues>({ control, name: 'pin', label });
   const areaStart = useMapStart(useWatch({ control, name: 'regionId' }));
   const start = pin ? { center: pin, zoom: FARM_ZOOM } : areaStart;
   const { findMyPosition, failureText, permissionModal } = useMyPosition(onChange);

@@ -8,11 +8,11 @@ import { formatRegion, formatVillage } from '@/format/caseText';
 import { useAppSelector } from '@/store/hooks';
 import { selectRegionTree } from '@/store/regions';
 
-import type { CaseFormControl, CaseFormInput, CaseFormOutput } from './caseFormSchema';
+import type { LocationControl, LocationValues } from './caseFormSchema';
 import { VillagePicker } from './VillagePicker';
 
 interface VillageFieldProps {
-  control: CaseFormControl;
+  control: LocationControl;
   /** Called when the user replaces a village with another. */
   onReplace: (villageId: string) => void;
 }
@@ -20,7 +20,7 @@ interface VillageFieldProps {
 export function VillageField({ control, onReplace }: VillageFieldProps): ReactNode {
   const { t } = useTranslation();
   const label = t('terms.field.regionId');
-  const { value, onChange, focusRef, errorText } = useField<string, CaseFormInput, CaseFormOutput>({
+  const { value, onChange, focusRef, errorText } = useField<string, LocationValues, LocationValues>({
     control,
     name: 'regionId',
     label,

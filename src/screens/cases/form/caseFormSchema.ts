@@ -17,6 +17,8 @@ export const ORIGINS = ['farm', 'ownerless', 'cull'] as const satisfies CaseOrig
 
 const caseFormSchema = z.object({
   origin: z.enum(ORIGINS),
+  /** The farm that the form was filled in from, or the empty string. */
+  farmId: z.string(),
   reporterPhone: z.string(),
   sourceCallAt: timeSchema,
   reporterName: optionalTextSchema,
@@ -31,6 +33,9 @@ const caseFormSchema = z.object({
 
 export type CaseFormInput = z.input<typeof caseFormSchema>;
 export type CaseFormOutput = z.output<typeof caseFormSchema>;
+/** The fields that a farm's form shares. */
+export type LocationValues = Pick<CaseFormInput, 'regionId' | 'pin'>;
+export type LocationControl = Control<LocationValues>;
 export type CaseFormControl = Control<CaseFormInput, unknown, CaseFormOutput>;
 
 export function useCaseFormSchema(draftKey: string, record?: Case): z.ZodType<CaseFormOutput, CaseFormInput> {
@@ -47,6 +52,7 @@ export function useCaseFormSchema(draftKey: string, record?: Case): z.ZodType<Ca
 export function toCaseFormInput(record: Case): CaseFormInput {
   return {
     origin: record.origin ?? 'farm',
+    farmId: '',
     reporterPhone: formatPhone(record.reporterPhone),
     sourceCallAt: record.sourceCallAt,
     reporterName: record.reporterName,

@@ -1,0 +1,52 @@
+import { reportTenTimes } from '../support/farms';
+import { test } from '../support/fixtures';
+import { openCase } from '../support/steps';
+import { inspectScreen, scrollDown } from './inspectScreen';
+
+test('a farm is found, merged, edited and reported again', async ({ openPhone, api }) => {
+  await reportTenTimes(api);
+  const phone = await openPhone('dispatcher');
+  await phone.openTab('Trace');
+  await phone.choose('Farms');
+  await phone.search('wang');
+  await inspectScreen(phone, 'farm-search', 'Also reported as');
+  await phone.press(/^Wang Jianguo/);
+  await inspectScreen(phone, 'farm-duplicate', 'Possibly the same farm');
+  await phone.press(/^Merge Wang/);
+  await inspectScreen(phone, 'farm-merge', 'Merge these two farms?');
+  await phone.press('Merge');
+  await inspectScreen(phone, 'farm', '10 cases');
+  await phone.press('Edit farm');
+  await inspectScreen(phone, 'farm-edit', 'Phone 2');
+  await phone.fill('Pig', '120');
+  await phone.fill('Registration number', '421182010000077');
+  await phone.fill('Insurer', 'PICC Wuxue');
+  await inspectScreen(phone, 'farm-edit-end', 'Draft saved');
+  await phone.press('Save changes');
+  await phone.expectText('Changed: ');
+  await scrollDown(phone, 3000);
+  await inspectScreen(phone, 'farm-end', 'Merged with');
+  await phone.press('Report again');
+  await inspectScreen(phone, 'new-case-farm', 'Filed under this farm');
+  await phone.choose('Ownerless');
+  await inspectScreen(phone, 'new-case-ownerless', 'Finder (optional)');
+});
+
+test('a farm without signal, and a conflict over it', async ({ openPhone, api }) => {
+  const { farmId } = await api.buildCase({ status: 'new', reporterName: 'Wang Jianguo' });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.page.waitForFunction((id) => window.phone!.store.getState().farms[id], farmId!);
+  await phone.goOffline();
+  await phone.press(/^Wang Jianguo/);
+  await phone.press('Edit farm');
+  await phone.fill('Keeper', 'Wang Jianhua');
+  await phone.press('Save changes');
+  await inspectScreen(phone, 'farm-offline', 'The totals could not be loaded');
+  await api.dispatcher.request('PATCH', `/farms/${farmId}`, { version: 1, keeperName: '王建国' });
+  await phone.goOnline();
+  await phone.press(/was not sent/);
+  await inspectScreen(phone, 'farm-sync-queue', 'Farm edit');
+  await phone.press('Review');
+  await inspectScreen(phone, 'farm-conflict', 'changed this farm first');
+});

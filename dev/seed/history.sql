@@ -48,7 +48,7 @@ JOIN LATERAL (SELECT parent.lat, parent.lng FROM regions village JOIN regions pa
 
 -- Most calls repeat an earlier one of their county. A few of the first farms call often.
 UPDATE history SET (village_id, lat, lng, phone) = (first_call.village_id, first_call.lat, first_call.lng, first_call.phone)
-FROM (SELECT id, county_id, 1 + floor(power(serial * 0.618 % 1, 3) * count(*) OVER (PARTITION BY county_id) / 3) AS farm_number FROM history) repeat_call
+FROM (SELECT id, county_id, 1 + floor(power(serial * 0.618 % 1, 2) * count(*) OVER (PARTITION BY county_id) / 3) AS farm_number FROM history) repeat_call
 JOIN (SELECT *, row_number() OVER (PARTITION BY county_id ORDER BY serial) AS farm_number FROM history) first_call USING (county_id, farm_number)
 WHERE history.id = repeat_call.id;
 

@@ -347,7 +347,7 @@ paths:
         - name: since
           in: query
           description: An earlier `syncCursor`. Selects the farms written after it. May repeat a farm, never skips one.
-          schema: { type: string, maxLength: 2000, pattern: '^[0-9]{1,18}(_[0-9]{1,18})*$' }
+          schema: { type: string, pattern: '^[0-9]{1,18}(_[0-9]{1,18})*$' }
         - name: cursor
           in: query
           description: The previous page's `nextCursor`.

@@ -11,6 +11,7 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/auth"
 	"clearherd/server/internal/database"
+	"clearherd/server/internal/synccursor"
 )
 
 const (
@@ -20,7 +21,7 @@ const (
 
 // List returns one page of the cases in the actor's scope that match params, newest first.
 func List(ctx context.Context, db database.Querier, actor auth.Actor, params api.ListCasesParams) (api.CaseList, error) {
-	syncCursor, err := readSyncCursor(ctx, db)
+	syncCursor, err := synccursor.Read(ctx, db, "cases")
 	if err != nil {
 		return api.CaseList{}, err
 	}
@@ -38,8 +39,8 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 		}
 		list.StatusCounts = &statusCounts
 	}
-	if params.Since != nil {
-		caseFilter.AddCondition(buildSinceCondition(*params.Since, syncCursor))
+	if params.Since != nil && synccursor.IsSameGeneration(*params.Since, syncCursor) {
+		caseFilter.AddCondition(synccursor.BuildCondition("c", *params.Since))
 	}
 	if params.Status != nil {
 		caseFilter.AddCondition("c.status = ANY(@statuses)", pgx.NamedArgs{"statuses": formatStatuses(*params.Status)})

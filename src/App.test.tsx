@@ -14,7 +14,7 @@ import type { RootStackParamList, TabParamList } from '@/types/navigation';
 
 import type { Username } from '../dev/stand-ins/api/organisation';
 import { listStringsOutsideText, mountApp, openRoute } from '../dev/testing/native/mountApp';
-import { DATE_RANGE, stubReadRoutes } from '../dev/testing/native/stubReadRoutes';
+import { DATE_RANGE, FARM_ID, stubReadRoutes } from '../dev/testing/native/stubReadRoutes';
 import { type Scenario, startScenario } from '../dev/testing/scenario';
 import { buildCancellation, buildCaseCreation, buildCaseEdit } from '../dev/testing/writes';
 
@@ -93,6 +93,10 @@ describe('screens', () => {
     ['Receipt', 'plant', 'collected'],
     ['ChangePassword', 'plant', 'collected'],
     ['CaseTrace', 'county', 'collected'],
+    ['Farm', 'dispatcher', 'new'],
+    ['Farm', 'county', 'new'],
+    ['FarmCases', 'county', 'new'],
+    ['EditFarm', 'dispatcher', 'new'],
     ['Playback', 'county', 'collected'],
     ['ReportCases', 'county', 'collected'],
     ['Anomalies', 'county', 'collected'],
@@ -101,7 +105,14 @@ describe('screens', () => {
   test.each(routes)('%s renders without an error for %s with a case that is %s', async (name, username, status) => {
     const { id: caseId, photos } = await startApp(username, status);
     // Each route reads only its own parameters.
-    const params = { caseId, photoId: photos[0]?.id, vehicleId: 'vehicle-collector', title: 'All', query: DATE_RANGE };
+    const params = {
+      caseId,
+      farmId: FARM_ID,
+      photoId: photos[0]?.id,
+      vehicleId: 'vehicle-collector',
+      title: 'All',
+      query: DATE_RANGE,
+    };
 
     await openRoute(name, params);
 

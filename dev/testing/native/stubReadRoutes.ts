@@ -3,6 +3,7 @@ import type {
   AnomalyQuery,
   AnomalyQueue,
   Case,
+  FarmDetail,
   ListedAnomaly,
   Report,
   TraceList,
@@ -10,10 +11,12 @@ import type {
 } from '@/types/api';
 
 import { COUNTY_ID, listRegions, TOWNSHIP, VILLAGE } from '../../stand-ins/api/organisation';
+import { buildFarm } from '../farms';
 import type { TestPhone } from '../phone';
 import { PIN } from '../writes';
 
 export const DATE_RANGE = { from: '2026-03-01', to: '2026-03-07' };
+export const FARM_ID = '00000000-0000-4000-8000-000000000001';
 const [START, END] = ['2026-03-01T01:00:00Z', '2026-03-01T01:20:00Z'];
 
 /** A test replaces one of these to change the next response. */
@@ -23,6 +26,7 @@ export interface ReadResponses {
   '/anomalies': (query: AnomalyQuery) => AnomalyList;
   '/anomalies/queue': () => AnomalyQueue;
   '/trace': () => TraceList;
+  '/farms/{id}': () => FarmDetail;
 }
 
 /** Answers the routes that the API stand-in lacks. The zeros would crash a screen that renders `count && …`. */
@@ -86,6 +90,22 @@ export function stubReadRoutes(phone: TestPhone, record: Case): ReadResponses {
       totalCount: 1,
     }),
     '/trace': () => ({ items: [{ case: record }], hasMore: false }),
+    '/farms/{id}': () => ({
+      ...buildFarm({
+        id: FARM_ID,
+        regionId: VILLAGE.id,
+        village: VILLAGE,
+        herdSizes: { pig: 0 },
+        otherNames: [],
+        ...PIN,
+      }),
+      totals: figures,
+      yearTotals: figures,
+      bySpecies: report.bySpecies,
+      months: report.trend,
+      revisions: [],
+      likelyDuplicates: [buildFarm({ regionId: VILLAGE.id })],
+    }),
   };
   const { api } = phone.userServices;
   const { get } = api;

@@ -27,10 +27,9 @@ test("one farm's ten reports, under three spellings and two phones, are merged a
   }
   await supervisor.press(/^Wang Jianguo/);
   await supervisor.expectText('Pig × 30');
+  const download = supervisor.page.waitForEvent('download');
   await supervisor.press('Export history');
-  await expect
-    .poll(async () => (await supervisor.getState()).activity.join())
-    .toContain('Farm history Wang Jianguo.xlsx');
+  expect((await download).suggestedFilename()).toBe('Farm history Wang Jianguo.xlsx');
 });
 
 test("the caller's number fills the form without signal, and the case joins their farm", async ({ openPhone, api }) => {

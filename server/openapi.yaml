@@ -122,6 +122,24 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/PlantList' } } }
         default: { $ref: '#/components/responses/Error' }
 
+  /spare-tag-ranges:
+    get:
+      operationId: listSpareTagRanges
+      responses:
+        '200':
+          description: A collector's own active ranges. Any other user gets those of the collectors in their scope.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SpareTagRangeList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /size-classes:
+    get:
+      operationId: listSizeClasses
+      responses:
+        '200':
+          description: The size classes that a county in the user's scope uses, by species and weight.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SizeClassList' } } }
+        default: { $ref: '#/components/responses/Error' }
+
   /cases:
     get:
       operationId: listCases
@@ -456,6 +474,23 @@ paths:
         '201':
           description: The new tag, or the existing one when the case already has this number.
           content: { application/json: { schema: { $ref: '#/components/schemas/EarTag' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /eartags/range:
+    post:
+      operationId: createEarTagRun
+      description: |
+        Adds a spare tag for each number from the first to the last, at most 1,000, except those that the case has. If another
+        case holds one, the whole run is refused with `tag_duplicate`, which names the first such `tagNo` and logs it.
+        The nth tag, from 1, has the run's `id` with n XORed into its second group of digits, so a phone can void it offline.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/NewEarTagRun' } } }
+      responses:
+        '201':
+          description: The run.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EarTagRun' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /eartags/refusals:
@@ -850,7 +885,7 @@ components:
         [weight_gap, tag_duplicate, head_gap, route_gap, late_delivery, manual_flag, tag_mismatch, edited_after_collection,
          cancelled_after_inspection, photo_reuse, mock_location, implausible_weight, duplicate_collection,
          site_unconfirmed, plant_unconfirmed, unexplained_stop, time_conflict, conflict_of_interest, species_mismatch,
-         tag_similar, uncollected_load, photo_unreadable]
+         tag_similar, uncollected_load, photo_unreadable, size_class_mismatch, unissued_tag]
     AnomalyCause:
       type: string
       description: |
@@ -888,7 +923,7 @@ components:
     EditedField:
       type: string
       description: The last three have no values. They mean that the case has lost that evidence.
-      enum: [species, head, weightKg, earTags, reporterName, reporterPhone, carcassPhoto, sitePhoto, siteDisinfection]
+      enum: [species, head, weightKg, groups, earTags, reporterName, reporterPhone, carcassPhoto, sitePhoto, siteDisinfection]
     MockedStep: { type: string, enum: [arrival, trip] }
     Verification:
       type: string
@@ -969,6 +1004,7 @@ components:
           items: { $ref: '#/components/schemas/CollectRequirement' }
           x-go-type-skip-optional-pointer: true
         otherCaseNo: { type: string, description: The case that holds a duplicate or near-duplicate tag. Absent outside the user's scope. }
+        tagNo: { type: string, description: The tag for which a run is refused., x-go-type-skip-optional-pointer: true }
         digitCount: { type: integer, description: The number of digits that `tag_digit_count` found., x-go-type-skip-optional-pointer: true }
         isAfterRestore:
           type: boolean
@@ -1152,6 +1188,41 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Plant' } }
 
+    SpareTagRange:
+      type: object
+      required: [firstTagNo, lastTagNo, collectorId]
+      properties:
+        firstTagNo: { type: string }
+        lastTagNo: { type: string }
+        collectorId: { type: string }
+    SpareTagRangeList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SpareTagRange' } }
+    SizeClassName:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        englishName: { type: string }
+    SizeClass:
+      description: Runs from `minWeightKg` per head up to `maxWeightKg`, where the next class can begin.
+      allOf:
+        - { $ref: '#/components/schemas/SizeClassName' }
+        - type: object
+          required: [species, minWeightKg]
+          properties:
+            species: { $ref: '#/components/schemas/Species' }
+            minWeightKg: { type: number, format: double }
+            maxWeightKg: { type: number, format: double, description: Absent for no upper limit. }
+    SizeClassList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/SizeClass' } }
+
     # Live updates
     LiveEventType:
       type: string
@@ -1253,6 +1324,14 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         caseNo: { type: string }
         createdBy: { type: string }
+    VisitCase:
+      type: object
+      required: [id, caseNo, species, status]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseNo: { type: string }
+        species: { $ref: '#/components/schemas/Species' }
+        status: { $ref: '#/components/schemas/CaseStatus' }
     Case:
       type: object
       required:
@@ -1267,6 +1346,7 @@ components:
         village: { $ref: '#/components/schemas/RegionName' }
         township: { $ref: '#/components/schemas/RegionName' }
         farmId: { $ref: '#/components/schemas/Id' }
+        isFarmInsured: { type: boolean, description: True if the farm has an insurer or a policy number., x-go-type-skip-optional-pointer: true }
         origin: { $ref: '#/components/schemas/CaseOrigin' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
@@ -1291,6 +1371,12 @@ components:
         acceptanceSentAt: { $ref: '#/components/schemas/SentAt' }
         cancelReason: { type: string }
         originalCase: { $ref: '#/components/schemas/CaseLink' }
+        visitCaseId: { type: string, format: uuid, description: 'For another species of a visit, the first case of that visit.' }
+        visitCases:
+          type: array
+          description: The other cases of the same visit. Absent when there is none.
+          items: { $ref: '#/components/schemas/VisitCase' }
+          x-go-type-skip-optional-pointer: true
         followUpCase: { $ref: '#/components/schemas/CaseLink' }
         followUpCases:
           type: array
@@ -1330,6 +1416,8 @@ components:
       description: |
         With `originalCaseId`, a follow-up by a collector from whom that case was taken by a cancellation or a reassignment.
         It takes over their evidence and tag reservations. A second one needs evidence that no follow-up has taken.
+        With `visitCaseId` instead, another species at a site where this collector has had that case. It gets copies of their site
+        photos and site disinfections, and the collector then sends the same arrival for it.
 
         Without a `farmId` of its county, the case joins the farm with its `reporterPhone` and village, or creates one.
       additionalProperties: false
@@ -1352,6 +1440,7 @@ components:
         isBroughtInByKeeper: { $ref: '#/components/schemas/IsBroughtInByKeeper' }
         createdAt: { $ref: '#/components/schemas/Time' }
         originalCaseId: { $ref: '#/components/schemas/Id' }
+        visitCaseId: { $ref: '#/components/schemas/Id' }
         farmId: { $ref: '#/components/schemas/Id' }
         origin: { $ref: '#/components/schemas/CaseOrigin' }
     Acceptance:
@@ -1491,6 +1580,9 @@ components:
           `vehiclePlate` and `observations` (the places before and after the stop).
         - conflict_of_interest has `keeperPhone`, `staffName` and `staffRole`.
         - tag_similar has `tagNo` and `otherTagNo`.
+        - unissued_tag has `tagNos`, `tagCount` and the collector as `staffName`.
+        - size_class_mismatch has `group`, `species`, `minKgPerHead` and, if the class has one, `maxKgPerHead`.
+        - edited_after_collection of `groups` has `previousGroups` and `newGroups` in place of the two values.
       properties:
         inspectedWeightKg: { type: number, format: double }
         receivedWeightKg: { type: number, format: double }
@@ -1509,7 +1601,7 @@ components:
         extraTagNos: { type: array, description: Re-scanned at the plant and not collected., items: { type: string } }
         editedField: { $ref: '#/components/schemas/EditedField' }
         previousValue: { type: string, description: 'The value before the edit, or the voided tag. Absent for an added tag.' }
-        newValue: { type: string, description: 'The value after the edit, or the added tag. Absent for a voided tag.' }
+        newValue: { type: string, description: 'The value after the edit, the added tag, or the two ends of an added run. Absent for a voided tag.' }
         photoId: { $ref: '#/components/schemas/Id' }
         otherPhotoId:
           type: string
@@ -1534,9 +1626,13 @@ components:
         staffName: { type: string }
         staffRole: { $ref: '#/components/schemas/Role' }
         reportedSpecies: { $ref: '#/components/schemas/Species' }
-        tagNos: { type: array, description: The first 20 tags of another species., items: { type: string } }
+        tagNos: { type: array, description: The first 20 tags that break the rule., items: { type: string } }
         otherTagNo: { type: string, description: The tag of another case that `tagNo` resembles. }
         collectedHead: { type: integer }
+        tagCount: { type: integer }
+        group: { $ref: '#/components/schemas/SizeGroup' }
+        previousGroups: { $ref: '#/components/schemas/SizeGroups' }
+        newGroups: { $ref: '#/components/schemas/SizeGroups' }
 
     # Farms
     FarmPhones: { type: array, maxItems: 50, description: The main one first. None is a hotline., items: { $ref: '#/components/schemas/Phone' } }
@@ -1676,8 +1772,25 @@ components:
         intoFarmId: { $ref: '#/components/schemas/Id' }
 
     # Evidence
+    SizeGroup:
+      type: object
+      description: The animals of one size class. An inspection gets the names that the class has when it is stored, whatever is sent.
+      additionalProperties: false
+      required: [sizeClassId, head, weightKg]
+      properties:
+        sizeClassId: { $ref: '#/components/schemas/Key' }
+        name: { type: string, pattern: '^[^\x00]*$', x-go-type-skip-optional-pointer: true }
+        englishName: { type: string, pattern: '^[^\x00]*$' }
+        head: { $ref: '#/components/schemas/HeadCount' }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
+    SizeGroups:
+      type: array
+      description: At most one group per class of the species. They must add up to `head` and `weightKg`. An empty list is no split.
+      maxItems: 50
+      items: { $ref: '#/components/schemas/SizeGroup' }
     Inspection:
       type: object
+      description: Without `groups`, `sizeClass` is the class that its average weight had when it was stored, if any.
       required: [id, caseId, species, head, weightKg, cause, notes, sourceCallPhone, sourceCallAt, at, by, version]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -1685,6 +1798,8 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         head: { type: integer }
         weightKg: { $ref: '#/components/schemas/WeightKg' }
+        groups: { $ref: '#/components/schemas/SizeGroups' }
+        sizeClass: { $ref: '#/components/schemas/SizeClassName' }
         cause: { type: string }
         notes: { type: string }
         isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
@@ -1709,6 +1824,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         head: { $ref: '#/components/schemas/HeadCount' }
         weightKg: { $ref: '#/components/schemas/WeightKg' }
+        groups: { $ref: '#/components/schemas/SizeGroups' }
         cause: { $ref: '#/components/schemas/ShortText' }
         notes: { $ref: '#/components/schemas/Notes' }
         isEpidemicSuspected: { $ref: '#/components/schemas/IsEpidemicSuspected' }
@@ -1726,6 +1842,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         head: { $ref: '#/components/schemas/HeadCount' }
         weightKg: { $ref: '#/components/schemas/WeightKg' }
+        groups: { $ref: '#/components/schemas/SizeGroups' }
         cause: { $ref: '#/components/schemas/ShortText' }
         notes: { $ref: '#/components/schemas/Notes' }
         isEpidemicSuspected: { type: boolean }
@@ -1740,6 +1857,7 @@ components:
         tagNo: { type: string }
         method: { $ref: '#/components/schemas/TagMethod' }
         isSpare: { type: boolean, description: A pre-numbered tag that the collector put on an untagged animal. }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
         scannedAt: { $ref: '#/components/schemas/Time' }
         sentAt: { $ref: '#/components/schemas/SentAt' }
         receivedAt: { $ref: '#/components/schemas/ReceivedAt' }
@@ -1749,6 +1867,7 @@ components:
         isLate: { $ref: '#/components/schemas/IsLate' }
     NewEarTag:
       type: object
+      description: '`weightKg` is that of the one animal. The app asks for it on an insured farm.'
       additionalProperties: false
       required: [id, caseId, tagNo, method, scannedAt]
       properties:
@@ -1757,7 +1876,29 @@ components:
         tagNo: { $ref: '#/components/schemas/TagText' }
         method: { $ref: '#/components/schemas/TagMethod' }
         isSpare: { type: boolean, x-go-type-skip-optional-pointer: true }
+        weightKg: { $ref: '#/components/schemas/WeightKg' }
         scannedAt: { $ref: '#/components/schemas/Time' }
+    NewEarTagRun:
+      type: object
+      description: Both tags have the same prefix, and a serial of the same length, which is at most 12 digits.
+      additionalProperties: false
+      required: [id, caseId, firstTagNo, lastTagNo, scannedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        firstTagNo: { $ref: '#/components/schemas/TagText' }
+        lastTagNo: { $ref: '#/components/schemas/TagText' }
+        scannedAt: { $ref: '#/components/schemas/Time' }
+    EarTagRun:
+      type: object
+      required: [id, caseId, firstTagNo, lastTagNo, tagCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        caseId: { $ref: '#/components/schemas/Id' }
+        firstTagNo: { type: string }
+        lastTagNo: { type: string }
+        tagCount: { type: integer }
+        isLate: { $ref: '#/components/schemas/IsLate' }
     NewTagRefusal:
       type: object
       additionalProperties: false
@@ -1817,6 +1958,7 @@ components:
         species: { $ref: '#/components/schemas/Species' }
         head: { $ref: '#/components/schemas/HeadCount' }
         weightKg: { $ref: '#/components/schemas/WeightKg' }
+        groups: { $ref: '#/components/schemas/SizeGroups' }
         tagCount: { type: integer, minimum: 0 }
         tagChecksum:
           type: string
@@ -2068,6 +2210,11 @@ components:
         totals: { $ref: '#/components/schemas/ReportFigures' }
         byStatus: { type: array, description: Every status in lifecycle order., items: { $ref: '#/components/schemas/StatusRow' } }
         bySpecies: { type: array, description: Every species., items: { $ref: '#/components/schemas/SpeciesRow' } }
+        bySizeClass:
+          type: array
+          description: The classes that have an inspected animal, by species and weight. Absent when there is none.
+          items: { $ref: '#/components/schemas/SizeClassRow' }
+          x-go-type-skip-optional-pointer: true
         byPlant:
           type: array
           description: The disposed cases of each plant that has one, ordered by name.
@@ -2122,6 +2269,16 @@ components:
       properties:
         id: { type: string }
         name: { type: string }
+    SizeClassRow:
+      type: object
+      description: Inspected quantities, since a plant does not weigh by class. The verified ones are those of Verified cases.
+      required: [sizeClass, inspectedHead, inspectedWeightKg, verifiedHead, verifiedWeightKg]
+      properties:
+        sizeClass: { $ref: '#/components/schemas/SizeClass' }
+        inspectedHead: { type: integer }
+        inspectedWeightKg: { type: number, format: double }
+        verifiedHead: { type: integer }
+        verifiedWeightKg: { type: number, format: double }
     PlantRow:
       allOf:
         - { $ref: '#/components/schemas/ReportFigures' }

@@ -87,9 +87,11 @@ FROM history, LATERAL (VALUES
 WHERE applies ORDER BY at;
 
 INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, source_call_phone, source_call_at,
-                         at, sent_at, received_at, lat, lng, by_user_id)
+                         at, sent_at, received_at, lat, lng, by_user_id, size_class_id)
 SELECT gen_random_uuid(), id, species, head, weight_kg, pg_temp.pick_random('{disease,disease,injury,cold,unknown}'),
-       phone, called_at, at, at, at, lat, lng, collector_id
+       phone, called_at, at, at, at, lat, lng, collector_id,
+       (SELECT s.id FROM size_classes s WHERE (s.region_id, s.species) = (county_id, disposed_history.species)
+        AND numrange(min_weight_kg, max_weight_kg) @> (weight_kg / head)::numeric)
 FROM disposed_history, LATERAL (SELECT called_at + interval '65 minutes' AS at) AS inspected;
 
 INSERT INTO ear_tags (id, case_id, tag_no, method, scanned_at, sent_at, received_at, by_user_id)

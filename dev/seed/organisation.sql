@@ -50,3 +50,12 @@ INSERT INTO vehicles (id, plate, county_id, driver_user_id)
 SELECT 'vehicle-' || id, '鄂' || chr(64 + least(substr(region_id, 3, 2)::integer, 18)) || '·' || substr(region_id, 3) || 'W',
        region_id, id
 FROM users WHERE role = 'collector' AND region_id <> '421182';
+
+-- Only Wuxue has spare-tag ranges and size classes.
+INSERT INTO spare_tag_ranges (collector_id, first_tag_no, last_tag_no) VALUES
+    ('collector', 'B0001', 'B2000'), ('collector2', 'C0001', 'C2000');
+
+INSERT INTO size_classes (id, region_id, species, name, english_name, min_weight_kg, max_weight_kg) VALUES
+    ('piglet', '421182', 'pig', '仔猪', 'Piglet', 0, 30),
+    ('fattener', '421182', 'pig', '育肥猪', 'Fattener', 30, 150),
+    ('sow', '421182', 'pig', '种猪', 'Sow or boar', 150, NULL);

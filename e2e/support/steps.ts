@@ -67,7 +67,7 @@ async function scanTags(phone: Phone, tagNos: string[]) {
   await phone.press('Next: disinfection');
 }
 
-async function disinfectSite(phone: Phone) {
+export async function disinfectSite(phone: Phone) {
   await phone.choose('Glutaraldehyde 2%');
   await phone.fill('Area', '60');
   await phone.press('Add Disinfection photo');

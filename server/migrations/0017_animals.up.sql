@@ -39,3 +39,27 @@ CREATE TABLE spare_tag_ranges (
         WHERE (active) DEFERRABLE
 );
 CREATE INDEX spare_tag_ranges_by_collector ON spare_tag_ranges (collector_id);
+
+-- groups is the API's SizeGroups. An inspection without them has the class of its average weight, if its county has one.
+ALTER TABLE inspections
+    ADD groups jsonb CHECK (jsonb_array_length(groups) > 0),
+    ADD size_class_id key_text REFERENCES size_classes,
+    ADD CONSTRAINT split_inspection_has_no_single_class CHECK (num_nonnulls(groups, size_class_id) <= 1);
+
+ALTER TABLE case_summaries ADD size_class_id text, ADD groups jsonb;
+CREATE INDEX classified_case_summaries ON case_summaries (created_at) WHERE size_class_id IS NOT NULL OR groups IS NOT NULL;
+
+ALTER TABLE anomalies
+    DROP CONSTRAINT anomalies_type_check,
+    ADD CHECK (type IN ('weight_gap', 'tag_duplicate', 'head_gap', 'route_gap', 'late_delivery', 'manual_flag',
+                        'tag_mismatch', 'edited_after_collection', 'cancelled_after_inspection', 'photo_reuse',
+                        'mock_location', 'implausible_weight', 'duplicate_collection', 'photo_unreadable',
+                        'site_unconfirmed', 'plant_unconfirmed', 'unexplained_stop', 'time_conflict',
+                        'conflict_of_interest', 'species_mismatch', 'tag_similar', 'uncollected_load',
+                        'size_class_mismatch', 'unissued_tag'));
+
+-- The first case of the visit at which this one's species was also collected.
+ALTER TABLE cases ADD visit_case_id uuid REFERENCES cases;
+CREATE INDEX cases_by_visit ON cases (visit_case_id) WHERE visit_case_id IS NOT NULL;
+
+ALTER TABLE ear_tags ADD weight_kg positive_quantity;

@@ -46,8 +46,8 @@ export function toApiError(error: unknown): ApiError {
 }
 
 export function toProblemError(problem: Problem, retryAfterMs?: number): ApiError {
-  const { code, field, otherCaseNo, digitCount, missingRequirements, serverCopy } = problem;
-  return new ApiError({ code, field, otherCaseNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);
+  const { code, field, otherCaseNo, tagNo, digitCount, missingRequirements, serverCopy } = problem;
+  return new ApiError({ code, field, otherCaseNo, tagNo, digitCount, missingRequirements }, retryAfterMs, serverCopy);
 }
 
 function getProxyFailureCode(status: number): FailureCode {

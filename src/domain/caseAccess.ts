@@ -56,13 +56,14 @@ export function canRecordDisinfection(user: User, record: Case): boolean {
   return canRecordEvidence(user, record) || getNextStep(user, record) === 'receive';
 }
 
-export function canEditOwnRecord(user: User, record: Case, author: Person): boolean {
-  return isOpen(record.status) && author.id === user.id;
+/** Until the server has copied it, the evidence that a case shares with its visit is still that of the other case. */
+export function canEditOwnRecord(user: User, record: Case, evidence: { caseId: string; by: Person }): boolean {
+  return isOpen(record.status) && evidence.caseId === record.id && evidence.by.id === user.id;
 }
 
 export function canVoidPhoto(user: User, record: Case, photo: Photo): boolean {
   const isUsedByDisinfection = record.disinfections.some(({ photoId }) => photoId === photo.id);
   const canChange =
-    canEditOwnRecord(user, record, photo.by) || (canRecordEvidence(user, record) && photo.kind !== 'receipt');
-  return canChange && isValidRecord(photo) && !isUsedByDisinfection;
+    canEditOwnRecord(user, record, photo) || (canRecordEvidence(user, record) && photo.kind !== 'receipt');
+  return canChange && photo.caseId === record.id && isValidRecord(photo) && !isUsedByDisinfection;
 }

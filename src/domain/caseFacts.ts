@@ -17,6 +17,11 @@ export function getLoad(record: Case): Load {
   );
 }
 
+/** Returns the call as the inspection recorded it, or as it was reported before the inspection. */
+export function getSourceCall(record: Case): Pick<Case, 'sourceCallPhone' | 'sourceCallAt'> {
+  return record.inspection ?? record;
+}
+
 /** Returns the animals as the plant counted and weighed them, once it has. */
 export function getLatestLoad(record: Case): Load {
   const { receipt } = record;

@@ -1,5 +1,5 @@
 export type DraftFormName =
-  'newCase' | 'editCase' | 'editFarm' | 'assign' | 'inspection' | 'disinfection' | 'receipt' | 'reason';
+  'newCase' | 'editCase' | 'editFarm' | 'addSpecies' | 'assign' | 'inspection' | 'disinfection' | 'receipt' | 'reason';
 
 export type FormValues = Record<string, unknown>;
 

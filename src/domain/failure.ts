@@ -4,7 +4,10 @@ import type { Problem, ProblemCode } from '@/types/api';
 export type FailureCode =
   ProblemCode | 'unreachable' | 'timeout' | 'upload_failed' | 'storage_failed' | 'unexpected_error';
 
-export interface Failure extends Pick<Problem, 'field' | 'otherCaseNo' | 'digitCount' | 'missingRequirements'> {
+export interface Failure extends Pick<
+  Problem,
+  'field' | 'otherCaseNo' | 'tagNo' | 'digitCount' | 'missingRequirements'
+> {
   code: FailureCode;
   /** How long a lock after too many password attempts still lasts. */
   lockMinutes?: number;

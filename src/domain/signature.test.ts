@@ -34,6 +34,7 @@ describe('a signature with its figures', () => {
     ['the species', [editInspection({ species: 'sheep' })]],
     ['the head count', [editInspection({ head: 5 })]],
     ['the weight', [editInspection({ weightKg: 500.5 })]],
+    ['the size groups', [editInspection({ groups: [{ sizeClassId: 'sow', head: 3, weightKg: 500 }] })]],
     ['the number of tags', [buildEarTag(CASE_ID)]],
     ['one tag for another', [buildTagVoiding(tag.body.id, 0), buildEarTag(CASE_ID)]],
   ])('does not cover a change of %s', (_, writes) => {

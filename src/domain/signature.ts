@@ -1,6 +1,7 @@
 import type { Case, Photo, Revision, SignedFigures } from '@/types/api';
 
 import { getLoad, listValidPhotos, listValidTagNos } from './caseFacts';
+import { areSameGroups } from './sizeClasses';
 
 /** The API's limit on SignedFigures.tagNos. More tags are signed for by their count and checksum alone. */
 const MAX_SIGNED_TAG_COUNT = 30;
@@ -42,6 +43,7 @@ export function getFiguresToSign(record: Case): SignedFigures {
     species,
     head,
     weightKg,
+    groups: record.inspection?.groups?.length ? record.inspection.groups : undefined,
     tagCount: tagNos.length,
     tagChecksum: computeChecksum([...tagNos].sort().join(',')),
     tagNos: tagNos.length <= MAX_SIGNED_TAG_COUNT ? tagNos : undefined,
@@ -56,7 +58,7 @@ function computeChecksum(text: string): string {
 
 function areSameFigures(first: SignedFigures, second: SignedFigures): boolean {
   const fields = ['keeperName', 'keeperPhone', 'species', 'head', 'weightKg', 'tagCount', 'tagChecksum'] as const;
-  return fields.every((field) => first[field] === second[field]);
+  return fields.every((field) => first[field] === second[field]) && areSameGroups(first.groups, second.groups);
 }
 
 /**
@@ -92,7 +94,7 @@ function changesFigures({ recordType, newValues, isLate }: Revision, { inspectio
   const reportedLoadFields = inspection ? [] : ['species', 'reportedHead', 'estimatedWeightKg'];
   const fieldsByRecordType: Partial<Record<Revision['recordType'], string[]>> = {
     case: ['reporterName', 'reporterPhone', ...reportedLoadFields],
-    inspection: ['species', 'head', 'weightKg'],
+    inspection: ['species', 'head', 'weightKg', 'groups'],
     ear_tag: ['voidReason'],
   };
   return !isLate && (fieldsByRecordType[recordType] ?? []).some((field) => field in newValues);

@@ -19,6 +19,7 @@ import {
 import { formatField } from './fieldText';
 import { formatArrivalDistance } from './historyText';
 import { formatNumber, formatPercent, formatWeight } from './numberText';
+import { formatClassMismatch, formatGroups } from './sizeText';
 
 /** Only a supervisor gets a flag's author and note. */
 function isHiddenFlag({ type, flaggedBy }: Anomaly): boolean {
@@ -70,7 +71,13 @@ export function formatEditedValue(field: ValueField, value: string | undefined):
   return formatField(field, { [field]: field === 'weightKg' ? Number(value) : value }, 0) ?? '';
 }
 
-function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: Anomaly['figures']): string {
+/** Returns the size groups before and after an edit. */
+export function formatEditedGroups({ previousGroups, newGroups }: Anomaly['figures']): string[] {
+  return [previousGroups, newGroups].map((groups) => formatGroups(groups) ?? i18n.t('history.noValue'));
+}
+
+function formatLateEdit(figures: Anomaly['figures']): string {
+  const { editedField = 'earTags', previousValue, newValue } = figures;
   if (editedField === 'earTags') {
     return i18n.t(newValue ? 'anomalies.tagAdded' : 'anomalies.tagVoided', {
       tagNo: formatEarTag(newValue ?? previousValue ?? ''),
@@ -79,7 +86,10 @@ function formatLateEdit({ editedField = 'earTags', previousValue, newValue }: An
   if (editedField === 'carcassPhoto' || editedField === 'sitePhoto' || editedField === 'siteDisinfection') {
     return i18n.t(`checks.removed.${editedField}`);
   }
-  const [before, after] = [previousValue, newValue].map((value) => formatEditedValue(editedField, value));
+  const [before, after] =
+    editedField === 'groups'
+      ? formatEditedGroups(figures)
+      : [previousValue, newValue].map((value) => formatEditedValue(editedField, value));
   return i18n.t('history.change', { field: i18n.t(`terms.field.${editedField}`), before, after });
 }
 
@@ -132,6 +142,10 @@ export function formatAnomalyDetail(anomaly: Anomaly): string {
         head: figures.inspectedHead ?? 1,
         weightKg: figures.inspectedWeightKg ?? 0,
       });
+    case 'size_class_mismatch': {
+      const { group, minKgPerHead: minWeightKg = 0, maxKgPerHead: maxWeightKg } = figures;
+      return group ? formatClassMismatch(group, { minWeightKg, maxWeightKg }) : '';
+    }
     case 'site_unconfirmed':
     case 'time_conflict':
     case 'species_mismatch':
@@ -143,6 +157,12 @@ export function formatAnomalyDetail(anomaly: Anomaly): string {
       return formatUnexplainedStop(figures);
     case 'conflict_of_interest':
       return formatStaffPhone(figures);
+    case 'unissued_tag':
+      return i18n.t('tagRuns.unissuedAnomaly', {
+        count: figures.tagCount ?? 1,
+        tagNo: figures.tagNos?.[0],
+        name: figures.staffName,
+      });
     case 'tag_similar':
       return formatSimilarTag(figures, otherCaseNo);
     case 'manual_flag':

@@ -1,6 +1,7 @@
 import { getPosition } from '@/domain/distance';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
+import { areSameGroups } from '@/domain/sizeClasses';
 import { i18n } from '@/i18n';
 import { terms } from '@/i18n/sections';
 import type {
@@ -11,12 +12,14 @@ import type {
   DisinfectionPlace,
   DisposalMethod,
   Farm,
+  SizeGroup,
   Species,
 } from '@/types/api';
 
 import { formatCause, formatVillageWithTownship } from './caseText';
 import { formatHerdSizes, formatPhones } from './farmText';
 import { formatArea, formatCoordinates, formatWeight } from './numberText';
+import { formatGroups } from './sizeText';
 import { formatDayAndTime } from './timeText';
 
 export type FieldName = keyof typeof terms.en.field;
@@ -28,12 +31,14 @@ export function isFieldName(name: string | undefined): name is FieldName {
 }
 
 /** The fields of a case, a record or a write, by their API names, with the names that belong to its ids. */
-export type FieldValues = Partial<Record<FieldName, unknown>> &
-  Partial<Pick<Case, 'village' | 'township' | 'lat' | 'lng' | 'collectorName' | 'vehiclePlate' | 'plantName'>>;
+export type FieldValues = Partial<Record<FieldName, unknown>> & { groups?: SizeGroup[] } & Partial<
+    Pick<Case, 'village' | 'township' | 'lat' | 'lng' | 'collectorName' | 'vehiclePlate' | 'plantName'>
+  >;
 
 /** Reports whether a field has one value in both. An absent value equals an empty one, and a time has many spellings. */
 export function isSameField(field: FieldName, first: FieldValues, second: FieldValues): boolean {
   const [firstValue, secondValue] = [first[field] || undefined, second[field] || undefined];
+  if (field === 'groups') return areSameGroups(first.groups, second.groups);
   if (field === 'lat') return firstValue === secondValue && first.lng === second.lng;
   if (field === 'phones' || field === 'herdSizes')
     return formatField(field, first, 0) === formatField(field, second, 0);
@@ -71,6 +76,8 @@ export function formatField(field: FieldName, values: FieldValues, now: number):
     case 'weightKg':
     case 'receivedWeightKg':
       return typeof value === 'number' ? formatWeight(value) : String(value);
+    case 'groups':
+      return formatGroups(values.groups);
     case 'areaM2':
       return typeof value === 'number' ? formatArea(value) : String(value);
     case 'tagNo':

@@ -1,4 +1,4 @@
-import { findArrival, findEvent, getLoad, listValidPhotos, listValidTagNos } from '@/domain/caseFacts';
+import { findArrival, findEvent, getLoad, getSourceCall, listValidPhotos, listValidTagNos } from '@/domain/caseFacts';
 import { getCollectionPlate } from '@/domain/caseHistory';
 import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
@@ -9,11 +9,13 @@ import type { Case, Photo, SignedFigures } from '@/types/api';
 import { formatAnimals, formatCause, formatOrigin, formatReporter, formatVillageWithTownship } from './caseText';
 import { joinDetails } from './listText';
 import { formatNumber, formatWeight } from './numberText';
+import { formatGroups, formatInspectionSizes } from './sizeText';
 import { formatPattern } from './timeText';
 
 /** What fits on the page. */
 const MAX_PHOTO_COUNT = 4;
 const MAX_INLINE_TAG_COUNT = 70;
+const MAX_INLINE_TAG_COUNT_WITH_GROUPS = 40;
 const MAX_INLINE_TAG_COUNT_WITH_WARNING = 10;
 
 const NO_BREAK_SPACE = '\u00A0';
@@ -50,10 +52,16 @@ export function formatTagCount(count: number): string {
   return i18n.t('slip.tagCount', { count, number: formatNumber(count) });
 }
 
+/** Several size classes take a row of their own. */
+function isMixed({ inspection }: Case): boolean {
+  return (inspection?.groups?.length ?? 0) > 1;
+}
+
 /** Returns the tags that follow the slip as a list of their own. There are none if they fit among its facts. */
 export function listAppendedTagNos(record: Case, signature: Signature | undefined): string[] {
   const tagNos = listValidTagNos(record);
-  const maxCount = getSignatureWarning(signature) ? MAX_INLINE_TAG_COUNT_WITH_WARNING : MAX_INLINE_TAG_COUNT;
+  const maxCountWithoutWarning = isMixed(record) ? MAX_INLINE_TAG_COUNT_WITH_GROUPS : MAX_INLINE_TAG_COUNT;
+  const maxCount = getSignatureWarning(signature) ? MAX_INLINE_TAG_COUNT_WITH_WARNING : maxCountWithoutWarning;
   return tagNos.length > maxCount ? tagNos : [];
 }
 
@@ -77,6 +85,7 @@ export function listSlipSections(record: Case, signature: Signature | undefined)
   const { t } = i18n;
   const { inspection, receipt } = record;
   const load = getLoad(record);
+  const sizes = formatInspectionSizes(inspection);
 
   return [
     buildSection(t('slip.farm'), [
@@ -86,11 +95,12 @@ export function listSlipSections(record: Case, signature: Signature | undefined)
         `${formatReporter(record)} · ${formatPhone(record.reporterPhone)}`,
       ],
       [t('terms.field.regionId'), formatVillageWithTownship(record)],
-      [t('terms.field.sourceCallAt'), formatFullTime((inspection ?? record).sourceCallAt)],
+      [t('terms.field.sourceCallAt'), formatFullTime(getSourceCall(record).sourceCallAt)],
     ]),
     buildSection(t('slip.animals'), [
-      [t('terms.field.species'), formatAnimals(load)],
+      [t('terms.field.species'), joinDetails(formatAnimals(load), !isMixed(record) && sizes)],
       [t('terms.field.weightKg'), formatWeight(load.weightKg)],
+      [t('terms.field.groups'), isMixed(record) ? sizes : undefined],
       [t('terms.field.cause'), inspection && formatCause(inspection.cause)],
       [t('caseDetail.sections.earTags'), formatTagFact(record, signature)],
     ]),
@@ -129,6 +139,7 @@ function listSignedFacts(signed: SignedFigures, current: SignedFigures): SlipFac
   return listFacts([
     [t('slip.keeper'), joinDetails(signed.keeperName, formatPhone(signed.keeperPhone))],
     [t('slip.animals'), joinDetails(formatAnimals(signed), formatWeight(signed.weightKg))],
+    [t('terms.field.groups'), formatGroups(signed.groups)],
     [t('caseDetail.sections.earTags'), tagNos?.length ? formatTagList(tagNos) : tagSummary],
   ]);
 }

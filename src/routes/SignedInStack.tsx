@@ -32,6 +32,7 @@ import { ConflictScreen } from '@/screens/sync/ConflictScreen';
 import { SyncQueueScreen } from '@/screens/sync/SyncQueueScreen';
 import { CaseTraceScreen } from '@/screens/trace/CaseTraceScreen';
 import { PlaybackScreen } from '@/screens/vehicles/PlaybackScreen';
+import { AddSpeciesScreen } from '@/screens/visit/AddSpeciesScreen';
 import { useUser } from '@/services/ServicesContext';
 import type { RootStackParamList } from '@/types/navigation';
 
@@ -92,6 +93,7 @@ export function SignedInStack(): ReactNode {
         {user.role === 'collector' && (
           <>
             <Stack.Screen name="Inspection" component={InspectionScreen} />
+            <Stack.Screen name="AddSpecies" component={AddSpeciesScreen} />
             <Stack.Screen name="EarTags" component={EarTagsScreen} />
             <Stack.Screen name="Deliver" component={DeliverScreen} />
           </>

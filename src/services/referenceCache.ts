@@ -31,11 +31,13 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
     },
 
     async refreshLists() {
-      const [collectors, dispatchers, vehicles, plants, settings] = await Promise.all([
+      const [collectors, dispatchers, vehicles, plants, sizeClasses, spareTagRanges, settings] = await Promise.all([
         api.get('/collectors'),
         api.get('/dispatchers'),
         fetchVehicles(),
         api.get('/plants'),
+        api.get('/size-classes'),
+        api.get('/spare-tag-ranges'),
         api.get('/settings'),
       ]);
       const lists = {
@@ -43,6 +45,8 @@ export function createReferenceCache({ user, api, clock, dispatch, getState, ope
         dispatchers: dispatchers.items,
         vehicles,
         plants: plants.items,
+        sizeClasses: sizeClasses.items,
+        spareTagRanges: spareTagRanges.items,
         settings,
       };
       dispatch(referenceStored({ ...lists, vehiclesLoadedAt: clock.getTimestamp() }));

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { findCurrentVehicle } from '@/domain/currentVehicle';
-import type { Collector, Dispatcher, Plant, Settings, Vehicle } from '@/types/api';
+import type { Collector, Dispatcher, Plant, Settings, SizeClass, SpareTagRange, Vehicle } from '@/types/api';
 
 import { selectCases } from './cases';
 import { selectUser } from './session';
@@ -14,17 +14,28 @@ export interface ReferenceData {
   /** When the vehicles were downloaded. It is not stored, so it is undefined after a restart. */
   vehiclesLoadedAt?: string;
   plants: Plant[];
+  sizeClasses: SizeClass[];
+  /** A collector has only their own. */
+  spareTagRanges: SpareTagRange[];
   /** Undefined until the first download. */
   settings?: Settings;
 }
 
-const initialState: ReferenceData = { collectors: [], dispatchers: [], vehicles: [], plants: [] };
+const initialState: ReferenceData = {
+  collectors: [],
+  dispatchers: [],
+  vehicles: [],
+  plants: [],
+  sizeClasses: [],
+  spareTagRanges: [],
+};
 
 export const referenceSlice = createSlice({
   name: 'reference',
   initialState,
   reducers: {
-    referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => payload,
+    // Lists that an earlier release stored lack the newer ones.
+    referenceStored: (_, { payload }: PayloadAction<ReferenceData>) => ({ ...initialState, ...payload }),
     vehiclesLoaded: (state, { payload }: PayloadAction<Pick<ReferenceData, 'vehicles' | 'vehiclesLoadedAt'>>) => ({
       ...state,
       ...payload,

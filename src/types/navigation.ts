@@ -32,6 +32,7 @@ export type RootStackParamList = {
   Deliver: CaseParams;
   Slip: CaseParams;
   PhotoViewer: CaseParams & { photoId: string };
+  AddSpecies: CaseParams;
   Inspection: CaseParams;
   EarTags: CaseParams;
   Disinfection: CaseParams & { disinfectionId?: string };

@@ -125,6 +125,9 @@ function compareTarget(serverCopy: Case, items: OutboxItem[]): TargetComparison 
   const earlier = firstWrite && 'seen' in firstWrite ? firstWrite.seen : undefined;
   const isChangedByThem = (field: FieldName): boolean =>
     earlier ? !isSameField(field, earlier, theirs) : theirs[field] !== undefined;
-  const fields = [...allFields].filter((field) => field in mine || isChangedByThem(field));
+  // An edit of the load also sets empty groups. They matter only if the other side has some.
+  const isSetByMe = (field: FieldName): boolean =>
+    field in mine && (field !== 'groups' || !isSameField(field, mine, theirs));
+  const fields = [...allFields].filter((field) => isSetByMe(field) || isChangedByThem(field));
   return { items, fields, earlier, theirs, mine };
 }

@@ -1,3 +1,5 @@
+import { deriveRunTagId } from '@/domain/tagRuns';
+
 import { buildItem, CASE_ID } from '../../dev/testing/records';
 import {
   buildArrival,
@@ -139,5 +141,20 @@ describe('listWithdrawnItems', () => {
 
   test('a refused tag that is not voided stays', () => {
     expect(listWithdrawnItems([buildItem(tagWrite, { state: 'failed' })])).toEqual([]);
+  });
+});
+
+describe('a refused run with one voided tag', () => {
+  const { id, scannedAt } = buildEarTag(CASE_ID).body;
+  const body = { id, caseId: CASE_ID, firstTagNo: 'B0001', lastTagNo: 'B0040', scannedAt };
+  const run = buildItem({ type: 'createEarTagRun', body }, { state: 'failed' });
+  const voiding = buildItem(buildTagVoiding(deriveRunTagId(id, 16), 0));
+
+  test('is not withdrawn', () => {
+    expect(listWithdrawnItems([run, voiding])).toEqual([]);
+  });
+
+  test('takes the voiding along when it is discarded', () => {
+    expect(listDependentItems([run, voiding], [run])).toEqual([voiding]);
   });
 });

@@ -2,7 +2,7 @@ import { createIncrementalReducer } from './incrementalReducer';
 import { getTargetId, type OutboxItem } from './item';
 import type { Order } from './kind';
 import { getKind } from './kinds';
-import { orderKeys } from './kinds/order';
+import { isCreationKey, orderKeys } from './kinds/order';
 
 export interface Schedule {
   /** Pending items that depend on nothing unsent. */
@@ -64,7 +64,9 @@ export function listDependentItems(items: readonly OutboxItem[], removedItems: r
     const isRemoved = removedIds.has(item.id);
     if (!isRemoved && !getItemOrder(item).requires.some((key) => missingKeys.has(key))) continue;
     if (!isRemoved) dependentItems.push(item);
-    if ('id' in item.write.body) missingKeys.add(orderKeys.creationOf(item.write.body.id));
+    getItemOrder(item)
+      .provides.filter(isCreationKey)
+      .forEach((key) => missingKeys.add(key));
   }
   return dependentItems;
 }

@@ -53,6 +53,9 @@ export function createRouter(
         return { items: [PLANT] };
       case 'GET /farms/changes':
         return { items: [], syncCursor: '0_0', isWhole: true };
+      case 'GET /size-classes':
+      case 'GET /spare-tag-ranges':
+        return { items: [] };
       case 'GET /cases':
         return cases.listCases(user, query);
       case 'GET /case-deltas':

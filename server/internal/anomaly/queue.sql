@@ -11,7 +11,6 @@ SELECT json_build_object('totalCount', coalesce(max(total_count), 0), 'items', c
     'urgency', ('{not_at_plant,flagged,routine}'::text[])[urgency_number],
     'anomaly', (SELECT document FROM listed_anomalies WHERE cause_id = f.cause_id AND sequence_no = f.sequence_no),
     'types', ARRAY(SELECT type FROM waiting WHERE cause_id = f.cause_id GROUP BY type ORDER BY min(sequence_no)),
-    'head', (SELECT sum(coalesce(i.head, c.reported_head)) FROM cases c LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
-             WHERE c.id IN (SELECT case_id FROM waiting WHERE cause_id = f.cause_id))
+    'head', (SELECT sum(load_head) FROM case_loads WHERE id IN (SELECT case_id FROM waiting WHERE cause_id = f.cause_id))
 ) ORDER BY urgency_number, created_at, sequence_no), '[]'))
 FROM first_causes f

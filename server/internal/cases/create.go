@@ -25,23 +25,30 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if err != nil {
 		return api.Case{}, err
 	}
+	// source is the case that this one follows up or shares a visit with, if any.
+	var source api.Case
 	var evidenceTakeover takeover
-	if input.OriginalCaseID != nil {
-		if evidenceTakeover, err = w.prepareTakeover(ctx, *input.OriginalCaseID); err != nil {
-			return api.Case{}, err
-		}
+	switch {
+	case input.VisitCaseID != nil:
+		source, err = w.lockVisit(ctx, input)
+	case input.OriginalCaseID != nil:
+		evidenceTakeover, err = w.prepareTakeover(ctx, *input.OriginalCaseID)
+		source = evidenceTakeover.original
 	}
-	if input.IsBroughtInByKeeper && !evidenceTakeover.original.IsBroughtInByKeeper {
+	if err != nil {
+		return api.Case{}, err
+	}
+	if input.IsBroughtInByKeeper && !source.IsBroughtInByKeeper {
 		if err := w.Actor.RequireRole(api.RoleDispatcher); err != nil {
 			return api.Case{}, err
 		}
 	}
-	origin := *cmp.Or(evidenceTakeover.original.Origin, input.Origin, new(api.CaseOriginFarm))
+	origin := *cmp.Or(source.Origin, input.Origin, new(api.CaseOriginFarm))
 	reporterName := strings.TrimSpace(*cmp.Or(input.ReporterName, new("")))
 	if err := requireKeeperName(origin, reporterName); err != nil {
 		return api.Case{}, err
 	}
-	farmID, err := w.getFarmWriter().LinkCase(ctx, cmp.Or(input.FarmID, evidenceTakeover.original.FarmID), farm.Report{
+	farmID, err := w.getFarmWriter().LinkCase(ctx, cmp.Or(input.FarmID, source.FarmID), farm.Report{
 		Origin: origin, VillageID: input.RegionID, KeeperName: reporterName, Phone: reporterPhone, Lat: input.Lat, Lng: input.Lng,
 	})
 	if err != nil {
@@ -68,7 +75,7 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"species": input.Species, "reported_head": input.ReportedHead, "estimated_weight_kg": input.EstimatedWeightKg,
 			"is_epidemic_suspected": input.IsEpidemicSuspected, "source_call_sent_at": input.SourceCallAt,
-			"is_brought_in_by_keeper": input.IsBroughtInByKeeper || evidenceTakeover.original.IsBroughtInByKeeper,
+			"is_brought_in_by_keeper": input.IsBroughtInByKeeper || source.IsBroughtInByKeeper,
 			"original_case_id":        input.OriginalCaseID, "user_id": w.Actor.UserID, "created_at": createdAt, "now": w.Now,
 		}); err != nil {
 		return api.Case{}, fmt.Errorf("insert case: %w", err)
@@ -76,10 +83,14 @@ func (w Writer) CreateCase(ctx context.Context, input api.NewCase) (api.Case, er
 	if err := w.insertEvent(ctx, input.ID, event{toStatus: api.CaseStatusNew, at: createdAt, sentAt: input.CreatedAt}); err != nil {
 		return api.Case{}, err
 	}
-	if input.OriginalCaseID != nil {
-		if err := w.completeTakeover(ctx, evidenceTakeover, input.ID); err != nil {
-			return api.Case{}, err
-		}
+	switch {
+	case input.VisitCaseID != nil:
+		err = w.joinVisit(ctx, source, input.ID)
+	case input.OriginalCaseID != nil:
+		err = w.completeTakeover(ctx, evidenceTakeover, input.ID)
+	}
+	if err != nil {
+		return api.Case{}, err
 	}
 	w.AnnounceCase(input.ID)
 	return w.getResultCase(ctx, input.ID)

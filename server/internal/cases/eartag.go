@@ -45,12 +45,12 @@ func (w Writer) CreateEarTag(ctx context.Context, input api.NewEarTag) (*api.Ear
 	// query, by which time a concurrent cancellation could have released it. Only an inserted row has no xmax.
 	if err := w.Tx.QueryRow(ctx, `
 		INSERT INTO ear_tags (id, case_id, tag_no, method, is_spare, scanned_at, sent_at, received_at, by_user_id,
-		                      is_late, is_reserved)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, NOT $10)
+		                      is_late, is_reserved, weight_kg)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, NOT $10, $11)
 		ON CONFLICT (tag_no) WHERE is_reserved DO UPDATE SET is_reserved = true
-		RETURNING case_id, xmax = 0, format_sent_at(sent_at, scanned_at), format_received_at(received_at, scanned_at)`,
-		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare, tag.ScannedAt, input.ScannedAt, w.Now, w.Actor.UserID, isLate,
-	).Scan(&holderCaseID, &isInserted, &tag.SentAt, &tag.ReceivedAt); err != nil {
+		RETURNING case_id, xmax = 0, weight_kg, format_sent_at(sent_at, scanned_at), format_received_at(received_at, scanned_at)`,
+		tag.ID, tag.CaseID, tag.TagNo, tag.Method, tag.IsSpare, tag.ScannedAt, input.ScannedAt, w.Now, w.Actor.UserID, isLate, input.WeightKg,
+	).Scan(&holderCaseID, &isInserted, &tag.WeightKg, &tag.SentAt, &tag.ReceivedAt); err != nil {
 		return nil, fmt.Errorf("insert ear tag: %w", err)
 	}
 

@@ -137,6 +137,11 @@ func (w Writer) checkFormerlyLateEvidence(ctx context.Context, caseID uuid.UUID,
 			return err
 		}
 	}
+	if slices.ContainsFunc(c.EarTags, func(tag api.EarTag) bool { return tag.IsSpare }) {
+		if err := w.getChecker().CheckSpareTags(ctx, caseID, c.Status); err != nil {
+			return err
+		}
+	}
 	if c.Inspection == nil || !slices.Contains(recordIDs, c.Inspection.ID) {
 		return nil
 	}

@@ -11,6 +11,7 @@ import (
 	"clearherd/server/internal/api"
 	"clearherd/server/internal/geo"
 	"clearherd/server/internal/problem"
+	"clearherd/server/internal/sizeclass"
 )
 
 // CreateInspection stores the one inspection of a case.
@@ -29,12 +30,19 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 	); err != nil {
 		return nil, err
 	}
+	load := api.Load{Species: input.Species, Head: input.Head, WeightKg: input.WeightKg}
+	sizes, err := sizeclass.Classify(ctx, w.Tx, w.Actor.RegionID, load, *cmp.Or(input.Groups, &api.SizeGroups{}))
+	if err != nil {
+		return nil, err
+	}
 
 	commandTag, err := w.Tx.Exec(ctx, `
 		INSERT INTO inspections (id, case_id, species, head, weight_kg, cause, notes, source_call_phone, source_call_at,
-		                         source_call_sent_at, is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late)
+		                         source_call_sent_at, is_epidemic_suspected, at, sent_at, received_at, lat, lng, by_user_id, is_late,
+		                         groups, size_class_id)
 		VALUES (@id, @case_id, @species, @head, @weight_kg, trim(@cause), coalesce(@notes, ''), @source_call_phone,
-		        @source_call_at, @source_call_sent_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late)
+		        @source_call_at, @source_call_sent_at, @is_epidemic_suspected, @at, @sent_at, @now, @lat, @lng, @user_id, @is_late,
+		        @groups, @size_class_id)
 		ON CONFLICT (case_id) WHERE NOT is_late DO NOTHING`,
 		pgx.StrictNamedArgs{
 			"id": input.ID, "case_id": input.CaseID, "species": input.Species, "head": input.Head,
@@ -42,6 +50,7 @@ func (w Writer) CreateInspection(ctx context.Context, input api.NewInspection) (
 			"source_call_phone": sourceCallPhone, "source_call_at": w.ResolveTime(input.SourceCallAt),
 			"at": w.ResolveTime(input.At), "sent_at": input.At, "source_call_sent_at": input.SourceCallAt, "now": w.Now,
 			"lat": input.Lat, "lng": input.Lng, "user_id": w.Actor.UserID, "is_late": isLate,
+			"groups": sizes.Groups, "size_class_id": sizes.ClassID,
 		})
 	if err != nil {
 		return nil, fmt.Errorf("insert inspection: %w", err)
@@ -73,6 +82,9 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 		return nil, err
 	}
 	before := findInspection(lockedCase, id)
+	if err := w.classifyEdit(ctx, lockedCase.CountyID, *before, edit); err != nil {
+		return nil, err
+	}
 
 	if _, err := w.Tx.Exec(ctx, `
 		UPDATE inspections SET
@@ -99,4 +111,24 @@ func (w Writer) EditInspection(ctx context.Context, id uuid.UUID, edit api.Inspe
 		return nil, err
 	}
 	return after, w.storeEvidenceRevision(ctx, revision{lockedCase.ID, api.RecordTypeInspection, id, before, after, after.IsLate}, columns{})
+}
+
+// classifyEdit stores the size classes that an inspection has after edit. Other edits keep its classes, which the
+// administrator may have changed since.
+func (w Writer) classifyEdit(ctx context.Context, countyID string, before api.Inspection, edit api.InspectionEdit) error {
+	load := api.Load{
+		Species: *cmp.Or(edit.Species, &before.Species), Head: *cmp.Or(edit.Head, &before.Head), WeightKg: *cmp.Or(edit.WeightKg, &before.WeightKg),
+	}
+	groups := *cmp.Or(edit.Groups, new(before.ListGroups()))
+	if load == before.GetLoad() && sizeclass.AreSameGroups(groups, before.ListGroups()) {
+		return nil
+	}
+	sizes, err := sizeclass.Classify(ctx, w.Tx, countyID, load, groups)
+	if err != nil {
+		return err
+	}
+	if _, err := w.Tx.Exec(ctx, `UPDATE inspections SET groups = $2, size_class_id = $3 WHERE id = $1`, before.ID, sizes.Groups, sizes.ClassID); err != nil {
+		return fmt.Errorf("update size classes of inspection %s: %w", before.ID, err)
+	}
+	return nil
 }

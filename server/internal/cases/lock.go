@@ -32,6 +32,7 @@ type Header struct {
 	CollectorID *string
 
 	// mayBeFull is false for a case that cannot have MaxTagCount tags: a write adds at most one, unless it creates a follow-up.
+	// A run adds more and does its own count, and Collect refuses a case that single tags have overfilled after one.
 	mayBeFull bool
 }
 

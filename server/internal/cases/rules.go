@@ -31,17 +31,14 @@ func isArrivalReasonRequired(distanceM *int) bool {
 	return distanceM == nil || *distanceM > maxArrivalDistanceM
 }
 
-// listMissingRequirements returns what a case lacks for Collect. Inspected values replace the reported ones.
+// listMissingRequirements returns what a case lacks for Collect.
 func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	missing := []api.CollectRequirement{}
 	if isArrivalMissing(c) {
 		missing = append(missing, api.CollectRequirementArrival)
 	}
-	species, head := c.Species, c.ReportedHead
 	if c.Inspection == nil {
 		missing = append(missing, api.CollectRequirementInspection)
-	} else {
-		species, head = c.Inspection.Species, c.Inspection.Head
 	}
 	if !hasValidPhoto(c, api.PhotoKindCarcass) {
 		missing = append(missing, api.CollectRequirementCarcassPhoto)
@@ -49,7 +46,7 @@ func listMissingRequirements(c api.Case) []api.CollectRequirement {
 	if !hasValidPhoto(c, api.PhotoKindSite) {
 		missing = append(missing, api.CollectRequirementSitePhoto)
 	}
-	if species.NeedsEarTags() && len(listValidTagNos(c)) != head {
+	if load := c.GetLoad(); load.Species.NeedsEarTags() && len(listValidTagNos(c)) != load.Head {
 		missing = append(missing, api.CollectRequirementEarTags)
 	}
 	if !hasSiteDisinfection(c) {

@@ -5,6 +5,7 @@
 inspection_documents AS NOT MATERIALIZED (
     SELECT case_id, is_late, at, received_at, json_build_object(
         'id', id, 'caseId', case_id, 'species', species, 'head', head, 'weightKg', weight_kg, 'cause', cause,
+        'groups', groups, 'sizeClass', (SELECT document FROM size_class_documents WHERE id = size_class_id),
         'notes', notes, 'sourceCallPhone', source_call_phone, 'sourceCallAt', source_call_at, 'at', at,
         'isEpidemicSuspected', is_epidemic_suspected, 'lat', lat, 'lng', lng, 'isLate', is_late, 'version', version,
         'sentAt', format_sent_at(sent_at, at), 'receivedAt', format_received_at(received_at, at),
@@ -13,7 +14,7 @@ inspection_documents AS NOT MATERIALIZED (
     FROM inspections),
 case_links AS NOT MATERIALIZED (
     SELECT id, original_case_id, json_build_object('id', id, 'caseNo', case_no, 'createdBy', created_by) AS link FROM visible_cases)
-SELECT json_build_object(
+SELECT merge_objects(json_build_object(
     'id', c.id, 'caseNo', c.case_no, 'countyId', c.county_id, 'regionId', c.region_id, 'farmId', c.farm_id, 'origin', c.origin,
     'village', village.region_name,
     'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
@@ -25,14 +26,21 @@ SELECT json_build_object(
     'status', c.status, 'cancelReason', c.cancel_reason,
     'acceptedAt', c.accepted_at, 'acceptanceSentAt', format_sent_at(c.acceptance_sent_at, c.accepted_at),
     'originalCase', (SELECT link FROM case_links WHERE id = c.original_case_id),
+    'isFarmInsured', (SELECT num_nonnulls(insurer, policy_no) > 0 FROM farms WHERE id = c.farm_id),
+    'visitCaseId', c.visit_case_id,
+    'visitCases', (
+        SELECT json_agg(json_build_object(
+            'id', v.id, 'caseNo', v.case_no, 'status', v.status, 'species', (SELECT load_species FROM case_loads WHERE id = v.id)) ORDER BY v.case_no)
+        FROM (SELECT * FROM visible_cases WHERE id = c.visit_case_id
+              UNION ALL SELECT * FROM visible_cases WHERE visit_case_id = coalesce(c.visit_case_id, c.id) AND id <> c.id) v),
     'followUpCase', follow_ups.links -> 0, 'followUpCases', coalesce(follow_ups.links, '[]'),
     'collectorId', c.collector_id, 'collectorName', (SELECT name FROM users WHERE id = c.collector_id),
     'vehicleId', c.vehicle_id, 'vehiclePlate', (SELECT plate FROM vehicles WHERE id = c.vehicle_id),
     'plantId', c.plant_id, 'plantName', (SELECT name FROM plants WHERE id = c.plant_id),
     'createdBy', c.created_by, 'createdAt', c.created_at, 'updatedAt', c.updated_at,
     -- With the epoch, a restored case is newer than any copy that a phone holds from before the restore.
-    'version', c.version, 'writeCount', c.write_count + (SELECT epoch FROM database_epoch),
-
+    'version', c.version, 'writeCount', c.write_count + (SELECT epoch FROM database_epoch)
+), json_build_object(
     'events', ARRAY(
         SELECT json_build_object(
             'id', e.id::text, 'fromStatus', from_status, 'toStatus', to_status, 'at', at, 'lat', lat, 'lng', lng,
@@ -49,7 +57,7 @@ SELECT json_build_object(
 
     'earTags', ARRAY(
         SELECT json_build_object(
-            'id', id, 'caseId', case_id, 'tagNo', tag_no, 'method', method, 'isSpare', is_spare,
+            'id', id, 'caseId', case_id, 'tagNo', tag_no, 'method', method, 'isSpare', is_spare, 'weightKg', weight_kg,
             'scannedAt', scanned_at, 'voidReason', void_reason, 'isLate', is_late, 'version', version,
             'sentAt', format_sent_at(sent_at, scanned_at), 'receivedAt', format_received_at(received_at, scanned_at),
             'by', (SELECT person FROM people WHERE id = by_user_id))
@@ -91,7 +99,7 @@ SELECT json_build_object(
         SELECT json_build_object(
             'id', r.id::text, 'recordType', record_type, 'recordId', record_id, 'previousValues', previous_values,
             'newValues', new_values, 'at', at, 'isLate', is_late, 'by', (SELECT person FROM people WHERE id = by_user_id))
-        FROM revisions r WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY r.id)
+        FROM revisions r WHERE case_id = c.id AND case_write_count > c.base_write_count ORDER BY r.id))
 ) AS document,
 c.base_write_count < 0 AS is_whole,
 c.details_write_count > c.base_write_count

@@ -36,12 +36,10 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 			SELECT c.vehicle_id,
 			       json_agg(json_build_object(
 			           'id', c.id, 'caseNo', c.case_no, 'status', c.status, 'lat', c.lat, 'lng', c.lng,
-			           'species', coalesce(i.species, c.species), 'head', coalesce(i.head, c.reported_head),
-			           'isEpidemicSuspected', c.is_epidemic_suspected OR i.is_epidemic_suspected IS TRUE,
+			           'species', c.load_species, 'head', c.load_head, 'isEpidemicSuspected', c.is_load_suspected,
 			           'township', (SELECT region_name FROM region_names WHERE id = village.parent_id AND level = 'township'),
 			           'village', village.region_name) ORDER BY c.created_at DESC, c.id) AS cases
-			FROM current_cases c JOIN region_names village ON village.id = c.region_id
-			LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
+			FROM current_cases JOIN case_loads c USING (id) JOIN region_names village ON village.id = c.region_id
 			WHERE NOT @is_brief
 			GROUP BY c.vehicle_id
 		)

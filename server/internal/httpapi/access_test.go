@@ -63,20 +63,22 @@ var accessTable = map[string]struct {
 	expected statuses
 	build    requestBuilder
 }{
-	"login":           {anyoneSignsIn, useRequest(apitest.Post("/auth/login", apitest.Fields{"username": "collector", "password": apitest.Password}))},
-	"getCurrentUser":  {everyUser, useRequest(apitest.Get("/auth/me"))},
-	"logout":          {everyUserNoContent, useRequest(apitest.Post("/auth/logout", nil))},
-	"changePassword":  {everyUserNoContent, useRequest(buildPasswordChange(apitest.Password, "new-password"))},
-	"getSettings":     {everyUser, useRequest(apitest.Get("/settings"))},
-	"listRegions":     {usersInScope, useRequest(apitest.Get("/regions?rootId=county"))},
-	"listVehicles":    {everyUser, useRequest(apitest.Get("/vehicles"))},
-	"listCollectors":  {everyUser, useRequest(apitest.Get("/collectors"))},
-	"listDispatchers": {everyUser, useRequest(apitest.Get("/dispatchers"))},
-	"listPlants":      {everyUser, useRequest(apitest.Get("/plants"))},
-	"listCases":       {usersInScope, useRequest(apitest.Get("/cases?scope=county"))},
-	"listCaseDeltas":  {everyUser, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request { return apitest.BuildDeltaQuery(c) })},
-	"runWriteBatch":   {everyUser, func(s *apitest.Server) apitest.Request { return apitest.BuildBatch(s.BuildCase()) }},
-	"streamEvents":    {upgradeRequired, useRequest(apitest.Get("/events"))},
+	"login":              {anyoneSignsIn, useRequest(apitest.Post("/auth/login", apitest.Fields{"username": "collector", "password": apitest.Password}))},
+	"getCurrentUser":     {everyUser, useRequest(apitest.Get("/auth/me"))},
+	"logout":             {everyUserNoContent, useRequest(apitest.Post("/auth/logout", nil))},
+	"changePassword":     {everyUserNoContent, useRequest(buildPasswordChange(apitest.Password, "new-password"))},
+	"getSettings":        {everyUser, useRequest(apitest.Get("/settings"))},
+	"listRegions":        {usersInScope, useRequest(apitest.Get("/regions?rootId=county"))},
+	"listVehicles":       {everyUser, useRequest(apitest.Get("/vehicles"))},
+	"listCollectors":     {everyUser, useRequest(apitest.Get("/collectors"))},
+	"listDispatchers":    {everyUser, useRequest(apitest.Get("/dispatchers"))},
+	"listPlants":         {everyUser, useRequest(apitest.Get("/plants"))},
+	"listCases":          {usersInScope, useRequest(apitest.Get("/cases?scope=county"))},
+	"listCaseDeltas":     {everyUser, useCase(api.CaseStatusNew, func(_ *apitest.Server, c api.Case) apitest.Request { return apitest.BuildDeltaQuery(c) })},
+	"runWriteBatch":      {everyUser, func(s *apitest.Server) apitest.Request { return apitest.BuildBatch(s.BuildCase()) }},
+	"streamEvents":       {upgradeRequired, useRequest(apitest.Get("/events"))},
+	"listSizeClasses":    {everyUser, useRequest(apitest.Get("/size-classes"))},
+	"listSpareTagRanges": {everyUser, useRequest(apitest.Get("/spare-tag-ranges"))},
 
 	"uploadTrack": {driverUploads, useRequest(apitest.BuildUpload(buildParkedPoints(0, 0, 0)...))},
 	"getTrack":    {mapUsersInScope, useRequest(apitest.BuildPlayback(apitest.StartTime, apitest.StartTime))},
@@ -132,6 +134,9 @@ var accessTable = map[string]struct {
 		return apitest.Patch("/inspections", c.Inspection.ID, apitest.Fields{"version": 1, "head": 2})
 	})},
 	"createEarTag": {collectorCreates, useCase(api.CaseStatusCollected, (*apitest.Server).BuildEarTag)},
+	"createEarTagRun": {collectorCreates, useCase(api.CaseStatusOnSite, func(s *apitest.Server, c api.Case) apitest.Request {
+		return s.BuildTagRun(c, "B0001", "B0003")
+	})},
 	"logRefusedTag": {collectorCreates, useCase(api.CaseStatusOnSite, func(s *apitest.Server, c api.Case) apitest.Request {
 		return s.BuildTagRefusal(c, "142118200000001")
 	})},

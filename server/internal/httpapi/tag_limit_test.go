@@ -61,3 +61,13 @@ func TestBatchTakesAFullReceiptOfTheLongestNumbers(t *testing.T) {
 
 	assert.Equal(t, []api.ProblemCode{""}, listBatchCodes(server.Operator.Send(apitest.BuildBatch(receipt))))
 }
+
+func TestRunThatWouldOverfillItsCaseIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := createHerd(server, cases.MaxTagCount-1)
+
+	response := server.Collector.Send(server.BuildTagRun(c, "B0001", "B0002"))
+
+	response.RequireProblem(http.StatusUnprocessableEntity, api.ProblemCodeTagLimitReached)
+}

@@ -14,7 +14,7 @@ import (
 )
 
 // lineageSQL defines the CTE lineage: case $1, the case that it descends from, and every follow-up of that one.
-// They are about the same animals, so they share photos.
+// They are about the same animals, so they share photos. The CTE visit has the cases of other species at the same visit.
 const lineageSQL = `
 	WITH RECURSIVE ancestors AS (
 		SELECT id, original_case_id FROM cases WHERE id = $1
@@ -23,7 +23,17 @@ const lineageSQL = `
 	), lineage AS (
 		SELECT id FROM ancestors WHERE original_case_id IS NULL
 		UNION ALL
-		SELECT c.id FROM cases c JOIN lineage ON c.original_case_id = lineage.id)`
+		SELECT c.id FROM cases c JOIN lineage ON c.original_case_id = lineage.id
+	), first_cases AS (
+		SELECT (SELECT coalesce(visit_case_id, id) FROM cases WHERE id = ancestors.id) AS id FROM ancestors WHERE original_case_id IS NULL
+	), visit AS (
+		TABLE first_cases UNION ALL SELECT id FROM cases WHERE visit_case_id = (TABLE first_cases))`
+
+// isUnrelatedSQL is true for a photo p that the photo $2 of case $1 must not repeat. The cases of a visit share their site,
+// and each has carcasses of its own.
+const isUnrelatedSQL = `
+	p.case_id NOT IN (TABLE lineage)
+	AND (p.case_id NOT IN (TABLE visit) OR (p.kind = 'carcass' AND (SELECT kind FROM photos WHERE id = $2) = 'carcass'))`
 
 // Photo identifies a stored photo and its file.
 type Photo struct {
@@ -56,9 +66,9 @@ func FindIdentical(ctx context.Context, tx pgx.Tx, photo Photo) ([]anomaly.Findi
 		return nil, fmt.Errorf("lock photo key %s: %w", photo.RemoteKey, err)
 	}
 	others, err := database.SelectRows[Photo](ctx, tx, lineageSQL+`
-		SELECT id, case_id, remote_key FROM photos
-		WHERE remote_key = $2 AND kind <> 'signature' AND case_id <> $1 AND case_id NOT IN (TABLE lineage)
-		ORDER BY received_at LIMIT 1`, photo.CaseID, photo.RemoteKey)
+		SELECT id, case_id, remote_key FROM photos p
+		WHERE remote_key = $3 AND kind <> 'signature' AND case_id <> $1 AND `+isUnrelatedSQL+`
+		ORDER BY received_at LIMIT 1`, photo.CaseID, photo.ID, photo.RemoteKey)
 	if err != nil {
 		return nil, fmt.Errorf("find other uses of photo %s: %w", photo.ID, err)
 	}

@@ -94,8 +94,8 @@ func (s search) listMatches(ctx context.Context, condition string) (matches []Ph
 		similarity.Fingerprint
 	}](ctx, s.pool, lineageSQL+`
 		SELECT p.id, p.case_id, p.remote_key, f.hash, f.quadrant_hashes FROM photo_fingerprints f JOIN photos p ON p.id = f.photo_id
-		WHERE f.id = ANY($2) AND p.remote_key <> $3 AND p.case_id NOT IN (TABLE lineage)
-		ORDER BY f.received_at, f.id`, s.photo.CaseID, candidateIDs, s.photo.RemoteKey)
+		WHERE f.id = ANY($3) AND p.remote_key <> $4 AND `+isUnrelatedSQL+`
+		ORDER BY f.received_at, f.id`, s.photo.CaseID, s.photo.ID, candidateIDs, s.photo.RemoteKey)
 	if err != nil {
 		return nil, fmt.Errorf("read candidates for photo %s: %w", s.photo.ID, err)
 	}

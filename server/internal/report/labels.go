@@ -35,6 +35,12 @@ var labels = map[string]label{
 	"rejected_head":       {"Rejected head", "不予认定数量"},
 	"rejected_weight_kg":  {"Rejected weight (kg)", "不予认定重量（公斤）"},
 
+	"size_class":               {"Size class", "规格"},
+	"size_classes":             {"Size classes", "规格明细"},
+	"kg":                       {"kg", "公斤"},
+	"verified_class_head":      {"Of Verified cases: head", "其中已核实工单数量"},
+	"verified_class_weight_kg": {"Of Verified cases: weight (kg)", "其中已核实工单重量（公斤）"},
+
 	"case_no":            {"Case number", "工单编号"},
 	"status":             {"Status", "状态"},
 	"county":             {"County", "县（市、区）"},
@@ -125,6 +131,8 @@ var labels = map[string]label{
 	"conflict_of_interest":       {"Keeper is staff", "养殖户为工作人员"},
 	"species_mismatch":           {"Species mismatch", "畜种不符"},
 	"tag_similar":                {"Similar tag", "耳标近似"},
+	"unissued_tag":               {"Spare tag not issued", "备用耳标未领用"},
+	"size_class_mismatch":        {"Wrong size class", "规格不符"},
 	"uncollected_load":           {"Inspected, not collected", "查勘后未收集"},
 }
 

@@ -2,12 +2,15 @@
 -- The quantities come from the summaries, so that the columns add up to the report's totals.
 SELECT c.case_no, s.status::text AS status, format_region_name(county, @language) AS county,
        format_region_name(township, @language) AS township, format_region_name(village, @language) AS village, c.reporter_name::text,
-       replace(coalesce(i.source_call_phone, c.source_call_phone), ',', '-') AS source_call_phone,
-       coalesce(i.source_call_at, c.source_call_at) AS source_call_at,
+       replace(c.load_call_phone, ',', '-') AS source_call_phone, c.load_call_at AS source_call_at,
        s.species::text AS species, CASE WHEN s.is_epidemic_suspected THEN 'yes' END AS epidemic_suspected,
        tags.tag_count, tags.tag_nos,
        s.reported_head, s.reported_weight / 100::float8 AS reported_weight_kg,
        s.inspected_head, s.inspected_weight / 100::float8 AS inspected_weight_kg,
+       CASE WHEN s.size_class_id IS NOT NULL OR s.groups IS NOT NULL THEN (
+           SELECT string_agg(format('%s × %s, %s %s', coalesce(CASE WHEN @language = 'en' THEN english_name END, name),
+                                    head, trim_scale(weight_kg), @weight_unit::text), '; ' ORDER BY min_weight_kg)
+           FROM list_size_groups(s) JOIN size_classes ON id = size_class_id) END AS size_classes,
        s.received_head, s.received_weight / 100::float8 AS received_weight_kg,
        s.verification::text,
        collector.name::text AS collector, vehicle.plate::text, plant.name::text AS plant, r.disposal_method,
@@ -15,8 +18,7 @@ SELECT c.case_no, s.status::text AS status, format_region_name(county, @language
        found.open_anomalies, found.cleared_anomalies, found.rejected_anomalies, c.cancel_reason::text,
        c.origin::text, (SELECT registration_no::text FROM farms WHERE id = c.farm_id)
 FROM case_summaries s
-LEFT JOIN inspections i ON i.case_id = s.case_id AND NOT i.is_late
-JOIN cases c ON c.id = s.case_id
+JOIN case_loads c ON c.id = s.case_id
 JOIN regions county ON county.id = c.county_id
 JOIN regions village ON village.id = c.region_id
 LEFT JOIN regions township ON township.id = village.parent_id AND township.level = 'township'

@@ -107,6 +107,9 @@ func buildReport(ctx context.Context, tx pgx.Tx, selected selection) (api.Report
 	if result.ByPlant, err = buildPlantRows(ctx, tx, groups); err != nil {
 		return api.Report{}, err
 	}
+	if result.BySizeClass, err = sumSizeClasses(ctx, tx, selected); err != nil {
+		return api.Report{}, fmt.Errorf("sum size classes: %w", err)
+	}
 	result.OpenAnomalyCount, err = countOpenAnomalies(ctx, tx, selected)
 	return result, err
 }

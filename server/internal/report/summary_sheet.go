@@ -89,6 +89,7 @@ func (b *workbook) buildSummaryRows(summary api.Report, selected selection, now 
 	for _, row := range summary.BySpecies {
 		addFigures(b.translate(string(row.Species)), row.ReportFigures)
 	}
+	rows = append(rows, b.buildSizeClassTable(summary.BySizeClass)...)
 	startTable("period")
 	for _, row := range summary.Trend {
 		addFigures(formatPeriod(row.From.Time, row.To.Time), row.ReportFigures)

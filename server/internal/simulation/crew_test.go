@@ -46,7 +46,8 @@ type crew struct {
 
 	now, offlineUntil time.Time
 	truck
-	writes []queuedWrite
+	spareTagCount int
+	writes        []queuedWrite
 }
 
 func newCrew(server *apitest.Server, number int) *crew {

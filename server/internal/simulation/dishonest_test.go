@@ -48,8 +48,17 @@ func describeAlarm(alarm api.Anomaly) string {
 
 func TestNoDishonestCaseEndsVerified(t *testing.T) {
 	t.Parallel()
+	assertFraudsAreCaught(t, apitest.NewServer(t), slices.Concat(siteFrauds, routeFrauds, timeFrauds, recordFrauds, diversionFrauds))
+}
+
+func TestNoDishonestCaseEndsVerifiedInACountyWithClassesAndRanges(t *testing.T) {
+	t.Parallel()
 	server := apitest.NewServer(t)
-	frauds := slices.Concat(siteFrauds, routeFrauds, timeFrauds, recordFrauds, diversionFrauds)
+	server.AddPigClasses()
+	assertFraudsAreCaught(t, server, animalFrauds)
+}
+
+func assertFraudsAreCaught(t *testing.T, server *apitest.Server, frauds []fraud) {
 	crews, loadsByFraud := make([]*crew, len(frauds)), make([][]*load, len(frauds))
 	for number, f := range frauds {
 		crews[number], loadsByFraud[number] = planFraud(server, number, f)

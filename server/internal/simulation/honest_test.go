@@ -18,6 +18,9 @@ import (
 
 const crewCount, casesPerCrew = 25, 40
 
+// otherSpeciesShare is that of the loads after a trip's first.
+const otherSpeciesShare = 0.1
+
 // variation is one way in which honest work differs from the routine.
 type variation struct {
 	name        string
@@ -27,6 +30,7 @@ type variation struct {
 
 // caseVariations are drawn for each load.
 var caseVariations = []variation{
+	{"herd split by size, with a run of spare tags", 0.05, (*load).setMixedHerd},
 	{"guessed pin", 0.3, func(l *load) { l.pin = l.pickPosition(l.site, 100, 3000) }},
 	{"walk-in", 0.15, func(l *load) { l.reporter = l.collector }},
 	{"evidence without positions", 0.2, (*load).omitEvidencePositions},
@@ -47,6 +51,7 @@ var caseVariations = []variation{
 	}},
 	{"meal on the way", 0.15, func(l *load) { l.approach = func() { l.driveWithBreak(l.site, l.eatMeal) } }},
 	{"Collect tapped late", 0.05, func(l *load) {
+		l.isCollectedAway = true
 		l.collect = runStages(func() { l.driveTo(l.pickPosition(l.site, 500, 5000)) }, l.collect)
 	}},
 	{"corrected spelling", 0.05, func(l *load) {
@@ -125,8 +130,12 @@ func planHonestCrew(server *apitest.Server, number int, counts map[string]int) *
 	c := newCrew(server, number)
 	for remainingCount := casesPerCrew; remainingCount > 0; {
 		trip := c.newTrip(min(remainingCount, 1+c.random.IntN(5)))
-		for _, l := range trip {
+		for index, l := range trip {
 			applyVariations(l, caseVariations, counts)
+			if index > 0 && l.drawChance(otherSpeciesShare) && !trip[index-1].isCollectedAway {
+				l.shareVisit(trip[index-1])
+				counts["another species at the same visit"]++
+			}
 		}
 		applyVariations(trip[len(trip)-1], tripVariations, counts)
 		c.planTrip(trip)
@@ -166,6 +175,7 @@ func formatCounts(counts map[string]int) string {
 func TestAtMostOnePercentOfHonestCasesNeedASupervisor(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
+	server.AddPigClasses()
 	variationCounts := map[string]int{}
 	crews := make([]*crew, crewCount)
 	for number := range crews {

@@ -3,6 +3,7 @@ package simulation_test
 import (
 	"fmt"
 	"image"
+	"maps"
 	"math"
 	"time"
 
@@ -36,6 +37,12 @@ type load struct {
 	head      int
 	weightKg  float64
 	tagNos    []string
+	// isTagRun is true if tagNos are consecutive spare tags, which are entered by their ends.
+	isTagRun bool
+	// arrival has the fields of the collector's first Arrive.
+	arrival fields
+	// isCollectedAway is true if the truck leaves the site before Collect.
+	isCollectedAway bool
 	// reporter is the dispatcher, or on a walk-in the collector. deliverer is the collector or the operator.
 	reporter, deliverer *apitest.Client
 	// overrides replace fields of a request, by the name that queueRequest gets.
@@ -139,6 +146,10 @@ func (l *load) queueCollectorMove(toStatus api.CaseStatus, moveFields fields) {
 		fix := l.takeFix()
 		moveFields["lat"], moveFields["lng"] = fix.Lat, fix.Lng
 	}
+	if toStatus == api.CaseStatusOnSite && l.arrival == nil {
+		l.arrival = fields{"at": l.now}
+		maps.Copy(l.arrival, moveFields)
+	}
 	l.queueMove(l.collector, toStatus, moveFields)
 }
 
@@ -185,9 +196,7 @@ func (l *load) planEvidence() {
 	l.planInspection()
 	l.planPhoto(api.PhotoKindCarcass)
 	l.planPhoto(api.PhotoKindSite)
-	for _, tagNo := range l.tagNos {
-		l.planTag(tagNo)
-	}
+	l.planTags()
 	l.standFor(l.pickMinutes(3, 20))
 	l.planPhoto(api.PhotoKindDisinfection)
 	l.queueRequest("site disinfection", l.collector, l.server.BuildDisinfectionWithPhoto(l.record, l.recordIDs["disinfection"]).With(fields{"at": l.now}))
@@ -207,6 +216,16 @@ func (l *load) planPhoto(kind api.PhotoKind) {
 	l.queueRequest(string(kind), l.collector, l.server.BuildPhotoWithFile(l.record, kind, file).With(toFields(l.takeFix())).With(fields{"takenAt": l.now}))
 }
 
+func (l *load) planTags() {
+	if l.isTagRun {
+		l.queueRequest("run", l.collector, l.server.BuildTagRun(l.record, l.tagNos[0], l.tagNos[len(l.tagNos)-1]).With(fields{"scannedAt": l.now}))
+		return
+	}
+	for _, tagNo := range l.tagNos {
+		l.planTag(tagNo)
+	}
+}
+
 func (l *load) planTag(tagNo string) {
 	l.queueRequest("tag", l.collector, l.server.BuildEarTag(l.record).With(fields{"tagNo": tagNo, "scannedAt": l.now}))
 }
@@ -217,7 +236,9 @@ func (l *load) voidPhoto(kind api.PhotoKind) {
 
 func (l *load) omitEvidencePositions() {
 	for _, name := range []string{"inspection", "carcass", "site", "disinfection"} {
-		l.overrides[name] = fields{"lat": nil, "lng": nil}
+		override := fields{"lat": nil, "lng": nil}
+		maps.Copy(override, l.overrides[name])
+		l.overrides[name] = override
 	}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"clearherd/server/internal/anomaly"
 	"clearherd/server/internal/api"
+	"clearherd/server/internal/sizeclass"
 )
 
 const lostEvidenceKey = "lost:"
@@ -28,6 +29,11 @@ func (c Checker) CheckInspectionEdit(ctx context.Context, edited api.Case, befor
 
 // CheckTagChange runs on a tag that has been added to a case with status, or voided.
 func (c Checker) CheckTagChange(ctx context.Context, status api.CaseStatus, tag api.EarTag) error {
+	if tag.IsSpare {
+		if err := c.CheckSpareTags(ctx, tag.CaseID, status); err != nil {
+			return err
+		}
+	}
 	switch {
 	case !status.WasCollected():
 		return nil
@@ -38,7 +44,15 @@ func (c Checker) CheckTagChange(ctx context.Context, status api.CaseStatus, tag 
 	}
 }
 
-// listInspectionEdits returns one finding for each of species, head and weight that differs between two versions.
+// CheckTagRun runs on a run of spare tags that has been added to a case with status.
+func (c Checker) CheckTagRun(ctx context.Context, status api.CaseStatus, run api.EarTagRun) error {
+	if err := c.CheckSpareTags(ctx, run.CaseID, status); err != nil || !status.WasCollected() {
+		return err
+	}
+	return c.storeFindings(ctx, run.CaseID, newEdit("added:"+run.ID.String(), api.EditedFieldEarTags, nil, new(run.FirstTagNo+"–"+run.LastTagNo)))
+}
+
+// listInspectionEdits returns one finding for each of species, head, weight and groups that differs between two versions.
 func listInspectionEdits(before, after api.Inspection) []anomaly.Finding {
 	var findings []anomaly.Finding
 	compareField := func(field api.EditedField, previousValue, newValue string) {
@@ -49,6 +63,11 @@ func listInspectionEdits(before, after api.Inspection) []anomaly.Finding {
 	compareField(api.EditedFieldSpecies, string(before.Species), string(after.Species))
 	compareField(api.EditedFieldHead, strconv.Itoa(before.Head), strconv.Itoa(after.Head))
 	compareField(api.EditedFieldWeightKg, formatWeightKg(before.WeightKg), formatWeightKg(after.WeightKg))
+	if previousGroups, newGroups := before.ListGroups(), after.ListGroups(); !sizeclass.AreSameGroups(previousGroups, newGroups) {
+		finding := newEdit(fmt.Sprintf("%s:%d", api.EditedFieldGroups, after.Version), api.EditedFieldGroups, nil, nil)
+		finding.Figures.PreviousGroups, finding.Figures.NewGroups = &previousGroups, &newGroups
+		findings = append(findings, finding)
+	}
 	return findings
 }
 

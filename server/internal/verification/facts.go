@@ -58,7 +58,7 @@ type record struct {
 	SentAt             *time.Time
 	Position           *api.Position
 	IsMocked, IsVoided bool
-	// IsOfOriginal marks an arrival on a case that this one follows up.
+	// IsOfOriginal marks an arrival on a case that this one follows up, or on the first case of its visit.
 	IsOfOriginal bool
 }
 

@@ -8,7 +8,7 @@ records AS (
     SELECT id AS sequence_no, case_id, by_user_id, at, sent_at, received_at, lat, lng, is_mocked, false AS is_voided,
            CASE to_status WHEN 'on_site' THEN 'arrival' WHEN 'collected' THEN 'collection' ELSE 'delivery' END AS step
     FROM case_events
-    WHERE case_id = ANY($2::uuid[] || $1) AND collector_id IS NULL
+    WHERE case_id = ANY($2::uuid[] || $1 || ARRAY(SELECT visit_case_id FROM lineage)) AND collector_id IS NULL
       AND (to_status = 'on_site' OR (case_id = $1 AND to_status IN ('collected', 'delivered')))
     UNION ALL
     SELECT e.id, $1, e.by_user_id, disposed_at, sent_at, received_at, NULL, NULL, NULL, false, 'disposal'

@@ -1,6 +1,7 @@
 package verification
 
 import (
+	"cmp"
 	"context"
 	"math"
 	"strconv"
@@ -24,7 +25,7 @@ var weightRangeBySpecies = map[api.Species]weightRange{
 func (c Checker) CheckInspection(ctx context.Context, inspected api.Case, inspection api.Inspection) error {
 	switch {
 	case !inspection.IsLate:
-		return c.checkWeightPerHead(ctx, inspected)
+		return cmp.Or(c.checkWeightPerHead(ctx, inspected), c.checkSizeGroups(ctx, inspected))
 	case inspected.Status == api.CaseStatusCancelled:
 		return c.CheckCancellation(ctx, inspected.ID)
 	// A late inspection can show more animals than were collected.

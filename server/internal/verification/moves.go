@@ -130,3 +130,15 @@ func (c Checker) InheritAnomalies(ctx context.Context, originalID, followUpID uu
 	}
 	return nil
 }
+
+// InheritMockedArrival gives a new case of a visit the mocked position of the arrival that it shares. One decision resolves both.
+func (c Checker) InheritMockedArrival(ctx context.Context, sourceID, caseID uuid.UUID) error {
+	if _, err := c.Tx.Exec(ctx, `
+		INSERT INTO anomalies (case_id, type, cause_key, figures, cause_id, created_at)
+		SELECT $2, type, cause_key, figures, cause_id, $4 FROM anomaly_outcomes
+		WHERE case_id = $1 AND type = 'mock_location' AND cause_key = $3 AND outcome IS DISTINCT FROM 'cleared'`,
+		sourceID, caseID, getArrivalKey(c.Actor.UserID), c.Now); err != nil {
+		return fmt.Errorf("copy mocked arrival of case %s: %w", sourceID, err)
+	}
+	return nil
+}

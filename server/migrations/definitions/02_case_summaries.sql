@@ -21,25 +21,34 @@ $$;
 -- What case_summaries must hold, in the order of its columns.
 -- A search_text has one value per line. A search has no line break, so it cannot match across two.
 CREATE VIEW computed_case_summaries AS
-SELECT c.id AS case_id, c.created_at, c.status, coalesce(i.species, c.species) AS species,
+SELECT c.id AS case_id, c.created_at, c.status, c.load_species AS species,
        CASE WHEN is_counted THEN c.reported_head::integer END AS reported_head,
        CASE WHEN is_counted THEN (c.estimated_weight_kg * 100)::integer END AS reported_weight,
-       CASE WHEN is_counted THEN i.head::integer END AS inspected_head,
-       CASE WHEN is_counted THEN (i.weight_kg * 100)::integer END AS inspected_weight,
+       CASE WHEN is_counted THEN c.inspected_head::integer END AS inspected_head,
+       CASE WHEN is_counted THEN (c.inspected_weight_kg * 100)::integer END AS inspected_weight,
        r.received_head::integer AS received_head, (r.received_weight_kg * 100)::integer AS received_weight,
        -- A slow phone can date the collection before the call.
        (SELECT greatest(extract(epoch FROM at - c.source_call_at), 0)::integer FROM case_events
         WHERE case_id = c.id AND to_status = 'collected' ORDER BY id LIMIT 1) AS collection_seconds,
        c.county_id::text AS county_id, c.region_id::text AS region_id,
-       c.is_epidemic_suspected OR coalesce(i.is_epidemic_suspected, false) AS is_epidemic_suspected,
+       c.is_load_suspected AS is_epidemic_suspected,
        c.plant_id::text AS plant_id,
        concat_ws(E'\n', replace(c.reporter_phone, ',', ''), replace(c.case_no, '-', ''),
                  compact_name(c.reporter_name), split_characters(compact_name(c.reporter_name))) AS search_text,
-       CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END AS verification
-FROM cases c
+       CASE WHEN c.status = 'disposed' THEN (SELECT verification FROM decide_verification(c.id, true)) END AS verification,
+       CASE WHEN is_counted THEN c.size_class_id::text END AS size_class_id, CASE WHEN is_counted THEN c.groups END AS groups
+FROM case_loads c
 CROSS JOIN LATERAL (SELECT c.status <> 'cancelled' AS is_counted) counting
-LEFT JOIN inspections i ON i.case_id = c.id AND NOT i.is_late
 LEFT JOIN receipts r ON r.case_id = c.id;
+
+-- A case's inspected animals by size class: its groups, or all of them in the class of their average weight.
+CREATE FUNCTION list_size_groups(summary case_summaries) RETURNS TABLE (size_class_id text, head integer, weight_kg numeric)
+IMMUTABLE LANGUAGE sql AS $$
+    SELECT summary.size_class_id, summary.inspected_head, summary.inspected_weight / 100.0 WHERE summary.size_class_id IS NOT NULL
+    UNION ALL
+    SELECT * FROM jsonb_to_recordset(summary.groups) AS size_group ("sizeClassId" text, head integer, "weightKg" numeric)
+    WHERE summary.groups IS NOT NULL
+$$;
 
 -- Unlike an update of every row, a reload keeps the rows in time order, so that a range of days is a range of pages.
 -- Building the text index afterwards is several times quicker than adding each row to it.
@@ -68,7 +77,8 @@ BEGIN
         received_head = excluded.received_head, received_weight = excluded.received_weight,
         collection_seconds = excluded.collection_seconds, county_id = excluded.county_id, region_id = excluded.region_id,
         is_epidemic_suspected = excluded.is_epidemic_suspected, verification = excluded.verification,
-        plant_id = excluded.plant_id, search_text = excluded.search_text
+        plant_id = excluded.plant_id, search_text = excluded.search_text,
+        size_class_id = excluded.size_class_id, groups = excluded.groups
     WHERE stored IS DISTINCT FROM excluded;
 END $$;
 

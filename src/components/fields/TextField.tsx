@@ -11,6 +11,8 @@ import { type FieldProps, useField } from './useField';
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, Omit<InputProps, 'accessibilityLabel' | 'value' | 'onChangeText'> {
   unit?: string;
+  /** For a field whose label is repeated on the screen. */
+  accessibilityLabel?: string;
   /** Makes the keyboard's key Next instead of Done. */
   hasNextInput?: boolean;
   /** A button to the right of the input. */

@@ -38,7 +38,7 @@ export function DisinfectionScreen({ route }: ScreenProps<'Disinfection'>): Reac
 
   function isAllowed(user: User, record: Case): boolean {
     const edited = findEdited(record);
-    return edited ? canEditOwnRecord(user, record, edited.by) : canRecordDisinfection(user, record);
+    return edited ? canEditOwnRecord(user, record, edited) : canRecordDisinfection(user, record);
   }
 
   return (

@@ -56,7 +56,6 @@ function waitForServerTags(expected: string[]): Promise<void> {
 test.each([
   ['14218268280219', 'That has 14 digits. A tag has 15.'],
   ['421182-20270110-003', 'That is a case code, not an ear tag.'],
-  ['B0001-B0040', 'That is a range of tags. Enter them one at a time.'],
 ])('%s is refused beside the field', async (text, expected) => {
   await openScanner();
 
@@ -160,4 +159,22 @@ test('a case that is corrected to Pig after Collect leads to the scanner', async
   await pressButton('Scan ear tags');
 
   expect(await screen.findByLabelText(TAG_FIELD)).toBeOnTheScreen();
+});
+
+test('a typed range is offered as a run', async () => {
+  await openScanner();
+
+  await typeTag('B0001-B0040');
+
+  expect(await screen.findByRole('button', { name: 'Add 40 tags' })).toBeOnTheScreen();
+});
+
+test('a run with more tags than animals is not stored', async () => {
+  await openScanner();
+  await typeTag('B0001-B0040');
+
+  await pressButton('Add 40 tags');
+
+  expect(await screen.findByText(/That is 40 new tags/)).toBeOnTheScreen();
+  expect(scenario.getServerCase(record.id).earTags).toEqual([]);
 });

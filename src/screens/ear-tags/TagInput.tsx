@@ -9,6 +9,7 @@ import { Input } from '@/components/Input';
 import { formatEarTag, getTagPrefix } from '@/domain/earTag';
 import { parseNewEarTag } from '@/domain/earTagInput';
 import type { Failure } from '@/domain/failure';
+import { type RunEnds, splitRangeText } from '@/domain/tagRuns';
 import { formatFailure } from '@/format/failureText';
 import { vibrateForScan } from '@/screens/shared/scanFeedback';
 
@@ -21,12 +22,14 @@ interface TagInputProps {
   storedTagNos?: string[];
   /** Receives the normalized tag, and resolves to whether it was stored. The text stays until it is. */
   onSubmit: (tagNo: string) => Promise<boolean>;
+  /** Receives the ends of a typed range, such as B0001-B0040. */
+  onRangeTyped: (ends: RunEnds) => void;
   /** Sits beside the offered prefix. */
   option?: ReactNode;
 }
 
 /** Typing is a main path, since many tags carry a code that no phone reads. A keyboard-mode reader types here too. */
-export function TagInput({ previousTagNo, storedTagNos, onSubmit, option }: TagInputProps): ReactNode {
+export function TagInput({ previousTagNo, storedTagNos, onSubmit, onRangeTyped, option }: TagInputProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInputInstance>(null);
   const [text, setText] = useState('');
@@ -48,6 +51,7 @@ export function TagInput({ previousTagNo, storedTagNos, onSubmit, option }: TagI
   async function submitTag(typedText: string): Promise<void> {
     inputRef.current?.focus();
     const { tagNo, refusal } = parseNewEarTag(typedText, storedTagNos);
+    if (refusal?.code === 'tag_is_range') return onRangeTyped(splitRangeText(typedText));
     if (refusal) return refuseText(refusal.code === 'invalid_field' ? 'invalid' : refusal);
     // The offered digits alone would pass as a farm's own number.
     if (tagNo === prefix) return refuseText('incomplete');

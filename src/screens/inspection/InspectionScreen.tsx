@@ -8,24 +8,26 @@ import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldFrame } from '@/components/fields/FieldFrame';
 import { FieldPair } from '@/components/fields/FieldPair';
 import { PickerButton } from '@/components/fields/PickerButton';
-import { HeadField, WeightField } from '@/components/fields/QuantityFields';
 import { SpeciesField } from '@/components/fields/SpeciesField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { useNow } from '@/components/NowContext';
 import { canRecordEvidence } from '@/domain/caseAccess';
-import type { Load } from '@/domain/caseFacts';
 import { isWeightPlausible } from '@/domain/plausibleWeight';
+import { isAverageInClass } from '@/domain/sizeClasses';
 import { formatWeightPerHead } from '@/format/anomalyText';
 import { CAUSES, formatCause, formatVillageWithTownship } from '@/format/caseText';
-import { formatNumber } from '@/format/numberText';
+import { formatClassMismatch } from '@/format/sizeText';
 import { formatDayAndTime } from '@/format/timeText';
 import { CaseLoader } from '@/screens/shared/CaseLoader';
 import { FormScreen } from '@/screens/shared/FormScreen';
-import type { Case } from '@/types/api';
+import { useAppSelector } from '@/store/hooks';
+import { selectReference } from '@/store/reference';
+import type { Case, SizeClass } from '@/types/api';
 import type { ScreenProps } from '@/types/navigation';
 
 import { InspectionPhotos } from './InspectionPhotos';
+import { LoadFields } from './LoadFields';
 import { type InspectionInput, type InspectionOutput, useInspectionForm } from './useInspectionForm';
 
 export function InspectionScreen({ route }: ScreenProps<'Inspection'>): ReactNode {
@@ -37,16 +39,28 @@ export function InspectionScreen({ route }: ScreenProps<'Inspection'>): ReactNod
   );
 }
 
+/** Returns the empty string if the weights would raise no anomaly. */
+function formatWeightWarning(values: InspectionOutput, sizeClasses: readonly SizeClass[]): string {
+  if (!isWeightPlausible(values)) return formatWeightPerHead(values);
+  return values.groups
+    .flatMap((group) => {
+      const sizeClass = sizeClasses.find(({ id }) => id === group.sizeClassId);
+      return sizeClass && !isAverageInClass(sizeClass, group) ? formatClassMismatch(group, sizeClass) : [];
+    })
+    .join('\n');
+}
+
 function InspectionForm({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const draftForm = useInspectionForm(record);
   const { control, handleSubmit } = draftForm.form;
-  const [implausibleLoad, setImplausibleLoad] = useState<Load>();
+  const { sizeClasses } = useAppSelector(selectReference);
+  const [queriedValues, setQueriedValues] = useState<InspectionOutput>();
   // An implausible weight is usually a typing error, so it is queried before it becomes an anomaly.
   const submitForm = handleSubmit((values) =>
-    isWeightPlausible(values) ? draftForm.submitForm() : setImplausibleLoad(values),
+    formatWeightWarning(values, sizeClasses) ? setQueriedValues(values) : draftForm.submitForm(),
   );
-  const closeDialog = (): void => setImplausibleLoad(undefined);
+  const closeDialog = (): void => setQueriedValues(undefined);
 
   return (
     <FormScreen
@@ -56,15 +70,7 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
       draftForm={{ ...draftForm, submitForm }}
     >
       <SpeciesField control={control} name="species" label={t('terms.field.species')} />
-      <FieldPair>
-        <HeadField hasNextInput control={control} name="head" label={t('terms.field.head')} />
-        <WeightField
-          control={control}
-          name="weightKg"
-          label={t('terms.field.weightKg')}
-          placeholder={t('inspection.estimate', { weight: formatNumber(record.estimatedWeightKg) })}
-        />
-      </FieldPair>
+      <LoadFields form={draftForm.form} estimatedWeightKg={record.estimatedWeightKg} />
       <ChoiceField
         control={control}
         name="cause"
@@ -82,12 +88,12 @@ function InspectionForm({ record }: { record: Case }): ReactNode {
       />
 
       <TextField multiline control={control} name="notes" label={t('inspection.notes')} icon="note-text-outline" />
-      {implausibleLoad && (
+      {queriedValues && (
         <Dialog
           icon="weight-kilogram"
           tone="warning"
           title={t('inspection.weightQuestion')}
-          message={formatWeightPerHead(implausibleLoad)}
+          message={formatWeightWarning(queriedValues, sizeClasses)}
           closeLabel={t('inspection.correctWeight')}
           confirmation={{ label: t('inspection.keepWeight'), onPress: () => draftForm.submitForm().then(closeDialog) }}
           onClose={closeDialog}

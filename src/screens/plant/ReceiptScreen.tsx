@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { Header } from '@/components/Header';
@@ -15,11 +16,13 @@ import { Text } from '@/components/Text';
 import { TotalsCard } from '@/components/TotalsCard';
 import { getLoad, listValidTags } from '@/domain/caseFacts';
 import type { Failure } from '@/domain/failure';
+import { listSizeGroups } from '@/domain/sizeClasses';
 import { formatCaseNo, formatVillage } from '@/format/caseText';
 import { formatTime } from '@/format/timeText';
 import { EpidemicMark } from '@/screens/shared/EpidemicMark';
 import { FormScreen } from '@/screens/shared/FormScreen';
 import { buildLoadTotals } from '@/screens/shared/loadTotals';
+import { SizeGroupList } from '@/screens/shared/SizeGroupList';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useCase } from '@/screens/shared/useCase';
 import { selectServerCopies } from '@/store/cases';
@@ -161,6 +164,7 @@ function ExpectedLoad({ record }: { record: Case }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const { inspection } = record;
+  const groups = listSizeGroups(inspection);
   return (
     <Section
       title={t('receipt.expected')}
@@ -179,6 +183,11 @@ function ExpectedLoad({ record }: { record: Case }): ReactNode {
           { icon: 'tag-outline', label: t('receipt.earTags'), value: String(listValidTags(record).length) },
         ]}
       />
+      {groups.length > 0 && (
+        <Card className="px-3 py-1">
+          <SizeGroupList groups={groups} />
+        </Card>
+      )}
     </Section>
   );
 }

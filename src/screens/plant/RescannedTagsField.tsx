@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { listValidTagNos } from '@/domain/caseFacts';
-import { formatEarTag } from '@/domain/earTag';
+import { listValidTagNos, listValidTags } from '@/domain/caseFacts';
+import { foldEarTags } from '@/domain/tagRuns';
+import { joinDetails } from '@/format/listText';
+import { formatFold, formatFoldQuantity } from '@/format/tagRunText';
 import type { Case } from '@/types/api';
 
 import { RescanModal } from './RescanModal';
-import { compareTags, countOutcome } from './tagComparison';
+import { compareTags, countOutcome, foldComparedTags } from './tagComparison';
 import { TagOutcomeIcon } from './TagOutcomeIcon';
 import type { ReceiptControl } from './useReceiptForm';
 
@@ -19,6 +21,12 @@ interface RescannedTagsFieldProps {
   control: ReceiptControl;
   /** Undefined until the server has the collected case. */
   expectedCase?: Case;
+}
+
+function hasUnscannedRun(expectedCase: Case | undefined, scannedTagNos: string[]): boolean {
+  const scanned = new Set(scannedTagNos);
+  const unscannedTags = expectedCase ? listValidTags(expectedCase).filter(({ tagNo }) => !scanned.has(tagNo)) : [];
+  return foldEarTags(unscannedTags).some(({ length }) => length > 1);
 }
 
 export function RescannedTagsField({ control, expectedCase }: RescannedTagsFieldProps): ReactNode {
@@ -53,24 +61,28 @@ export function RescannedTagsField({ control, expectedCase }: RescannedTagsField
         />
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
-        {tags.map(({ tagNo, outcome }) => (
-          <View
-            accessible
-            key={tagNo}
-            role="img"
-            aria-label={`${tagNo}: ${t(`receipt.tagOutcome.${outcome}`)}`}
-            className="flex-row items-center gap-1"
-          >
-            <TagOutcomeIcon outcome={outcome} size={16} />
-            <Text variant="label">{formatEarTag(tagNo)}</Text>
-          </View>
-        ))}
+        {foldComparedTags(tags).map((fold) => {
+          const [{ tagNo, outcome }] = fold;
+          return (
+            <View
+              accessible
+              key={tagNo}
+              role="img"
+              aria-label={`${fold.length > 1 ? formatFold(fold) : tagNo}: ${t(`receipt.tagOutcome.${outcome}`)}`}
+              className="flex-row items-center gap-1"
+            >
+              <TagOutcomeIcon outcome={outcome} size={16} />
+              <Text variant="label">{joinDetails(formatFold(fold), formatFoldQuantity(fold))}</Text>
+            </View>
+          );
+        })}
       </View>
       {isScanning && (
         <RescanModal
           expectedTagNos={expectedTagNos}
           storedTagNos={expectedCase?.earTags.map(({ tagNo }) => tagNo) ?? []}
           scannedTagNos={field.value}
+          isRunExpected={hasUnscannedRun(expectedCase, field.value)}
           onChange={field.onChange}
           onClose={() => setIsScanning(false)}
         />

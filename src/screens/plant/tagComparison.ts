@@ -1,3 +1,5 @@
+import { type Fold, foldRuns } from '@/domain/tagRuns';
+
 export type TagOutcome = 'matched' | 'notScanned' | 'unexpected' | 'scanned';
 
 export interface ComparedTag {
@@ -22,4 +24,8 @@ export function compareTags(expectedTagNos: string[] | undefined, scannedTagNos:
 
 export function countOutcome(tags: ComparedTag[], outcome: TagOutcome): number {
   return tags.filter((tag) => tag.outcome === outcome).length;
+}
+
+export function foldComparedTags(tags: ComparedTag[]): Fold<ComparedTag>[] {
+  return foldRuns(tags, ({ outcome }) => outcome);
 }

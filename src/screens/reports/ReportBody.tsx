@@ -16,6 +16,7 @@ import { SpeciesCard, StatusCard } from './BreakdownCards';
 import type { Basis, OpenCaseList } from './figures';
 import { OpenAnomalies } from './OpenAnomalies';
 import { ReportTotals } from './ReportTotals';
+import { SizeClassCard } from './SizeClassCard';
 import { TrendChart } from './TrendChart';
 import { UnitTable } from './UnitTable';
 import { VerificationSection } from './VerificationSection';
@@ -60,6 +61,7 @@ export function ReportBody({ datedReport, basis, onBasisChange, onDrillDown }: R
       )}
       <StatusCard report={report} onOpenCaseList={openCaseList} />
       <SpeciesCard report={report} basis={basis} onOpenCaseList={openCaseList} />
+      <SizeClassCard report={report} />
       {report.averageCollectionMinutes !== undefined && (
         <Card>
           <Row

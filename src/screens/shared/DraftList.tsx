@@ -27,6 +27,7 @@ const screensByFormName: Record<DraftFormName, keyof RootStackParamList> = {
   newCase: 'NewCase',
   editCase: 'EditCase',
   editFarm: 'EditFarm',
+  addSpecies: 'AddSpecies',
   assign: 'Assign',
   inspection: 'Inspection',
   disinfection: 'Disinfection',

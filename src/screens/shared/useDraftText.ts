@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/components/NowContext';
 import type { FormValues } from '@/domain/drafts';
+import { parseGroups } from '@/domain/sizeGroupRows';
 import { type FieldValues, formatField, isFieldName } from '@/format/fieldText';
 import { useAppSelector } from '@/store/hooks';
 import { selectReference } from '@/store/reference';
@@ -15,11 +16,12 @@ export function useDraftText(): (changes: FormValues, currentValues?: FormValues
   const { villagesById } = useAppSelector(selectRegionTree);
   const { collectors, vehicles } = useAppSelector(selectReference);
 
-  function toFieldValues({ pin, tagNos, ...values }: FormValues): FieldValues {
+  function toFieldValues({ pin, tagNos, groups, ...values }: FormValues): FieldValues {
     return {
       ...values,
       ...(pin as Position | undefined),
       ...(Array.isArray(tagNos) && { tagNo: t('receipt.tagsScanned', { count: tagNos.length }) }),
+      ...(Array.isArray(groups) && { groups: parseGroups(groups) }),
       ...villagesById.get(String(values.regionId)),
       collectorName: collectors.find(({ id }) => id === values.collectorId)?.name,
       vehiclePlate: vehicles.find(({ id }) => id === values.vehicleId)?.plate,

@@ -13,6 +13,7 @@ import { formatPhone } from '@/domain/phone';
 import { getFiguresToSign, isBlankSignature, type Stroke } from '@/domain/signature';
 import { joinDetails } from '@/format/listText';
 import { formatSignedLoad } from '@/format/slipContent';
+import { SizeGroupList } from '@/screens/shared/SizeGroupList';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import type { Case, SignedFigures } from '@/types/api';
 
@@ -69,7 +70,9 @@ export function SignatureModal({ record, onSave, onClose }: SignatureModalProps)
         }
       >
         <View className="flex-1 gap-3 px-4 pb-4 pt-1">
-          <Notice tone="neutral" icon="draw" title={formatSignedLoad(figures)} message={t('slip.declaration')} />
+          <Notice tone="neutral" icon="draw" title={formatSignedLoad(figures)} message={t('slip.declaration')}>
+            {figures.groups && <SizeGroupList groups={figures.groups} />}
+          </Notice>
           <View className="max-h-64 flex-1 overflow-hidden rounded-2xl border border-dashed border-secondary">
             <SignaturePad key={clearCount} onChange={setDataUri} onStrokesChange={setStrokes} />
           </View>

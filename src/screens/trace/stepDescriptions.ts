@@ -1,13 +1,15 @@
-import { findEvent, listArrivals, listValidTags } from '@/domain/caseFacts';
+import { findEvent, getSourceCall, listArrivals, listValidTags } from '@/domain/caseFacts';
 import { getCollectionPlate, listAssignments } from '@/domain/caseHistory';
 import { getPosition } from '@/domain/distance';
-import { formatEarTag } from '@/domain/earTag';
 import { formatPhone } from '@/domain/phone';
+import { foldEarTags } from '@/domain/tagRuns';
 import { isTrackTruncated, listTripGaps, measureDurationMs } from '@/domain/tripGaps';
 import { formatAnimals, formatCause, formatOrigin, formatReporter, formatVillageWithTownship } from '@/format/caseText';
 import { formatDisinfection, formatEventDetail, type TimedSubject } from '@/format/historyText';
 import { joinDetails } from '@/format/listText';
 import { formatCoordinates, formatDistance, formatWeight } from '@/format/numberText';
+import { formatInspectionSizes } from '@/format/sizeText';
+import { formatFold, formatFoldQuantity } from '@/format/tagRunText';
 import { formatDuration, formatTime, formatTimeRange } from '@/format/timeText';
 import { i18n } from '@/i18n';
 import type { Case, Disinfection, DisinfectionPlace, Period, Trace, TripTrack } from '@/types/api';
@@ -24,7 +26,7 @@ export interface StepDescription {
 }
 
 export function describeCall(record: Case, now: number): StepDescription {
-  const { sourceCallAt, sourceCallPhone } = record.inspection ?? record;
+  const { sourceCallAt, sourceCallPhone } = getSourceCall(record);
   const creation = findEvent(record, 'new');
   const callTimes = [record, record.inspection].map((source) => ({ sentAt: source?.sourceCallSentAt }));
   return {
@@ -60,6 +62,7 @@ export function describeInspection(record: Case, now: number): StepDescription {
     joinDetails(
       formatAnimals(entry),
       formatWeight(entry.weightKg),
+      formatInspectionSizes(entry),
       formatCause(entry.cause),
       entry.by.name,
       entry.isLate && i18n.t('terms.late'),
@@ -86,12 +89,13 @@ export function describeCollection(record: Case): StepDescription {
   const collection = findEvent(record, 'collected');
   const position = getPosition(collection);
   const disinfections = listDisinfections(record, ['site', 'vehicle']);
-  const tags = record.earTags.map((tag) =>
+  const tags = foldEarTags(record.earTags).map((fold) =>
     joinDetails(
-      formatEarTag(tag.tagNo),
-      tag.isSpare && i18n.t('earTags.spare'),
-      tag.voidReason && i18n.t('terms.voided'),
-      tag.isLate && i18n.t('terms.late'),
+      formatFold(fold),
+      formatFoldQuantity(fold),
+      fold[0].isSpare && i18n.t('earTags.spare'),
+      fold[0].voidReason && i18n.t('terms.voided'),
+      fold[0].isLate && i18n.t('terms.late'),
     ),
   );
   return {

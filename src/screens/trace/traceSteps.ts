@@ -43,6 +43,7 @@ const stepsOfRecords: Record<Revision['recordType'], StepName> = {
 
 const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
   implausible_weight: 'inspection',
+  size_class_mismatch: 'inspection',
   photo_reuse: 'inspection',
   photo_unreadable: 'inspection',
   cancelled_after_inspection: 'inspection',
@@ -61,6 +62,7 @@ const stepsOfAnomalies: Record<AnomalyType, StepName | undefined> = {
   time_conflict: 'collection',
   conflict_of_interest: 'call',
   species_mismatch: 'inspection',
+  unissued_tag: 'collection',
   tag_similar: 'collection',
   uncollected_load: 'inspection',
   // A supervisor's flag is about the whole case.

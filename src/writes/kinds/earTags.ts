@@ -1,17 +1,20 @@
 import { isValidRecord } from '@/domain/caseFacts';
 import { formatEarTag } from '@/domain/earTag';
 import type { FailureCode } from '@/domain/failure';
+import { deriveRunTagId, parseRun } from '@/domain/tagRuns';
 import { formatTagRefusal } from '@/format/failureText';
+import { formatRun, formatRunRefusal } from '@/format/tagRunText';
 import { i18n } from '@/i18n';
-import type { Case, NewEarTag, NewTagRefusal, User, Voiding } from '@/types/api';
+import type { Case, NewEarTag, NewEarTagRun, NewTagRefusal, User, Voiding } from '@/types/api';
 
 import type { OutboxItem } from '../item';
 import type { WriteKinds } from '../kind';
-import { orderAsEvidence } from './order';
+import { orderAsEvidence, orderKeys } from './order';
 import { buildRecordFields, buildVoidingComparison, editRecord } from './records';
 
 export type EarTagWrite =
   | { type: 'createEarTag'; body: NewEarTag }
+  | { type: 'createEarTagRun'; body: NewEarTagRun }
   | { type: 'voidEarTag'; recordId: string; body: Voiding }
   | { type: 'logRefusedTag'; body: NewTagRefusal };
 
@@ -27,9 +30,11 @@ const TAG_REFUSAL_CODES: (FailureCode | undefined)[] = [
   'tag_is_range',
 ];
 
-/** Reports whether the server has refused the number of an item's tag, so that only another number can fix it. */
+/** Reports whether the server has refused the number of an item's tag or run, so that only another number can fix it. */
 export function isRefusedTag(item: OutboxItem): boolean {
-  return item.write.type === 'createEarTag' && TAG_REFUSAL_CODES.includes(item.lastError?.code);
+  return (
+    ['createEarTag', 'createEarTagRun'].includes(item.write.type) && TAG_REFUSAL_CODES.includes(item.lastError?.code)
+  );
 }
 
 /** Leaves out each tag whose id or valid number the case already has. */
@@ -48,6 +53,20 @@ function addTags(record: Case, writes: readonly { body: NewEarTag }[], user: Use
   return addedTags.length === 0 ? record : { ...record, earTags: record.earTags.concat(addedTags) };
 }
 
+function listRunTags({ id, caseId, firstTagNo, lastTagNo, scannedAt }: NewEarTagRun): NewEarTag[] {
+  const fields = { caseId, scannedAt, method: 'manual', isSpare: true } as const;
+  return parseRun(firstTagNo, lastTagNo).tagNos.map((tagNo, index) => ({
+    ...fields,
+    tagNo,
+    id: deriveRunTagId(id, index),
+  }));
+}
+
+/** The next tag replaces a refused tag, and the next run a refused run. */
+function correctRefusedTag(write: EarTagWrite, failedItem: OutboxItem): EarTagWrite | undefined {
+  return failedItem.write.type === write.type && isRefusedTag(failedItem) ? write : undefined;
+}
+
 export const earTagKinds: WriteKinds<EarTagWrite> = {
   createEarTag: {
     route: 'POST /eartags',
@@ -63,7 +82,31 @@ export const earTagKinds: WriteKinds<EarTagWrite> = {
     whenRefused: 'hidden',
     formatRefusal: ({ body }, failure) => formatTagRefusal(body.tagNo, failure),
     fixScreen: 'EarTags',
-    correct: (write, failedItem) => (isRefusedTag(failedItem) ? write : undefined),
+    correct: correctRefusedTag,
+  },
+  createEarTagRun: {
+    route: 'POST /eartags/range',
+    getOrder({ body }, caseId) {
+      const tags = listRunTags(body);
+      const reservationKeys = tags.map(({ tagNo }) => getReservationKey(tagNo));
+      const creationKeys = tags.map(({ id }) => orderKeys.creationOf(id));
+      return orderAsEvidence(caseId, {
+        provides: [...reservationKeys, ...creationKeys],
+        follows: [...reservationKeys, VOIDING_KEY],
+      });
+    },
+    icon: 'tag-multiple-outline',
+    formatLabel: ({ body }) => i18n.t('sync.write.createEarTag', { tagNo: formatRun(body) }),
+    apply: (record, write, user) =>
+      addTags(
+        record,
+        listRunTags(write.body).map((body) => ({ body })),
+        user,
+      ),
+    whenRefused: 'hidden',
+    formatRefusal: (_, failure) => formatRunRefusal(failure),
+    fixScreen: 'EarTags',
+    correct: correctRefusedTag,
   },
   voidEarTag: {
     route: 'PATCH /eartags/{id}',

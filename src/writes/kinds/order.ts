@@ -7,6 +7,10 @@ export const orderKeys = {
   changeOf: (recordId: string): string => `change:${recordId}`,
 };
 
+export function isCreationKey(key: string): boolean {
+  return key.startsWith(orderKeys.creationOf(''));
+}
+
 /** The order of a write to the case's own row: it waits for every earlier item of the case, photos included. */
 export function orderAsStep(caseId: string, { requires = [], ...order }: Order = {}): Order {
   return { ...order, requires: [orderKeys.itemOf(caseId), ...requires] };

@@ -1,4 +1,5 @@
 import { canEditCase } from '@/domain/caseAccess';
+import type { SiteEvidence } from '@/domain/visit';
 import type { FieldValues } from '@/format/fieldText';
 import { i18n } from '@/i18n';
 import type { Case, CaseEdit, NewCase, User } from '@/types/api';
@@ -10,7 +11,9 @@ import { orderAsStep, orderKeys } from './order';
 import { applyEdit, areFieldsUnchanged, mergeEdit, toPerson } from './records';
 
 type VillageNames = Pick<Case, 'village' | 'township'>;
-type CaseCreation = { type: 'createCase'; body: NewCase; names: VillageNames };
+/** What another species' case shows of its visit until the server has made the copies. */
+type SharedFields = SiteEvidence & Pick<Case, 'visitCaseId' | 'isFarmInsured'>;
+type CaseCreation = { type: 'createCase'; body: NewCase; names: VillageNames; shared?: SharedFields };
 type CaseEditing = { type: 'editCase'; body: CaseEdit; names?: VillageNames; seen?: FieldValues };
 export type ReportWrite = CaseCreation | CaseEditing;
 
@@ -26,9 +29,11 @@ export function buildCaseEditWrite(
 export const reportKinds: WriteKinds<ReportWrite> = {
   createCase: {
     route: 'POST /cases',
-    // The server takes a follow-up's evidence from the original case, so all of that must arrive first.
-    getOrder: ({ body: { originalCaseId } }, caseId) =>
-      orderAsStep(caseId, { requires: originalCaseId ? [orderKeys.itemOf(originalCaseId)] : [] }),
+    // The server takes the evidence of a follow-up, or of another species, from the earlier case, so all of that must arrive first.
+    getOrder({ body }, caseId) {
+      const sourceId = body.originalCaseId ?? body.visitCaseId;
+      return orderAsStep(caseId, { requires: sourceId ? [orderKeys.itemOf(sourceId)] : [] });
+    },
     icon: 'file-document-outline',
     formatLabel: ({ body }) => i18n.t(body.originalCaseId ? 'caseDetail.followUpCase' : 'sync.write.createCase'),
     create: buildCase,
@@ -60,7 +65,7 @@ export const reportKinds: WriteKinds<ReportWrite> = {
   },
 };
 
-function buildCase({ body, names }: CaseCreation, user: User): Case {
+function buildCase({ body, names, shared }: CaseCreation, user: User): Case {
   const { originalCaseId, reporterName = '', ...fields } = body;
   return {
     ...fields,
@@ -81,5 +86,6 @@ function buildCase({ body, names }: CaseCreation, user: User): Case {
     disinfections: [],
     anomalies: [],
     revisions: [],
+    ...shared,
   };
 }

@@ -31,6 +31,7 @@ import { useFocusedSelector } from '@/screens/shared/useFocusedSelector';
 import { usePullToRefresh } from '@/screens/shared/usePullToRefresh';
 import { SlipRow } from '@/screens/slip/SlipRow';
 import { TrackingWarning } from '@/screens/vehicles/TrackingBanner';
+import { VisitSection } from '@/screens/visit/VisitSection';
 import { useUser, useUserServices } from '@/services/ServicesContext';
 import { selectIsUnread } from '@/store/assignments';
 import { selectDrafts } from '@/store/drafts';
@@ -147,6 +148,7 @@ const CaseDetail = memo(function CaseDetail({ record, reload }: CaseDetailProps)
       {record.collectorId !== undefined && record.collectorId !== user.id && <CollectorCard record={record} />}
       <OtherActions record={record} />
       {step === 'collect' && <CollectChecklist record={record} />}
+      <VisitSection record={record} />
       {record.anomalies
         .filter((anomaly) => !anomaly.resolved || isRejected(anomaly))
         .map((anomaly) => (

@@ -14,16 +14,20 @@ import { Text } from '@/components/Text';
 import { canEditOwnRecord, canRecordDisinfection, canRecordEvidence } from '@/domain/caseAccess';
 import { findEvent, isValidRecord, listValidTags } from '@/domain/caseFacts';
 import { getRequiredTagCount } from '@/domain/collectRequirements';
-import { formatEarTag } from '@/domain/earTag';
+import { listSizeGroups } from '@/domain/sizeClasses';
+import { type Fold, foldEarTags } from '@/domain/tagRuns';
 import { formatAnimals, formatCause } from '@/format/caseText';
 import { formatDisinfection, listOtherTimes, listSubjectTimes } from '@/format/historyText';
+import { joinDetails } from '@/format/listText';
 import { formatWeight } from '@/format/numberText';
+import { formatFold, formatFoldQuantity } from '@/format/tagRunText';
 import { formatTime } from '@/format/timeText';
 import { PhotoImage } from '@/screens/photos/PhotoImage';
 import { PhotoThumbnail } from '@/screens/photos/PhotoThumbnail';
+import { SizeGroupList } from '@/screens/shared/SizeGroupList';
 import { TimeNotes } from '@/screens/shared/TimeNotes';
 import { useUser } from '@/services/ServicesContext';
-import type { Case } from '@/types/api';
+import type { Case, EarTag } from '@/types/api';
 import { UNSYNCED_VERSION } from '@/writes/item';
 
 interface SectionProps {
@@ -58,6 +62,7 @@ export function InspectionSection({ record }: SectionProps): ReactNode {
               canEdit && !inspection.isLate ? () => navigation.navigate('Inspection', { caseId: record.id }) : undefined
             }
           >
+            <SizeGroupList groups={listSizeGroups(inspection)} />
             {inspection.notes !== '' && <Text variant="label">{inspection.notes}</Text>}
             <TimeNotes notes={listOtherTimes(inspection, now)} />
             <TimeNotes
@@ -104,10 +109,35 @@ export function PhotoSection({ record: { photos } }: SectionProps): ReactNode {
   );
 }
 
+function TagLine({ fold }: { fold: Fold<EarTag> }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  const [tag] = fold;
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
+      <Icon
+        name={fold.length > 1 ? 'tag-multiple-outline' : 'tag-outline'}
+        color={isValidRecord(tag) ? 'brand' : 'secondary'}
+      />
+      <Text selectable variant="labelStrong" color={isValidRecord(tag) ? 'ink' : 'secondary'} className="grow">
+        {formatFold(fold)}
+      </Text>
+      <HistoryBadge evidence={tag} />
+      <Text variant="caption" color="secondary">
+        {joinDetails(
+          formatFoldQuantity(fold),
+          tag.isSpare && t('earTags.spare'),
+          t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
+        )}
+      </Text>
+      <TimeNotes notes={listOtherTimes(tag, now)} />
+    </View>
+  );
+}
+
 export function EarTagSection({ record }: SectionProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
   const canEdit = canRecordEvidence(useUser(), record) && record.status !== 'on_site';
   const count = listValidTags(record).length;
   const required = getRequiredTagCount(record) ?? count;
@@ -129,23 +159,8 @@ export function EarTagSection({ record }: SectionProps): ReactNode {
     >
       {hasTags && (
         <RowCard>
-          {record.earTags.map((tag) => (
-            <View key={tag.id} className="flex-row flex-wrap items-center gap-x-2 px-3 py-2">
-              <Icon name="tag-outline" color={isValidRecord(tag) ? 'brand' : 'secondary'} />
-              <Text selectable variant="labelStrong" color={isValidRecord(tag) ? 'ink' : 'secondary'} className="grow">
-                {formatEarTag(tag.tagNo)}
-              </Text>
-              <HistoryBadge evidence={tag} />
-              <Text variant="caption" color="secondary">
-                {[
-                  tag.isSpare && t('earTags.spare'),
-                  t(`earTags.method.${tag.method}`, { time: formatTime(tag.scannedAt, now) }),
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </Text>
-              <TimeNotes notes={listOtherTimes(tag, now)} />
-            </View>
+          {foldEarTags(record.earTags).map((fold) => (
+            <TagLine key={fold[0].id} fold={fold} />
           ))}
         </RowCard>
       )}
@@ -180,7 +195,7 @@ export function DisinfectionSection({ record }: SectionProps): ReactNode {
             leading={
               <View className="size-10 overflow-hidden rounded-xl bg-mist">
                 <PhotoImage
-                  photo={{ id: disinfection.photoId, caseId: record.id, kind: 'disinfection' }}
+                  photo={{ id: disinfection.photoId, caseId: disinfection.caseId, kind: 'disinfection' }}
                   size="thumbnail"
                 />
               </View>
@@ -189,7 +204,7 @@ export function DisinfectionSection({ record }: SectionProps): ReactNode {
             subtitle={`${disinfection.agent} · ${formatTime(disinfection.at, now)}`}
             trailing={<HistoryBadge evidence={disinfection} />}
             onPress={
-              canEditOwnRecord(user, record, disinfection.by) && !disinfection.isLate
+              canEditOwnRecord(user, record, disinfection) && !disinfection.isLate
                 ? () => openForm(disinfection.id)
                 : undefined
             }

@@ -25,7 +25,7 @@ export function listChecklistSteps(record: Case, user: User, now: number): Check
   const { inspection } = record;
   const disinfection = record.disinfections.findLast((entry) => entry.place === 'site' && isValidRecord(entry));
   // The record of the collector whom the user replaced counts. The user cannot edit it, and adds their own instead.
-  const ownDisinfection = disinfection && canEditOwnRecord(user, record, disinfection.by) ? disinfection : undefined;
+  const ownDisinfection = disinfection && canEditOwnRecord(user, record, disinfection) ? disinfection : undefined;
 
   return [
     {

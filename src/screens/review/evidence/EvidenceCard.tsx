@@ -15,7 +15,7 @@ import { TrackMap } from './maps';
 import { OtherCaseRow } from './OtherCaseRow';
 import { PhotoPair, UnreadablePhoto } from './photos';
 import { HeadBars, TransitBars, WeightBars, WeightPerHeadBars } from './quantities';
-import { MismatchedTags, RefusedTag, SimilarTags, WrongSpeciesTags } from './tags';
+import { MismatchedTags, RefusedTag, SimilarTags, UnissuedTags, WrongSpeciesTags } from './tags';
 import { Chronology } from './times';
 import type { EvidenceProps } from './types';
 
@@ -25,8 +25,10 @@ const evidenceByType: Record<AnomalyType, Evidence> = {
   weight_gap: [WeightBars],
   head_gap: [HeadBars],
   implausible_weight: [WeightPerHeadBars],
+  size_class_mismatch: [WeightPerHeadBars],
   tag_mismatch: [MismatchedTags],
   tag_duplicate: [RefusedTag],
+  unissued_tag: [UnissuedTags],
   tag_similar: [SimilarTags],
   species_mismatch: [WrongSpeciesTags],
   photo_reuse: [PhotoPair],

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { formatEarTag } from '@/domain/earTag';
-import { formatEditedValue } from '@/format/anomalyText';
+import { formatEditedGroups, formatEditedValue } from '@/format/anomalyText';
 import { i18n } from '@/i18n';
 import type { Anomaly } from '@/types/api';
 
@@ -41,7 +41,8 @@ function ValuePair({ first, second, isEquation = false }: ValuePairProps): React
   );
 }
 
-function formatBeforeAndAfter({ editedField = 'earTags', previousValue, newValue }: Anomaly['figures']): string[] {
+function formatBeforeAndAfter(figures: Anomaly['figures']): string[] {
+  const { editedField = 'earTags', previousValue, newValue } = figures;
   const absent = i18n.t('review.evidence.absent');
   switch (editedField) {
     case 'carcassPhoto':
@@ -50,6 +51,8 @@ function formatBeforeAndAfter({ editedField = 'earTags', previousValue, newValue
       return [i18n.t('review.evidence.present'), absent];
     case 'earTags':
       return [previousValue, newValue].map((tagNo) => (tagNo ? formatEarTag(tagNo) : absent));
+    case 'groups':
+      return formatEditedGroups(figures);
     default:
       return [previousValue, newValue].map((value) => formatEditedValue(editedField, value));
   }

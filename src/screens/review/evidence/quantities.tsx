@@ -45,7 +45,8 @@ export function HeadBars({ anomaly: { figures }, record }: EvidenceProps): React
 export function WeightPerHeadBars({ anomaly: { figures } }: EvidenceProps): ReactNode {
   const { t } = useTranslation();
   const { inspectedWeightKg = 0, inspectedHead = 1, minKgPerHead = 0, maxKgPerHead } = figures;
-  const kgPerHead = inspectedWeightKg / inspectedHead;
+  const { head, weightKg } = figures.group ?? { head: inspectedHead, weightKg: inspectedWeightKg };
+  const kgPerHead = weightKg / head;
   return (
     <ComparisonBars
       expected={

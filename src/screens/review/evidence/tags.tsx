@@ -15,15 +15,17 @@ const MAX_SHOWN_TAG_COUNT = 8;
 interface TagListProps {
   label: string;
   tagNos?: string[];
+  /** For tagNos that are only the first of more. */
+  tagCount?: number;
   isSuspect?: boolean;
 }
 
-function TagList({ label, tagNos = [], isSuspect = true }: TagListProps): ReactNode {
+function TagList({ label, tagNos = [], tagCount = tagNos.length, isSuspect = true }: TagListProps): ReactNode {
   const { t } = useTranslation();
   if (tagNos.length === 0) return null;
-  const hiddenCount = tagNos.length - MAX_SHOWN_TAG_COUNT;
+  const hiddenCount = tagCount - MAX_SHOWN_TAG_COUNT;
   return (
-    <ValuePanel isSuspect={isSuspect} label={tagNos.length > 1 ? `${label} · ${tagNos.length}` : label}>
+    <ValuePanel isSuspect={isSuspect} label={tagCount > 1 ? `${label} · ${tagCount}` : label}>
       {tagNos.slice(0, MAX_SHOWN_TAG_COUNT).map(formatEarTag).join('\n')}
       {hiddenCount > 0 && <Text variant="label">{`\n${t('review.evidence.moreTags', { count: hiddenCount })}`}</Text>}
     </ValuePanel>
@@ -57,6 +59,11 @@ export function RefusedTag({ anomaly: { figures }, record }: EvidenceProps): Rea
 export function WrongSpeciesTags({ anomaly: { figures } }: EvidenceProps): ReactNode {
   const { t } = useTranslation();
   return <TagList label={t('review.evidence.wrongSpeciesTags')} tagNos={figures.tagNos} />;
+}
+
+export function UnissuedTags({ anomaly: { figures } }: EvidenceProps): ReactNode {
+  const { t } = useTranslation();
+  return <TagList label={t('tagRuns.unissuedTags')} tagNos={figures.tagNos} tagCount={figures.tagCount} />;
 }
 
 export function SimilarTags({ anomaly: { figures } }: EvidenceProps): ReactNode {

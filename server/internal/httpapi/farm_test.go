@@ -343,3 +343,31 @@ func TestDispatchersMoveOfACasesPinCorrectsTheFarm(t *testing.T) {
 
 	assert.Equal(t, 30.003, *getFarm(server.Dispatcher, *c.FarmID).Lat)
 }
+
+func TestArrivalForAnimalsThatTheKeeperBroughtInConfirmsNoPin(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	c := collectAfterArrival(server, nil, arrivalLat)
+
+	editCaseReport(server, c, apitest.Fields{"isBroughtInByKeeper": true})
+
+	assert.False(t, getFarm(server.Dispatcher, *c.FarmID).IsPinConfirmed)
+}
+
+func TestStaffFinderOfAnOwnerlessCaseRaisesNoConflictOfInterest(t *testing.T) {
+	t.Parallel()
+
+	for origin, expectedCount := range map[string]int{"farm": 1, "ownerless": 0} {
+		t.Run(origin, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			c := createCaseWith(server, apitest.Fields{"origin": origin, "reporterPhone": "13900000000"})
+			c = server.AddEvidence(server.MoveCase(server.MoveCase(c, api.CaseStatusAssigned), api.CaseStatusOnSite))
+
+			server.MoveCase(server.MoveCase(c, api.CaseStatusCollected), api.CaseStatusDelivered)
+			server.RunChecks()
+
+			assert.Equal(t, expectedCount, server.CountRows("anomalies WHERE type = 'conflict_of_interest'"))
+		})
+	}
+}

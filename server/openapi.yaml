@@ -1346,7 +1346,6 @@ components:
         village: { $ref: '#/components/schemas/RegionName' }
         township: { $ref: '#/components/schemas/RegionName' }
         farmId: { $ref: '#/components/schemas/Id' }
-        isFarmInsured: { type: boolean, description: True if the farm has an insurer or a policy number., x-go-type-skip-optional-pointer: true }
         origin: { $ref: '#/components/schemas/CaseOrigin' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }

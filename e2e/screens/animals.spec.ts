@@ -97,6 +97,7 @@ test('an animal’s weight on an insured farm', async ({ openPhone, api }) => {
   const { farmId } = await api.buildCase({ status: 'on_site' });
   await api.dispatcher.request('PATCH', `/farms/${farmId}`, { version: 1, insurer: 'PICC' });
   const phone = await openPhone('collector');
+  await phone.page.waitForFunction((id) => window.phone!.store.getState().farms[id], farmId!);
   await openCase(phone);
   await phone.press(/^Scan: Ear tags/);
   await phone.scanCode(TAG_NOS[0]!);

@@ -14,7 +14,7 @@ export function planOtherSpecies(source: Case, animals: OtherSpecies, user: User
   const arrival = findArrival(source, user.id);
   if (!arrival) throw new Error(`user ${user.id} has no arrival on case ${source.id}`);
   const { regionId, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, isEpidemicSuspected } = source;
-  const { origin, village, township, vehicleId, vehiclePlate, plantId, plantName } = source;
+  const { origin, farmId, village, township, vehicleId, vehiclePlate, plantId, plantName } = source;
   const { at } = arrival;
   const position = getPosition(arrival);
   // The first case's pin is a guess from a call, and the collector stands at the site.
@@ -22,9 +22,9 @@ export function planOtherSpecies(source: Case, animals: OtherSpecies, user: User
   const call = { regionId, lat, lng, reporterName, reporterPhone, sourceCallPhone, sourceCallAt, isEpidemicSuspected };
   const creation: Write = {
     type: 'createCase',
-    body: { ...animals, ...call, origin, visitCaseId: source.id, createdAt: at },
+    body: { ...animals, ...call, origin, farmId, visitCaseId: source.id, createdAt: at },
     names: { village, township },
-    shared: { ...getSiteEvidence(source), visitCaseId: getVisitId(source), isFarmInsured: source.isFarmInsured },
+    shared: { ...getSiteEvidence(source), visitCaseId: getVisitId(source) },
   };
 
   const created = applyWrite(undefined, creation, user) ?? source;

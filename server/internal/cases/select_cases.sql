@@ -26,7 +26,6 @@ SELECT merge_objects(json_build_object(
     'status', c.status, 'cancelReason', c.cancel_reason,
     'acceptedAt', c.accepted_at, 'acceptanceSentAt', format_sent_at(c.acceptance_sent_at, c.accepted_at),
     'originalCase', (SELECT link FROM case_links WHERE id = c.original_case_id),
-    'isFarmInsured', (SELECT num_nonnulls(insurer, policy_no) > 0 FROM farms WHERE id = c.farm_id),
     'visitCaseId', c.visit_case_id,
     'visitCases', (
         SELECT json_agg(json_build_object(

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listValidTagNos } from '@/domain/caseFacts';
+import { farmsStored } from '@/store/farms';
 import type { Case } from '@/types/api';
 
 import { mountApp, openRoute } from '../../../dev/testing/native/mountApp';
@@ -177,4 +180,27 @@ test('a run with more tags than animals is not stored', async () => {
 
   expect(await screen.findByText(/That is 40 new tags/)).toBeOnTheScreen();
   expect(scenario.getServerCase(record.id).earTags).toEqual([]);
+});
+
+test('a tag on an insured farm is stored with its animal’s weight', async () => {
+  const farm = {
+    id: randomUUID(),
+    keeperName: 'Wang',
+    phones: [],
+    kind: 'household' as const,
+    insurer: 'PICC',
+    version: 1,
+  };
+  const { countyId, regionId, createdAt } = record;
+  await openScanner();
+  await scenario.phone.userServices.caseCache.storeCases([
+    { ...record, farmId: farm.id, writeCount: record.writeCount + 1 },
+  ]);
+  scenario.phone.services.store.dispatch(farmsStored([{ ...farm, countyId, regionId, createdAt }]));
+  await typeTag('142118200012345');
+
+  fireEvent.changeText(await screen.findByLabelText('Weight of this animal'), '92.5');
+  await pressButton('Add tag');
+
+  await waitFor(() => expect(scenario.getServerCase(record.id).earTags).toMatchObject([{ weightKg: 92.5 }]));
 });

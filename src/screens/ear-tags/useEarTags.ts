@@ -13,6 +13,7 @@ import { vibrateForScan } from '@/screens/shared/scanFeedback';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import { useServices, useUserServices } from '@/services/ServicesContext';
 import { selectCases } from '@/store/cases';
+import { selectFarm } from '@/store/farms';
 import { useAppSelector } from '@/store/hooks';
 import { selectSubjectItems } from '@/store/outbox';
 import { selectReference } from '@/store/reference';
@@ -102,7 +103,8 @@ export function useEarTags(record: Case): EarTags {
       if (failure.code !== 'tag_duplicate') return true;
       return attemptAction(() => outbox.add(record.id, { type: 'logRefusedTag', body: scan }));
     }
-    const weightKg = record.isFarmInsured ? await askWeight(tagNo) : undefined;
+    const farm = selectFarm(store.getState(), record.farmId);
+    const weightKg = farm?.insurer || farm?.policyNo ? await askWeight(tagNo) : undefined;
     const isStored = await attemptAction(() =>
       outbox.add(record.id, { type: 'createEarTag', body: { ...scan, method, isSpare: isSpareTag(tagNo), weightKg } }),
     );

@@ -12,7 +12,7 @@ import { applyEdit, areFieldsUnchanged, mergeEdit, toPerson } from './records';
 
 type VillageNames = Pick<Case, 'village' | 'township'>;
 /** What another species' case shows of its visit until the server has made the copies. */
-type SharedFields = SiteEvidence & Pick<Case, 'visitCaseId' | 'isFarmInsured'>;
+type SharedFields = SiteEvidence & Pick<Case, 'visitCaseId'>;
 type CaseCreation = { type: 'createCase'; body: NewCase; names: VillageNames; shared?: SharedFields };
 type CaseEditing = { type: 'editCase'; body: CaseEdit; names?: VillageNames; seen?: FieldValues };
 export type ReportWrite = CaseCreation | CaseEditing;

@@ -57,5 +57,5 @@ func ListVehicles(ctx context.Context, db database.Querier, actor auth.Actor, no
 		LEFT JOIN current_collectors ON current_collectors.vehicle_id = v.id
 		LEFT JOIN users driver ON driver.id = coalesce(current_collectors.collector_id, v.driver_user_id)
 		WHERE v.county_id = ANY(@county_ids::text[]) AND v.active AND (@vehicle_id::text IS NULL OR v.id = @vehicle_id)
-		ORDER BY v.plate`, args)
+		ORDER BY v.plate`, database.PlanForArguments, args)
 }

@@ -46,7 +46,8 @@ func List(ctx context.Context, db database.Querier, actor auth.Actor, params api
 
 // buildSearchCondition returns the condition on farms for a keeper, phone, registration number, village or township.
 func buildSearchCondition(ctx context.Context, db database.Querier, actor auth.Actor, searchText string) (string, pgx.NamedArgs, error) {
-	const phoneCondition = `phone_lines @> ARRAY[get_phone_line(@phone)]`
+	// PostgreSQL expects many farms per number. Without the subquery it would read all farms in order, to stop at a page.
+	const phoneCondition = `id = ANY(ARRAY(SELECT id FROM farms WHERE phone_lines @> ARRAY[get_phone_line(@phone)]))`
 	number, isPhone := phone.Normalize(searchText)
 	// Any three digits occur in thousands of farms, so a whole number has an index of its own.
 	if phone.IsMobile(number) {

@@ -41,6 +41,9 @@ func (w Writer) EditCase(ctx context.Context, caseID uuid.UUID, edit api.CaseEdi
 			return api.Case{}, err
 		}
 	}
+	if err := w.getFarmWriter().PrepareCaseEdit(ctx); err != nil {
+		return api.Case{}, err
+	}
 
 	if _, err := w.Tx.Exec(ctx, `
 		UPDATE cases SET

@@ -14,6 +14,12 @@ func getReport(c api.Case) Report {
 	return Report{Origin: *c.Origin, VillageID: c.RegionID, KeeperName: c.ReporterName, Phone: c.ReporterPhone, Lat: c.Lat, Lng: c.Lng}
 }
 
+// PrepareCaseEdit runs before a locked case's row is updated. That update's trigger can lock the farm's row, which every
+// other write locks only after the county.
+func (w Writer) PrepareCaseEdit(ctx context.Context) error {
+	return w.lockCounty(ctx)
+}
+
 // FollowCaseEdit links a locked case again after an edit of its report, and passes a dispatcher's move of its pin on to its farm.
 func (w Writer) FollowCaseEdit(ctx context.Context, before, after api.Case) error {
 	if getReport(before) == getReport(after) {

@@ -81,7 +81,9 @@ func TestCaseFlowsThroughKillsAndCutConnections(t *testing.T) {
 	})
 	process.RunSubtest("are followed by live events", func(t *testing.T, server *apitest.Server) {
 		socket := server.Collector.Subscribe()
-		assert.Equal(t, server.CreateCase(api.CaseStatusNew).ID, socket.ReadChangedCaseID())
+		expected := server.CreateCase(api.CaseStatusNew).ID
+		// The process's queues can still announce the flows' cases.
+		server.WaitUntil("the new case is announced", func() bool { return socket.ReadChangedCaseID() == expected })
 	})
 }
 

@@ -157,7 +157,7 @@ func TestFinishRestoreCommand(t *testing.T) {
 		output, err := deployment.RunCommand(t, "finish-restor")
 
 		assert.Error(t, err)
-		assert.Contains(t, output, "usage: clearherd [finish-restore]")
+		assert.Contains(t, output, `unknown command "finish-restor"`)
 	})
 	t.Run("ends the sessions of the earlier epoch", func(t *testing.T) {
 		output, err := deployment.RunCommand(t, "finish-restore")

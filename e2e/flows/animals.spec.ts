@@ -1,6 +1,6 @@
 import { fillMixedHerd, startCountingTaps } from '../support/animals';
 import { expect, test } from '../support/fixtures';
-import { collectLoad, disinfectSite, openCase, readCase, takeInspectionPhotos } from '../support/steps';
+import { collectLoad, deliverLoad, disinfectSite, openCase, readCase, takeInspectionPhotos } from '../support/steps';
 import { HUDA_VILLAGE_ID, TAG_FIELD } from '../support/testData';
 
 test('sows, fatteners and piglets are inspected offline by size, and reach the slip and the report', async ({
@@ -169,4 +169,19 @@ test('poultry joins a visit for pigs offline, with its arrival, site photo and d
   const poultry = await readCase(api, visitCases![0]!.id);
   expect(poultry).toMatchObject({ farmId: pigs.farmId, disinfections: [{ place: 'site' }], anomalies: [] });
   expect(poultry.events[2]).toMatchObject({ toStatus: 'on_site', at: events[2]!.at });
+});
+
+test('three pigs take 18 taps from the list to Deliver, before any default is remembered', async ({
+  openPhone,
+  api,
+}) => {
+  await api.buildCase({ status: 'assigned' });
+  const phone = await openPhone('collector');
+  const countTaps = await startCountingTaps(phone);
+
+  await openCase(phone);
+  await collectLoad(phone);
+  await deliverLoad(phone);
+
+  expect(await countTaps()).toBe(18);
 });

@@ -89,3 +89,21 @@ test('carcasses in a river are logged from the hotline, without a keeper', async
   await expect.poll(() => listCases(api)).toMatchObject([{ origin: 'ownerless', reporterName: '' }]);
   expect(await api.dispatcher.request('GET', '/farms')).toEqual({ items: [] });
 });
+
+test('a farm that shares neither a phone nor a name is found and merged without signal', async ({ openPhone, api }) => {
+  const other = await api.buildCase({ status: 'cancelled', reporterName: 'Li Xiuying', reporterPhone: '13971724406' });
+  const { farmId } = await api.buildCase({ status: 'new', reporterName: 'Wang Jianguo', ageMinutes: 1 });
+  const phone = await openPhone('dispatcher');
+  await openCase(phone);
+  await phone.page.waitForFunction((id) => window.phone!.store.getState().farms[id], other.farmId!);
+  await phone.goOffline();
+  await phone.press(/^Wang Jianguo/);
+
+  await phone.press('Merge with another farm');
+  await phone.search('xiuying');
+  await phone.press(/^Li Xiuying/);
+  await phone.press('Merge');
+  await phone.goOnline();
+
+  await expect.poll(() => listCases(api)).toMatchObject([{ farmId }, { farmId }]);
+});

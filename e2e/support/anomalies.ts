@@ -158,6 +158,15 @@ export function buildSamples(record: Case, otherCase: Case): Record<string, Samp
       figures: { editedField: 'weightKg', previousValue: '410', newValue: '305' },
     },
     'edited-tag': { type: 'edited_after_collection', figures: { editedField: 'earTags', previousValue: tagNo } },
+    'size-class': {
+      type: 'size_class_mismatch',
+      figures: {
+        group: { sizeClassId: 'piglet', name: 'Piglet', head: 4, weightKg: 410 },
+        minKgPerHead: 0,
+        maxKgPerHead: 30,
+      },
+    },
+    'unissued-tag': { type: 'unissued_tag', figures: { tagNos: ['B0901'], tagCount: 4, staffName: 'Chen Wei' } },
     'staff-phone': {
       type: 'conflict_of_interest',
       figures: { keeperPhone: record.reporterPhone, staffName: 'Chen Wei', staffRole: 'collector' },

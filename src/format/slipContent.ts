@@ -42,6 +42,10 @@ export function formatFullTime(instant: string | undefined): string | undefined 
   return instant && formatPattern(instant, 'yyyy-MM-dd HH:mm');
 }
 
+export function formatSignatureTitle({ origin }: Case): string {
+  return i18n.t(origin === 'ownerless' ? 'slip.finderSignature' : 'slip.signature');
+}
+
 export function formatTagList(tagNos: readonly string[]): string {
   return tagNos
     .map((tagNo) => formatEarTag(tagNo).replaceAll(' ', NO_BREAK_SPACE))

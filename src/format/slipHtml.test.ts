@@ -29,6 +29,10 @@ test('a signature is printed under the figures that it was for', () => {
   expect(buildHtml(signedCase)).toContain(SIGNATURE_URI);
 });
 
+test('the finder signs for an ownerless case', () => {
+  expect(buildHtml({ ...inspectedCase, origin: 'ownerless' })).toContain('Finder’s signature');
+});
+
 test('a signature is not printed under other figures', () => {
   expect(buildHtml(editedCase)).not.toContain(SIGNATURE_URI);
 });

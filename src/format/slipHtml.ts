@@ -13,6 +13,7 @@ import { formatCoordinates } from './numberText';
 import {
   formatFullTime,
   formatSignatureCaption,
+  formatSignatureTitle,
   formatTagCount,
   getSignatureWarning,
   listAppendedTagNos,
@@ -133,7 +134,7 @@ export function buildSlipHtml(
     <header><div><div class="brand">ClearHerd 清牧</div><h1>${t('slip.pageTitle')}</h1><div class="number">${escapeHtml(caseNo)}</div></div>${verification ?? ''}${caseCodeSvg}</header>
     <main>${sections.join('')}</main>
     ${figures.length > 0 ? `<h2>${t('photos.title')}</h2><div class="photos">${figures.join('')}</div>` : ''}
-    <div class="signing"><h2>${t('slip.signature')}</h2>${buildSignatureHtml(signature, signature && dataUrisByPhotoId[signature.photo.id])}</div>
+    <div class="signing"><h2>${formatSignatureTitle(record)}</h2>${buildSignatureHtml(signature, signature && dataUrisByPhotoId[signature.photo.id])}</div>
     ${buildTagListHtml(listAppendedTagNos(record, signature), caseNo)}
   </body></html>`;
 }

@@ -12,7 +12,7 @@ import { useDevice } from '@/device/DeviceContext';
 import { formatPhone } from '@/domain/phone';
 import { getFiguresToSign, isBlankSignature, type Stroke } from '@/domain/signature';
 import { joinDetails } from '@/format/listText';
-import { formatSignedLoad } from '@/format/slipContent';
+import { formatSignatureTitle, formatSignedLoad } from '@/format/slipContent';
 import { SizeGroupList } from '@/screens/shared/SizeGroupList';
 import { useAttempt } from '@/screens/shared/useAttempt';
 import type { Case, SignedFigures } from '@/types/api';
@@ -48,11 +48,11 @@ export function SignatureModal({ record, onSave, onClose }: SignatureModalProps)
   }
 
   return (
-    <FullScreenModal title={t('slip.signature')} onClose={onClose}>
+    <FullScreenModal title={formatSignatureTitle(record)} onClose={onClose}>
       <Screen
         header={
           <Header
-            title={t('slip.signature')}
+            title={formatSignatureTitle(record)}
             subtitle={joinDetails(figures.keeperName, formatPhone(figures.keeperPhone))}
             onBack={onClose}
           />

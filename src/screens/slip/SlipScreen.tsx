@@ -17,6 +17,7 @@ import type { Signature } from '@/domain/signature';
 import { formatCaseNo } from '@/format/caseText';
 import {
   formatSignatureCaption,
+  formatSignatureTitle,
   formatTagCount,
   formatTagList,
   getSignatureWarning,
@@ -79,7 +80,11 @@ function SlipPreview({ record }: { record: Case }): ReactNode {
         </>
       }
     >
-      <SignatureSection signature={signature} onSign={canSign ? () => setIsSigning(true) : undefined} />
+      <SignatureSection
+        title={formatSignatureTitle(record)}
+        signature={signature}
+        onSign={canSign ? () => setIsSigning(true) : undefined}
+      />
       {canSign && listMissingRequirements(record).includes('ear_tags') && (
         <Hint icon="alert-outline" color="warning" text={t('slip.tagsMissing')} />
       )}
@@ -95,12 +100,13 @@ function SlipPreview({ record }: { record: Case }): ReactNode {
 }
 
 interface SignatureSectionProps {
+  title: string;
   signature?: Signature;
   /** Absent for a user who cannot take a signature. */
   onSign?: () => void;
 }
 
-function SignatureSection({ signature, onSign }: SignatureSectionProps): ReactNode {
+function SignatureSection({ title, signature, onSign }: SignatureSectionProps): ReactNode {
   const { t } = useTranslation();
   const warning = getSignatureWarning(signature);
   const signLabel = t(signature ? 'slip.signAgain' : 'slip.sign');
@@ -115,7 +121,7 @@ function SignatureSection({ signature, onSign }: SignatureSectionProps): ReactNo
   }
   return (
     <Section
-      title={t('slip.signature')}
+      title={title}
       accessory={onSign && <Button isCompact variant="tint" icon="draw" label={signLabel} onPress={onSign} />}
     >
       {signature ? (

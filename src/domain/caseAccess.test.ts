@@ -73,7 +73,12 @@ test('a plant operator can record a disinfection once the load is collected', ()
 });
 
 describe('voiding a photo', () => {
-  const photo = { id: 'photo', kind: 'disinfection', by: { id: 'collector', name: 'Chen Wei' } } as Photo;
+  const photo = {
+    id: 'photo',
+    caseId: arrivedCase.id,
+    kind: 'disinfection',
+    by: { id: 'collector', name: 'Chen Wei' },
+  } as Photo;
 
   test('a collector can void a photo of the collector whom they replaced', () => {
     const takenOverCase = applyWrite({ ...arrivedCase, collectorId: 'collector2' }, buildArrival(1), users.collector2);

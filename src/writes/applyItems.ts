@@ -6,8 +6,11 @@ import { createIncrementalReducer } from './incrementalReducer';
 import type { OutboxItem } from './item';
 import { getKind, type Write } from './kinds';
 
-/** A case without a server copy is identified by its first item. */
-const getItemReducer = weakMapMemoize((user: User, serverCopy: Case | undefined, _firstItem: OutboxItem | undefined) =>
+type ItemReducer = (items: readonly OutboxItem[]) => Case | undefined;
+/** firstItem is only part of the cache key: it identifies a case that has no server copy. */
+type GetItemReducer = (user: User, serverCopy: Case | undefined, firstItem: OutboxItem | undefined) => ItemReducer;
+
+const getItemReducer = weakMapMemoize<GetItemReducer>((user, serverCopy) =>
   createIncrementalReducer<OutboxItem, Case | undefined>(
     () => serverCopy,
     (record, items) =>

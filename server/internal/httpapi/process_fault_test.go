@@ -79,7 +79,7 @@ func TestCaseFlowsThroughKillsAndCutConnections(t *testing.T) {
 			}
 		}
 	})
-	process.RunSubtest("are followed by live events", func(t *testing.T, server *apitest.Server) {
+	process.RunSubtest("are followed by live events", func(_ *testing.T, server *apitest.Server) {
 		socket := server.Collector.Subscribe()
 		expected := server.CreateCase(api.CaseStatusNew).ID
 		// The process's queues can still announce the flows' cases.

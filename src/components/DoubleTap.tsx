@@ -33,6 +33,11 @@ function isInArea({ x, y }: TapPosition, area: LayoutRectangle): boolean {
   return x >= area.x && x < area.x + area.width && y >= area.y && y < area.y + area.height;
 }
 
+function isSecondHalf(tap: Tap, firstTap: Tap): boolean {
+  if (!firstTap.position) return true;
+  return tap.position !== undefined && isInArea(tap.position, buildBlockedArea(firstTap.position));
+}
+
 /**
  * Discards the second half of a double tap, which would otherwise reach whatever the first half put under the finger:
  * the next screen, a dialog, the screen under a dialog, or a control that moved.
@@ -40,13 +45,13 @@ function isInArea({ x, y }: TapPosition, area: LayoutRectangle): boolean {
 export function DoubleTapProvider({ children }: { children: ReactNode }): ReactNode {
   const [blockedArea, setBlockedArea] = useState<LayoutRectangle>();
   // A phone hit-tests on its UI thread, so a second tap can reach a control before the overlay is mounted.
-  const blockedAreaRef = useRef<LayoutRectangle>(undefined);
+  const firstTapRef = useRef<Tap>(undefined);
 
-  const acceptTap = useCallback<AcceptTap>(({ position, isRepeatable }) => {
-    if (position && blockedAreaRef.current && isInArea(position, blockedAreaRef.current)) return false;
-    if (isRepeatable) return true;
-    blockedAreaRef.current = buildBlockedArea(position);
-    setBlockedArea(blockedAreaRef.current);
+  const acceptTap = useCallback<AcceptTap>((tap) => {
+    if (firstTapRef.current && isSecondHalf(tap, firstTapRef.current)) return false;
+    if (tap.isRepeatable) return true;
+    firstTapRef.current = tap;
+    setBlockedArea(buildBlockedArea(tap.position));
     return true;
   }, []);
 
@@ -54,7 +59,7 @@ export function DoubleTapProvider({ children }: { children: ReactNode }): ReactN
   useEffect(() => {
     if (!blockedArea) return undefined;
     const timer = setTimeout(() => {
-      blockedAreaRef.current = undefined;
+      firstTapRef.current = undefined;
       setBlockedArea(undefined);
     }, DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);

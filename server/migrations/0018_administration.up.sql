@@ -1,5 +1,9 @@
 -- Regions that are retired, merged or moved, the spellings of a plate, and first passwords.
 
+-- The same rule as before. PostgreSQL matches a bounded repetition many times more slowly, and a row has several keys.
+ALTER DOMAIN key_text DROP CONSTRAINT key_text_check;
+ALTER DOMAIN key_text ADD CONSTRAINT key_text_check CHECK (VALUE ~ '^[A-Za-z0-9_.:-]+$' AND length(VALUE) <= 64) NOT VALID;
+
 -- A region's ancestry is part of its cases' history. So a region that moves is retired, and its successor is a new row,
 -- which can have the same code. The successor of a merged region is the one that absorbed it.
 ALTER TABLE regions

@@ -48,6 +48,7 @@ func run(args []string) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
+	debug.SetGCPercent(gcPercent)
 
 	if len(args) > 0 {
 		if err = runCommand(ctx, logger, args[0], args[1:]); err != nil {
@@ -55,7 +56,6 @@ func run(args []string) (err error) {
 		}
 		return err
 	}
-	debug.SetGCPercent(gcPercent)
 	debug.SetMemoryLimit(softMemoryLimitBytes)
 	if err = runServer(ctx, logger); err != nil {
 		logger.Error("server stopped", "error", err)

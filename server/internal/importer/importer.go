@@ -68,7 +68,8 @@ func Import(ctx context.Context, pool *pgxpool.Pool, reader io.Reader, options O
 	defer tx.Rollback(ctx) //nolint:errcheck // After a commit there is nothing to roll back.
 	// A second import waits for this one. Validating a large workbook leaves the transaction idle.
 	if _, err := tx.Exec(ctx, `
-		SET LOCAL idle_in_transaction_session_timeout = '10min'; SELECT pg_advisory_xact_lock(hashtext('import'))`); err != nil {
+		SET LOCAL idle_in_transaction_session_timeout = '10min'; SET LOCAL work_mem = '256MB';
+		SELECT pg_advisory_xact_lock(hashtext('import'))`); err != nil {
 		return Result{}, fmt.Errorf("wait for another import: %w", err)
 	}
 

@@ -200,6 +200,9 @@ func getNameIdentity(name string) string {
 // newRegionParser returns a parser of the code or the name of a region of one of levels. It returns the code.
 func newRegionParser(levels ...string) func(tables, string) (string, error) {
 	return func(t tables, text string) (string, error) {
+		if region := t["regions"].findRow(text); region != nil && slices.Contains(levels, region.get("level")) {
+			return region.get("code"), nil
+		}
 		code, err := restoreDigits(text)
 		if err != nil {
 			return "", err

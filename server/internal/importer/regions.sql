@@ -10,7 +10,7 @@ DECLARE
     current_level region_level;
 BEGIN
     FOREACH current_level IN ARRAY enum_range(NULL::region_level) LOOP
-        ANALYZE regions;
+        ANALYZE regions (id, level);
         -- A region moves if its row names another parent, or if its parent has just moved.
         TRUNCATE moves;
         INSERT INTO moves

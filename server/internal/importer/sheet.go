@@ -87,10 +87,15 @@ func (c column) parseCell(t tables, text string) (string, error) {
 	case c.choices == nil:
 		return c.parse(t, text)
 	}
-	for _, option := range c.choices {
-		if option.label.matches(text, option.aliases...) || strings.EqualFold(text, option.value) {
-			return option.value, nil
-		}
+	// Nearly every cell has a label as it stands, which is quick to compare.
+	index := slices.IndexFunc(c.choices, func(o choice) bool {
+		return text == o.label.chinese || strings.EqualFold(text, o.label.english) || strings.EqualFold(text, o.value)
+	})
+	if index < 0 {
+		index = slices.IndexFunc(c.choices, func(o choice) bool { return o.label.matches(text, o.aliases...) })
+	}
+	if index >= 0 {
+		return c.choices[index].value, nil
 	}
 	return "", fmt.Errorf("%q is not one of %s (%s)", text,
 		strings.Join(c.listChoiceLabels(api.LanguageEn), ", "), strings.Join(c.listChoiceLabels(api.LanguageZh), "、"))
